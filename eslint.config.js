@@ -1,0 +1,85 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+// A folder may import only from its own level and the levels after it.
+const LEVELS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks', 'theme'],
+  ['stores'],
+  ['services'],
+  ['db'],
+  ['reports'],
+  ['directory'],
+  ['scoring'],
+  ['contest'],
+];
+const IMPORTABLE_FROM_ANYWHERE = { navigation: ['./routes.ts'], theme: ['./palette.ts'] };
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', 'testing/**'];
+
+const zones = LEVELS.flatMap((level, depth) =>
+  LEVELS.slice(0, depth)
+    .flat()
+    .map((higher) => ({
+      target: level.map((folder) => `./src/${folder}`),
+      from: `./src/${higher}`,
+      except: IMPORTABLE_FROM_ANYWHERE[higher] ?? [],
+    })),
+);
+
+const missingOnHermes = ['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'test-results', 'ios', 'android'] },
+  expo,
+  {
+    rules: {
+      // tsc and the bundler check these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-restricted-properties': [
+        'error',
+        ...missingOnHermes,
+        { object: 'StyleSheet', property: 'create', message: 'Use classes.' },
+        { object: 'Alert', property: 'alert', message: 'It does nothing in a browser. Use stores/prompts.' },
+      ],
+    },
+  },
+  {
+    files: ['src/{reports,directory,scoring,contest}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo*', '@react-*', 'zustand', 'node:*'] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"], MemberExpression[object.name="Math"][property.name="random"]',
+          message: 'Take the clock and chance as arguments.',
+        },
+      ],
+    },
+  },
+]);

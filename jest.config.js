@@ -1,0 +1,16 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Packages that ship only as ES modules or untranspiled source.
+const TRANSPILED = ['nativewind', '@exodus', '@gorhom', '@shopify/flash-list', 'preact'];
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,testing}/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/testing/phone/setup.ts'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/testing/phone/noStyles.ts' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${TRANSPILED.join('|')}|`),
+  ),
+});
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000 };
