@@ -1,0 +1,44 @@
+import { setupChanged } from './changes';
+import { checkLimit, LIMITS } from './limits';
+import { contestProgress } from './progress';
+import { Refusal, SubscriptionNeeded } from './refusal';
+import { scoresAlike } from './rules';
+import type { Contest } from './types';
+
+export interface Access {
+  readonly subscribed: boolean;
+  /** Scoring began on this device under a subscription, so the contest can always be finished. */
+  readonly begunSubscribed: boolean;
+}
+
+export const canScore = (contest: Contest, { subscribed, begunSubscribed }: Access): boolean =>
+  subscribed || begunSubscribed || contest.teams.length <= LIMITS.freeTeams;
+
+function checkFinalLock(before: Contest, after: Contest): void {
+  if (!before.finalized || !after.finalized) return;
+  const parts = ['name', 'date', 'categories', 'teams', 'judges', 'entries'] as const;
+  if (parts.some((part) => before[part] !== after[part]) || !scoresAlike(before.rules, after.rules)) {
+    throw new Refusal('This contest is final', 'Reopen it from Results to change it.');
+  }
+}
+
+/** The one gate that every change passes, however it was made. `before` is null for a new contest. */
+export function checkChange(before: Contest | null, after: Contest, access: Access): void {
+  if (before) checkFinalLock(before, after);
+  checkLimit('teams', after.teams.length);
+  checkLimit('categories', after.categories.length);
+  checkLimit('cards', contestProgress(after).stored);
+
+  const addsTeams = after.teams.length > (before?.teams.length ?? 0);
+  if (addsTeams && after.teams.length > LIMITS.freeTeams && !access.subscribed) {
+    throw new SubscriptionNeeded(
+      'Team not added',
+      `Without a subscription, a contest can have ${LIMITS.freeTeams} teams.`,
+    );
+  }
+  const scores = before !== null && before.entries !== after.entries && !setupChanged(before, after);
+  if (scores && !canScore(after, access)) throw scoringLocked();
+}
+
+export const scoringLocked = () =>
+  new SubscriptionNeeded('Scoring is read-only', `Scoring more than ${LIMITS.freeTeams} teams needs a subscription.`);

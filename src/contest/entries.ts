@@ -1,0 +1,82 @@
+import { categoryOf, judgeOf, teamOf } from './lookup';
+import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, RuleSet } from './types';
+
+export const BLANK_ENTRY: Entry = { cards: [], ruling: null, checked: [] };
+
+export interface PlacedEntry extends EntryRef {
+  readonly entry: Entry;
+}
+
+export const entryOf = (contest: Contest, { categoryId, teamId }: EntryRef): Entry =>
+  contest.entries.get(categoryId)?.get(teamId) ?? BLANK_ENTRY;
+
+export const cardAt = (contest: Contest, ref: CardRef): Card | undefined =>
+  entryOf(contest, ref).cards.find((card) => card.judgeId === ref.judgeId);
+
+/** Every entry that has been written to. */
+export const storedEntries = (contest: Contest): PlacedEntry[] =>
+  [...contest.entries].flatMap(([categoryId, byTeam]) =>
+    [...byTeam].map(([teamId, entry]) => ({ categoryId, teamId, entry })),
+  );
+
+/** Sets many entries while copying each touched category only once. A blank entry is removed. */
+export function withEntries(contest: Contest, changes: readonly PlacedEntry[]): Contest {
+  if (changes.length === 0) return contest;
+  const copied = new Map<string, Map<string, Entry>>();
+  for (const { categoryId, teamId, entry } of changes) {
+    const byTeam = copied.get(categoryId) ?? new Map(contest.entries.get(categoryId));
+    copied.set(categoryId, byTeam);
+    if (entry.cards.length === 0 && !entry.ruling && entry.checked.length === 0) byTeam.delete(teamId);
+    else byTeam.set(teamId, entry);
+  }
+  return { ...contest, entries: new Map([...contest.entries, ...copied]) };
+}
+
+export function updateEntry(contest: Contest, ref: EntryRef, change: (entry: Entry) => Entry): Contest {
+  const { categoryId, teamId } = ref;
+  return withEntries(contest, [{ categoryId, teamId, entry: change(entryOf(contest, ref)) }]);
+}
+
+export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet): boolean {
+  for (const { key } of criteria) if (!allowedValues.includes(values[key] ?? NaN)) return false;
+  return true;
+}
+
+/** A card that does not fit is kept, but counts for nothing and leaves a gap. */
+export const cardFits = (card: Card, rules: RuleSet): boolean =>
+  card.saved && !card.surplus && valuesFit(card.values, rules);
+
+export const fittingCards = (entry: Entry, rules: RuleSet): Card[] =>
+  entry.cards.filter((card) => cardFits(card, rules));
+
+export const isNoTurnIn = (entry: Entry): boolean => entry.ruling?.kind === 'noTurnIn';
+
+export const isPenalised = ({ ruling }: Entry, criterionKey: string): boolean =>
+  ruling?.kind === 'penalty' && ruling.criteria.includes(criterionKey);
+
+/** False where a ruling settles the entry's score whatever the cards say. */
+export const needsCards = (entry: Entry, rules: RuleSet): boolean =>
+  !entry.ruling || !(isNoTurnIn(entry) || rules.criteria.every(({ key }) => isPenalised(entry, key)));
+
+export const missingCards = (entry: Entry, rules: RuleSet): number =>
+  needsCards(entry, rules) ? rules.judgesPerEntry - fittingCards(entry, rules).length : 0;
+
+/** The cards that were keyed from paper, and so can be verified against it. */
+export const keyedCards = (entry: Entry, rules: RuleSet): Card[] =>
+  isNoTurnIn(entry) ? [] : fittingCards(entry, rules).filter((card) => !card.averaged);
+
+/** An entry's first card ties it to that judge's table. */
+export function tableOfEntry(contest: Contest, ref: EntryRef): number | undefined {
+  const [first] = entryOf(contest, ref).cards;
+  return first && judgeOf(contest, first.judgeId).table;
+}
+
+/** "Brisket, box 101". It never names the team, since scoring is blind. */
+export const describeBox = (contest: Contest, { categoryId, teamId }: EntryRef): string =>
+  `${categoryOf(contest, categoryId).name}, box ${teamOf(contest, teamId).turnInNumber}`;
+
+/** "Brisket, box 101, table 1, seat 3". */
+export function describeCard(contest: Contest, ref: CardRef): string {
+  const { table, seat } = judgeOf(contest, ref.judgeId);
+  return `${describeBox(contest, ref)}, table ${table}, seat ${seat}`;
+}

@@ -1,0 +1,86 @@
+import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
+import { inTurnInOrder } from '../lookup';
+import { isComplete } from '../progress';
+import { unreadableFile } from '../refusal';
+import type { Card, Contest, EntryRef, Ruling } from '../types';
+import { countOf } from '../wording';
+import type { ContestFile } from './schema';
+
+interface GrowingEntry {
+  cards: Card[];
+  ruling: Ruling | null;
+  checked: string[];
+}
+
+/** Rulings on one entry add up in any order: a no turn-in wins, and penalties join. */
+function joinRulings(earlier: Ruling | null, later: Ruling): Ruling {
+  if (earlier?.kind === 'noTurnIn' || later.kind === 'noTurnIn') return { kind: 'noTurnIn' };
+  return { kind: 'penalty', criteria: [...new Set([...(earlier?.criteria ?? []), ...later.criteria])] };
+}
+
+function entriesOf(file: ContestFile): Contest['entries'] {
+  const entries = new Map<string, Map<string, GrowingEntry>>();
+  const entryAt = ({ categoryId, teamId }: EntryRef) => {
+    const byTeam = entries.get(categoryId) ?? new Map<string, GrowingEntry>();
+    const entry = byTeam.get(teamId) ?? { cards: [], ruling: null, checked: [] };
+    entries.set(categoryId, byTeam.set(teamId, entry));
+    return entry;
+  };
+  for (const card of file.scoreCards) {
+    const { id, judgeId, values, verified, enteredAt, averaged = false, surplus = false } = card;
+    entryAt(card).cards.push({
+      id,
+      judgeId,
+      values,
+      saved: card.saved || surplus,
+      verified,
+      enteredAt,
+      averaged,
+      surplus,
+    });
+  }
+  for (const ruling of file.rulings) entryAt(ruling).ruling = joinRulings(entryAt(ruling).ruling, ruling);
+  for (const checked of file.checkedWarnings) entryAt(checked).checked = checked.keys;
+  return entries;
+}
+
+function checkCards(contest: Contest): void {
+  const { rules } = contest;
+  for (const { entry, ...ref } of storedEntries(contest)) {
+    const judges = new Set<string>();
+    for (const { judgeId } of entry.cards) {
+      if (judges.has(judgeId)) throw unreadableFile(`${describeCard(contest, { ...ref, judgeId })} has two cards.`);
+      judges.add(judgeId);
+    }
+    const cards = fittingCards(entry, rules).length;
+    if (cards > rules.judgesPerEntry) {
+      const allowed = countOf(rules.judgesPerEntry, 'judge');
+      throw unreadableFile(`${describeBox(contest, ref)} has ${cards} cards, but the rules take ${allowed} per entry.`);
+    }
+  }
+}
+
+/** Builds the contest from a file whose references have been checked. */
+export function contestFromFile(file: ContestFile): Contest {
+  const { status, ruleSetSnapshot: rules, ...basics } = file.contest;
+  const numbers = new Map(file.contestTeams.map(({ teamId, turnInNumber }) => [teamId, turnInNumber]));
+  const teams = file.teams.flatMap((team) => {
+    const turnInNumber = numbers.get(team.id);
+    return turnInNumber === undefined ? [] : [{ ...team, directoryId: team.id, revision: 0, turnInNumber }];
+  });
+  const contest: Contest = {
+    ...basics,
+    finalized: false,
+    rules,
+    categories: [...file.categories]
+      .sort((a, b) => a.order - b.order)
+      .map(({ id, name, countsForOverall }) => ({ id, name, countsForOverall })),
+    teams: inTurnInOrder(teams),
+    judges: file.judges.map(({ id, name, table, seat }) => ({ id, name, table, seat })),
+    entries: entriesOf(file),
+    history: file.history,
+  };
+  checkCards(contest);
+  // A file's word that it is final must never hide a gap.
+  return { ...contest, finalized: status === 'final' && isComplete(contest) };
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { dateField, idField, instantField, nameField } from '../fields';
+import { historyEventSchema, noTurnInSchema, penaltySchema, valuesSchema } from '../historySchema';
+import { ruleSetSchema } from '../rules';
+
+export const SCHEMA_VERSION = 1;
+
+const text = z.string().default('');
+const filledText = z.string().refine((name) => name.trim() !== '', 'A name cannot be blank.');
+const entryRef = { categoryId: idField, teamId: idField };
+
+export const contestFileSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  contest: z.object({
+    id: idField,
+    name: nameField,
+    date: dateField,
+    status: z.enum(['setup', 'scoring', 'verified', 'final']),
+    createdAt: instantField,
+    updatedAt: instantField,
+    drawSeed: z.string(),
+    ruleSetSnapshot: ruleSetSchema,
+  }),
+  categories: z.array(
+    z.object({ id: idField, contestId: idField, name: filledText, order: z.int(), countsForOverall: z.boolean() }),
+  ),
+  teams: z.array(
+    z.object({
+      id: idField,
+      name: filledText,
+      captainName: text,
+      address: text,
+      phone: text,
+      email: text,
+      notes: text,
+    }),
+  ),
+  contestTeams: z.array(z.object({ contestId: idField, teamId: idField, turnInNumber: z.int().nonnegative() })),
+  judges: z.array(
+    z.object({ id: idField, contestId: idField, name: text, table: z.int().nonnegative(), seat: z.int().positive() }),
+  ),
+  scoreCards: z.array(
+    z.object({
+      id: idField,
+      contestId: idField,
+      ...entryRef,
+      judgeId: idField,
+      values: valuesSchema,
+      saved: z.boolean(),
+      verified: z.enum(['no', 'ok', 'corrected']),
+      enteredAt: instantField,
+      averaged: z.boolean().optional(),
+      surplus: z.boolean().optional(),
+    }),
+  ),
+  rulings: z
+    .array(z.discriminatedUnion('kind', [noTurnInSchema.extend(entryRef), penaltySchema.extend(entryRef)]))
+    .default([]),
+  checkedWarnings: z.array(z.object({ ...entryRef, keys: z.array(z.string()) })).default([]),
+  history: z.array(historyEventSchema).default([]),
+});
+
+export type ContestFile = z.output<typeof contestFileSchema>;

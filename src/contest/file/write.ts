@@ -1,0 +1,51 @@
+import { storedEntries } from '../entries';
+import { fileName } from '../fileName';
+import { statusOf } from '../progress';
+import { detailsOf } from '../teamDetails';
+import type { Contest } from '../types';
+import { SCHEMA_VERSION } from './schema';
+
+export const contestFileName = (contest: Contest): string => fileName(contest.name, '.bbq.json');
+
+export function writeContestFile(contest: Contest): string {
+  const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules } = contest;
+  const entries = storedEntries(contest);
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    contest: {
+      id: contestId,
+      name,
+      date,
+      status: statusOf(contest),
+      createdAt,
+      updatedAt,
+      drawSeed,
+      ruleSetSnapshot: rules,
+    },
+    categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
+    teams: contest.teams.map((team) => ({ id: team.id, ...detailsOf(team) })),
+    contestTeams: contest.teams.map(({ id, turnInNumber }) => ({ contestId, teamId: id, turnInNumber })),
+    judges: contest.judges.map((judge) => ({ ...judge, contestId })),
+    scoreCards: entries.flatMap(({ categoryId, teamId, entry }) =>
+      entry.cards.map((card) => ({
+        id: card.id,
+        contestId,
+        categoryId,
+        teamId,
+        judgeId: card.judgeId,
+        values: card.values,
+        // A reader that knows nothing of `surplus` must not count the card either.
+        saved: card.saved && !card.surplus,
+        verified: card.verified,
+        enteredAt: card.enteredAt,
+        averaged: card.averaged || undefined,
+        surplus: card.surplus || undefined,
+      })),
+    ),
+    rulings: entries.flatMap(({ entry, ...ref }) => (entry.ruling ? [{ ...ref, ...entry.ruling }] : [])),
+    checkedWarnings: entries.flatMap(({ entry, ...ref }) =>
+      entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
+    ),
+    history: contest.history,
+  });
+}

@@ -1,0 +1,33 @@
+import { Refusal } from './refusal';
+import { formatCount } from './wording';
+
+export const LIMITS = {
+  teams: 1000,
+  categories: 20,
+  criteria: 8,
+  judgesPerEntry: 12,
+  cards: 100_000,
+  value: 100,
+  /** Keeps the largest possible overall total, in millionths, a safe integer. */
+  weight: 10_000,
+  nameLength: 80,
+  directoryTeams: 20_000,
+  freeTeams: 5,
+} as const;
+
+export interface FileLimit {
+  readonly kind: string;
+  readonly megabytes: number;
+}
+
+export const CONTEST_FILE_LIMIT: FileLimit = { kind: 'A contest file', megabytes: 100 };
+export const TEAM_LIST_LIMIT: FileLimit = { kind: 'A team list', megabytes: 5 };
+
+type Counted = 'teams' | 'categories' | 'cards';
+
+export const limitMessage = (what: Counted): string =>
+  `A contest can have at most ${formatCount(LIMITS[what])} ${what}.`;
+
+export function checkLimit(what: Counted, count: number): void {
+  if (count > LIMITS[what]) throw new Refusal(`Too many ${what}`, limitMessage(what));
+}

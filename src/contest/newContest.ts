@@ -1,0 +1,25 @@
+import type { Contest, EditContext, RuleSet } from './types';
+
+export interface ContestBasics {
+  readonly name: string;
+  readonly date: string;
+  readonly rules: RuleSet;
+}
+
+export function newContest({ name, date, rules }: ContestBasics, { now, newId }: EditContext): Contest {
+  return {
+    id: newId(),
+    name,
+    date,
+    createdAt: now,
+    updatedAt: now,
+    drawSeed: newId(),
+    finalized: false,
+    rules,
+    categories: rules.defaultCategories.map((category) => ({ ...category, id: newId() })),
+    teams: [],
+    judges: [],
+    entries: new Map(),
+    history: [],
+  };
+}

@@ -1,0 +1,99 @@
+import { entryOf, fittingCards, keyedCards, missingCards, needsCards } from './entries';
+import { remember } from './remember';
+import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
+
+export interface Progress {
+  /** Every card that is kept, whether it counts or not. */
+  readonly stored: number;
+  /** Cards in hand and cards needed, on the entries that need cards. */
+  readonly counted: number;
+  readonly expected: number;
+  /** Cards keyed from paper, and how many of them have been verified. */
+  readonly keyed: number;
+  readonly verified: number;
+}
+
+export interface Gap extends EntryRef {
+  readonly cards: number;
+}
+
+function addUp(parts: Iterable<Progress>): Progress {
+  const sum = { stored: 0, counted: 0, expected: 0, keyed: 0, verified: 0 };
+  for (const part of parts) {
+    sum.stored += part.stored;
+    sum.counted += part.counted;
+    sum.expected += part.expected;
+    sum.keyed += part.keyed;
+    sum.verified += part.verified;
+  }
+  return sum;
+}
+
+// Cached by entry and by category, so that a Save recounts only what it touched.
+const countersFor = remember((rules: RuleSet) => {
+  const ofEntry = remember((entry: Entry): Progress => {
+    const expected = needsCards(entry, rules) ? rules.judgesPerEntry : 0;
+    const keyed = keyedCards(entry, rules);
+    return {
+      stored: entry.cards.length,
+      counted: expected - missingCards(entry, rules),
+      expected,
+      keyed: keyed.length,
+      verified: keyed.filter((card) => card.verified !== 'no').length,
+    };
+  });
+  const ofEntries = remember((byTeam: ReadonlyMap<string, Entry>) => addUp(Array.from(byTeam.values(), ofEntry)));
+  return { ofEntry, ofEntries };
+});
+
+const NO_ENTRIES: ReadonlyMap<string, Entry> = new Map();
+
+export const entryProgress = (entry: Entry, rules: RuleSet): Progress => countersFor(rules).ofEntry(entry);
+
+export function categoryProgress({ rules, teams, entries }: Contest, categoryId: string): Progress {
+  const byTeam = entries.get(categoryId) ?? NO_ENTRIES;
+  const begun = countersFor(rules).ofEntries(byTeam);
+  return { ...begun, expected: begun.expected + (teams.length - byTeam.size) * rules.judgesPerEntry };
+}
+
+export const contestProgress = (contest: Contest): Progress =>
+  addUp(contest.categories.map(({ id }) => categoryProgress(contest, id)));
+
+export const hasGap = ({ counted, expected }: Progress): boolean => counted < expected;
+
+export const scoringHasStarted = (contest: Contest): boolean => contestProgress(contest).stored > 0;
+
+/** There is something to rank, and no score is missing. */
+export const isComplete = (contest: Contest): boolean =>
+  contest.teams.length > 0 && contest.categories.length > 0 && !hasGap(contestProgress(contest));
+
+/** Rounded down, so that it reads 100 only with no gap. */
+export function percentComplete(contest: Contest): number {
+  const { counted, expected } = contestProgress(contest);
+  if (expected === 0) return isComplete(contest) ? 100 : 0;
+  return Math.floor((counted * 100) / expected);
+}
+
+export function gapsOf(contest: Contest): Gap[] {
+  const { rules } = contest;
+  return contest.categories.flatMap(({ id: categoryId }) =>
+    contest.teams.flatMap(({ id: teamId }) => {
+      const entry = entryOf(contest, { categoryId, teamId });
+      return missingCards(entry, rules) > 0 ? [{ categoryId, teamId, cards: fittingCards(entry, rules).length }] : [];
+    }),
+  );
+}
+
+export function statusOf(contest: Contest): ContestStatus {
+  if (contest.finalized) return 'final';
+  const progress = contestProgress(contest);
+  if (progress.stored === 0) return 'setup';
+  return !hasGap(progress) && progress.verified === progress.keyed ? 'verified' : 'scoring';
+}
+
+export const STATUS_LABELS: Record<ContestStatus, string> = {
+  setup: 'Setup',
+  scoring: 'Scoring',
+  verified: 'Verified',
+  final: 'Final',
+};

@@ -1,0 +1,16 @@
+/** A request that the app turns down, worded for the user. Nothing has changed when one is thrown. */
+export class Refusal extends Error {
+  constructor(
+    readonly title: string,
+    readonly reason: string,
+  ) {
+    super(`${title}. ${reason}`);
+  }
+}
+
+/** A refusal that a subscription would lift. */
+export class SubscriptionNeeded extends Refusal {}
+
+export const unreadableFile = (reason: string) => new Refusal("This file can't be read", reason);
+
+export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));

@@ -1,0 +1,35 @@
+import { cardFits, storedEntries, withEntries } from './entries';
+import { judgeOf } from './lookup';
+import { scoresAlike } from './rules';
+import type { Card, Contest, Entry, RuleSet, Ruling } from './types';
+
+/** Where an entry has more cards than the rules take, the highest seats' cards are set aside. */
+function refitCards(contest: Contest, cards: readonly Card[], rules: RuleSet): Card[] {
+  const seatOf = (card: Card) => judgeOf(contest, card.judgeId).seat;
+  const surplus = cards
+    .filter((card) => cardFits({ ...card, surplus: false }, rules))
+    .sort((a, b) => seatOf(a) - seatOf(b))
+    .slice(rules.judgesPerEntry);
+  return cards.map((card) => (card.surplus === surplus.includes(card) ? card : { ...card, surplus: !card.surplus }));
+}
+
+/** A penalty on every criterion stays one, and a penalty on a criterion that is gone goes with it. */
+function refitRuling(ruling: Ruling | null, before: RuleSet, after: RuleSet): Ruling | null {
+  if (ruling?.kind !== 'penalty') return ruling;
+  const onAll = before.criteria.every(({ key }) => ruling.criteria.includes(key));
+  const criteria = after.criteria.map(({ key }) => key).filter((key) => onAll || ruling.criteria.includes(key));
+  if (criteria.join() === ruling.criteria.join()) return ruling;
+  return criteria.length > 0 ? { kind: 'penalty', criteria } : null;
+}
+
+/** No card is lost: those that no longer fit stop counting, and count again if the rules change back. */
+export function changeRules(contest: Contest, rules: RuleSet): Contest {
+  if (scoresAlike(contest.rules, rules)) return { ...contest, rules };
+  const refit = (entry: Entry): Entry => ({
+    ...entry,
+    cards: refitCards(contest, entry.cards, rules),
+    ruling: refitRuling(entry.ruling, contest.rules, rules),
+  });
+  const refitted = storedEntries(contest).map((placed) => ({ ...placed, entry: refit(placed.entry) }));
+  return withEntries({ ...contest, rules }, refitted);
+}
