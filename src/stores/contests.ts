@@ -1,0 +1,54 @@
+import { checkChange } from '../contest/access';
+import { withHistory } from '../contest/history';
+import { Refusal } from '../contest/refusal';
+import type { Contest, Edit, EditContext } from '../contest/types';
+import type { DirectoryTeam } from '../directory/types';
+import { repository } from '../services/deviceRepository';
+import { editContext } from '../services/editContext';
+import { accessTo, earnAllowance } from './access';
+import { commit, useOpenContest } from './commit';
+import { notify } from './prompts';
+
+export function openContest(id: string): Contest {
+  const contest = repository.readContest(id);
+  if (!contest) throw new Refusal("This contest can't be opened", 'It is no longer on this device.');
+  useOpenContest.setState({ contest });
+  return contest;
+}
+
+export function currentContest(): Contest {
+  const { contest } = useOpenContest.getState();
+  if (!contest) throw new Error('No contest is open.');
+  return contest;
+}
+
+/** Stores a new contest and opens it. `directory` is stored in the same step. */
+export function createContest(make: (context: EditContext) => Contest, directory?: readonly DirectoryTeam[]): void {
+  const contest = make(editContext());
+  checkChange(null, contest, accessTo(contest.id));
+  commit({ contest: { before: null, after: contest }, directory });
+  useOpenContest.setState({ contest });
+}
+
+function store(before: Contest, edited: Contest, directory?: readonly DirectoryTeam[]): void {
+  commit({ contest: { before, after: withHistory(before, edited, editContext().now) }, directory });
+}
+
+/** Checks, logs, stores and publishes an edit to the open contest, or throws with nothing changed. */
+export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
+  const before = currentContest();
+  const edited = edit(before, editContext());
+  const access = accessTo(before.id);
+  checkChange(before, edited, access);
+  earnAllowance(before, edited, access);
+  store(before, edited, directory);
+}
+
+/** The same, with an Undo snackbar that lasts until the next change. */
+export function editContestWithUndo(message: string, edit: Edit): void {
+  const before = currentContest();
+  editContest(edit);
+  const after = currentContest();
+  // Undo skips the gate: a lapsed subscription must not keep a removed team's cards away.
+  notify({ message, action: { label: 'Undo', run: () => store(after, before) } });
+}
