@@ -1,0 +1,55 @@
+import { readFile } from 'node:fs/promises';
+
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+import { writeContestFile } from '../../src/contest/file/write';
+import type { Contest } from '../../src/contest/types';
+
+export { expect };
+
+/** Starts on the home screen of an empty app, and fails on any uncaught error. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await page.goto('/');
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+// Screens beneath the one in front stay in the document, so text is looked for only where it shows.
+export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const dialog = (page: Page) => page.getByRole('dialog');
+
+export const openTab = (page: Page, tab: string) => page.getByTestId(`tab-${tab}`).click();
+
+export async function chooseFile(page: Page, control: Locator, contents: string | Uint8Array, name = 'file.json') {
+  const chooser = page.waitForEvent('filechooser');
+  await control.click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+}
+
+export async function download(page: Page, action: () => Promise<unknown>) {
+  const started = page.waitForEvent('download');
+  await action();
+  const file = await started;
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+/** From the home screen to the contest's hub. */
+export async function importContest(page: Page, contest: Contest) {
+  await chooseFile(page, page.getByTestId('import-contest'), writeContestFile(contest));
+  await expect(page.getByTestId('tab-results')).toBeVisible();
+}
+
+/** Restarts the app and opens a contest from the list. */
+export async function reopen(page: Page, name = 'Spring Smoke') {
+  await page.reload();
+  await text(page, name).first().click();
+  await expect(page.getByTestId('tab-results')).toBeVisible();
+}

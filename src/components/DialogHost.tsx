@@ -1,0 +1,44 @@
+import { ScrollView, View } from 'react-native';
+
+import { usePrompts } from '../stores/prompts';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** Shows the oldest question put by `ask`, `confirm` or `inform`. */
+export function DialogHost() {
+  const question = usePrompts(({ questions }) => questions[0]);
+  if (!question) return null;
+  const { title, message, choices, dismissLabel = 'Cancel', settle } = question;
+  const dismiss = () => settle(undefined);
+  return (
+    <Overlay label={title} onDismiss={dismiss}>
+      <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-12">
+        <Card className="max-h-full w-full max-w-[400px]">
+          <ScrollView contentContainerClassName="gap-2 p-2">
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            {message && (
+              <Text variant="prose" color="muted">
+                {message}
+              </Text>
+            )}
+            <View className="mt-4 gap-2">
+              {choices.map(({ label, answer, tone }, index) => (
+                <Button
+                  key={index}
+                  label={label}
+                  tone={tone ?? (index === 0 ? 'primary' : 'tonal')}
+                  onPress={() => settle(answer)}
+                />
+              ))}
+              <Button label={dismissLabel} tone={choices.length > 0 ? 'plain' : 'primary'} onPress={dismiss} />
+            </View>
+          </ScrollView>
+        </Card>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+import { Note } from './Note';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  readonly label: string;
+  readonly hint?: string;
+  readonly error?: string;
+  readonly ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hint, error, className = '', ...input }: FieldProps) {
+  const { colors, scheme } = useTheme();
+  const border = error ? 'border-error' : 'border-hairline focus:border-ink';
+  return (
+    <View className={`gap-1 ${className}`}>
+      <Text aria-hidden variant="label" color="muted" className="px-1">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.faint}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`rounded-input border bg-raised px-4 py-3 font-regular text-input text-ink web:outline-none ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+        {...input}
+      />
+      {error ? <Note tone="error">{error}</Note> : hint ? <Note>{hint}</Note> : null}
+    </View>
+  );
+}

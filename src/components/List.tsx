@@ -1,0 +1,24 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+const PADDED = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 };
+
+const Gap = () => <View className="h-2" />;
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** Without padding or gaps, for flat rows. */
+  readonly flush?: boolean;
+}
+
+/** For anything that grows with the contest or the directory: only the rows in sight are drawn. */
+export function List<Item>({ flush = false, ...props }: ListProps<Item>) {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={flush ? undefined : PADDED}
+      ItemSeparatorComponent={flush ? undefined : Gap}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { SubscriptionNeeded } from '../contest/refusal';
+import { reportFailure } from '../stores/failures';
+
+/** Runs an action, and says whether it went through. An async action's failure is shown when it comes. */
+export type Attempt = (action: () => unknown) => boolean;
+
+/** Wraps what a control does, so that a refusal or a failed write is always shown. */
+export function useAttempt(): Attempt {
+  const navigation = useNavigation();
+  return useCallback(
+    (action) => {
+      const show = (error: unknown) => {
+        if (error instanceof SubscriptionNeeded) navigation.navigate('Paywall', { reason: error.message });
+        else void reportFailure(error);
+      };
+      try {
+        const outcome = action();
+        if (outcome instanceof Promise) outcome.catch(show);
+        return true;
+      } catch (error) {
+        show(error);
+        return false;
+      }
+    },
+    [navigation],
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useWindowClass } from '../hooks/useWindowClass';
+import { CategoriesTab } from '../screens/categories/CategoriesTab';
+import { HubFrame } from '../screens/hub/HubFrame';
+import { JudgesTab } from '../screens/judges/JudgesTab';
+import { ResultsTab } from '../screens/results/ResultsTab';
+import { ScoringTab } from '../screens/scoring/ScoringTab';
+import { TeamsTab } from '../screens/teams/TeamsTab';
+import { HubTabBar } from './HubTabBar';
+import type { HubRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<HubRoutes>();
+
+export function HubTabs() {
+  const { hasRail } = useWindowClass();
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      layout={({ state, children }) => <HubFrame tab={state.routeNames[state.index] ?? 'Teams'}>{children}</HubFrame>}
+      tabBar={(props) => <HubTabBar {...props} isRail={hasRail} />}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Teams" component={TeamsTab} />
+      <Tabs.Screen name="Judges" component={JudgesTab} />
+      <Tabs.Screen name="Categories" component={CategoriesTab} />
+      <Tabs.Screen name="Scoring" component={ScoringTab} />
+      <Tabs.Screen name="Results" component={ResultsTab} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,71 @@
+export type HelpTopic =
+  | 'contests'
+  | 'teams'
+  | 'judges'
+  | 'categories'
+  | 'rules'
+  | 'scoring'
+  | 'corrections'
+  | 'verifying'
+  | 'results'
+  | 'reports'
+  | 'directory'
+  | 'sharing'
+  | 'settings'
+  | 'subscription';
+
+interface BoxParams {
+  categoryId: string;
+  teamId: string;
+}
+
+export type HubRoutes = {
+  Teams: undefined;
+  Judges: undefined;
+  Categories: undefined;
+  Scoring: undefined;
+  Results: undefined;
+};
+
+/** The hub, and every screen reached from it, shows the open contest. */
+export type StackRoutes = {
+  // Contests and setup
+  Home: undefined;
+  NewContest: undefined;
+  Hub: { screen: keyof HubRoutes } | undefined;
+  /** The open contest's rules, or a saved rule set's. */
+  Rules: { ruleSetId: string } | undefined;
+
+  // Teams and the directory
+  Directory: undefined;
+
+  // Score entry
+  /** Without params it continues where scoring stands. With a judge, it opens that card, saved or not. */
+  ScoreEntry: { categoryId: string; teamId?: string; judgeId?: string } | undefined;
+
+  // Checking and correcting
+  Box: BoxParams;
+  Verify: undefined;
+
+  // Results and reports
+  ContestKit: undefined;
+
+  // Settings, subscription and help
+  Settings: undefined;
+  Paywall: { reason: string } | undefined;
+  Help: { topic: HelpTopic } | undefined;
+};
+
+/** A screen's props, where it takes params. */
+export interface RouteProps<Name extends keyof StackRoutes> {
+  readonly route: { readonly params?: StackRoutes[Name] } & (undefined extends StackRoutes[Name]
+    ? unknown
+    : { readonly params: StackRoutes[Name] });
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation learns the routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function RulesScreen() {
+  return <Screen title="Rules" help="rules" />;
+}
