@@ -27,5 +27,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },
-  webServer: { command: `npx tsx scripts/serve.ts --port ${port}`, url: baseURL },
+  webServer: { command: `npx tsx scripts/cli.ts serve --port ${port}`, url: baseURL },
 });

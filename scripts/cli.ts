@@ -1,0 +1,31 @@
+import { messageOf } from '../src/contest/refusal';
+import type { Command } from './command';
+
+const USAGE = `Usage:
+  bbq-contest-scoring [--port N]                            Serve the app on this computer
+  bbq-contest-scoring tally FILE [--json] [--reports DIR]   Print a contest file's standings
+  bbq-contest-scoring read-teams FILE                       Print the teams in a team list`;
+
+// Loaded on demand, so that no command pays for another's libraries.
+const COMMANDS = new Map<string, () => Promise<Command>>([
+  ['serve', async () => (await import('./serve')).serve],
+  ['tally', async () => (await import('./tally')).tally],
+]);
+
+async function main(words: string[]): Promise<void> {
+  if (words.includes('--help') || words.includes('-h')) return console.log(USAGE);
+  const [name = 'serve', ...args] = words[0]?.startsWith('-') ? ['serve', ...words] : words;
+  const load = COMMANDS.get(name);
+  if (!load) throw new Error(`There is no command "${name}".\n${USAGE}`);
+  const command = await load();
+  await command(args);
+}
+
+// `npm run` moves to the project's folder, but a path is meant from where it was typed.
+const { INIT_CWD, npm_package_name: runningPackage } = process.env;
+if (INIT_CWD && runningPackage === 'bbq-contest-scoring') process.chdir(INIT_CWD);
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,13 @@
+import { parseArgs } from 'node:util';
+
+import { readContestFile } from '../src/contest/file/read';
+import { CONTEST_FILE_LIMIT } from '../src/contest/limits';
+import { type Command, printJson, readInput } from './command';
+import { standingsAsData, standingsAsText } from './standingsOutput';
+
+export const tally: Command = (args) => {
+  const { values, positionals } = parseArgs({ args, allowPositionals: true, options: { json: { type: 'boolean' } } });
+  const contest = readContestFile(readInput(positionals, CONTEST_FILE_LIMIT));
+  if (values.json) printJson(standingsAsData(contest));
+  else console.log(standingsAsText(contest));
+};
