@@ -9,3 +9,6 @@ export interface DirectoryTeam extends TeamDetails {
   /** The ids of duplicates that were merged into this team, which contests may still link to. */
   readonly formerIds: readonly string[];
 }
+
+/** In no particular order. */
+export type Directory = readonly DirectoryTeam[];

@@ -1,0 +1,23 @@
+import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+const countryOf = (region: string) => (isSupportedCountry(region) ? region : undefined);
+
+/** Only where E.164 would hold all that was typed: it has no room for an extension or a second number. */
+function parse(typed: string, region: string) {
+  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: countryOf(region), extract: false });
+  return phone?.isPossible() && !phone.ext ? phone : undefined;
+}
+
+export const isPhoneNumber = (typed: string, region: string): boolean => parse(typed, region) !== undefined;
+
+/** E.164 where it parses, and otherwise as typed. */
+export const storedPhone = (typed: string, region: string): string => parse(typed, region)?.number ?? typed.trim();
+
+/** As people in the region write it. `storedPhone` turns it back. */
+export function formatPhone(stored: string, region: string): string {
+  const phone = parse(stored, region);
+  if (!phone) return stored;
+  const country = countryOf(region);
+  const isLocal = country && getCountryCallingCode(country) === phone.countryCallingCode;
+  return isLocal ? phone.formatNational() : phone.formatInternational();
+}
