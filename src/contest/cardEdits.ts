@@ -24,6 +24,11 @@ export interface Obstacle {
   readonly refusal: Refusal;
 }
 
+export function oneTooMany(contest: Contest, ref: EntryRef): Obstacle {
+  const reason = `${describeBox(contest, ref)} already has cards from ${countOf(contest.rules.judgesPerEntry, 'judge')}.`;
+  return { kind: 'entryFull', refusal: new Refusal('One card too many', reason) };
+}
+
 /** What stops a further card from going to this place, if anything does. */
 export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
   const { rules } = contest;
@@ -37,11 +42,7 @@ export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
     const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${judges} per entry.`);
     return { kind: 'seatBeyondRules', refusal };
   }
-  if (fittingCards(entryOf(contest, ref), rules).length >= rules.judgesPerEntry) {
-    const refusal = new Refusal('One card too many', `${describeBox(contest, ref)} already has cards from ${judges}.`);
-    return { kind: 'entryFull', refusal };
-  }
-  return null;
+  return fittingCards(entryOf(contest, ref), rules).length >= rules.judgesPerEntry ? oneTooMany(contest, ref) : null;
 }
 
 /** The only way that a card joins an entry. */
@@ -82,7 +83,7 @@ export function reviseCard(contest: Contest, revised: KeyedCard, context: EditCo
   }));
   // A card that did not count before may now be one too many.
   if (fittingCards(entryOf(next, revised), contest.rules).length > contest.rules.judgesPerEntry) {
-    throw new Refusal('One card too many', `${describeBox(contest, revised)} already has all of its cards.`);
+    throw oneTooMany(contest, revised).refusal;
   }
   return next;
 }

@@ -7,6 +7,10 @@ export interface PlacedEntry extends EntryRef {
   readonly entry: Entry;
 }
 
+export const isSameBox = (a: EntryRef, b: EntryRef): boolean => a.categoryId === b.categoryId && a.teamId === b.teamId;
+
+export const isSameCard = (a: CardRef, b: CardRef): boolean => isSameBox(a, b) && a.judgeId === b.judgeId;
+
 export const entryOf = (contest: Contest, { categoryId, teamId }: EntryRef): Entry =>
   contest.entries.get(categoryId)?.get(teamId) ?? BLANK_ENTRY;
 

@@ -1,5 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 
 export function ScoringTab() {
-  return <Page />;
+  const navigation = useNavigation();
+  return (
+    <Page>
+      <Button testID="continue-scoring" label="Continue scoring" onPress={() => navigation.navigate('ScoreEntry')} />
+      <Button tone="tonal" label="Verify cards" onPress={() => navigation.navigate('Verify')} />
+    </Page>
+  );
 }

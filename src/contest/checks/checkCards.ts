@@ -1,0 +1,87 @@
+import { type KeyedCard, obstacleTo, oneTooMany } from '../cardEdits';
+import {
+  describeBox,
+  entryOf,
+  fittingCards,
+  isNoTurnIn,
+  isSameBox,
+  isSameCard,
+  tableOfEntry,
+  valuesFit,
+} from '../entries';
+import { judgeOf, teamOf } from '../lookup';
+import type { CardRef, Contest } from '../types';
+import { type Finding, finding, gravestFirst } from './finding';
+import { oddScores } from './oddScores';
+import { boxPapers } from './papers';
+import { twinBox, twinSlip } from './twins';
+
+export interface CheckOptions {
+  /** Saved cards that were opened on purpose, and so are no duplicates. */
+  readonly revising?: readonly CardRef[];
+  /** The wheel was tapped after the sheet's last value. */
+  readonly surplusTap?: boolean;
+}
+
+const isBegun = ({ values }: KeyedCard) => Object.keys(values).length > 0;
+
+/** `ahead` is the sheet's other new cards that would be saved first. */
+function placeFindings(contest: Contest, card: KeyedCard, ahead: readonly KeyedCard[]): Finding[] {
+  const { rules } = contest;
+  const aheadOnBox = ahead.filter((other) => isSameBox(other, card) && isBegun(other));
+  const isFull = fittingCards(entryOf(contest, card), rules).length + aheadOnBox.length >= rules.judgesPerEntry;
+  const obstacle = obstacleTo(contest, card) ?? (isFull && isBegun(card) ? oneTooMany(contest, card) : null);
+  if (obstacle) return [{ ...finding(obstacle.kind, card, obstacle.refusal.reason), title: obstacle.refusal.title }];
+
+  const { table } = judgeOf(contest, card.judgeId);
+  const tiedTo = tableOfEntry(contest, card) ?? table;
+  if (tiedTo === table) return [];
+  const message = `${describeBox(contest, card)} has cards from table ${tiedTo}, and this one is from table ${table}.`;
+  return [{ ...finding('otherTable', card, message), title: 'Card from another table' }];
+}
+
+function skippedCards(contest: Contest, cards: readonly KeyedCard[], isSlip: boolean): Finding[] {
+  const passedOver = cards.slice(0, Math.max(0, cards.map(isBegun).lastIndexOf(true)));
+  return passedOver
+    .filter(({ values }) => !valuesFit(values, contest.rules))
+    .map((card) => {
+      const state = isBegun(card) ? 'is not finished' : 'was skipped';
+      return isSlip
+        ? finding('skippedBox', card, `Box ${teamOf(contest, card.teamId).turnInNumber} ${state}.`)
+        : finding('skippedSeat', card, `Seat ${judgeOf(contest, card.judgeId).seat} ${state}.`);
+    });
+}
+
+function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCard[]): Finding[] {
+  if (isNoTurnIn(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
+  const box = boxPapers(contest, card, begun);
+  const isLastOfBox = card === box.at(-1);
+  return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, box) : [])];
+}
+
+/**
+ * Everything that is wrong or doubtful about a sheet, gravest first. `cards` are its unsaved cards in the order that
+ * they are keyed, part-filled and blank ones included. The cost follows the sheet's size, not the contest's.
+ */
+export function checkCards(contest: Contest, cards: readonly KeyedCard[], options: CheckOptions = {}): Finding[] {
+  const { revising = [], surplusTap = false } = options;
+  const last = cards.at(-1);
+  if (!last) return [];
+  const isSlip = cards.some((card) => !isSameBox(card, last));
+  const fresh = cards.filter((card) => !revising.some((ref) => isSameCard(ref, card)));
+  const begun = cards.filter(isBegun);
+  const isFinished = cards.every(({ values }) => valuesFit(values, contest.rules));
+  const namingBox = (found: Finding) =>
+    isSlip ? { ...found, message: `Box ${teamOf(contest, found.teamId).turnInNumber}: ${found.message}` } : found;
+
+  return [
+    ...fresh.flatMap((card, index) => placeFindings(contest, card, fresh.slice(0, index))),
+    ...(surplusTap ? [finding('surplusTap', last, 'One tap too many. The values may have shifted.')] : []),
+    ...skippedCards(contest, cards, isSlip),
+    // The card just keyed comes first, since there is room to show only one warning.
+    ...[...begun].reverse().flatMap((card) => boxWarnings(contest, card, begun).map(namingBox)),
+    ...(isSlip && isFinished ? twinSlip(contest, last, cards) : []),
+  ]
+    .filter((found) => !entryOf(contest, found).checked.includes(found.key))
+    .sort(gravestFirst);
+}

@@ -1,0 +1,88 @@
+import type { KeyedCard } from '../cardEdits';
+import { keyedCards, valuesFit } from '../entries';
+import { judgeOf, teamOf } from '../lookup';
+import { remember } from '../remember';
+import type { Card, Contest, Entry, Judge, RuleSet } from '../types';
+import { type Finding, finding } from './finding';
+import { boxPapers, slipTeams } from './papers';
+
+// Honest sheets often match when they are short or nearly all nines. Long and varied ones hardly ever do.
+const FEWEST_SCORES = 12;
+const LEAST_VARIETY = 1 / 4;
+
+type Scored = Pick<Card, 'judgeId' | 'values'>;
+
+const scoresOf = (cards: readonly Scored[], { criteria }: RuleSet) =>
+  cards.flatMap(({ values }) => criteria.map(({ key }) => values[key]));
+
+/** A sheet's scores as text, where they are complete and varied enough for a match to mean something. */
+function fingerprint(cards: readonly Scored[], rules: RuleSet): string | undefined {
+  const scores = scoresOf(cards, rules);
+  if (scores.length < FEWEST_SCORES || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;
+  const commonest = Math.max(...[...new Set(scores)].map((value) => scores.filter((each) => each === value).length));
+  return scores.length - commonest >= scores.length * LEAST_VARIETY ? scores.join() : undefined;
+}
+
+function boxFingerprint(contest: Contest, cards: readonly Scored[]): string | undefined {
+  if (cards.length < contest.rules.judgesPerEntry) return undefined;
+  const seatOf = ({ judgeId }: Scored) => judgeOf(contest, judgeId).seat;
+  const inSeatOrder = [...cards].sort((a, b) => seatOf(a) - seatOf(b));
+  return fingerprint(inSeatOrder, contest.rules);
+}
+
+const cachesFor = remember((_rules: RuleSet) => remember((_judges: readonly Judge[]) => new WeakMap<Entry, string>()));
+
+/** Cached by entry, so that a Save leaves only its own box to be read again. */
+function savedFingerprint(contest: Contest, entry: Entry): string {
+  const cache = cachesFor(contest.rules)(contest.judges);
+  const print = cache.get(entry) ?? boxFingerprint(contest, keyedCards(entry, contest.rules)) ?? '';
+  cache.set(entry, print);
+  return print;
+}
+
+const teamsByFingerprint = remember((contest: Contest) =>
+  remember((byTeam: ReadonlyMap<string, Entry>) => {
+    const teams = new Map<string, string[]>();
+    byTeam.forEach((entry, teamId) => {
+      const print = savedFingerprint(contest, entry);
+      // Two are enough to name a twin for any box.
+      if (print) teams.set(print, [...(teams.get(print) ?? []).slice(0, 1), teamId]);
+    });
+    return teams;
+  }),
+);
+
+/** One box's paper keyed again under another box. */
+export function twinBox(contest: Contest, box: readonly KeyedCard[]): Finding[] {
+  const [first] = box;
+  const byTeam = first && contest.entries.get(first.categoryId);
+  const print = boxFingerprint(contest, box);
+  if (!byTeam || !print) return [];
+  const { categoryId, teamId } = first;
+  const twin = teamsByFingerprint(contest)(byTeam)
+    .get(print)
+    ?.find((id) => id !== teamId);
+  if (!twin) return [];
+  const message = `Same scores as box ${teamOf(contest, twin).turnInNumber}. Keyed twice?`;
+  return [finding('twinSheet', { categoryId, teamId }, message, print)];
+}
+
+/** One judge's slip keyed again under another seat. It is reported on `card`, one of the slip's. */
+export function twinSlip(contest: Contest, card: KeyedCard, unsaved: readonly KeyedCard[] = []): Finding[] {
+  const { categoryId, judgeId } = card;
+  const unsavedTeams = unsaved.filter((each) => each.judgeId === judgeId).map(({ teamId }) => teamId);
+  const teams = [...new Set([...slipTeams(contest, categoryId, judgeId), ...unsavedTeams])].sort();
+  const papers = teams.flatMap((teamId) => boxPapers(contest, { categoryId, teamId }, unsaved));
+  const slipOf = (id: string) => papers.filter((paper) => paper.judgeId === id);
+  const print = fingerprint(slipOf(judgeId), contest.rules);
+  if (!print) return [];
+  const twin = boxPapers(contest, card).find(
+    (other) =>
+      other.judgeId !== judgeId &&
+      slipTeams(contest, categoryId, other.judgeId).length === teams.length &&
+      scoresOf(slipOf(other.judgeId), contest.rules).join() === print,
+  );
+  if (!twin) return [];
+  const [seat, twinSeat] = [judgeId, twin.judgeId].map((id) => judgeOf(contest, id).seat);
+  return [finding('twinSheet', card, `Seat ${seat}'s slip is the same as seat ${twinSeat}'s. Keyed twice?`, print)];
+}
