@@ -1,0 +1,67 @@
+import type { GestureResponderEvent } from 'react-native';
+
+import { useSettings } from '../../stores/settings';
+import { criterionColor } from '../../theme/palette';
+import { useTheme } from '../../theme/useTheme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { Marker } from './useMarker';
+
+/** A share of the wheel's width. */
+const HUB = 0.47;
+
+export interface Prompt {
+  /** Differs for each awaited value, so that a turn is never carried over to the next. */
+  readonly id: string;
+  readonly label: string;
+  /** The criterion's place in the rules, which gives it its colour. */
+  readonly position: number;
+}
+
+interface HubProps {
+  readonly wheelSize: number;
+  readonly prompt: Prompt | null;
+  readonly restLabel: string;
+  readonly marker: Marker;
+  readonly onPress: (event?: GestureResponderEvent) => void;
+}
+
+function hintFor({ value, refused }: Marker): string {
+  if (refused) return `${refused} is not allowed`;
+  return value === undefined ? 'Turn or tap' : 'Tap to confirm';
+}
+
+export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps) {
+  const { scheme, colors } = useTheme();
+  const largeDigits = useSettings((settings) => settings.largeDigits);
+  const size = wheelSize * HUB;
+  const inset = (wheelSize - size) / 2;
+  const color = prompt ? criterionColor(scheme, prompt.position) : colors.outline;
+  const fontSize = size * (largeDigits ? 0.42 : 0.36);
+  return (
+    <Touchable
+      testID="wheel-confirm"
+      onPress={onPress}
+      className="absolute items-center justify-center rounded-full border-2 bg-raised px-2"
+      style={{ left: inset, top: inset, width: size, height: size, borderColor: color }}
+    >
+      {prompt ? (
+        <>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color, maxWidth: size * 0.78 }}>
+            {prompt.label}
+          </Text>
+          <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+            {marker.value ?? (marker.digits || '–')}
+          </Text>
+          <Text variant="caption" color={marker.refused ? 'warning' : 'muted'} allowFontScaling={false}>
+            {hintFor(marker)}
+          </Text>
+        </>
+      ) : (
+        <Text variant="label" color="muted" maxFontSizeMultiplier={1.2} className="text-center">
+          {restLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

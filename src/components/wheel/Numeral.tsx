@@ -1,0 +1,46 @@
+import type { GestureResponderEvent } from 'react-native';
+
+import { useSettings } from '../../stores/settings';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { angleOf, type Dial, pointAt } from './dial';
+
+/** Shares of the wheel's width. */
+const RING = 0.365;
+const WIDEST = 0.22;
+
+interface NumeralProps {
+  readonly dial: Dial;
+  readonly wheelSize: number;
+  readonly index: number;
+  readonly value: number;
+  readonly marked: boolean;
+  readonly onPress: (event?: GestureResponderEvent) => void;
+}
+
+export function Numeral({ dial, wheelSize, index, value, marked, onPress }: NumeralProps) {
+  const largeDigits = useSettings((settings) => settings.largeDigits);
+  const spacing = 2 * RING * Math.sin((dial.step * Math.PI) / 360);
+  const size = wheelSize * Math.min(WIDEST, spacing);
+  const { x, y } = pointAt(dial, angleOf(dial, index), wheelSize * RING);
+  const inset = (wheelSize - size) / 2;
+  const fontSize = size * Math.min(largeDigits ? 0.72 : 0.5, 1.3 / String(value).length);
+  return (
+    <Touchable
+      testID={`wheel-value-${value}`}
+      tabIndex={-1}
+      onPress={onPress}
+      className={`absolute items-center justify-center rounded-full ${marked ? 'bg-action' : 'bg-transparent'}`}
+      style={{ left: inset + x, top: inset + y, width: size, height: size }}
+    >
+      <Text
+        variant="headline"
+        color={marked ? 'onAction' : 'ink'}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {value}
+      </Text>
+    </Touchable>
+  );
+}
