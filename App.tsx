@@ -13,6 +13,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from './src/components/DialogHost';
 import { RootStack } from './src/navigation/RootStack';
+import { watchSubscription } from './src/stores/subscription';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, ...MaterialIcons.font };
@@ -24,6 +25,7 @@ export function App() {
   // The system's font is better than no app on contest day.
   const ready = fontsLoaded || fontError !== null;
 
+  useEffect(watchSubscription, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

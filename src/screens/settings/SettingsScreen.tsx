@@ -1,5 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { type Option, Segmented } from '../../components/Segmented';
+import { ToggleRow } from '../../components/ToggleRow';
+import { useAttempt } from '../../hooks/useAttempt';
+import { changeSettings, type Settings, useSettings } from '../../stores/settings';
+import { useSubscription } from '../../stores/subscription';
+import { describeSubscription } from '../subscription/subscriptionWording';
+
+const DIRECTIONS: Option<Settings['wheelDirection']>[] = [
+  { value: 'clockwise', label: 'Clockwise' },
+  { value: 'counterclockwise', label: 'Counterclockwise' },
+];
+
+const THEMES: Option<Settings['theme']>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
 
 export function SettingsScreen() {
-  return <Screen title="Settings" help="settings" />;
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const settings = useSettings();
+  const subscription = useSubscription();
+  const bind = <Name extends keyof Settings>(name: Name) => ({
+    value: settings[name],
+    onChange: (value: Settings[Name]) => attempt(() => changeSettings({ [name]: value })),
+  });
+  return (
+    <Screen title="Settings" help="settings">
+      <Section title="Wheel direction">
+        <Segmented label="Wheel direction" options={DIRECTIONS} {...bind('wheelDirection')} />
+      </Section>
+      <Section title="Score entry">
+        <ToggleRow icon="vibration" title="Haptics" detail="A tick for each step of the wheel" {...bind('haptics')} />
+        <ToggleRow icon="format-size" title="Large digits" detail="On the wheel and cards" {...bind('largeDigits')} />
+      </Section>
+      <Section title="Theme">
+        <Segmented label="Theme" options={THEMES} {...bind('theme')} />
+      </Section>
+      <Section title="Contests">
+        <Row
+          icon="workspace-premium"
+          title="Subscription"
+          detail={describeSubscription(subscription)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </Section>
+    </Screen>
+  );
 }

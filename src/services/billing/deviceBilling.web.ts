@@ -1,0 +1,1 @@
+export { testStore as billing } from './testStore';

@@ -1,0 +1,104 @@
+import * as Iap from 'expo-iap';
+
+import { type Entitlement, nextAnniversary, NO_ENTITLEMENT } from '../../contest/entitlement';
+import { messageOf } from '../../contest/refusal';
+import type { Billing, PurchaseOutcome } from './types';
+
+/** The same id in App Store Connect and in the Play Console. */
+const PRODUCT_ID = 'yearly';
+
+async function connect(): Promise<void> {
+  if (!(await Iap.initConnection())) throw new Error('The store is not available on this device.');
+}
+
+async function fetchProduct(): Promise<Iap.ProductSubscription> {
+  const [product] = (await Iap.fetchProducts({ skus: [PRODUCT_ID], type: 'subs' })) ?? [];
+  if (product?.type !== 'subs') throw new Error('The store did not send the subscription.');
+  return product;
+}
+
+/** A pending or suspended purchase grants nothing. */
+const isPaid = (purchase: Iap.Purchase): boolean =>
+  purchase.productId === PRODUCT_ID &&
+  purchase.purchaseState === 'purchased' &&
+  !('isSuspendedAndroid' in purchase && purchase.isSuspendedAndroid);
+
+function entitlementOf(purchase: Iap.Purchase): Entitlement {
+  const apple = 'expirationDateIOS' in purchase ? purchase : undefined;
+  const expiry = apple?.renewalInfoIOS?.gracePeriodExpirationDate ?? apple?.expirationDateIOS;
+  return {
+    active: true,
+    // Google gives only the date of the first purchase.
+    expiresAt: expiry ? new Date(expiry).toISOString() : nextAnniversary(purchase.transactionDate, Date.now()),
+    renews: apple?.renewalInfoIOS?.willAutoRenew ?? purchase.isAutoRenewing,
+  };
+}
+
+/** Google refunds a purchase that is not finished within three days. */
+async function finish(purchase: Iap.Purchase): Promise<void> {
+  if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
+  // What was paid for is granted either way, and the next check finishes it again.
+  await Iap.finishTransaction({ purchase }).catch(() => undefined);
+}
+
+async function currentEntitlement(): Promise<Entitlement> {
+  await connect();
+  const paid = (await Iap.getAvailablePurchases()).find(isPaid);
+  if (paid) {
+    await finish(paid);
+    return entitlementOf(paid);
+  }
+  // Offline, the stores list purchases from their caches, where an unseen renewal looks like a lapse.
+  // Asking for the product needs the network, so it tells the two apart.
+  await fetchProduct();
+  return NO_ENTITLEMENT;
+}
+
+function outcomeOfError(error: unknown): PurchaseOutcome {
+  const { code, message } = error as Partial<Iap.PurchaseError>;
+  if (code === Iap.ErrorCode.UserCancelled) return { kind: 'cancelled' };
+  if (code === Iap.ErrorCode.DeferredPayment || code === Iap.ErrorCode.Pending) return { kind: 'pending' };
+  if (code === Iap.ErrorCode.AlreadyOwned) return { kind: 'failed', reason: 'You already subscribe. Tap Restore.' };
+  return { kind: 'failed', reason: message ?? messageOf(error) };
+}
+
+/** The outcome arrives through the listeners, not from the request. */
+function requestPurchase(product: Iap.ProductSubscription): Promise<Iap.Purchase> {
+  const offerToken = product.subscriptionOffers?.[0]?.offerTokenAndroid;
+  const google = { skus: [PRODUCT_ID], subscriptionOffers: offerToken ? [{ sku: PRODUCT_ID, offerToken }] : [] };
+  let listeners: { remove(): void }[] = [];
+  return new Promise<Iap.Purchase>((resolve, reject) => {
+    listeners = [Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject)];
+    Iap.requestPurchase({ type: 'subs', request: { apple: { sku: PRODUCT_ID }, google } }).catch(reject);
+  }).finally(() => listeners.forEach((listener) => listener.remove()));
+}
+
+/** The App Store or Google Play. */
+export const phoneStore: Billing = {
+  currentEntitlement,
+  async getOffer() {
+    await connect();
+    return { price: (await fetchProduct()).displayPrice, period: 'year' };
+  },
+  async purchase() {
+    try {
+      await connect();
+      const purchase = await requestPurchase(await fetchProduct());
+      return isPaid(purchase) ? { kind: 'purchased', entitlement: entitlementOf(purchase) } : { kind: 'pending' };
+    } catch (error) {
+      return outcomeOfError(error);
+    }
+  },
+  async restore() {
+    await connect();
+    await Iap.restorePurchases();
+    const entitlement = await currentEntitlement();
+    return entitlement.active ? entitlement : null;
+  },
+  onChange(listener) {
+    const updates = Iap.purchaseUpdatedListener((purchase) => {
+      if (isPaid(purchase)) void finish(purchase).then(listener);
+    });
+    return () => updates.remove();
+  },
+};
