@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
@@ -12,14 +12,26 @@ export interface FieldProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, className = '', ...input }: FieldProps) {
-  const { colors, scheme } = useTheme();
-  const border = error ? 'border-error' : 'border-hairline focus:border-ink';
+type FieldFrameProps = PropsWithChildren<Pick<FieldProps, 'label' | 'hint' | 'error' | 'className'>>;
+
+/** The label above an input, and its error or hint beneath. */
+export function FieldFrame({ label, hint, error, className = '', children }: FieldFrameProps) {
   return (
     <View className={`gap-1 ${className}`}>
       <Text aria-hidden variant="label" color="muted" className="px-1">
         {label}
       </Text>
+      {children}
+      {error ? <Note tone="error">{error}</Note> : hint ? <Note>{hint}</Note> : null}
+    </View>
+  );
+}
+
+export function Field({ label, hint, error, className, ...input }: FieldProps) {
+  const { colors, scheme } = useTheme();
+  const border = error ? 'border-error' : 'border-hairline focus:border-ink';
+  return (
+    <FieldFrame label={label} hint={hint} error={error} className={className}>
       <TextInput
         aria-label={label}
         keyboardAppearance={scheme}
@@ -29,7 +41,6 @@ export function Field({ label, hint, error, className = '', ...input }: FieldPro
         className={`rounded-input border bg-raised px-4 py-3 font-regular text-input text-ink web:outline-none ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
         {...input}
       />
-      {error ? <Note tone="error">{error}</Note> : hint ? <Note>{hint}</Note> : null}
-    </View>
+    </FieldFrame>
   );
 }

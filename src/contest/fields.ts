@@ -4,11 +4,23 @@ import { LIMITS } from './limits';
 
 export const idField = z.string().min(1, 'An id cannot be blank.');
 
-export const nameField = z
+export const optionalNameField = z
   .string()
   .trim()
-  .min(1, 'Enter a name.')
   .refine((name) => [...name].length <= LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`);
+
+export const nameField = optionalNameField.min(1, 'Enter a name.');
+
+export const wholeNumber = (min: number, max: number, subject: string) => {
+  const message = `${subject} must be a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+};
+
+/** Reads plain digits, with a decimal point or comma. Anything else is NaN, which every number schema refuses. */
+export const numberFrom = (typed: string): number =>
+  /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(typed.trim()) ? Number(typed.replace(',', '.')) : NaN;
+
+export const typedNumber = z.string().transform(numberFrom);
 
 export const dateField = z.iso.date('Enter a real date, as YYYY-MM-DD.');
 

@@ -2,13 +2,13 @@ import { newCard } from './cardEdits';
 import { BLANK_ENTRY, withEntries } from './entries';
 import { newContest } from './newContest';
 import { KANSAS_CITY } from './presets';
+import { BOXES_PER_TABLE } from './seating';
 import { BLANK_TEAM } from './teamDetails';
 import type { Contest, EditContext, RuleSet } from './types';
 
 const FIRST_WORDS =
   'Ember,Hickory,Mesquite,Low Country,Blue Smoke,Iron Pit,Pecan,Sweet Heat,Burnt End,Red Oak,Midnight'.split(',');
 const LAST_WORDS = ['Crew', 'Hogs', 'Smokers', 'Barbecue', 'Cooks', 'Pitmasters', 'Kitchen'];
-const BOXES_PER_TABLE = 6;
 
 export interface ContestRecipe {
   readonly name: string;

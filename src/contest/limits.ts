@@ -6,6 +6,7 @@ export const LIMITS = {
   categories: 20,
   criteria: 8,
   judgesPerEntry: 12,
+  tables: 999,
   cards: 100_000,
   value: 100,
   /** Keeps the largest possible overall total, in millionths, a safe integer. */

@@ -1,4 +1,9 @@
+import { z } from 'zod';
+
+import { dateField, nameField } from './fields';
 import type { Contest, EditContext, RuleSet } from './types';
+
+export const nameAndDateSchema = z.object({ name: nameField, date: dateField });
 
 export interface ContestBasics {
   readonly name: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { hasRepeats, idField, nameField } from './fields';
+import { hasRepeats, idField, nameField, wholeNumber } from './fields';
 import { limitMessage, LIMITS } from './limits';
 import { POINT, pointsOf } from './points';
 import { KANSAS_CITY } from './presets';
@@ -12,11 +12,6 @@ export const DRAW_STEP = 'random';
 
 // The first two would be taken for tie steps, and the last cannot be an object's key.
 const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
-
-const wholeNumber = (min: number, max: number, subject: string) => {
-  const message = `${subject} must be a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
-};
 
 const score = wholeNumber(0, LIMITS.value, 'A score');
 

@@ -7,6 +7,7 @@ import { ScoreEntryScreen } from '../screens/entry/ScoreEntryScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewContestScreen } from '../screens/home/NewContestScreen';
+import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -31,6 +32,7 @@ export function RootStack() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewContest" component={NewContestScreen} />
         <Stack.Screen name="Hub" component={HubTabs} />
+        <Stack.Screen name="Judge" component={JudgeScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
 
         {/* Teams and the directory */}

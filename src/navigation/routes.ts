@@ -33,6 +33,8 @@ export type StackRoutes = {
   Home: undefined;
   NewContest: undefined;
   Hub: { screen: keyof HubRoutes } | undefined;
+  /** A seated judge, or a new one for this seat or the next free one. */
+  Judge: { judgeId: string } | { table: number; seat: number } | undefined;
   /** The open contest's rules, or a saved rule set's. */
   Rules: { ruleSetId: string } | undefined;
 

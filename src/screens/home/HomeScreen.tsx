@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
+import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useImportContest } from '../../hooks/useImportContest';
 import { useContestList } from '../../stores/contestList';
-import { openContest } from '../../stores/contests';
+import { ContestRow } from './ContestRow';
+import { NoContests } from './NoContests';
 
 export function HomeScreen() {
   const navigation = useNavigation();
-  const attempt = useAttempt();
   const importContest = useImportContest();
   const { contests } = useContestList();
   return (
@@ -19,17 +20,35 @@ export function HomeScreen() {
       isRoot
       title="Contests"
       help="contests"
+      scroll={contests.length === 0}
       actions={
         <>
           <IconButton icon="groups" label="Team directory" onPress={() => navigation.navigate('Directory')} />
           <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
         </>
       }
-      footer={<Button tone="tonal" label="Import" testID="import-contest" onPress={importContest} />}
+      footer={
+        <>
+          <AdSlot />
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              tone="tonal"
+              icon="file-open"
+              label="Import"
+              testID="import-contest"
+              className="grow"
+              onPress={importContest}
+            />
+            <Button icon="add" label="New contest" className="grow" onPress={() => navigation.navigate('NewContest')} />
+          </View>
+        </>
+      }
     >
-      {contests.map(({ id, name }) => (
-        <Row key={id} title={name} onPress={() => attempt(() => openContest(id)) && navigation.navigate('Hub')} />
-      ))}
+      {contests.length === 0 ? (
+        <NoContests />
+      ) : (
+        <List data={contests} keyExtractor={({ id }) => id} renderItem={({ item }) => <ContestRow summary={item} />} />
+      )}
     </Screen>
   );
 }

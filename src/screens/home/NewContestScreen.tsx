@@ -1,5 +1,26 @@
-import { Screen } from '../../components/Screen';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { calendarDateOf } from '../../contest/calendarDate';
+import { newContest } from '../../contest/newContest';
+import { createContest } from '../../stores/contests';
+import { useDefaultRuleSet, useRuleSet } from '../../stores/ruleSets';
+import { ContestForm } from './ContestForm';
+import { RuleSetChoice } from './RuleSetChoice';
 
 export function NewContestScreen() {
-  return <Screen title="New contest" help="contests" />;
+  const navigation = useNavigation();
+  const [ruleSetId, setRuleSetId] = useState(useDefaultRuleSet().id);
+  const rules = useRuleSet(ruleSetId);
+  return (
+    <ContestForm
+      title="New contest"
+      submitLabel="Create contest"
+      initial={{ name: '', date: calendarDateOf(new Date()) }}
+      onSubmit={(values) => createContest((context) => newContest({ ...values, rules }, context))}
+      onDone={() => navigation.dispatch(StackActions.replace('Hub'))}
+    >
+      <RuleSetChoice chosen={rules} onChoose={setRuleSetId} />
+    </ContestForm>
+  );
 }

@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+
+import { button, dialog, expect, openTab } from './app';
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+export const seat = (page: Page, table: number, number: number) =>
+  button(page, new RegExp(`^Table ${table}, seat ${number},`));
+
+/** From the home screen to the new contest's Teams tab. */
+export async function createContest(page: Page, name = 'Spring Smoke', { ruleSet = '', date = '' } = {}) {
+  await button(page, 'New contest').click();
+  await field(page, 'Contest name').fill(name);
+  if (date) await field(page, 'Date').fill(date);
+  if (ruleSet) await page.getByRole('radio', { name: ruleSet }).click();
+  await button(page, 'Create contest').click();
+  await expect(page.getByTestId('tab-teams')).toBeVisible();
+}
+
+/** From anywhere in the hub, adds full tables of unnamed judges and stays on the Judges tab. */
+export async function addTables(page: Page, count = 1) {
+  await openTab(page, 'judges');
+  await button(page, 'Add tables').click();
+  const add = button(dialog(page), /^Add \d+ tables?$/);
+  const offered = Number((await add.textContent()).match(/\d+/)[0]);
+  const step = button(dialog(page), offered < count ? 'More tables' : 'Fewer tables');
+  for (let left = Math.abs(count - offered); left > 0; left--) await step.click();
+  await add.click();
+  await expect(dialog(page)).toBeHidden();
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  readonly label: string;
+  readonly value: number;
+  readonly min: number;
+  readonly max: number;
+  readonly onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, min, max, onChange }: StepperProps) {
+  const counted = label.toLowerCase();
+  return (
+    <View className="flex-row items-center justify-between gap-4">
+      <Text variant="title" className="shrink">
+        {label}
+      </Text>
+      <View className="flex-row items-center rounded-full bg-raised">
+        <IconButton
+          icon="remove"
+          label={`Fewer ${counted}`}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text aria-live="polite" variant="headline" className="min-w-12 text-center">
+          {value}
+        </Text>
+        <IconButton icon="add" label={`More ${counted}`} disabled={value >= max} onPress={() => onChange(value + 1)} />
+      </View>
+    </View>
+  );
+}

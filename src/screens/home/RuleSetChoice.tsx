@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton } from '../../components/IconButton';
+import { Note } from '../../components/Note';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { RULEBOOK_NOTICE } from '../../contest/presets';
+import { summariseRules } from '../../contest/ruleWording';
+import type { RuleSet } from '../../contest/types';
+import { useRuleSets } from '../../stores/ruleSets';
+
+interface RuleSetChoiceProps {
+  readonly chosen: RuleSet;
+  readonly onChoose: (ruleSetId: string) => void;
+}
+
+export function RuleSetChoice({ chosen, onChoose }: RuleSetChoiceProps) {
+  const navigation = useNavigation();
+  return (
+    <Section title="Rule set">
+      {useRuleSets().map((rules) => (
+        <Row
+          key={rules.id}
+          role="radio"
+          aria-checked={rules === chosen}
+          icon={rules === chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
+          color={rules === chosen ? 'ink' : 'muted'}
+          title={rules.name}
+          detail={summariseRules(rules)}
+          onPress={() => onChoose(rules.id)}
+          action={
+            <IconButton
+              icon="tune"
+              label={`Edit ${rules.name}`}
+              onPress={() => navigation.navigate('Rules', { ruleSetId: rules.id })}
+            />
+          }
+        />
+      ))}
+      {chosen.preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
+    </Section>
+  );
+}

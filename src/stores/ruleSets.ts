@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { KANSAS_CITY, PRESETS } from '../contest/presets';
+import { ruleSetSchema } from '../contest/rules';
+import type { RuleSet } from '../contest/types';
+import { repository } from '../services/deviceRepository';
+import { notify } from './prompts';
+import { useSettings } from './settings';
+
+const slot = repository.appSlot('ruleSets', z.array(ruleSetSchema) as z.ZodType<readonly RuleSet[]>);
+
+const withPresets = (saved: readonly RuleSet[]) => ({ saved, all: [...PRESETS, ...saved] });
+
+const useStoredRuleSets = create(() => withPresets(slot.read() ?? []));
+
+function store(saved: readonly RuleSet[]): void {
+  slot.write(saved);
+  useStoredRuleSets.setState(withPresets(saved));
+}
+
+const savedExcept = (id: string) => useStoredRuleSets.getState().saved.filter((rules) => rules.id !== id);
+
+/** The presets, then the saved rule sets by name. */
+export const useRuleSets = (): readonly RuleSet[] => useStoredRuleSets(({ all }) => all);
+
+/** Kansas City stands in for a rule set that has been deleted. */
+export const useRuleSet = (id: string): RuleSet => useRuleSets().find((rules) => rules.id === id) ?? KANSAS_CITY;
+
+export const useDefaultRuleSet = (): RuleSet => useRuleSet(useSettings(({ defaultRuleSetId }) => defaultRuleSetId));
+
+/** Adds a rule set, or replaces the one with its id. Contests keep their own copy, so none changes. */
+export function saveRuleSet(rules: RuleSet): void {
+  store([...savedExcept(rules.id), rules].sort((a, b) => a.name.localeCompare(b.name)));
+}
+
+export function deleteRuleSet(rules: RuleSet): void {
+  store(savedExcept(rules.id));
+  notify({ message: `${rules.name} deleted`, action: { label: 'Undo', run: () => saveRuleSet(rules) } });
+}
