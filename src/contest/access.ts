@@ -7,12 +7,12 @@ import type { Contest } from './types';
 
 export interface Access {
   readonly subscribed: boolean;
-  /** Scoring began on this device under a subscription, so the contest can always be finished. */
-  readonly begunSubscribed: boolean;
+  /** Where scoring began on this device under a subscription, the contest can always be finished with this many teams. */
+  readonly allowedTeams: number;
 }
 
-export const canScore = (contest: Contest, { subscribed, begunSubscribed }: Access): boolean =>
-  subscribed || begunSubscribed || contest.teams.length <= LIMITS.freeTeams;
+export const canScore = (contest: Contest, { subscribed, allowedTeams }: Access): boolean =>
+  subscribed || contest.teams.length <= Math.max(allowedTeams, LIMITS.freeTeams);
 
 function checkFinalLock(before: Contest, after: Contest): void {
   if (!before.finalized || !after.finalized) return;

@@ -6,15 +6,16 @@ import type { Contest } from '../contest/types';
 import { repository } from '../services/deviceRepository';
 import { isSubscribed } from './subscription';
 
-const allowanceOf = (contestId: string) => repository.contestSlot(contestId, 'begunSubscribed', z.literal(true));
+/** How many teams the contest had when it was last scored under a subscription. */
+const allowanceOf = (contestId: string) => repository.contestSlot(contestId, 'allowedTeams', z.int());
 
 export const accessTo = (contestId: string): Access => ({
   subscribed: isSubscribed(),
-  begunSubscribed: allowanceOf(contestId).read() ?? false,
+  allowedTeams: allowanceOf(contestId).read() ?? 0,
 });
 
-/** Scoring on this device under a subscription earns the right to finish the contest. */
-export function earnAllowance(before: Contest, after: Contest, { subscribed, begunSubscribed }: Access): void {
-  const scored = before.entries !== after.entries && scoringHasStarted(after);
-  if (scored && subscribed && !begunSubscribed) allowanceOf(after.id).write(true);
+/** Scoring on this device under a subscription earns the right to finish the contest with the teams that it has. */
+export function earnAllowance(contest: Contest, { subscribed, allowedTeams }: Access): void {
+  const teams = contest.teams.length;
+  if (subscribed && teams > allowedTeams && scoringHasStarted(contest)) allowanceOf(contest.id).write(teams);
 }

@@ -40,7 +40,7 @@ export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): v
   const edited = edit(before, editContext());
   const access = accessTo(before.id);
   checkChange(before, edited, access);
-  earnAllowance(before, edited, access);
+  earnAllowance(edited, access);
   store(before, edited, directory);
 }
 

@@ -1,0 +1,2 @@
+/** No other app can send a file to a web page. */
+export const watchIncomingFiles = (): (() => void) => () => undefined;
