@@ -1,5 +1,6 @@
 import { cardAt, describeBox, describeCard, entryOf, fittingCards, updateEntry, valuesFit } from './entries';
 import { judgeOf } from './lookup';
+import { averageOf, refreshAverages } from './lostCard';
 import { Refusal } from './refusal';
 import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef, Ruling } from './types';
 import { countOf } from './wording';
@@ -8,15 +9,14 @@ export interface KeyedCard extends CardRef {
   readonly values: CardValues;
 }
 
+const FRESHLY_KEYED = { saved: true, verified: 'no', averaged: false, surplus: false } as const;
+
 export const newCard = (judgeId: string, values: CardValues, { now, newId }: EditContext): Card => ({
   id: newId(),
   judgeId,
   values,
-  saved: true,
-  verified: 'no',
   enteredAt: now,
-  averaged: false,
-  surplus: false,
+  ...FRESHLY_KEYED,
 });
 
 export interface Obstacle {
@@ -62,30 +62,44 @@ export function checkValues(contest: Contest, card: KeyedCard): void {
 export function saveCards(contest: Contest, cards: readonly KeyedCard[], context: EditContext): Contest {
   return cards.reduce((saved, card) => {
     checkValues(saved, card);
-    return placeCard(saved, card, newCard(card.judgeId, card.values, context));
+    return refreshAverages(placeCard(saved, card, newCard(card.judgeId, card.values, context)), card);
   }, contest);
 }
 
-export const deleteCard = (contest: Contest, ref: CardRef): Contest =>
+/** Takes a card off its box, and leaves the box's averaged cards for the caller to refresh. */
+export const liftCard = (contest: Contest, ref: CardRef): Contest =>
   updateEntry(contest, ref, (entry) => ({
     ...entry,
     cards: entry.cards.filter((card) => card.judgeId !== ref.judgeId),
   }));
 
+export const deleteCard = (contest: Contest, ref: CardRef): Contest => refreshAverages(liftCard(contest, ref), ref);
+
+/** Changes the card at `ref`, which keeps its id and its place in the paper pile. */
+export const amendCard = (contest: Contest, ref: CardRef, change: Partial<Omit<Card, 'id' | 'judgeId'>>): Contest =>
+  refreshAverages(
+    updateEntry(contest, ref, (entry) => ({
+      ...entry,
+      cards: entry.cards.map((card) => (card.judgeId === ref.judgeId ? { ...card, ...change } : card)),
+    })),
+    ref,
+  );
+
 /** New values for a saved card, which then needs verifying again. */
-export function reviseCard(contest: Contest, revised: KeyedCard, context: EditContext): Contest {
+export function reviseCard(contest: Contest, revised: KeyedCard): Contest {
   checkValues(contest, revised);
-  const next = updateEntry(contest, revised, (entry) => ({
-    ...entry,
-    cards: entry.cards.map((card) =>
-      card.judgeId === revised.judgeId ? { ...newCard(card.judgeId, revised.values, context), id: card.id } : card,
-    ),
-  }));
+  const next = amendCard(contest, revised, { ...FRESHLY_KEYED, values: revised.values });
   // A card that did not count before may now be one too many.
   if (fittingCards(entryOf(next, revised), contest.rules).length > contest.rules.judgesPerEntry) {
     throw oneTooMany(contest, revised).refusal;
   }
   return next;
+}
+
+export function fillLostCard(contest: Contest, ref: CardRef, context: EditContext): Contest {
+  const values = averageOf(entryOf(contest, ref), contest.rules);
+  if (!values) throw new Refusal('Nothing to average', `${describeBox(contest, ref)} has no other card yet.`);
+  return placeCard(contest, ref, { ...newCard(ref.judgeId, values, context), averaged: true });
 }
 
 /** Makes a ruling, or undoes it with null. The cards stay as the judges wrote them. */

@@ -56,7 +56,7 @@ function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCar
   if (isNoTurnIn(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
   const box = boxPapers(contest, card, begun);
   const isLastOfBox = card === box.at(-1);
-  return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, box) : [])];
+  return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, card, box) : [])];
 }
 
 /**

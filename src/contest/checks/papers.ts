@@ -1,7 +1,7 @@
 import type { KeyedCard } from '../cardEdits';
 import { entryOf, isSameBox, keyedCards } from '../entries';
 import { remember } from '../remember';
-import type { Contest, Entry, EntryRef } from '../types';
+import type { Contest, Entry, EntryRef, Judge, RuleSet } from '../types';
 
 /** A box's saved cards that came from paper, with any unsaved ones in their places. */
 export function boxPapers(contest: Contest, ref: EntryRef, unsaved: readonly KeyedCard[] = []): KeyedCard[] {
@@ -13,20 +13,13 @@ export function boxPapers(contest: Contest, ref: EntryRef, unsaved: readonly Key
   return [...saved, ...onBox];
 }
 
-const teamsByJudge = remember((byTeam: ReadonlyMap<string, Entry>) => {
-  const slips = new Map<string, string[]>();
-  byTeam.forEach(({ cards }, teamId) => {
-    for (const { judgeId } of cards) {
-      const slip = slips.get(judgeId);
-      if (slip) slip.push(teamId);
-      else slips.set(judgeId, [teamId]);
-    }
-  });
-  return slips;
-});
-
-/** The teams whose boxes have a card from this judge in this category: the judge's slip. */
-export function slipTeams(contest: Contest, categoryId: string, judgeId: string): readonly string[] {
-  const byTeam = contest.entries.get(categoryId);
-  return (byTeam && teamsByJudge(byTeam).get(judgeId)) ?? [];
+/** Caches what follows from one box's cards, the rules and the seating, so that a Save leaves one box to read again. */
+export function rememberByEntry<Value>(read: (contest: Contest, ref: EntryRef) => Value) {
+  const caches = remember((_rules: RuleSet) => remember((_judges: readonly Judge[]) => new WeakMap<Entry, Value>()));
+  return (contest: Contest, ref: EntryRef): Value => {
+    const cache = caches(contest.rules)(contest.judges);
+    const entry = entryOf(contest, ref);
+    if (!cache.has(entry)) cache.set(entry, read(contest, ref));
+    return cache.get(entry) as Value;
+  };
 }

@@ -1,67 +1,54 @@
 import type { KeyedCard } from '../cardEdits';
-import { keyedCards, valuesFit } from '../entries';
-import { judgeOf, teamOf } from '../lookup';
+import { valuesFit } from '../entries';
+import { categoryOf, judgeOf, teamOf } from '../lookup';
 import { remember } from '../remember';
-import type { Card, Contest, Entry, Judge, RuleSet } from '../types';
+import { slipTeams } from '../slips';
+import type { Category, Contest, EntryRef, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
-import { boxPapers, slipTeams } from './papers';
+import { boxPapers, rememberByEntry } from './papers';
 
 // Honest sheets often match when they are short or nearly all nines. Long and varied ones hardly ever do.
 const FEWEST_SCORES = 12;
 const LEAST_VARIETY = 1 / 4;
 
-type Scored = Pick<Card, 'judgeId' | 'values'>;
-
-const scoresOf = (cards: readonly Scored[], { criteria }: RuleSet) =>
+const scoresOf = (cards: readonly KeyedCard[], { criteria }: RuleSet) =>
   cards.flatMap(({ values }) => criteria.map(({ key }) => values[key]));
 
 /** A sheet's scores as text, where they are complete and varied enough for a match to mean something. */
-function fingerprint(cards: readonly Scored[], rules: RuleSet): string | undefined {
+function fingerprint(cards: readonly KeyedCard[], rules: RuleSet): string | undefined {
   const scores = scoresOf(cards, rules);
   if (scores.length < FEWEST_SCORES || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;
   const commonest = Math.max(...[...new Set(scores)].map((value) => scores.filter((each) => each === value).length));
   return scores.length - commonest >= scores.length * LEAST_VARIETY ? scores.join() : undefined;
 }
 
-function boxFingerprint(contest: Contest, cards: readonly Scored[]): string | undefined {
+function boxFingerprint(contest: Contest, cards: readonly KeyedCard[]): string | undefined {
   if (cards.length < contest.rules.judgesPerEntry) return undefined;
-  const seatOf = ({ judgeId }: Scored) => judgeOf(contest, judgeId).seat;
+  const seatOf = ({ judgeId }: KeyedCard) => judgeOf(contest, judgeId).seat;
   const inSeatOrder = [...cards].sort((a, b) => seatOf(a) - seatOf(b));
   return fingerprint(inSeatOrder, contest.rules);
 }
 
-const cachesFor = remember((_rules: RuleSet) => remember((_judges: readonly Judge[]) => new WeakMap<Entry, string>()));
-
-/** Cached by entry, so that a Save leaves only its own box to be read again. */
-function savedFingerprint(contest: Contest, entry: Entry): string {
-  const cache = cachesFor(contest.rules)(contest.judges);
-  const print = cache.get(entry) ?? boxFingerprint(contest, keyedCards(entry, contest.rules)) ?? '';
-  cache.set(entry, print);
-  return print;
-}
+const savedFingerprint = rememberByEntry((contest, ref) => boxFingerprint(contest, boxPapers(contest, ref)));
 
 const teamsByFingerprint = remember((contest: Contest) =>
-  remember((byTeam: ReadonlyMap<string, Entry>) => {
+  remember((category: Category) => {
     const teams = new Map<string, string[]>();
-    byTeam.forEach((entry, teamId) => {
-      const print = savedFingerprint(contest, entry);
+    for (const { id: teamId } of contest.teams) {
+      const print = savedFingerprint(contest, { categoryId: category.id, teamId });
       // Two are enough to name a twin for any box.
       if (print) teams.set(print, [...(teams.get(print) ?? []).slice(0, 1), teamId]);
-    });
+    }
     return teams;
   }),
 );
 
-/** One box's paper keyed again under another box. */
-export function twinBox(contest: Contest, box: readonly KeyedCard[]): Finding[] {
-  const [first] = box;
-  const byTeam = first && contest.entries.get(first.categoryId);
-  const print = boxFingerprint(contest, box);
-  if (!byTeam || !print) return [];
-  const { categoryId, teamId } = first;
-  const twin = teamsByFingerprint(contest)(byTeam)
-    .get(print)
-    ?.find((id) => id !== teamId);
+/** One box's paper keyed again under another box. Without `box`, it checks the cards as they are saved. */
+export function twinBox(contest: Contest, { categoryId, teamId }: EntryRef, box?: readonly KeyedCard[]): Finding[] {
+  const print = box ? boxFingerprint(contest, box) : savedFingerprint(contest, { categoryId, teamId });
+  if (!print) return [];
+  const alike = teamsByFingerprint(contest)(categoryOf(contest, categoryId)).get(print);
+  const twin = alike?.find((id) => id !== teamId);
   if (!twin) return [];
   const message = `Same scores as box ${teamOf(contest, twin).turnInNumber}. Keyed twice?`;
   return [finding('twinSheet', { categoryId, teamId }, message, print)];

@@ -1,0 +1,90 @@
+import { emptySeats } from '../emptySeats';
+import { cardFits, entryOf, isNoTurnIn, missingCards, updateEntry, valuesFit } from '../entries';
+import { judgeOf } from '../lookup';
+import { categoryProgress } from '../progress';
+import { remember } from '../remember';
+import { slipTeams } from '../slips';
+import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
+import { countOf, listOf } from '../wording';
+import { type Finding, finding, gravestFirst } from './finding';
+import { oddScores } from './oddScores';
+import { boxPapers, rememberByEntry } from './papers';
+import { twinBox, twinSlip } from './twins';
+
+/** More blank boxes than this share are a category under way, not boxes passed over. */
+const FEW_BLANK_BOXES = 0.1;
+
+export function whyNotCounting(card: Card, rules: RuleSet): string | undefined {
+  if (cardFits(card, rules)) return undefined;
+  if (!valuesFit(card.values, rules)) return 'its scores do not fit the rules';
+  return card.surplus ? `the rules take ${countOf(rules.judgesPerEntry, 'judge')}` : 'it was never saved';
+}
+
+function cardsNotCounting(contest: Contest, ref: EntryRef, entry: Entry): Finding[] {
+  if (missingCards(entry, contest.rules) === 0) return [];
+  return entry.cards.flatMap((card) => {
+    const why = whyNotCounting(card, contest.rules);
+    const message = `Seat ${judgeOf(contest, card.judgeId).seat}'s card does not count: ${why}.`;
+    return why ? [finding('notCounting', { ...ref, judgeId: card.judgeId }, message)] : [];
+  });
+}
+
+/** Slips come in any order, so a seat is skipped only once its judge's slip is in, or it is the one hole in the box. */
+function skippedSeats(contest: Contest, ref: EntryRef, { cards }: Entry): Finding[] {
+  const empty = emptySeats(contest, ref);
+  const isHole = (seat: number) =>
+    empty.length === 1 && cards.some((card) => judgeOf(contest, card.judgeId).seat > seat);
+  const skipped = empty.filter(({ id, seat }) => slipTeams(contest, ref.categoryId, id).length > 0 || isHole(seat));
+  if (skipped.length === 0) return [];
+  const seats = listOf(skipped.map(({ seat }) => seat));
+  const message = `No card from ${skipped.length === 1 ? 'seat' : 'seats'} ${seats}.`;
+  return [finding('skippedSeat', { ...ref, judgeId: skipped[0]?.id }, message, seats)];
+}
+
+function skippedBoxes(contest: Contest, categoryId: string): Finding[] {
+  const { teams, categories } = contest;
+  const later = categories.slice(categories.findIndex(({ id }) => id === categoryId) + 1);
+  if (!later.some(({ id }) => categoryProgress(contest, id).stored > 0)) return [];
+  const blank = teams.filter(({ id: teamId }) => {
+    const { cards, ruling } = entryOf(contest, { categoryId, teamId });
+    return cards.length === 0 && !ruling;
+  });
+  if (blank.length > Math.max(1, teams.length * FEW_BLANK_BOXES)) return [];
+  return blank.map(({ id: teamId }) => finding('skippedBox', { categoryId, teamId }, 'No cards. Was it turned in?'));
+}
+
+const scoreWarnings = rememberByEntry((contest, ref) => {
+  const box = boxPapers(contest, ref);
+  return box.flatMap((card) => oddScores(contest, card, box));
+});
+
+function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
+  const entry = entryOf(contest, ref);
+  if (entry.cards.length === 0 || isNoTurnIn(entry)) return [];
+  const box = boxPapers(contest, ref);
+  const firstOfSlips = box.filter(({ judgeId }) => slipTeams(contest, ref.categoryId, judgeId)[0] === ref.teamId);
+  return [
+    ...cardsNotCounting(contest, ref, entry),
+    ...skippedSeats(contest, ref, entry),
+    ...twinBox(contest, ref),
+    ...firstOfSlips.flatMap((card) => twinSlip(contest, card)),
+    // A score that has been verified against the paper is no slip of the finger.
+    ...scoreWarnings(contest, ref).filter((found) =>
+      entry.cards.some((card) => card.judgeId === found.judgeId && card.verified === 'no'),
+    ),
+  ];
+}
+
+/** The warnings on saved cards that nobody has marked as checked, gravest first. */
+export const thingsToCheck = remember((contest: Contest): readonly Finding[] =>
+  contest.categories
+    .flatMap(({ id: categoryId }) => [
+      ...skippedBoxes(contest, categoryId),
+      ...contest.teams.flatMap(({ id: teamId }) => boxWarnings(contest, { categoryId, teamId })),
+    ])
+    .filter((found) => !entryOf(contest, found).checked.includes(found.key))
+    .sort(gravestFirst),
+);
+
+export const markChecked = (contest: Contest, found: Finding): Contest =>
+  updateEntry(contest, found, (entry) => ({ ...entry, checked: [...entry.checked, found.key] }));
