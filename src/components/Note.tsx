@@ -5,6 +5,7 @@ import { Text } from './Text';
 
 const TONES = {
   info: { icon: 'info-outline', color: 'muted' },
+  success: { icon: 'check', color: 'success' },
   warning: { icon: 'warning', color: 'warning' },
   error: { icon: 'error', color: 'error' },
 } as const;

@@ -1,0 +1,37 @@
+import { Wheel } from '../../components/wheel/Wheel';
+import { awaitedCriterion } from '../../contest/verification';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useHaptics } from '../../hooks/useHaptics';
+import { keyValue, stepBack } from '../../stores/verify';
+import type { BlindCardProps } from './BlindCard';
+import { MismatchDialog } from './MismatchDialog';
+
+/** The app bar, the chips, the card and two lines of verdict. */
+const ABOVE_THE_WHEEL = 330;
+
+const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ignored: 'warning' } as const;
+
+export function VerifyWheel({ contest, card, values }: BlindCardProps) {
+  const attempt = useAttempt();
+  const haptic = useHaptics();
+  const { rules } = contest;
+  const awaited = awaitedCriterion(values, rules);
+  const prompt = awaited && {
+    id: [card.categoryId, card.teamId, card.judgeId, awaited.key].join(),
+    label: awaited.label,
+    position: rules.criteria.indexOf(awaited),
+  };
+  return (
+    <>
+      <Wheel
+        values={rules.allowedValues}
+        prompt={prompt ?? null}
+        restLabel="Mismatch"
+        reservedHeight={ABOVE_THE_WHEEL}
+        onConfirm={(value) => attempt(() => haptic(HAPTICS[keyValue(value)]))}
+        onBackspace={() => attempt(stepBack)}
+      />
+      {!awaited && <MismatchDialog contest={contest} card={card} values={values} />}
+    </>
+  );
+}
