@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { useImportContest } from '../../hooks/useImportContest';
+import { useIncomingContests } from '../../hooks/useIncomingContests';
 import { useContestList } from '../../stores/contestList';
 import { ContestRow } from './ContestRow';
 import { NoContests } from './NoContests';
@@ -15,6 +16,7 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const importContest = useImportContest();
   const { contests } = useContestList();
+  useIncomingContests();
   return (
     <Screen
       isRoot

@@ -9,6 +9,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { changeSettings, type Settings, useSettings } from '../../stores/settings';
 import { useSubscription } from '../../stores/subscription';
 import { describeSubscription } from '../subscription/subscriptionWording';
+import { DefaultRuleSetRow } from './DefaultRuleSetRow';
 
 const DIRECTIONS: Option<Settings['wheelDirection']>[] = [
   { value: 'clockwise', label: 'Clockwise' },
@@ -43,6 +44,7 @@ export function SettingsScreen() {
         <Segmented label="Theme" options={THEMES} {...bind('theme')} />
       </Section>
       <Section title="Contests">
+        <DefaultRuleSetRow onChange={bind('defaultRuleSetId').onChange} />
         <Row
           icon="workspace-premium"
           title="Subscription"

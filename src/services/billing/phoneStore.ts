@@ -62,14 +62,17 @@ function outcomeOfError(error: unknown): PurchaseOutcome {
   return { kind: 'failed', reason: message ?? messageOf(error) };
 }
 
-/** The outcome arrives through the listeners, not from the request. */
+/** The outcome arrives through the listeners, except for a purchase that iOS has announced before. */
 function requestPurchase(product: Iap.ProductSubscription): Promise<Iap.Purchase> {
   const offerToken = product.subscriptionOffers?.[0]?.offerTokenAndroid;
   const google = { skus: [PRODUCT_ID], subscriptionOffers: offerToken ? [{ sku: PRODUCT_ID, offerToken }] : [] };
   let listeners: { remove(): void }[] = [];
   return new Promise<Iap.Purchase>((resolve, reject) => {
     listeners = [Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject)];
-    Iap.requestPurchase({ type: 'subs', request: { apple: { sku: PRODUCT_ID }, google } }).catch(reject);
+    Iap.requestPurchase({ type: 'subs', request: { apple: { sku: PRODUCT_ID }, google } }).then((result) => {
+      const [purchase] = [result].flat();
+      if (purchase) resolve(purchase);
+    }, reject);
   }).finally(() => listeners.forEach((listener) => listener.remove()));
 }
 

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { Note } from '../../components/Note';
+import { PickerSheet } from '../../components/PickerSheet';
+import { Row } from '../../components/Row';
+import { RULEBOOK_NOTICE } from '../../contest/presets';
+import { summariseRules } from '../../contest/ruleWording';
+import { useDefaultRuleSet, useRuleSets } from '../../stores/ruleSets';
+
+const TITLE = 'Default rule set';
+
+export function DefaultRuleSetRow({ onChange }: { readonly onChange: (ruleSetId: string) => void }) {
+  const ruleSets = useRuleSets();
+  const chosen = useDefaultRuleSet();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Row icon="tune" title={TITLE} detail={chosen.name} onPress={() => setPicking(true)} />
+      {chosen.preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
+      {picking && (
+        <PickerSheet
+          title={TITLE}
+          options={ruleSets.map((rules) => ({ value: rules.id, label: rules.name, detail: summariseRules(rules) }))}
+          value={chosen.id}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { Platform } from 'react-native';
+
+import { appStore, deliver, purchaseRecord, resetAppStore, YEAR_MS } from '../../testing/phone/iapModule';
+import { DAY_MS } from '../contest/entitlement';
+import { fetchOffer, isSubscribed, purchaseSubscription, restoreSubscription, watchSubscription } from './subscription';
+
+jest.mock('expo-iap/build/ExpoIapModule', () => jest.requireActual('../../testing/phone/iapModule'));
+jest.mock('../services/billing/deviceBilling', () => {
+  // As in a release build.
+  jest.requireActual('../services/billing/phoneStore');
+  jest.requireActual('../services/billing/testStore');
+  globalThis.__DEV__ = false;
+  const release = jest.requireActual('../services/billing/deviceBilling');
+  globalThis.__DEV__ = true;
+  return release;
+});
+
+const BOUGHT_AT = Date.parse('2029-05-15T12:00:00Z');
+const EXPIRY = BOUGHT_AT + YEAR_MS;
+
+let stopWatching = () => undefined;
+
+const settle = () => jest.advanceTimersByTimeAsync(0);
+
+async function launchAt(time: number) {
+  stopWatching();
+  jest.setSystemTime(time);
+  stopWatching = watchSubscription();
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  resetAppStore();
+  await launchAt(BOUGHT_AT);
+});
+
+afterEach(() => void jest.useRealTimers());
+
+test("a release build shows the real store's price", async () => {
+  expect(await fetchOffer()).toEqual({ price: '€24.99', period: 'year' });
+});
+
+test('a purchase subscribes, and is finished so that it is not refunded', async () => {
+  expect(await purchaseSubscription()).toEqual({
+    kind: 'purchased',
+    entitlement: { active: true, renews: true, expiresAt: new Date(EXPIRY).toISOString() },
+  });
+  await settle();
+  expect(isSubscribed()).toBe(true);
+  expect(appStore.finished).toContain(appStore.owned[0].id);
+  expect(appStore.requests).toMatchObject([
+    Platform.OS === 'ios'
+      ? { request: { apple: { sku: 'yearly' } } }
+      : { skus: ['yearly'], subscriptionOffers: [{ sku: 'yearly', offerToken: 'base-plan' }] },
+  ]);
+});
+
+test.each([
+  ['user-cancelled', { kind: 'cancelled' }],
+  ['pending', { kind: 'pending' }],
+  ['service-error', { kind: 'failed', reason: 'The store said service-error.' }],
+  ['already-owned', { kind: 'failed', reason: 'You already subscribe. Tap Restore.' }],
+])('the answer %s grants nothing', async (answer, outcome) => {
+  appStore.answer = answer;
+  expect(await purchaseSubscription()).toEqual(outcome);
+  await launchAt(BOUGHT_AT);
+  expect(isSubscribed()).toBe(false);
+  expect(appStore.finished).toEqual([]);
+});
+
+test('offline, there is no offer and a purchase fails', async () => {
+  appStore.online = false;
+  await expect(fetchOffer()).rejects.toThrow('network-error');
+  expect(await purchaseSubscription()).toMatchObject({ kind: 'failed' });
+});
+
+test('a pending payment that is approved later subscribes by itself', async () => {
+  appStore.answer = 'pending';
+  await purchaseSubscription();
+  deliver(purchaseRecord());
+  await settle();
+  expect(isSubscribed()).toBe(true);
+});
+
+test('a purchase that was paid while the app was closed is finished at launch', async () => {
+  appStore.owned = [purchaseRecord()];
+  await launchAt(BOUGHT_AT);
+  expect(isSubscribed()).toBe(true);
+  expect(appStore.finished).toEqual([appStore.owned[0].id]);
+});
+
+test('a suspended subscription and another product grant nothing', async () => {
+  appStore.owned = [purchaseRecord({ isSuspendedAndroid: true }), purchaseRecord({ productId: 'other' })];
+  await launchAt(BOUGHT_AT);
+  expect(isSubscribed()).toBe(false);
+});
+
+test('Restore finds a subscription only where the account has one', async () => {
+  expect(await restoreSubscription()).toBe(false);
+  appStore.owned = [purchaseRecord()];
+  expect(await restoreSubscription()).toBe(true);
+  expect(isSubscribed()).toBe(true);
+});
+
+test('offline, an expired subscription is trusted for seven days and not a moment more', async () => {
+  await purchaseSubscription();
+  await settle();
+  Object.assign(appStore, { online: false, owned: [] });
+  await launchAt(EXPIRY + 7 * DAY_MS);
+  expect(isSubscribed()).toBe(true);
+  await launchAt(EXPIRY + 7 * DAY_MS + 1);
+  expect(isSubscribed()).toBe(false);
+});
+
+test('once the store has said that it lapsed, there is no grace, even offline', async () => {
+  await purchaseSubscription();
+  await settle();
+  appStore.owned = [];
+  await launchAt(EXPIRY + 1);
+  expect(isSubscribed()).toBe(false);
+  appStore.online = false;
+  await launchAt(EXPIRY + 2);
+  expect(isSubscribed()).toBe(false);
+});
