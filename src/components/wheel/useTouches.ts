@@ -26,6 +26,7 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
     if (grip.current && grip.current.index !== before?.index) mark(grip.current.index);
   }
 
+  /* eslint-disable react-hooks/refs -- the builder keeps these callbacks, and calls none while rendering */
   const turn = Gesture.Pan()
     .withTestId('wheel-turn')
     .runOnJS(true)
@@ -37,6 +38,7 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
     })
     .onStart(follow)
     .onUpdate(follow);
+  /* eslint-enable react-hooks/refs */
 
   function isTap(target: Tap['target'], event?: GestureResponderEvent): boolean {
     const { pointerType } = (event?.nativeEvent ?? {}) as Partial<PointerEvent>;

@@ -1,0 +1,56 @@
+import { reviseCard, saveCards } from '../cardEdits';
+import { categoryProgress, hasGap } from '../progress';
+import type { Contest, EditContext } from '../types';
+import {
+  blankCard,
+  cursorFrom,
+  isBegun,
+  isCounted,
+  isFilled,
+  replacesSaved,
+  scoringJudges,
+  type Sheet,
+  type SheetCard,
+  slipSheet,
+  type Tray,
+} from './sheet';
+
+export const filledCards = (contest: Contest, sheet: Sheet): SheetCard[] =>
+  sheet.cards.filter((card) => isFilled(contest, card));
+
+/** Stores the complete cards: all of them or, on a refusal, none. */
+export function saveSheet(contest: Contest, sheet: Sheet, context: EditContext): Contest {
+  return filledCards(contest, sheet).reduce(
+    (saved, card) =>
+      replacesSaved(saved, card) ? reviseCard(saved, card, context) : saveCards(saved, [card], context),
+    contest,
+  );
+}
+
+/** What stays on screen once the complete cards are in `contest`. Its cursor is null where it is finished. */
+export function afterSave(contest: Contest, sheet: Sheet): Sheet {
+  const cards = sheet.cards.map((card) => (isFilled(contest, card) ? blankCard(card, card.judgeId) : card));
+  const left = { ...sheet, cards, surplusTap: false };
+  const partFilled = cards.findIndex(isBegun);
+  const next = cursorFrom(contest, left, sheet.cursor ?? cards.length);
+  return next.cursor === null && partFilled >= 0 ? cursorFrom(contest, left, partFilled) : next;
+}
+
+/**
+ * The tray's first slip that has cards to key, or the next after a judge's.
+ * It goes back only for a slip that was never begun: a card skipped on purpose must not trap the scorekeeper.
+ */
+export function nextSlip(contest: Contest, tray: Tray, afterJudgeId?: string): Sheet | undefined {
+  const judges = scoringJudges(contest, tray.table);
+  const from = judges.findIndex(({ id }) => id === afterJudgeId) + 1;
+  const slips = judges.map(({ id }) => slipSheet(contest, tray, id));
+  const untouched = slips.slice(0, from).filter(({ cards }) => !cards.some((card) => isCounted(contest, card)));
+  return [...slips.slice(from), ...untouched].find(({ cursor }) => cursor !== null);
+}
+
+/** The first category with a missing card, looking from the given one onwards and then from the start. */
+export function unfinishedCategory(contest: Contest, fromId?: string): string | undefined {
+  const ids = contest.categories.map(({ id }) => id);
+  const from = fromId === undefined ? 0 : ids.indexOf(fromId);
+  return [...ids.slice(from), ...ids].find((id) => hasGap(categoryProgress(contest, id)));
+}
