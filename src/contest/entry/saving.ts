@@ -21,8 +21,7 @@ export const filledCards = (contest: Contest, sheet: Sheet): SheetCard[] =>
 /** Stores the complete cards: all of them or, on a refusal, none. */
 export function saveSheet(contest: Contest, sheet: Sheet, context: EditContext): Contest {
   return filledCards(contest, sheet).reduce(
-    (saved, card) =>
-      replacesSaved(saved, card) ? reviseCard(saved, card, context) : saveCards(saved, [card], context),
+    (saved, card) => (replacesSaved(saved, card) ? reviseCard(saved, card) : saveCards(saved, [card], context)),
     contest,
   );
 }
