@@ -9,6 +9,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewContestScreen } from '../screens/home/NewContestScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
+import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
@@ -46,6 +47,7 @@ export function RootStack() {
         <Stack.Screen name="Verify" component={VerifyScreen} />
 
         {/* Results and reports */}
+        <Stack.Screen name="WinnersReport" component={WinnersReportScreen} />
         <Stack.Screen name="ContestKit" component={ContestKitScreen} />
 
         {/* Settings, subscription and help */}

@@ -50,6 +50,11 @@ export type StackRoutes = {
   Verify: undefined;
 
   // Results and reports
+  /** "Why this place?", in a category or, with null, overall. */
+  Placing: { categoryId: string | null; teamId: string };
+  WinnersReport: undefined;
+  /** Every team's report, or one team's. */
+  TeamReports: { teamId: string } | undefined;
   ContestKit: undefined;
 
   // Settings, subscription and help

@@ -52,3 +52,10 @@ const CRITERION_COLORS: Record<Scheme, readonly string[]> = {
 /** A criterion keeps its colour, by its position in the rules, on the wheel, the card and the reports. */
 export const criterionColor = (scheme: Scheme, position: number): string =>
   CRITERION_COLORS[scheme][position] ?? PALETTES[scheme].ink;
+
+/** Gold, silver and bronze on paper, for first to third. */
+export const MEDALS = [
+  { fill: '#f6d878', wash: '#fdf6dd', ink: '#5c4400' },
+  { fill: '#c9d6e6', wash: '#eff4fa', ink: '#2c4160' },
+  { fill: '#f0c4a0', wash: '#fcf0e6', ink: '#6b3608' },
+] as const;

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { extractText, getDocumentProxy } from 'unpdf';
+
+import { button, dialog, expect, openTab } from './app';
+
+export interface Standing {
+  /** "–" for a team without a place. */
+  place: string;
+  team: string;
+  total: string;
+  /** The tie badge or "No turn-in", else empty. */
+  note: string;
+}
+
+const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+
+/** Opens Results on "Overall" or a category, and reads the rows that are drawn (about a screenful), from the top. */
+export async function readStandings(page: Page, ranking = 'Overall'): Promise<Standing[]> {
+  await openTab(page, 'results');
+  const choice = page.getByRole('radiogroup', { name: 'Standings' }).getByRole('radio', { name: ranking, exact: true });
+  await choice.click();
+  await expect(choice).toBeChecked();
+  await expect(shown(page, 'placing').first()).toBeVisible();
+  return shown(page, 'placing').evaluateAll(async (rows) => {
+    await new Promise(requestAnimationFrame);
+    const drawn = [...rows[0].ownerDocument.querySelectorAll('[data-testid=placing]')];
+    // The list recycles its rows, so their order in the document is not their order on screen.
+    drawn.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    return drawn.map((row) => {
+      const part = (name: string) => row.querySelector(`[data-testid=placing-${name}]`)?.textContent ?? '';
+      return { place: part('place'), team: part('team'), total: part('total'), note: part('note') };
+    });
+  });
+}
+
+export const champions = (page: Page) => shown(page, 'champions');
+
+/** Each reads like "Brisket, box 101" and "5 of 6 cards". */
+export const gaps = (page: Page) => shown(page, 'gap');
+
+/** The HTML that the app hands to the browser's print dialog when `action` is done. */
+export async function capturePrint(page: Page, action = () => button(page, 'Print').click()): Promise<string> {
+  const printed = await page.evaluateHandle(() => ({
+    html: new Promise<string>((resolve) => {
+      const standIn = ({ target }: Event) => {
+        if (!(target instanceof HTMLIFrameElement) || !target.contentDocument) return;
+        target.contentWindow.print = () => resolve(target.srcdoc);
+        document.removeEventListener('load', standIn, true);
+      };
+      document.addEventListener('load', standIn, true);
+    }),
+  }));
+  await action();
+  return printed.evaluate(({ html }) => html);
+}
+
+export interface Pdf {
+  bytes: Buffer;
+  /** Each page's text, with runs of white space made single spaces. */
+  pages: string[];
+  text: string;
+  /** Of the first page, in points. */
+  size: { width: number; height: number };
+}
+
+/** Prints HTML to a real PDF with Chromium, on the paper that it asks for, and reads it back. */
+export async function pdfOf(page: Page, html: string): Promise<Pdf> {
+  const printer = await page.context().newPage();
+  await printer.setContent(html);
+  await printer.evaluate(() => document.fonts.ready);
+  const bytes = await printer.pdf({ preferCSSPageSize: true });
+  await printer.close();
+
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  const pages = (await extractText(pdf)).text.map((text) => text.replace(/\s+/g, ' '));
+  return { bytes, pages, text: pages.join(' '), size: { width: Math.round(width), height: Math.round(height) } };
+}
+
+/** Presses Print on the screen in front, and reads the PDF. */
+export const printToPdf = async (page: Page): Promise<Pdf> => pdfOf(page, await capturePrint(page));
+
+export const preview = (page: Page) => page.frameLocator('iframe[title="Report preview"]');
+
+export async function openReport(page: Page, name: 'Winners PDF' | 'Team PDFs') {
+  await openTab(page, 'results');
+  await button(page, name).click();
+  await expect(preview(page).getByText(/^Page 1 of/)).toBeAttached();
+}
+
+/** From the hub, through the preview and Print, and back to Results. */
+export async function reportPdf(page: Page, name: 'Winners PDF' | 'Team PDFs' = 'Winners PDF'): Promise<Pdf> {
+  await openReport(page, name);
+  const pdf = await printToPdf(page);
+  await button(page, 'Back').click();
+  return pdf;
+}
+
+/** Presses Finalize or Reopen on Results, and confirms. */
+export async function changeLock(page: Page, action: 'Finalize' | 'Reopen') {
+  await openTab(page, 'results');
+  await button(page, action).click();
+  await button(dialog(page), action).click();
+  await expect(button(page, action)).toBeHidden();
+}

@@ -1,0 +1,91 @@
+/** @jsxImportSource preact */
+import { renderToString } from 'preact-render-to-string';
+
+import { formatCalendarDate, formatInstant } from '../../contest/calendarDate';
+import type { Contest } from '../../contest/types';
+import { type Paper, pixelsOf } from '../paper';
+import { heightOf } from './measure';
+import { paginate, type Section } from './paginate';
+import { PAGE } from './pageStyle';
+
+/** What a report takes from the world around it. */
+export interface ReportSetting {
+  readonly now: string;
+  readonly locale: string;
+  readonly paper: Paper;
+}
+
+/** The room for sections on each page. */
+export interface Area {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Report {
+  /** "Spring Smoke - Winners". */
+  readonly title: string;
+  readonly paper: Paper;
+  readonly style: string;
+  /** Each gives one page's HTML. */
+  readonly pages: readonly (() => string)[];
+}
+
+interface Contents {
+  /** "Winners", at the head of each page. */
+  readonly kind: string;
+  /** Follows the contest's name in the title, in place of the kind. */
+  readonly subject?: string;
+  /** Results are provisional until the contest is final. */
+  readonly showsResults: boolean;
+  readonly style: string;
+  readonly sections: (area: Area) => Section[];
+}
+
+const LONGEST_TITLE_PREFIX = 30;
+
+function areaOf(contest: Contest, paper: Paper): Area {
+  const width = pixelsOf(paper.width) - 2 * PAGE.side;
+  const header = heightOf(contest.name, PAGE.nameSize, width - PAGE.kindWidth) + PAGE.headerRest;
+  return { width, height: pixelsOf(paper.height) - PAGE.top - header - PAGE.footer - PAGE.bottom };
+}
+
+/** Breaks the sections into pages, each with the contest, its date, a page number and when it was made. */
+export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, contents: Contents): Report {
+  const { kind, subject = kind, showsResults, style, sections } = contents;
+  const area = areaOf(contest, paper);
+  const pages = paginate(sections(area), area.height);
+  const date = formatCalendarDate(contest.date, locale);
+  const made = formatInstant(now, locale);
+  return {
+    // The contest's name is cut short, so that a file name always has room for the subject.
+    title: `${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`,
+    paper,
+    style,
+    pages: pages.map(
+      (parts, index) => () =>
+        renderToString(
+          <article className="page">
+            <header>
+              <div className="grow">
+                <b>{contest.name}</b>
+                <p>{date}</p>
+              </div>
+              <div className="kind">
+                <b>{kind}</b>
+                {showsResults && (contest.finalized ? <p>Final</p> : <p className="provisional">Provisional</p>)}
+              </div>
+            </header>
+            {parts.map((part, position) => (
+              <section key={position}>{part.section.draw(part)}</section>
+            ))}
+            <footer>
+              <span>Made {made}</span>
+              <span>
+                Page {index + 1} of {pages.length}
+              </span>
+            </footer>
+          </article>,
+        ),
+    ),
+  };
+}

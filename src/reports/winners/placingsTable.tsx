@@ -1,0 +1,73 @@
+/** @jsxImportSource preact */
+import { formatPoints } from '../../contest/points';
+import type { Contest } from '../../contest/types';
+import { nameInResults, type Ranking, unplacedReason } from '../../scoring/placingWording';
+import type { Placing } from '../../scoring/ranking';
+import { MEDALS } from '../../theme/palette';
+import { heightOf, widthOf } from '../layout/measure';
+import type { Section } from '../layout/paginate';
+import type { Area } from '../layout/report';
+import { type TableRow, tableSection } from '../layout/table';
+import { tieNote } from '../tieNote';
+
+/** How many places are printed, or null for everyone. */
+export type Cut = number | null;
+
+export const DEFAULT_CUT = 10;
+
+/** Cut by place and not by row, so that teams which share the last place all stay. */
+export const withinCut = (placings: readonly Placing[], cut: Cut): readonly Placing[] =>
+  cut === null ? placings : placings.filter(({ place }) => place !== null && place <= cut);
+
+export const PLACINGS_STYLE = `
+.place { display: block; width: 2.4em; height: 1.5em; border-radius: 1em; line-height: 1.5em; text-align: center;
+  white-space: nowrap }
+.note { font-size: 0.8em }`;
+
+interface Look {
+  /** Of a team's name. Everything else in the table is in proportion to it. */
+  readonly size: number;
+  readonly startsPage?: boolean;
+}
+
+export function placingsTable(contest: Contest, ranking: Ranking, { size, startsPage }: Look, area: Area): Section {
+  const placeWidth = size * 3.2;
+  const highest = Math.max(0, ...ranking.placings.map(({ total }) => total));
+  const totalWidth = widthOf(formatPoints(highest), size) + size;
+  const nameWidth = area.width - placeWidth - totalWidth;
+
+  const rowOf = (placing: Placing): TableRow => {
+    const { teamId, place, total } = placing;
+    const name = nameInResults(contest, teamId);
+    const note = place === null ? unplacedReason(ranking.categoryId) : tieNote(contest.rules, placing);
+    const medal = place === null ? undefined : MEDALS[place - 1];
+    const noteHeight = note ? heightOf(note, size * 0.8, nameWidth) : 0;
+    return {
+      height: heightOf(name, size, nameWidth) + noteHeight + Math.round(size * 0.65),
+      cells: () => (
+        <>
+          <td style={{ fontSize: size }}>
+            <b className="place" style={medal && { background: medal.fill, color: medal.ink }}>
+              {place ?? '–'}
+            </b>
+          </td>
+          <td style={{ fontSize: size }}>
+            {medal ? <b>{name}</b> : name}
+            {note && <p className="note quiet">{note}</p>}
+          </td>
+          <td className="figure" style={{ fontSize: size }}>
+            {formatPoints(total)}
+          </td>
+        </>
+      ),
+    };
+  };
+
+  const columns = [
+    { label: 'Place', width: placeWidth },
+    { label: 'Team' },
+    { label: 'Total', width: totalWidth, isFigure: true },
+  ];
+  const rows = ranking.placings.map(rowOf);
+  return tableSection({ title: ranking.name, titleSize: size * 1.4, columns, rows, startsPage }, area);
+}

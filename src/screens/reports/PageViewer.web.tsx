@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import type { PageViewerProps } from './PageViewer';
+
+const ZOOMS = [1, 1.5, 2.25, 3.5];
+
+/** Shows the report's HTML in a frame that runs no script, scaled to fit and then by the zoom. */
+export function PageViewer({ title, html, width }: PageViewerProps) {
+  const [room, setRoom] = useState({ width, height: 0 });
+  const [level, setLevel] = useState(0);
+  const scale = Math.min(1, room.width / width) * (ZOOMS[level] ?? 1);
+  return (
+    <View
+      className="flex-1 overflow-hidden"
+      // A screen out of sight measures nothing.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
+    >
+      <iframe
+        title={title}
+        sandbox=""
+        srcDoc={html}
+        style={{
+          position: 'absolute',
+          border: 0,
+          width: room.width / scale,
+          height: room.height / scale,
+          transform: `scale(${scale})`,
+          transformOrigin: '0 0',
+        }}
+      />
+      <View className="absolute bottom-2 right-4 flex-row rounded-full border border-outline bg-card">
+        <IconButton icon="zoom-out" label="Zoom out" disabled={level === 0} onPress={() => setLevel(level - 1)} />
+        <IconButton
+          icon="zoom-in"
+          label="Zoom in"
+          disabled={level === ZOOMS.length - 1}
+          onPress={() => setLevel(level + 1)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { previewWidthOf } from '../../reports/layout/pageStyle';
+import type { Report } from '../../reports/layout/report';
+import { reportFailure } from '../../stores/failures';
+import { previewOf } from '../../stores/reports';
+import { PageViewer } from './PageViewer';
+
+/** A long report is shown a few pages at a time, so that it opens as quickly as a short one. */
+const PAGES_AT_ONCE = 10;
+
+export function Preview({ report }: { readonly report: Report }) {
+  const [turned, setTurned] = useState({ report, from: 0 });
+  const [html, setHtml] = useState<string>();
+  const count = report.pages.length;
+  const from = turned.report === report ? turned.from : 0;
+  const to = Math.min(count, from + PAGES_AT_ONCE);
+
+  useEffect(() => {
+    previewOf(report, from, to).then(setHtml, reportFailure);
+  }, [report, from, to]);
+
+  return (
+    <>
+      {html ? (
+        <PageViewer title="Report preview" html={html} width={previewWidthOf(report.paper)} />
+      ) : (
+        <ActivityIndicator aria-label="Drawing the pages" className="flex-1" />
+      )}
+      {count > PAGES_AT_ONCE && (
+        <View className="flex-row items-center justify-center">
+          <IconButton
+            icon="chevron-left"
+            label="Earlier pages"
+            disabled={from === 0}
+            onPress={() => setTurned({ report, from: from - PAGES_AT_ONCE })}
+          />
+          <Text color="muted">{`Pages ${from + 1} to ${to} of ${count}`}</Text>
+          <IconButton
+            icon="chevron-right"
+            label="Later pages"
+            disabled={to === count}
+            onPress={() => setTurned({ report, from: to })}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { countOf } from '../../contest/wording';
+import { useAttempt } from '../../hooks/useAttempt';
+import type { Report } from '../../reports/layout/report';
+import { printReport, shareReport } from '../../stores/reports';
+import { JobDialog } from './JobDialog';
+import { Preview } from './Preview';
+
+const PAPER_NAMES = { letter: 'Letter', A4: 'A4' };
+
+interface ReportScreenProps extends PropsWithChildren {
+  readonly title: string;
+  readonly report: Report;
+}
+
+/** A report's real pages, under the controls that shape it and over Print and Share. */
+export function ReportScreen({ title, report, children }: ReportScreenProps) {
+  const attempt = useAttempt();
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={title}
+      subtitle={`${countOf(report.pages.length, 'page')} · ${PAPER_NAMES[report.paper.name]}`}
+      help="reports"
+      footer={
+        <View className="w-full max-w-[720px] flex-row gap-2 self-center">
+          <Button icon="print" label="Print" className="flex-1" onPress={() => attempt(() => printReport(report))} />
+          <Button
+            icon="share"
+            label="Share"
+            tone="tonal"
+            className="flex-1"
+            onPress={() => attempt(() => shareReport(report))}
+          />
+        </View>
+      }
+    >
+      <View className="w-full max-w-[720px] gap-2 self-center px-4 pb-2">{children}</View>
+      <Preview report={report} />
+      <JobDialog />
+    </Screen>
+  );
+}
