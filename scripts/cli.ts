@@ -10,6 +10,7 @@ const USAGE = `Usage:
 const COMMANDS = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./serve')).serve],
   ['tally', async () => (await import('./tally')).tally],
+  ['read-teams', async () => (await import('./readTeams')).readTeams],
 ]);
 
 async function main(words: string[]): Promise<void> {

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { View } from 'react-native';
 
 const PADDED = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 };
@@ -8,6 +9,7 @@ const Gap = () => <View className="h-2" />;
 interface ListProps<Item> extends FlashListProps<Item> {
   /** Without padding or gaps, for flat rows. */
   readonly flush?: boolean;
+  readonly ref?: Ref<FlashListRef<Item>>;
 }
 
 /** For anything that grows with the contest or the directory: only the rows in sight are drawn. */

@@ -45,7 +45,7 @@ export function catchUp(contest: Contest, directory: Directory): Contest {
   const teams = contest.teams.map((team) => {
     const record = recordFor(directory, team.directoryId);
     if (!record || record.revision === team.revision) return team;
-    return { ...team, ...detailsOf(record), directoryId: record.id, revision: record.revision };
+    return { ...team, ...detailsOf(record), revision: record.revision };
   });
   return teams.every((team, index) => team === contest.teams[index]) ? contest : { ...contest, teams };
 }

@@ -1,6 +1,7 @@
 import { detailsOf } from '../contest/teamDetails';
 import type { TeamDetails } from '../contest/types';
 import { matchKey } from './fold';
+import { addToGroup } from './groups';
 
 /** Two blank phones say nothing, so the captains must then not differ. */
 export const couldShareCaptain = (a: TeamDetails, b: TeamDetails): boolean =>
@@ -17,9 +18,8 @@ export function createMatcher<Team extends TeamDetails>(teams: readonly Team[]) 
 
   function add(team: Team): void {
     const { anyCaptain, sameCaptain } = keysOf(team);
-    for (const key of [anyCaptain, sameCaptain]) {
-      if (!filed.get(key)?.push(team)) filed.set(key, [team]);
-    }
+    addToGroup(filed, anyCaptain, team);
+    addToGroup(filed, sameCaptain, team);
   }
 
   /** The best match among those that `accept` takes: one with the same captain comes first. */

@@ -5,7 +5,9 @@ const countryOf = (region: string) => (isSupportedCountry(region) ? region : und
 /** Only where E.164 would hold all that was typed: it has no room for an extension or a second number. */
 function parse(typed: string, region: string) {
   const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: countryOf(region), extract: false });
-  return phone?.isPossible() && !phone.ext ? phone : undefined;
+  // Canada's 310 service numbers make seven digits possible, but on a form they lack their area code.
+  const lacksAreaCode = phone?.countryCallingCode === '1' && phone.nationalNumber.length < 10;
+  return phone?.isPossible() && !phone.ext && !lacksAreaCode ? phone : undefined;
 }
 
 export const isPhoneNumber = (typed: string, region: string): boolean => parse(typed, region) !== undefined;

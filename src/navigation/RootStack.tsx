@@ -2,7 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { BoxScreen } from '../screens/corrections/BoxScreen';
+import { DirectoryFormScreen } from '../screens/directory/DirectoryFormScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
+import { DirectoryTeamScreen } from '../screens/directory/DirectoryTeamScreen';
+import { DuplicatesScreen } from '../screens/directory/DuplicatesScreen';
 import { ScoreEntryScreen } from '../screens/entry/ScoreEntryScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -13,6 +16,10 @@ import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
+import { ImportTeamsScreen } from '../screens/teamList/ImportTeamsScreen';
+import { EditTeamScreen } from '../screens/teams/EditTeamScreen';
+import { NewTeamScreen } from '../screens/teams/NewTeamScreen';
+import { PickTeamsScreen } from '../screens/teams/PickTeamsScreen';
 import { VerifyScreen } from '../screens/verify/VerifyScreen';
 import { useTheme } from '../theme/useTheme';
 import { HubTabs } from './HubTabs';
@@ -37,7 +44,14 @@ export function RootStack() {
         <Stack.Screen name="Rules" component={RulesScreen} />
 
         {/* Teams and the directory */}
+        <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+        <Stack.Screen name="EditTeam" component={EditTeamScreen} />
+        <Stack.Screen name="PickTeams" component={PickTeamsScreen} />
+        <Stack.Screen name="ImportTeams" component={ImportTeamsScreen} />
         <Stack.Screen name="Directory" component={DirectoryScreen} />
+        <Stack.Screen name="DirectoryTeam" component={DirectoryTeamScreen} />
+        <Stack.Screen name="DirectoryForm" component={DirectoryFormScreen} />
+        <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
 
         {/* Score entry */}
         <Stack.Screen name="ScoreEntry" component={ScoreEntryScreen} />

@@ -39,7 +39,15 @@ export type StackRoutes = {
   Rules: { ruleSetId: string } | undefined;
 
   // Teams and the directory
+  NewTeam: { name: string } | undefined;
+  EditTeam: { teamId: string };
+  PickTeams: undefined;
+  ImportTeams: { into: 'contest' | 'directory' };
   Directory: undefined;
+  DirectoryTeam: { recordId: string };
+  /** Edits a team of the directory, or makes one. */
+  DirectoryForm: { recordId: string } | undefined;
+  Duplicates: undefined;
 
   // Score entry
   /** Without params it continues where scoring stands. With a judge, it opens that card, saved or not. */

@@ -1,5 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { SearchField } from '../../components/SearchField';
+import { useContest } from '../../hooks/useContest';
+import { TeamResults } from './TeamResults';
+import { TeamsMenu } from './TeamsMenu';
+import { useAvailableTeams } from './useAvailableTeams';
+
+/** Beside "New team" stands the directory where it has teams to offer, and otherwise the list import. */
+function AddButtons({ hasAvailable }: { readonly hasAvailable: boolean }) {
+  const navigation = useNavigation();
+  const look = { tone: 'tonal', className: 'flex-1' } as const;
+  return (
+    <View className="flex-row gap-2">
+      {hasAvailable ? (
+        <Button {...look} label="From directory" onPress={() => navigation.navigate('PickTeams')} />
+      ) : (
+        <Button
+          {...look}
+          label="Import a list"
+          onPress={() => navigation.navigate('ImportTeams', { into: 'contest' })}
+        />
+      )}
+      <Button label="New team" className="flex-1" onPress={() => navigation.navigate('NewTeam')} />
+    </View>
+  );
+}
 
 export function TeamsTab() {
-  return <Page />;
+  const contest = useContest();
+  const available = useAvailableTeams(contest);
+  const [typed, setTyped] = useState('');
+  const [menuOpen, setMenuOpen] = useState(false);
+  const query = typed.trim();
+  // During a search the keyboard is up, and the results need the room.
+  const showsButtons = !contest.finalized && query === '';
+  return (
+    <Page scroll={false} footer={showsButtons && <AddButtons hasAvailable={available.length > 0} />}>
+      <View className="flex-row items-center gap-1 pl-4 pr-1 pt-2">
+        <SearchField
+          label={contest.finalized ? 'Find a team' : 'Find or add a team'}
+          autoCapitalize="words"
+          className="flex-1"
+          value={typed}
+          onChangeText={setTyped}
+        />
+        <IconButton icon="more-horiz" label="Teams menu" onPress={() => setMenuOpen(true)} />
+      </View>
+      {contest.teams.length === 0 && query === '' ? (
+        <ScrollView contentContainerClassName="grow">
+          <EmptyState
+            icon="groups"
+            title="No teams yet"
+            message="Type a name above, or import your sign-up list. Each team gets a turn-in number."
+          />
+        </ScrollView>
+      ) : (
+        <TeamResults contest={contest} available={available} query={query} onDone={() => setTyped('')} />
+      )}
+      {menuOpen && <TeamsMenu contest={contest} onClose={() => setMenuOpen(false)} />}
+    </Page>
+  );
 }

@@ -1,0 +1,43 @@
+import { detailsOf } from '../contest/teamDetails';
+import type { EditContext, TeamDetails } from '../contest/types';
+import { createMatcher, fillBlanks } from './matching';
+import { newRecord, revised, withRecords } from './records';
+import type { Directory, DirectoryTeam } from './types';
+import { recordsFor } from './usage';
+
+/** Takes only the fields that the user changed, since a contest's copy may hold less than the record does. */
+export function withChanges(record: DirectoryTeam, before: TeamDetails, after: TeamDetails): DirectoryTeam {
+  const changed = Object.entries(detailsOf(after)).filter(
+    ([field, value]) => before[field as keyof TeamDetails] !== value,
+  );
+  return changed.length > 0 ? revised(record, Object.fromEntries(changed)) : record;
+}
+
+/** The record for a team typed into a contest: a new one, unless the directory already knows its name and phone. */
+export function recordToEnter(
+  typed: TeamDetails,
+  directory: Directory,
+  roster: readonly string[],
+  { newId }: EditContext,
+): DirectoryTeam {
+  const entered = recordsFor(directory, roster);
+  const known = createMatcher(directory).find(typed, (record) => !entered.has(record));
+  return known ? { ...withChanges(known, known, fillBlanks(typed, known)), hidden: false } : newRecord(newId(), typed);
+}
+
+export const setHidden = (directory: Directory, record: DirectoryTeam, hidden: boolean): Directory =>
+  withRecords(directory, [{ ...record, hidden }]);
+
+export const withoutRecord = (directory: Directory, { id }: DirectoryTeam): Directory =>
+  directory.filter((record) => record.id !== id);
+
+/** `kept` takes the duplicate's history, and its details where it has none of its own. */
+export function mergeRecords(directory: Directory, kept: DirectoryTeam, duplicate: DirectoryTeam): Directory {
+  const merged = {
+    ...fillBlanks(kept, duplicate),
+    // Past both, so that the contests of either one catch up.
+    revision: Math.max(kept.revision, duplicate.revision) + 1,
+    formerIds: [...kept.formerIds, duplicate.id, ...duplicate.formerIds],
+  };
+  return withRecords(withoutRecord(directory, duplicate), [merged]);
+}

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
+import { Text } from '../../components/Text';
+import { formatCalendarDate } from '../../contest/calendarDate';
+import { formatPoints } from '../../contest/points';
+import { STATUS_LABELS } from '../../contest/progress';
+import { messageOf } from '../../contest/refusal';
+import { countOf, ordinal } from '../../contest/wording';
+import type { ContestSummary } from '../../db/repository';
+import type { Finish } from '../../directory/history';
+import type { DirectoryTeam } from '../../directory/types';
+import { deviceLocale } from '../../services/locale';
+import { readFinishes } from '../../stores/teamUsage';
+
+function FinishLine({ finish: { name, place, total }, strong }: { readonly finish: Finish; readonly strong: boolean }) {
+  const variant = strong ? 'label' : 'body';
+  return (
+    <View accessible className="flex-row gap-2">
+      <Text variant={variant} className="flex-1">
+        {name}
+      </Text>
+      <Text variant={variant}>{place === null ? 'No turn-in' : ordinal(place)}</Text>
+      <Text variant={variant} className="min-w-20 text-right">
+        {formatPoints(total)}
+      </Text>
+    </View>
+  );
+}
+
+export function HistoryCard({ contest, team }: { readonly contest: ContestSummary; readonly team: DirectoryTeam }) {
+  // One contest that cannot be read must not take the team's page with it.
+  const { finishes, problem } = useMemo(() => {
+    try {
+      return { finishes: readFinishes(contest, team) };
+    } catch (error) {
+      return { finishes: [], problem: messageOf(error) };
+    }
+  }, [contest, team]);
+  const facts = [
+    formatCalendarDate(contest.date, deviceLocale),
+    countOf(contest.teamCount, 'team'),
+    STATUS_LABELS[contest.status],
+  ];
+  return (
+    <Card className="gap-2">
+      <View>
+        <Text variant="title">{contest.name}</Text>
+        <Text color="muted">{facts.join(' · ')}</Text>
+      </View>
+      {finishes.map((finish, index) => (
+        <FinishLine key={index} finish={finish} strong={index === 0} />
+      ))}
+      {finishes.length === 0 && (
+        <Note tone={problem ? 'error' : 'info'}>{problem ?? 'Places show once every score is in.'}</Note>
+      )}
+    </Card>
+  );
+}

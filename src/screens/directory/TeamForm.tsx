@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { AppBarProps } from '../../components/AppBar';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import type { TeamDetails } from '../../contest/types';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { notify } from '../../stores/prompts';
+import type { NumberedTeam } from '../../stores/teams';
+import { ContactFields, NameFields } from './TeamFields';
+import { formValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
+
+export interface FormControls {
+  readonly name: string;
+  readonly fill: (details: TeamDetails) => void;
+  /** Goes back without asking about what was typed. */
+  readonly leave: () => void;
+}
+
+interface TeamFormProps extends Pick<AppBarProps, 'title' | 'subtitle' | 'help'> {
+  readonly initial: TeamFormValues;
+  /** Resolves to false where the user backed out. What it throws is shown, and the form keeps what was typed. */
+  readonly onSave: (team: NumberedTeam) => Promise<boolean> | void;
+  /** Offers "Save and add another", and gives the form that follows. */
+  readonly nextValues?: () => TeamFormValues;
+  readonly underName?: (form: FormControls) => ReactNode;
+  readonly atEnd?: (form: FormControls) => ReactNode;
+}
+
+export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar }: TeamFormProps) {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const isNumbered = initial.turnInNumber !== '';
+  const { control, formState, getValues, handleSubmit, reset, setFocus } = useForm({
+    defaultValues: initial,
+    resolver: zodResolver(teamFormSchema(isNumbered)),
+  });
+  const release = useDiscardGuard(formState.isDirty);
+
+  const controls: FormControls = {
+    name: useWatch({ control, name: 'name' }),
+    fill: (details) =>
+      reset({ ...formValuesOf(details), turnInNumber: getValues('turnInNumber') }, { keepDefaultValues: true }),
+    leave() {
+      release();
+      navigation.goBack();
+    },
+  };
+
+  const saveAnd = (then: (saved: TeamFormValues) => void) => () =>
+    attempt(
+      handleSubmit(async (values) => {
+        if ((await onSave(teamOfForm(values))) !== false) then(values);
+      }),
+    );
+  const save = saveAnd(controls.leave);
+  const saveAndAddAnother = saveAnd(({ name }) => {
+    setFocus('name');
+    reset(nextValues?.());
+    notify({ message: `Added ${name}` });
+  });
+
+  return (
+    <Screen
+      {...bar}
+      footer={
+        <View className="flex-row gap-2">
+          {nextValues && (
+            <Button tone="tonal" label="Save and add another" className="shrink grow" onPress={saveAndAddAnother} />
+          )}
+          <Button label="Save" className="grow" onPress={save} />
+        </View>
+      }
+    >
+      <NameFields control={control} isNumbered={isNumbered} autoFocus={nextValues !== undefined} onNext={setFocus} />
+      {underName?.(controls)}
+      <ContactFields control={control} onNext={setFocus} />
+      {atEnd?.(controls)}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import type { TeamDetails } from '../../contest/types';
+import { contactLine } from '../../directory/details';
+import { deviceRegion } from '../../services/locale';
+
+/** How a team reads in any list: its name over its captain and phone. */
+export const teamRow = (team: TeamDetails) => ({ title: team.name, detail: contactLine(team, deviceRegion) });

@@ -1,0 +1,22 @@
+import { useMemo, useState } from 'react';
+
+import { inNameOrder, searchTeams } from '../../directory/search';
+import type { Directory } from '../../directory/types';
+import { useUsage } from '../../stores/teamUsage';
+
+/** Which part of the directory is shown. */
+export type Scope = 'everyone' | 'hidden' | { readonly contestId: string; readonly name: string };
+
+export function useDirectorySearch(teams: Directory) {
+  const usage = useUsage();
+  const [query, setQuery] = useState('');
+  const [scope, setScope] = useState<Scope>('everyone');
+  const inScope = useMemo(() => {
+    const listed = inNameOrder(teams.filter(({ hidden }) => hidden === (scope === 'hidden')));
+    return typeof scope === 'string' ? listed : listed.filter((team) => usage.get(team)?.includes(scope.contestId));
+  }, [teams, scope, usage]);
+  const found = useMemo(() => searchTeams(inScope, query), [inScope, query]);
+  return { query, setQuery, scope, setScope, found };
+}
+
+export type DirectorySearch = ReturnType<typeof useDirectorySearch>;

@@ -1,0 +1,103 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Note } from '../../components/Note';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { LIMITS } from '../../contest/limits';
+import { countOf } from '../../contest/wording';
+import { type ImportPlan, planImport } from '../../directory/teamList/plan';
+import type { ListTable } from '../../directory/teamList/table';
+import { teamsIn } from '../../directory/teamList/teams';
+import { useAttempt } from '../../hooks/useAttempt';
+import type { StackRoutes } from '../../navigation/routes';
+import { deviceRegion } from '../../services/locale';
+import { currentContest } from '../../stores/contests';
+import { directoryTeams } from '../../stores/directory';
+import { importIntoDirectory } from '../../stores/directoryEdits';
+import { notify } from '../../stores/prompts';
+import { useSubscribed } from '../../stores/subscription';
+import { importIntoContest, rosterOf } from '../../stores/teams';
+import { ColumnMapping } from './ColumnMapping';
+import { PlanList } from './PlanList';
+
+const VIEWS = [
+  { value: 'teams', label: 'Teams' },
+  { value: 'columns', label: 'Columns' },
+] as const;
+
+type Target = StackRoutes['ImportTeams']['into'];
+
+interface ImportButtonsProps {
+  readonly into: Target;
+  readonly plan: ImportPlan;
+  readonly onDone: () => void;
+}
+
+function ImportButtons({ into, plan, onDone }: ImportButtonsProps) {
+  const attempt = useAttempt();
+  const subscribed = useSubscribed();
+  const count = plan.teams.length;
+  const teams = countOf(count, 'team');
+  const isOverLimit =
+    into === 'contest' && !subscribed && count > 0 && currentContest().teams.length + count > LIMITS.freeTeams;
+
+  const importInto = (target: Target) => () =>
+    attempt(() => {
+      (target === 'contest' ? importIntoContest : importIntoDirectory)(plan);
+      notify({ message: `Imported ${teams} into the ${target}` });
+      onDone();
+    });
+
+  return (
+    <>
+      {isOverLimit && (
+        <>
+          <Note tone="warning">{`More than ${LIMITS.freeTeams} teams in a contest need a subscription.`}</Note>
+          <Button tone="tonal" label="Keep in the directory only" onPress={importInto('directory')} />
+        </>
+      )}
+      <Button label={`Import ${teams}`} disabled={count === 0} onPress={importInto(into)} />
+    </>
+  );
+}
+
+interface ImportPreviewProps extends Omit<ImportButtonsProps, 'plan'> {
+  readonly table: ListTable;
+  /** Undefined to start again with another list. */
+  readonly onChange: (table: ListTable | undefined) => void;
+}
+
+export function ImportPreview({ into, table, onChange, onDone }: ImportPreviewProps) {
+  const plan = useMemo(() => {
+    if (!table.mapping.includes('name')) return undefined;
+    return planImport(
+      teamsIn(table, deviceRegion),
+      directoryTeams(),
+      into === 'contest' ? rosterOf(currentContest()) : [],
+    );
+  }, [table, into]);
+  const [view, setView] = useState<'teams' | 'columns'>(plan ? 'teams' : 'columns');
+  return (
+    <Screen
+      scroll={false}
+      title="Preview"
+      subtitle="Nothing is saved yet"
+      help="directory"
+      actions={<IconButton icon="restart-alt" label="Use another list" onPress={() => onChange(undefined)} />}
+      footer={plan && <ImportButtons into={into} plan={plan} onDone={onDone} />}
+    >
+      <View className="gap-2 px-4 py-2">
+        <Segmented label="Preview" options={VIEWS} value={view} onChange={setView} />
+        {!plan && (
+          <Note tone="error">
+            This list has no team column. Tap the column that holds the team names, and choose Team name.
+          </Note>
+        )}
+      </View>
+      {plan && view === 'teams' ? <PlanList plan={plan} /> : <ColumnMapping table={table} onChange={onChange} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { Note } from '../../components/Note';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { BLANK_TEAM } from '../../contest/teamDetails';
+import { nextTurnInNumber } from '../../contest/teamEdits';
+import { searchTeams } from '../../directory/search';
+import type { Directory, DirectoryTeam } from '../../directory/types';
+import { useContest } from '../../hooks/useContest';
+import type { RouteProps } from '../../navigation/routes';
+import { currentContest } from '../../stores/contests';
+import { enterNewTeam, type NumberedTeam } from '../../stores/teams';
+import { TeamForm } from '../directory/TeamForm';
+import { formValuesOf } from '../directory/teamFormValues';
+import { teamRow } from '../directory/teamRow';
+import { confirmNumber } from './confirmNumber';
+import { NamesakeNote } from './NamesakeNote';
+import { useAvailableTeams } from './useAvailableTeams';
+
+const SUGGEST = { fromLength: 3, most: 3 };
+
+const nextNumber = () => nextTurnInNumber(currentContest());
+const blankForm = (name = '') => formValuesOf({ ...BLANK_TEAM, name }, nextNumber());
+
+interface SuggestionsProps {
+  readonly available: Directory;
+  readonly name: string;
+  readonly onPick: (record: DirectoryTeam) => void;
+}
+
+function Suggestions({ available, name, onPick }: SuggestionsProps) {
+  const found = name.trim().length < SUGGEST.fromLength ? [] : searchTeams(available, name).slice(0, SUGGEST.most);
+  if (found.length === 0) return null;
+  return (
+    <Section title="Fill in from the directory">
+      {found.map((record) => (
+        <Row key={record.id} icon="history" {...teamRow(record)} onPress={() => onPick(record)} />
+      ))}
+    </Section>
+  );
+}
+
+export function NewTeamScreen({ route: { params } }: RouteProps<'NewTeam'>) {
+  const contest = useContest();
+  const available = useAvailableTeams(contest);
+  const [picked, setPicked] = useState<DirectoryTeam>();
+  // Typing over the name means another team, and must not rename the one that was picked.
+  const pickedFor = (name: string) => (picked?.name === name.trim() ? picked : undefined);
+
+  async function save(team: NumberedTeam) {
+    if (!(await confirmNumber(team.turnInNumber, nextNumber()))) return false;
+    enterNewTeam(team, pickedFor(team.details.name));
+    setPicked(undefined);
+    return true;
+  }
+
+  return (
+    <TeamForm
+      title="New team"
+      subtitle="Only the name is required"
+      help="teams"
+      initial={blankForm(params?.name)}
+      nextValues={blankForm}
+      onSave={save}
+      underName={({ name, fill }) => (
+        <>
+          <NamesakeNote contest={contest} name={name} />
+          {pickedFor(name) ? (
+            <Note>Filled in from the directory. Changes are saved there too.</Note>
+          ) : (
+            <Suggestions
+              available={available}
+              name={name}
+              onPick={(record) => {
+                setPicked(record);
+                fill(record);
+              }}
+            />
+          )}
+        </>
+      )}
+    />
+  );
+}

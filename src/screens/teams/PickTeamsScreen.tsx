@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ToggleRow } from '../../components/ToggleRow';
+import { countOf } from '../../contest/wording';
+import type { Directory, DirectoryTeam } from '../../directory/types';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useContest } from '../../hooks/useContest';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { enterTeams } from '../../stores/teams';
+import { DirectoryFilter } from '../directory/DirectoryFilter';
+import { ResultList } from '../directory/ResultList';
+import { teamRow } from '../directory/teamRow';
+import { useDirectorySearch } from '../directory/useDirectorySearch';
+import { useAvailableTeams } from './useAvailableTeams';
+
+export function PickTeamsScreen() {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const contest = useContest();
+  const search = useDirectorySearch(useAvailableTeams(contest));
+  const [picked, setPicked] = useState<ReadonlySet<DirectoryTeam>>(new Set());
+  const release = useDiscardGuard(picked.size > 0, 'Leave without adding these teams?');
+  const { found } = search;
+  const allPicked = found.every((team) => picked.has(team));
+
+  function mark(teams: Directory, isPicked: boolean) {
+    const next = new Set(picked);
+    for (const team of teams) next[isPicked ? 'add' : 'delete'](team);
+    setPicked(next);
+  }
+
+  function add() {
+    enterTeams([...picked]);
+    release();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      title="Add from the directory"
+      subtitle={contest.name}
+      help="teams"
+      footer={
+        <Button
+          label={picked.size > 0 ? `Add ${countOf(picked.size, 'team')}` : 'Add teams'}
+          disabled={picked.size === 0}
+          onPress={() => attempt(add)}
+        />
+      }
+    >
+      <DirectoryFilter search={search}>
+        {found.length > 0 && (
+          <Chip label={allPicked ? 'Select none' : 'Select all'} onPress={() => mark(found, !allPicked)} />
+        )}
+      </DirectoryFilter>
+      <ResultList
+        query={search.query}
+        data={found}
+        renderItem={({ item }) => (
+          <ToggleRow kind="checkbox" {...teamRow(item)} value={picked.has(item)} onChange={(on) => mark([item], on)} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title="No team to add"
+            message="Teams that are already in this contest are not listed. Change the search or the filter, or go back to make a new team."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import type { Contest, ContestTeam } from '../../contest/types';
+import { hasNamesake } from '../../directory/search';
+import { teamRow } from '../directory/teamRow';
+
+/** Opens the team for editing or, once the contest is final, its page in the directory. */
+export function RosterRow({ contest, team }: { readonly contest: Contest; readonly team: ContestTeam }) {
+  const navigation = useNavigation();
+  const { title, detail } = teamRow(team);
+  const sharesName = hasNamesake(contest.teams, team.name, team);
+  const lines = [detail, sharesName && 'Another team has this name'].filter(Boolean);
+  return (
+    <Row
+      title={title}
+      detail={lines.join('\n')}
+      aria-label={[team.turnInNumber, title, ...lines].join(', ')}
+      leading={
+        <View className="min-h-10 min-w-12 items-center justify-center rounded-input bg-raised px-2">
+          <Text variant="title">{team.turnInNumber}</Text>
+        </View>
+      }
+      trailing={sharesName ? <Icon name="warning" color="warning" /> : undefined}
+      onPress={() =>
+        contest.finalized
+          ? navigation.navigate('DirectoryTeam', { recordId: team.directoryId })
+          : navigation.navigate('EditTeam', { teamId: team.id })
+      }
+    />
+  );
+}

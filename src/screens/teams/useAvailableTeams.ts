@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import type { Contest } from '../../contest/types';
+import { inNameOrder } from '../../directory/search';
+import type { Directory } from '../../directory/types';
+import { recordsFor } from '../../directory/usage';
+import { useDirectory } from '../../stores/directory';
+import { rosterOf } from '../../stores/teams';
+
+/** The directory's teams that could still be added to the contest, by name. */
+export function useAvailableTeams({ teams }: Contest): Directory {
+  const directory = useDirectory();
+  const listed = useMemo(() => inNameOrder(directory.filter(({ hidden }) => !hidden)), [directory]);
+  return useMemo(() => {
+    const entered = recordsFor(directory, rosterOf({ teams }));
+    return listed.filter((record) => !entered.has(record));
+  }, [directory, listed, teams]);
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import type { ContestSummary } from '../db/repository';
+import { type Finish, finishesIn } from '../directory/history';
+import type { DirectoryTeam } from '../directory/types';
+import { type Usage, usageOf } from '../directory/usage';
+import { repository } from '../services/deviceRepository';
+import { useOpenContest } from './commit';
+import { useContestList } from './contestList';
+import { useDirectory } from './directory';
+
+/** Which contests use each team of the directory, newest first. No contest is read for it. */
+export function useUsage(): Usage {
+  const directory = useDirectory();
+  const { contests } = useContestList();
+  return useMemo(
+    () => usageOf(directory, new Map(contests.map(({ id }) => [id, repository.rosterOf(id)]))),
+    [directory, contests],
+  );
+}
+
+export function readFinishes({ id }: ContestSummary, team: DirectoryTeam): Finish[] {
+  const open = useOpenContest.getState().contest;
+  const contest = open?.id === id ? open : repository.readContest(id);
+  return contest ? finishesIn(contest, team) : [];
+}
