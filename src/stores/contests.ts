@@ -2,16 +2,31 @@ import { checkChange } from '../contest/access';
 import { withHistory } from '../contest/history';
 import { Refusal } from '../contest/refusal';
 import type { Contest, Edit, EditContext } from '../contest/types';
+import { catchUp } from '../directory/link';
 import type { DirectoryTeam } from '../directory/types';
 import { repository } from '../services/deviceRepository';
 import { editContext } from '../services/editContext';
 import { accessTo, earnAllowance } from './access';
 import { commit, useOpenContest } from './commit';
+import { directoryTeams } from './directory';
 import { notify } from './prompts';
 
+/** Takes in what was edited in the directory while the contest was closed. */
+function caughtUp(before: Contest): Contest {
+  try {
+    const after = catchUp(before, directoryTeams());
+    if (after !== before) commit({ contest: { before, after } });
+    return after;
+  } catch {
+    // Full storage must not lock anyone out of their scores. The next opening tries again.
+    return before;
+  }
+}
+
 export function openContest(id: string): Contest {
-  const contest = repository.readContest(id);
-  if (!contest) throw new Refusal("This contest can't be opened", 'It is no longer on this device.');
+  const stored = repository.readContest(id);
+  if (!stored) throw new Refusal("This contest can't be opened", 'It is no longer on this device.');
+  const contest = caughtUp(stored);
   useOpenContest.setState({ contest });
   return contest;
 }
@@ -24,7 +39,7 @@ export function currentContest(): Contest {
 
 /** Stores a new contest and opens it. `directory` is stored in the same step. */
 export function createContest(make: (context: EditContext) => Contest, directory?: readonly DirectoryTeam[]): void {
-  const contest = make(editContext());
+  const contest = catchUp(make(editContext()), directory ?? directoryTeams());
   checkChange(null, contest, accessTo(contest.id));
   commit({ contest: { before: null, after: contest }, directory });
   useOpenContest.setState({ contest });
