@@ -27,3 +27,9 @@ export const dateField = z.iso.date('Enter a real date, as YYYY-MM-DD.');
 export const instantField = z.iso.datetime({ offset: true, local: true, error: 'This is not a real date and time.' });
 
 export const hasRepeats = (items: readonly unknown[]): boolean => new Set(items).size < items.length;
+
+export const sameName = (a: string, b: string): boolean => a.trim().toLowerCase() === b.trim().toLowerCase();
+
+/** A name that none of the others has. */
+export const uniqueNameField = (others: readonly { name: string }[], message: string) =>
+  nameField.refine((name) => !others.some((other) => sameName(other.name, name)), message);

@@ -1,20 +1,10 @@
-import { z } from 'zod';
-
 import { storedEntries } from './entries';
-import { optionalNameField, typedNumber, wholeNumber } from './fields';
 import { LIMITS } from './limits';
 import { judgeOf, tablesOf } from './lookup';
 import { Refusal } from './refusal';
 import { describeSeat, freeSeats, judgeAt, nextTableNumber, type Seat, seatNumbers } from './seating';
-import type { Contest, EditContext, Judge, RuleSet } from './types';
+import type { Contest, EditContext, Judge } from './types';
 import { countOf } from './wording';
-
-export const judgeFormSchema = ({ judgesPerEntry }: RuleSet) =>
-  z.object({
-    name: optionalNameField,
-    table: typedNumber.pipe(wholeNumber(1, LIMITS.tables, 'The table')),
-    seat: typedNumber.pipe(wholeNumber(1, judgesPerEntry, 'The seat')),
-  });
 
 export function cardsWrittenBy(contest: Contest, judges: readonly Judge[]): number {
   const ids = new Set(judges.map(({ id }) => id));
@@ -111,4 +101,12 @@ export function seatNames(contest: Contest, names: readonly string[], context: E
     else added.push({ name, table, seat });
   });
   return seatJudges(withNames(contest, renamed), added, context);
+}
+
+/** Seats every table from 1, with no empty seat between judges. For setup, before any seat has cards. */
+export function closeUpSeats(contest: Contest): Contest {
+  const judges = tablesOf(contest).flatMap((table) =>
+    table.judges.map((judge, index) => ({ ...judge, seat: index + 1 })),
+  );
+  return { ...contest, judges };
 }

@@ -1,4 +1,5 @@
 import { cardFits, storedEntries, withEntries } from './entries';
+import { nameField } from './fields';
 import { judgeOf } from './lookup';
 import { scoresAlike } from './rules';
 import type { Card, Contest, Entry, RuleSet, Ruling } from './types';
@@ -32,4 +33,10 @@ export function changeRules(contest: Contest, rules: RuleSet): Contest {
   });
   const refitted = storedEntries(contest).map((placed) => ({ ...placed, entry: refit(placed.entry) }));
   return withEntries({ ...contest, rules }, refitted);
+}
+
+/** A preset's name goes on reports, so rules that score differently from it stop passing for it. */
+export function asModified(base: RuleSet, edited: RuleSet): RuleSet {
+  if (base.preset === 'custom' || scoresAlike(base, edited)) return edited;
+  return { ...edited, preset: 'custom', name: nameField.catch('Custom').parse(`${base.name} (modified)`) };
 }

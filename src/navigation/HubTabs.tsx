@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowClass } from '../hooks/useWindowClass';
 import { CategoriesTab } from '../screens/categories/CategoriesTab';
 import { HubFrame } from '../screens/hub/HubFrame';
+import { NextStep } from '../screens/hub/NextStep';
 import { JudgesTab } from '../screens/judges/JudgesTab';
 import { ResultsTab } from '../screens/results/ResultsTab';
 import { ScoringTab } from '../screens/scoring/ScoringTab';
@@ -18,6 +19,12 @@ export function HubTabs() {
     <Tabs.Navigator
       backBehavior="none"
       layout={({ state, children }) => <HubFrame tab={state.routeNames[state.index] ?? 'Teams'}>{children}</HubFrame>}
+      screenLayout={({ route, children }) => (
+        <>
+          <NextStep tab={route.name} />
+          {children}
+        </>
+      )}
       tabBar={(props) => <HubTabBar {...props} isRail={hasRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     >

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CategoryScreen } from '../screens/categories/CategoryScreen';
 import { BoxScreen } from '../screens/corrections/BoxScreen';
 import { DirectoryFormScreen } from '../screens/directory/DirectoryFormScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
@@ -8,9 +9,12 @@ import { DirectoryTeamScreen } from '../screens/directory/DirectoryTeamScreen';
 import { DuplicatesScreen } from '../screens/directory/DuplicatesScreen';
 import { ScoreEntryScreen } from '../screens/entry/ScoreEntryScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { ContestDetailsScreen } from '../screens/home/ContestDetailsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewContestScreen } from '../screens/home/NewContestScreen';
+import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
+import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
@@ -39,8 +43,12 @@ export function RootStack() {
         {/* Contests and setup */}
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewContest" component={NewContestScreen} />
+        <Stack.Screen name="ContestDetails" component={ContestDetailsScreen} />
+        <Stack.Screen name="RunAgain" component={RunAgainScreen} />
         <Stack.Screen name="Hub" component={HubTabs} />
         <Stack.Screen name="Judge" component={JudgeScreen} />
+        <Stack.Screen name="PasteJudges" component={PasteJudgesScreen} />
+        <Stack.Screen name="Category" component={CategoryScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
 
         {/* Teams and the directory */}

@@ -32,9 +32,14 @@ export type StackRoutes = {
   // Contests and setup
   Home: undefined;
   NewContest: undefined;
+  ContestDetails: undefined;
+  RunAgain: undefined;
   Hub: { screen: keyof HubRoutes } | undefined;
   /** A seated judge, or a new one for this seat or the next free one. */
   Judge: { judgeId: string } | { table: number; seat: number } | undefined;
+  PasteJudges: undefined;
+  /** Without params it adds one. */
+  Category: { categoryId: string } | undefined;
   /** The open contest's rules, or a saved rule set's. */
   Rules: { ruleSetId: string } | undefined;
 

@@ -34,6 +34,13 @@ export function saveRuleSet(rules: RuleSet): void {
   store([...savedExcept(rules.id), rules].sort((a, b) => a.name.localeCompare(b.name)));
 }
 
+/** Tells of each rule set that is added. Returns a way to stop. */
+export const watchNewRuleSets = (onAdded: (id: string) => void): (() => void) =>
+  useStoredRuleSets.subscribe(({ saved }, before) => {
+    const added = saved.find(({ id }) => !before.saved.some((old) => old.id === id));
+    if (added) onAdded(added.id);
+  });
+
 export function deleteRuleSet(rules: RuleSet): void {
   store(savedExcept(rules.id));
   notify({ message: `${rules.name} deleted`, action: { label: 'Undo', run: () => saveRuleSet(rules) } });

@@ -1,23 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { formatCalendarDate } from '../../contest/calendarDate';
 import { STATUS_LABELS } from '../../contest/progress';
+import type { ContestStatus } from '../../contest/types';
 import { countOf } from '../../contest/wording';
 import type { ContestSummary } from '../../db/repository';
 import { useAttempt } from '../../hooks/useAttempt';
 import { deviceLocale } from '../../services/locale';
 import { openContest } from '../../stores/contests';
+import type { ColorName } from '../../theme/palette';
 import { landingTab } from '../hub/landingTab';
 
-export function ContestRow({ summary }: { readonly summary: ContestSummary }) {
+const STATUS_COLORS: Record<ContestStatus, ColorName> = {
+  setup: 'muted',
+  scoring: 'progress',
+  verified: 'success',
+  final: 'ink',
+};
+
+export function ContestRow({ summary, onMenu }: { readonly summary: ContestSummary; readonly onMenu: () => void }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { id, name, date, teamCount, status } = summary;
   return (
     <Row
       title={name}
-      detail={`${formatCalendarDate(date, deviceLocale)} · ${countOf(teamCount, 'team')} · ${STATUS_LABELS[status]}`}
+      detail={`${formatCalendarDate(date, deviceLocale)} · ${countOf(teamCount, 'team')}`}
+      trailing={
+        <View className="-ml-2 -mr-4 rounded-full bg-raised px-2 py-1">
+          <Text variant="caption" color={STATUS_COLORS[status]}>
+            {STATUS_LABELS[status]}
+          </Text>
+        </View>
+      }
+      action={<IconButton icon="more-vert" label={`More for ${name}`} onPress={onMenu} />}
       onPress={() => attempt(() => navigation.navigate('Hub', { screen: landingTab(openContest(id)) }))}
     />
   );

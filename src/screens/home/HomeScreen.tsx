@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useState } from 'react';
 
 import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import type { ContestSummary } from '../../db/repository';
 import { useImportContest } from '../../hooks/useImportContest';
 import { useIncomingContests } from '../../hooks/useIncomingContests';
 import { useContestList } from '../../stores/contestList';
+import { ContestMenu } from './ContestMenu';
 import { ContestRow } from './ContestRow';
 import { NoContests } from './NoContests';
 
@@ -17,6 +20,7 @@ export function HomeScreen() {
   const importContest = useImportContest();
   const { contests } = useContestList();
   useIncomingContests();
+  const [menuFor, setMenuFor] = useState<ContestSummary | null>(null);
   return (
     <Screen
       isRoot
@@ -32,7 +36,7 @@ export function HomeScreen() {
       footer={
         <>
           <AdSlot />
-          <View className="flex-row flex-wrap gap-2">
+          <ButtonRow>
             <Button
               tone="tonal"
               icon="file-open"
@@ -42,15 +46,20 @@ export function HomeScreen() {
               onPress={importContest}
             />
             <Button icon="add" label="New contest" className="grow" onPress={() => navigation.navigate('NewContest')} />
-          </View>
+          </ButtonRow>
         </>
       }
     >
       {contests.length === 0 ? (
         <NoContests />
       ) : (
-        <List data={contests} keyExtractor={({ id }) => id} renderItem={({ item }) => <ContestRow summary={item} />} />
+        <List
+          data={contests}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ContestRow summary={item} onMenu={() => setMenuFor(item)} />}
+        />
       )}
+      {menuFor && <ContestMenu summary={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>
   );
 }

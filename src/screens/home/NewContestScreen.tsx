@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { calendarDateOf } from '../../contest/calendarDate';
 import { newContest } from '../../contest/newContest';
 import { createContest } from '../../stores/contests';
-import { useDefaultRuleSet, useRuleSet } from '../../stores/ruleSets';
+import { useDefaultRuleSet, useRuleSet, watchNewRuleSets } from '../../stores/ruleSets';
 import { ContestForm } from './ContestForm';
 import { RuleSetChoice } from './RuleSetChoice';
 
@@ -12,6 +12,8 @@ export function NewContestScreen() {
   const navigation = useNavigation();
   const [ruleSetId, setRuleSetId] = useState(useDefaultRuleSet().id);
   const rules = useRuleSet(ruleSetId);
+  // Rules that are saved from here are meant for this contest.
+  useEffect(() => watchNewRuleSets(setRuleSetId), []);
   return (
     <ContestForm
       title="New contest"

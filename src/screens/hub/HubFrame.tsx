@@ -38,7 +38,14 @@ export function HubFrame({ tab, children }: PropsWithChildren<{ readonly tab: ke
         <MenuSheet
           title={contest.name}
           onClose={() => setMenuOpen(false)}
-          items={[{ icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') }]}
+          items={[
+            !contest.finalized && {
+              icon: 'edit',
+              title: 'Name and date',
+              onPress: () => navigation.navigate('ContestDetails'),
+            },
+            { icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') },
+          ]}
         />
       )}
     </Frame>

@@ -5,11 +5,13 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
-import { cardsWrittenBy, judgeFormSchema, removeJudges } from '../../contest/judgeEdits';
+import { cardsWrittenBy, removeJudges } from '../../contest/judgeEdits';
+import { judgeFormSchema } from '../../contest/judgeForms';
 import { findById } from '../../contest/lookup';
 import { describeSeat, judgeAt, nextFreeSeat, type Seat } from '../../contest/seating';
 import type { Judge } from '../../contest/types';
@@ -66,12 +68,12 @@ export function JudgeScreen({ route: { params } }: RouteProps<'Judge'>) {
         judge && <IconButton icon="delete-outline" label="Remove judge" onPress={() => attempt(() => remove(judge))} />
       }
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           {!judge && (
             <Button tone="tonal" label="Save and add another" className="grow" onPress={saveThen(startAnother)} />
           )}
           <Button label="Save" className="grow" onPress={saveThen(leave)} />
-        </View>
+        </ButtonRow>
       }
     >
       <FormField

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Page } from '../../components/Page';
@@ -20,10 +20,16 @@ export function JudgesTab() {
     <Page
       scroll={tables.length === 0}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button tone="tonal" label="Add judge" className="grow" onPress={() => navigation.navigate('Judge')} />
+          <Button
+            tone="tonal"
+            label="Paste names"
+            className="grow"
+            onPress={() => navigation.navigate('PasteJudges')}
+          />
           <Button label="Add tables" className="grow" onPress={() => setAddingTables(true)} />
-        </View>
+        </ButtonRow>
       }
     >
       {tables.length === 0 ? (

@@ -1,5 +1,7 @@
-import { Screen } from '../../components/Screen';
+import type { RouteProps } from '../../navigation/routes';
+import { ContestRules } from './ContestRules';
+import { StoredRules } from './StoredRules';
 
-export function RulesScreen() {
-  return <Screen title="Rules" help="rules" />;
+export function RulesScreen({ route: { params } }: RouteProps<'Rules'>) {
+  return params ? <StoredRules ruleSetId={params.ruleSetId} /> : <ContestRules />;
 }

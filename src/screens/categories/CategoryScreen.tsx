@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { FormToggle } from '../../components/FormToggle';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { categoryFormSchema, entrantsOf, putCategory, removeCategory, setEntrants } from '../../contest/categoryEdits';
+import { findById } from '../../contest/lookup';
+import { scoringHasStarted } from '../../contest/progress';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { RouteProps } from '../../navigation/routes';
+import { editContext } from '../../services/editContext';
+import { currentContest, editContest, editContestWithUndo } from '../../stores/contests';
+import { EntrantList } from './EntrantList';
+
+export function CategoryScreen({ route }: RouteProps<'Category'>) {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const [contest] = useState(currentContest);
+  const [id] = useState(() => route.params?.categoryId ?? editContext().newId());
+  const category = findById(contest.categories, id);
+  const locked = scoringHasStarted(contest);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      name: category?.name ?? '',
+      countsForOverall: category?.countsForOverall ?? true,
+      entrants: entrantsOf(contest, id),
+    },
+    resolver: zodResolver(categoryFormSchema(contest, id)),
+  });
+  const release = useDiscardGuard(formState.isDirty);
+  const leaveAfter = (action: () => void) => {
+    if (!attempt(action)) return;
+    release();
+    navigation.goBack();
+  };
+  const save = handleSubmit(({ entrants, ...fields }) =>
+    leaveAfter(() =>
+      editContest((current) => setEntrants(locked ? current : putCategory(current, { id, ...fields }), id, entrants)),
+    ),
+  );
+  const remove = (name: string) =>
+    leaveAfter(() => editContestWithUndo(`${name} removed`, (current) => removeCategory(current, id)));
+
+  const fields = (
+    <>
+      <FormField control={control} name="name" label="Category name" autoCapitalize="words" autoFocus={!category} />
+      <FormToggle
+        control={control}
+        name="countsForOverall"
+        title="Counts overall"
+        detail="Its scores count toward Grand Champion"
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={category?.name ?? 'Add category'}
+      help="categories"
+      scroll={false}
+      actions={
+        category &&
+        !locked && <IconButton icon="delete-outline" label="Remove category" onPress={() => remove(category.name)} />
+      }
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <Controller
+        control={control}
+        name="entrants"
+        render={({ field }) => (
+          <EntrantList contest={contest} categoryId={id} entrants={field.value} onChange={field.onChange}>
+            {!locked && fields}
+          </EntrantList>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Note } from '../../components/Note';
+import { ToggleRow } from '../../components/ToggleRow';
+import { calendarDateOf } from '../../contest/calendarDate';
+import { nameForYear, runAgain } from '../../contest/runAgain';
+import { countOf } from '../../contest/wording';
+import { catchUp } from '../../directory/link';
+import { createContest, currentContest } from '../../stores/contests';
+import { directoryTeams } from '../../stores/directory';
+import { landingTab } from '../hub/landingTab';
+import { ContestForm } from './ContestForm';
+
+export function RunAgainScreen() {
+  const navigation = useNavigation();
+  const [past] = useState(currentContest);
+  const [withTeams, setWithTeams] = useState(true);
+  const today = calendarDateOf(new Date());
+  return (
+    <ContestForm
+      title="Run again"
+      submitLabel="Create contest"
+      initial={{ name: nameForYear(past, today), date: today }}
+      // A final contest kept its teams' details as they were, and the new one takes today's.
+      onSubmit={(values) =>
+        createContest((context) => catchUp(runAgain(past, { ...values, withTeams }, context), directoryTeams()))
+      }
+      onDone={() => navigation.dispatch(StackActions.replace('Hub', { screen: landingTab(currentContest()) }))}
+    >
+      {past.teams.length > 0 && (
+        <ToggleRow
+          title="Copy the teams"
+          detail={countOf(past.teams.length, 'team')}
+          value={withTeams}
+          onChange={setWithTeams}
+        />
+      )}
+      <Note>{`The rules, categories and judges are copied from ${past.name}. Its scores stay with it.`}</Note>
+    </ContestForm>
+  );
+}

@@ -1,0 +1,9 @@
+import { Chip } from '../../components/Chip';
+import type { Fix } from '../../contest/readiness';
+import { useAttempt } from '../../hooks/useAttempt';
+import { editContestWithUndo } from '../../stores/contests';
+
+export function FixChip({ fix: { label, outcome, edit } }: { readonly fix: Fix }) {
+  const attempt = useAttempt();
+  return <Chip label={label} onPress={() => attempt(() => editContestWithUndo(outcome, edit))} />;
+}

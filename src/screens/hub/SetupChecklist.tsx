@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Note } from '../../components/Note';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { CATEGORY_LOCK_NOTICE } from '../../contest/categoryEdits';
+import { tablesOf } from '../../contest/lookup';
+import { RULEBOOK_NOTICE } from '../../contest/presets';
+import { statusOf } from '../../contest/progress';
+import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/readiness';
+import { summariseRules } from '../../contest/ruleWording';
+import type { Contest } from '../../contest/types';
+import { countOf, listOf } from '../../contest/wording';
+import { useContest } from '../../hooks/useContest';
+import { FixChip } from './FixChip';
+import { SubscriptionStep } from './SubscriptionStep';
+
+const SUMMARIES: Record<SetupStep, (contest: Contest) => string> = {
+  Teams: ({ teams }) => countOf(teams.length, 'team'),
+  Judges: (contest) => `${countOf(contest.judges.length, 'judge')} at ${countOf(tablesOf(contest).length, 'table')}`,
+  Categories: ({ categories }) => listOf(categories.map(({ name }) => name)),
+};
+
+/** What is ready and what is not, each with its fix. It goes once the first card is saved. */
+export function SetupChecklist() {
+  const navigation = useNavigation();
+  const contest = useContest();
+  if (statusOf(contest) !== 'setup') return null;
+  const { rules } = contest;
+  const problems = setupProblems(contest);
+  const unconfirmed = rules.preset === 'pnw';
+  return (
+    <Card testID="setup-checklist" className="px-0">
+      <Text role="heading" variant="headline" className="px-4 pb-2">
+        {problems.length === 0 ? 'Ready to score' : 'Before you score'}
+      </Text>
+      {SETUP_STEPS.map((step) => (
+        <Step
+          key={step}
+          step={step}
+          summary={SUMMARIES[step](contest)}
+          problems={problems.filter((problem) => problem.step === step)}
+        />
+      ))}
+      <Row
+        flat
+        icon={unconfirmed ? 'warning' : 'check-circle'}
+        color={unconfirmed ? 'warning' : 'success'}
+        title={`${rules.name} rules`}
+        detail={unconfirmed ? RULEBOOK_NOTICE : summariseRules(rules)}
+        trailing={<Icon name="chevron-right" color="muted" />}
+        onPress={() => navigation.navigate('Rules')}
+      />
+      <SubscriptionStep contest={contest} />
+      <View className="px-3.5 pt-2">
+        <Note>{CATEGORY_LOCK_NOTICE}</Note>
+      </View>
+    </Card>
+  );
+}
+
+interface StepProps {
+  readonly step: SetupStep;
+  readonly summary: string;
+  readonly problems: readonly SetupProblem[];
+}
+
+function Step({ step, summary, problems }: StepProps) {
+  const navigation = useNavigation();
+  const ready = problems.length === 0;
+  const fixes = problems.flatMap((problem) => problem.fixes);
+  return (
+    <>
+      <Row
+        flat
+        icon={ready ? 'check-circle' : 'warning'}
+        color={ready ? 'success' : 'warning'}
+        title={step}
+        detail={ready ? summary : problems.map(({ message }) => message).join('\n')}
+        trailing={<Icon name="chevron-right" color="muted" />}
+        onPress={() => navigation.navigate('Hub', { screen: step })}
+      />
+      {fixes.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 pb-2 pl-14 pr-4">
+          {fixes.map((fix) => (
+            <FixChip key={fix.label} fix={fix} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { Screen } from '../../components/Screen';
+import { seatNames } from '../../contest/judgeEdits';
+import { nameListSchema } from '../../contest/judgeForms';
+import { countOf } from '../../contest/wording';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { editContestWithUndo } from '../../stores/contests';
+
+export function PasteJudgesScreen() {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { names: '' },
+    resolver: zodResolver(nameListSchema),
+  });
+  const release = useDiscardGuard(formState.isDirty);
+  const save = handleSubmit(({ names }) => {
+    const outcome = `${countOf(names.length, 'judge')} seated`;
+    if (!attempt(() => editContestWithUndo(outcome, (contest, context) => seatNames(contest, names, context)))) return;
+    release();
+    navigation.goBack();
+  });
+  return (
+    <Screen title="Paste names" help="judges" footer={<Button label="Seat these judges" onPress={save} />}>
+      <FormField
+        control={control}
+        name="names"
+        label="Judge names, one to a line"
+        hint="They take the unnamed and free seats in order. Tables are added for the rest."
+        multiline
+        numberOfLines={8}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}
