@@ -3,6 +3,9 @@ import { extractText, getDocumentProxy } from 'unpdf';
 
 import { button, dialog, expect, openTab } from './app';
 
+// PDF.js expects the global that Node 22 added.
+globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
+
 export interface Standing {
   /** "–" for a team without a place. */
   place: string;
