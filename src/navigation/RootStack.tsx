@@ -16,7 +16,9 @@ import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
+import { TeamReportsScreen } from '../screens/reports/TeamReportsScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
+import { PlacingScreen } from '../screens/results/PlacingScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
@@ -69,7 +71,9 @@ export function RootStack() {
         <Stack.Screen name="Verify" component={VerifyScreen} />
 
         {/* Results and reports */}
+        <Stack.Screen name="Placing" component={PlacingScreen} />
         <Stack.Screen name="WinnersReport" component={WinnersReportScreen} />
+        <Stack.Screen name="TeamReports" component={TeamReportsScreen} />
         <Stack.Screen name="ContestKit" component={ContestKitScreen} />
 
         {/* Settings, subscription and help */}

@@ -26,7 +26,8 @@ export const INK = PALETTES.light;
 export const pageStyle = (paper: Paper): string => `
 @page { size: ${paper.name}; margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
-html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
+  text-rendering: geometricPrecision }
 body { font: 12px/${LEADING} Onest, Helvetica, Arial, sans-serif; color: ${INK.ink}; overflow-wrap: anywhere }
 b, h1, h2, h3, th { font-weight: 600 }
 table { width: 100%; border-collapse: separate; border-spacing: 0; table-layout: fixed }

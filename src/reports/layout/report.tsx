@@ -41,7 +41,11 @@ interface Contents {
   readonly sections: (area: Area) => Section[];
 }
 
-const LONGEST_TITLE_PREFIX = 30;
+const LONGEST_TITLE_PREFIX = 40;
+
+/** The contest's name is cut short, so that a file name always has room for the subject. */
+export const titleOf = (contest: Contest, subject: string): string =>
+  `${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`;
 
 function areaOf(contest: Contest, paper: Paper): Area {
   const width = pixelsOf(paper.width) - 2 * PAGE.side;
@@ -57,8 +61,7 @@ export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, 
   const date = formatCalendarDate(contest.date, locale);
   const made = formatInstant(now, locale);
   return {
-    // The contest's name is cut short, so that a file name always has room for the subject.
-    title: `${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`,
+    title: titleOf(contest, subject),
     paper,
     style,
     pages: pages.map(

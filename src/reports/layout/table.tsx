@@ -3,7 +3,7 @@ import type { ComponentChild } from 'preact';
 
 import { heightOf } from './measure';
 import { INK } from './pageStyle';
-import type { Section } from './paginate';
+import { type Section, sumOf } from './paginate';
 import type { Area } from './report';
 
 export interface TableRow {
@@ -13,30 +13,41 @@ export interface TableRow {
 
 export interface Column {
   readonly label: string;
-  /** The one column without a width takes what is left. */
+  /** Columns without a width share what is left. */
   readonly width?: number;
   readonly isFigure?: boolean;
+  readonly color?: string;
 }
 
 interface Table {
   readonly title: string;
   readonly titleSize?: number;
+  readonly subtitle?: string;
   readonly columns: readonly Column[];
   readonly rows: readonly TableRow[];
   readonly startsPage?: boolean;
 }
 
-const HEAD_HEIGHT = 22;
+const HEAD = { size: 10, padding: 4 };
 const CONTINUED = ' (continued)';
 
 export const TABLE_STYLE = `
-.list th { height: ${HEAD_HEIGHT}px; font-size: 10px; color: ${INK.faint}; border-bottom: 1px solid ${INK.outline} }
+.list th { padding: ${HEAD.padding}px 0; font-size: ${HEAD.size}px; color: ${INK.faint}; border-bottom: 1px solid ${INK.outline} }
 .list td { border-bottom: 1px solid ${INK.hairline} }`;
 
+function headRowHeight(columns: readonly Column[], area: Area): number {
+  const left = area.width - sumOf(columns.map(({ width = 0 }) => width));
+  const share = left / columns.filter(({ width }) => width === undefined).length;
+  const labels = columns.map(({ label, width = share }) => heightOf(label, HEAD.size, width));
+  return Math.max(...labels) + 2 * HEAD.padding + 1;
+}
+
 /** A titled table, of which each page gets its own piece with the title and the column heads. */
-export function tableSection({ title, titleSize = 18, columns, rows, startsPage }: Table, area: Area): Section {
+export function tableSection(table: Table, area: Area): Section {
+  const { title, titleSize = 18, subtitle, columns, rows, startsPage } = table;
+  const titleHeight = heightOf(title + CONTINUED, titleSize, area.width);
   return {
-    headHeight: heightOf(title + CONTINUED, titleSize, area.width) + HEAD_HEIGHT,
+    headHeight: titleHeight + (subtitle ? heightOf(subtitle, 12, area.width) : 0) + headRowHeight(columns, area),
     rowHeights: rows.map(({ height }) => height),
     startsPage,
     draw: ({ from, to }) => (
@@ -45,10 +56,11 @@ export function tableSection({ title, titleSize = 18, columns, rows, startsPage 
           {title}
           {from > 0 && <span className="quiet">{CONTINUED}</span>}
         </h2>
+        {subtitle && <p className="quiet">{subtitle}</p>}
         <table className="list">
           <tr>
-            {columns.map(({ label, width, isFigure }) => (
-              <th key={label} className={isFigure ? 'figure' : undefined} style={{ width }}>
+            {columns.map(({ label, width, isFigure, color }, index) => (
+              <th key={index} className={isFigure ? 'figure' : undefined} style={{ width, color }}>
                 {label}
               </th>
             ))}

@@ -1,5 +1,39 @@
+import { useMemo, useState } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { useContest } from '../../hooks/useContest';
+import { boxLabels, judgesSlips, organizersKey } from '../../reports/kit/kitReports';
+import { reportSetting } from '../../stores/reports';
+import { ReportScreen } from './ReportScreen';
+
+const PARTS = { slips: judgesSlips, labels: boxLabels, key: organizersKey };
+
+const OPTIONS = [
+  { value: 'slips', label: 'Judges’ slips' },
+  { value: 'labels', label: 'Box labels' },
+  { value: 'key', label: 'Private key' },
+] as const;
 
 export function ContestKitScreen() {
-  return <Screen title="Contest kit" help="reports" />;
+  const contest = useContest();
+  const [part, setPart] = useState<keyof typeof PARTS>('slips');
+  const report = useMemo(() => PARTS[part](contest, reportSetting()), [contest, part]);
+  if (contest.teams.length === 0 || contest.categories.length === 0) {
+    return (
+      <Screen title="Contest kit" help="reports">
+        <EmptyState
+          icon="print"
+          title="Nothing to print yet"
+          message="Add the teams and categories. The kit then has judges’ slips, box labels and your key of numbers to teams."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <ReportScreen title="Contest kit" report={report}>
+      <Segmented label="Part of the kit" options={OPTIONS} value={part} onChange={setPart} />
+    </ReportScreen>
+  );
 }

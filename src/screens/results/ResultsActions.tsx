@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
@@ -9,6 +10,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { winnersReport } from '../../reports/winners/winnersReport';
 import { askToFinalize, askToReopen } from '../../stores/finalize';
 import { printReport, reportSetting, shareReport, winnersCut } from '../../stores/reports';
+import { ExportSheet } from './ExportSheet';
 
 interface ActionProps {
   readonly icon: IconName;
@@ -36,17 +38,20 @@ function Action({ icon, label, disabled, run }: ActionProps) {
 
 /** Print and Share act on the Winners report, without its preview. */
 export function ResultsActions({ contest }: { readonly contest: Contest }) {
+  const [exporting, setExporting] = useState(false);
   const isBlocked = !isComplete(contest);
   const winners = () => winnersReport(contest, reportSetting(), winnersCut(contest.id));
   return (
     <View className="flex-row">
       <Action icon="print" label="Print" disabled={isBlocked} run={() => printReport(winners())} />
       <Action icon="share" label="Share" disabled={isBlocked} run={() => shareReport(winners())} />
+      <Action icon="table-view" label="Export CSV" run={() => setExporting(true)} />
       {contest.finalized ? (
         <Action icon="lock-open" label="Reopen" run={askToReopen} />
       ) : (
         <Action icon="lock-outline" label="Finalize" disabled={isBlocked} run={askToFinalize} />
       )}
+      {exporting && <ExportSheet contest={contest} onClose={() => setExporting(false)} />}
     </View>
   );
 }

@@ -1,0 +1,58 @@
+import { entryOf, isNoTurnIn } from '../contest/entries';
+import { judgeOf, teamOf } from '../contest/lookup';
+import { formatPoints } from '../contest/points';
+import type { Category, Contest, ContestTeam, Verification } from '../contest/types';
+import { writeCsv } from '../directory/csv';
+import { describePenalty } from '../scoring/analysis/wording';
+import { scoreEntry } from '../scoring/entryScore';
+import { rankingsOf, unplacedReason } from '../scoring/placingWording';
+import { standingsOf } from '../scoring/standings';
+import { tieNote } from './tieNote';
+
+export function standingsCsv(contest: Contest): string {
+  const rows = rankingsOf(standingsOf(contest)).flatMap(({ categoryId, name, placings }) =>
+    placings.map((placing) => {
+      const team = teamOf(contest, placing.teamId);
+      const note = placing.place === null ? unplacedReason(categoryId) : tieNote(contest.rules, placing);
+      return [name, placing.place ?? '', team.name, team.turnInNumber, formatPoints(placing.total), note];
+    }),
+  );
+  return writeCsv([['Category', 'Place', 'Team', 'Turn-in number', 'Total', 'Note'], ...rows]);
+}
+
+const VERIFIED: Record<Verification, string> = { no: 'No', ok: 'Yes', corrected: 'Corrected' };
+
+function cardRows(contest: Contest, category: Category, team: ContestTeam) {
+  const { rules } = contest;
+  const entry = entryOf(contest, { categoryId: category.id, teamId: team.id });
+  const score = scoreEntry(entry, rules);
+  const ruling = isNoTurnIn(entry) ? unplacedReason(category.id) : (describePenalty(entry, rules) ?? '');
+  return entry.cards
+    .map((card) => ({ card, judge: judgeOf(contest, card.judgeId) }))
+    .sort((a, b) => a.judge.table - b.judge.table || a.judge.seat - b.judge.seat)
+    .map(({ card, judge }) => {
+      const scored = score?.cards.find((each) => each.card === card);
+      return [
+        ...[category.name, team.turnInNumber, team.name, judge.table, judge.seat, judge.name],
+        ...rules.criteria.map(({ key }) => card.values[key] ?? ''),
+        scored ? formatPoints(scored.total) : '',
+        !scored ? 'No' : scored === score?.dropped ? 'Dropped' : 'Yes',
+        ruling,
+        card.averaged ? 'Averaged' : VERIFIED[card.verified],
+        card.enteredAt,
+      ];
+    });
+}
+
+/** Every card as the judge wrote it, whether or not the contest is complete. */
+export function cardsCsv(contest: Contest): string {
+  const header = [
+    ...['Category', 'Turn-in number', 'Team', 'Table', 'Seat', 'Judge'],
+    ...contest.rules.criteria.map(({ label }) => label),
+    ...['Weighted total', 'Counted', 'Ruling', 'Verified', 'Entered at'],
+  ];
+  const rows = contest.categories.flatMap((category) =>
+    contest.teams.flatMap((team) => cardRows(contest, category, team)),
+  );
+  return writeCsv([header, ...rows]);
+}

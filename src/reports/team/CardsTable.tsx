@@ -1,0 +1,95 @@
+/** @jsxImportSource preact */
+import { formatPoints } from '../../contest/points';
+import { countedCardsPerEntry } from '../../contest/rules';
+import type { RuleSet } from '../../contest/types';
+import type { CriterionResult } from '../../scoring/analysis/team';
+import type { EntryScore, ScoredCard } from '../../scoring/entryScore';
+import { criterionColor } from '../../theme/palette';
+import { INK } from '../layout/pageStyle';
+import { type Averages, type Axis, Chart, CHART_INSET } from './chart';
+import { AVERAGE_WIDTH, type Grid } from './grid';
+
+export const CARDS_STYLE = `
+.cards td, .cards th { text-align: center; white-space: nowrap }
+.cards th[scope=row] { text-align: left; white-space: normal }
+.cards th[scope=col], .cards .axis { font-size: 8px; font-weight: 400; color: ${INK.faint} }
+.cards .out { background: ${INK.card}; color: ${INK.faint} }
+.cards .mean { font-size: min(1em, 10px) }
+.cards svg { display: block }
+.cards .axis { display: flex; justify-content: space-between; padding: 0 ${CHART_INSET - 2}px }`;
+
+export function averagesOf({ own, field, topQuarter }: CriterionResult, rules: RuleSet): Averages {
+  const cards = countedCardsPerEntry(rules);
+  return { own: own / cards, field: field / cards, topQuarter: topQuarter / cards };
+}
+
+interface CardsTableProps {
+  readonly rules: RuleSet;
+  readonly score: EntryScore;
+  readonly criteria: readonly CriterionResult[];
+  readonly grid: Grid;
+  readonly axis: Axis;
+}
+
+export function CardsTable({ rules, score, criteria, grid, axis }: CardsTableProps) {
+  // In order of total, so that no card can be traced to a seat.
+  const isDropped = (card: ScoredCard) => card === score.dropped;
+  const cards = [...score.cards].sort((a, b) => b.total - a.total || Number(isDropped(a)) - Number(isDropped(b)));
+  const cells = (figureOf: (card: ScoredCard) => string | number | undefined) =>
+    cards.map((card, index) =>
+      isDropped(card) ? (
+        <td key={index} className="out">
+          <s>{figureOf(card)}</s>
+        </td>
+      ) : (
+        <td key={index}>{figureOf(card)}</td>
+      ),
+    );
+
+  return (
+    <table className="cards" style={{ fontSize: grid.size }}>
+      <tr style={{ height: grid.pitch }}>
+        <td style={{ width: grid.labelWidth }} />
+        {cards.map((card, index) => (
+          <th key={index} scope="col" className={isDropped(card) ? 'out' : undefined} style={{ width: grid.cardWidth }}>
+            {isDropped(card) ? 'Dropped' : `Card ${index + 1}`}
+            {card.card?.averaged && '*'}
+          </th>
+        ))}
+        <td />
+        {['You', 'Field', 'Top ¼'].map((label) => (
+          <th key={label} scope="col" style={{ width: AVERAGE_WIDTH }}>
+            {label}
+          </th>
+        ))}
+      </tr>
+      {criteria.map((result, row) => {
+        const color = criterionColor('light', row);
+        const averages = averagesOf(result, rules);
+        return (
+          <tr key={row} style={{ height: grid.rowHeights[row], color }}>
+            <th scope="row">{result.criterion.label}</th>
+            {cells(({ values }) => values[row])}
+            <td>
+              <Chart averages={averages} axis={axis} width={grid.chartWidth} color={color} />
+            </td>
+            <th className="mean">{averages.own.toFixed(2)}</th>
+            <td className="mean quiet">{averages.field.toFixed(2)}</td>
+            <td className="mean quiet">{averages.topQuarter.toFixed(2)}</td>
+          </tr>
+        );
+      })}
+      <tr className="quiet" style={{ height: grid.pitch, fontSize: grid.totalSize }}>
+        <th scope="row" className="quiet">
+          Weighted
+        </th>
+        {cells(({ total }) => formatPoints(total))}
+        <td>
+          <div className="axis">
+            <span>{axis.low}</span> <span>{axis.high}</span>
+          </div>
+        </td>
+      </tr>
+    </table>
+  );
+}

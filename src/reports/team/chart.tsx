@@ -1,0 +1,55 @@
+/** @jsxImportSource preact */
+import { INK } from '../layout/pageStyle';
+
+/** The ends of a chart, in values on the judges' scale. */
+export interface Axis {
+  readonly low: number;
+  readonly high: number;
+}
+
+/** Averages over the counted cards. */
+export interface Averages {
+  readonly own: number;
+  readonly field: number;
+  readonly topQuarter: number;
+}
+
+const HEIGHT = 12;
+const MIDDLE = HEIGHT / 2;
+export const CHART_INSET = 14;
+
+// Each has its own shape, so that the chart reads in greyscale.
+const MARKS = {
+  field: (x: number) => <path d={`M${x} 0v${HEIGHT}`} stroke={INK.ink} stroke-width="1.5" />,
+  topQuarter: (x: number) => <path d={`M${x} 0.5l5.5 5.5-5.5 5.5-5.5-5.5z`} fill={INK.ground} stroke={INK.ink} />,
+  own: (x: number, color: string = INK.ink) => <circle cx={x} cy={MIDDLE} r="3.6" fill={color} />,
+};
+
+export const KeyMark = ({ of }: { readonly of: keyof Averages }) => (
+  <svg className="key" width={HEIGHT} height={HEIGHT} aria-hidden>
+    {MARKS[of](MIDDLE)}
+  </svg>
+);
+
+interface ChartProps {
+  readonly averages: Averages;
+  readonly axis: Axis;
+  readonly width: number;
+  readonly color: string;
+}
+
+/** A dot plot, since a bar would mislead on an axis that does not start at zero. Its figures stand beside it. */
+export function Chart({ averages, axis, width, color }: ChartProps) {
+  const xOf = (value: number) =>
+    Math.round(10 * (CHART_INSET + ((value - axis.low) / (axis.high - axis.low)) * (width - 2 * CHART_INSET))) / 10;
+  const [own, field] = [xOf(averages.own), xOf(averages.field)];
+  return (
+    <svg width={width} height={HEIGHT} aria-hidden>
+      <path d={`M${CHART_INSET} ${MIDDLE}H${width - CHART_INSET}`} stroke={INK.hairline} />
+      <path d={`M${field} ${MIDDLE}H${own}`} stroke={color} stroke-width="4" opacity="0.35" />
+      {MARKS.field(field)}
+      {MARKS.topQuarter(xOf(averages.topQuarter))}
+      {MARKS.own(own, color)}
+    </svg>
+  );
+}

@@ -1,0 +1,153 @@
+/** @jsxImportSource preact */
+import type { ComponentChild } from 'preact';
+
+import { formatPoints } from '../../contest/points';
+import type { Contest } from '../../contest/types';
+import type { CategoryResult, TeamResult } from '../../scoring/analysis/team';
+import { describeGaps, describePenalty, describePlace, describeTable } from '../../scoring/analysis/wording';
+import { championTitle, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import type { Placing } from '../../scoring/ranking';
+import { MEDALS } from '../../theme/palette';
+import { heightOf, widthOf } from '../layout/measure';
+import { INK } from '../layout/pageStyle';
+import { sumOf } from '../layout/paginate';
+import { tieNote } from '../tieNote';
+import { KeyMark } from './chart';
+import type { Insights } from './insights';
+
+/** A part of a team's page, with the height that it is given. */
+export interface Piece {
+  readonly height: number;
+  readonly draw: () => ComponentChild;
+}
+
+const TEXT = { size: 11, facts: 10, category: 15 };
+const LABEL_WIDTH = 92;
+const KEY_HEIGHT = 24;
+
+export const SUMMARY_STYLE = `
+.line { display: flex; align-items: baseline; white-space: nowrap }
+.line .grow { white-space: normal }
+.line > b { margin-left: 0.6em }
+.rank { padding: 0 0.5em; border-radius: 1em }
+.facts { color: ${INK.muted} }
+.insights { padding: 6px 12px; border-radius: 12px; background: ${INK.card}; font-size: ${TEXT.size}px }
+.insights > div { display: flex; padding: 3px 0 }
+.insights h2 { width: ${LABEL_WIDTH}px; font-size: inherit }
+.legend { height: ${KEY_HEIGHT}px; padding-top: 7px; font-size: 9px; white-space: nowrap }
+.key { margin: 0 1px 0 6px; vertical-align: -3px }
+.category { padding-top: 6px; border-top: 1px solid ${INK.hairline} }`;
+
+function Rank({ label, placing }: { readonly label: string; readonly placing: Placing }) {
+  const medal = placing.place === null ? undefined : MEDALS[placing.place - 1];
+  return (
+    <>
+      <b className="rank" style={medal ? { background: medal.fill, color: medal.ink } : { background: INK.raised }}>
+        {label}
+      </b>
+      <b className="figure">{formatPoints(placing.total)}</b>
+    </>
+  );
+}
+
+const rankWidth = (label: string, { total }: Placing, size: number) =>
+  widthOf(label + formatPoints(total), size) + 2.2 * size;
+
+const joined = (facts: readonly (string | null | undefined | false)[]) => facts.filter(Boolean).join(' · ');
+
+/** The place is already shown as shared, so only the method is left to say. */
+const methodNote = (contest: Contest, placing: Placing) => tieNote(contest.rules, { ...placing, shared: false });
+
+/** The team's name and overall result, at the top of each of its pages. */
+export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, width: number): Piece {
+  const { placing } = overall;
+  const name = nameInResults(contest, teamId);
+  const place = describePlace(overall);
+  const label = place ? `${place} overall` : 'No overall place';
+  const facts = place
+    ? joined([championTitle(placing), ...describeGaps(overall), methodNote(contest, placing)])
+    : unplacedReason(null);
+  const nameWidth = width - rankWidth(label, placing, TEXT.category);
+  const size = [28, 22].find((large) => widthOf(name, large) <= nameWidth) ?? 16;
+  const height = heightOf(name, size, nameWidth) + heightOf(facts, 12, width) + 10;
+  return {
+    height,
+    draw: () => (
+      <div style={{ height }}>
+        <div className="line" style={{ fontSize: TEXT.category }}>
+          <h1 className="grow" style={{ fontSize: size }}>
+            {name}
+          </h1>
+          <Rank label={label} placing={placing} />
+        </div>
+        <p className="facts">{facts}</p>
+      </div>
+    ),
+  };
+}
+
+export function insightsPanel({ strengths, weaknesses, change }: Insights, width: number): Piece {
+  const groups = [
+    { label: 'Strengths', color: INK.success, sentences: strengths },
+    { label: 'Weaknesses', color: INK.warning, sentences: weaknesses },
+    { label: 'One change', color: INK.progress, sentences: [change] },
+  ];
+  const lines = groups.flatMap(({ sentences }) => sentences);
+  const text = sumOf(lines.map((sentence) => heightOf(sentence, TEXT.size, width - LABEL_WIDTH - 24)));
+  return {
+    height: text + 30 + KEY_HEIGHT,
+    draw: () => (
+      <>
+        <div className="insights">
+          {groups.map(({ label, color, sentences }) => (
+            <div key={label}>
+              <h2 style={{ color }}>{label}</h2>
+              <div className="grow">
+                {sentences.map((sentence, index) => (
+                  <p key={index}>{sentence}</p>
+                ))}
+              </div>
+            </div>
+          ))}
+        </div>
+        <p className="legend line quiet">
+          <span className="grow">Cards are in order of total, not of seat.</span>
+          <span>
+            Average counted card: <KeyMark of="own" /> you <KeyMark of="field" /> the field <KeyMark of="topQuarter" />{' '}
+            its top quarter
+          </span>
+        </p>
+      </>
+    ),
+  };
+}
+
+export function categoryHeading(contest: Contest, result: CategoryResult, width: number): Piece {
+  const { category, position, entry, score, table } = result;
+  const label = describePlace(position) ?? unplacedReason(category.id);
+  const facts = joined([
+    ...describeGaps(position),
+    methodNote(contest, position.placing),
+    table && describeTable(table),
+    describePenalty(entry, contest.rules),
+    !category.countsForOverall && 'Does not count overall',
+    score?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
+  ]);
+  const nameWidth = width - rankWidth(label, position.placing, TEXT.category);
+  return {
+    height: 7 + heightOf(category.name, TEXT.category, nameWidth) + heightOf(facts, TEXT.facts, width),
+    draw: () => (
+      <>
+        <div className="line category" style={{ fontSize: TEXT.category }}>
+          <h2 className="grow" style={{ fontSize: 'inherit' }}>
+            {category.name}
+          </h2>
+          <Rank label={label} placing={position.placing} />
+        </div>
+        <p className="facts" style={{ fontSize: TEXT.facts }}>
+          {facts}
+        </p>
+      </>
+    ),
+  };
+}

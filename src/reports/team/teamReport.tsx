@@ -1,0 +1,76 @@
+/** @jsxImportSource preact */
+import { highestValue } from '../../contest/rules';
+import type { Contest, RuleSet } from '../../contest/types';
+import { resultOf, type TeamResult } from '../../scoring/analysis/team';
+import { nameInResults } from '../../scoring/placingWording';
+import { type Section, sumOf } from '../layout/paginate';
+import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
+import { averagesOf, CARDS_STYLE, CardsTable } from './CardsTable';
+import type { Axis } from './chart';
+import { type Grid, gridChooser } from './grid';
+import { insightsOf } from './insights';
+import { categoryHeading, insightsPanel, type Piece, SUMMARY_STYLE, teamHeading } from './summary';
+
+const CATEGORIES_A_PAGE = 4;
+const CATEGORY_GAP = 6;
+
+/** One axis for all of a team's charts, so that its categories can be compared by eye. */
+function axisOf(team: TeamResult, rules: RuleSet): Axis {
+  const high = highestValue(rules);
+  const averages = team.categories.flatMap(({ criteria }) => criteria.map((each) => averagesOf(each, rules)));
+  const lowest = Math.min(high - 1, ...averages.flatMap(({ own, field, topQuarter }) => [own, field, topQuarter]));
+  return { low: Math.floor(lowest), high };
+}
+
+function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (height: number) => Grid): Section {
+  const { rules } = contest;
+  const team = resultOf(contest, teamId);
+  const heading = teamHeading(contest, team, area.width);
+  const insights = insightsPanel(insightsOf(contest, team), area.width);
+  const categories = team.categories.map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
+
+  const onFirstPage = categories.slice(0, CATEGORIES_A_PAGE);
+  const taken = heading.height + insights.height + sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
+  const grid = gridFor((area.height - taken) / onFirstPage.length);
+  const axis = axisOf(team, rules);
+
+  const pieces: Piece[] = [
+    insights,
+    ...categories.map(({ result: { score, criteria }, top }) => ({
+      height: top.height + (score ? grid.height : 0) + CATEGORY_GAP,
+      draw: () => (
+        <div style={{ paddingBottom: CATEGORY_GAP }}>
+          {top.draw()}
+          {score && <CardsTable rules={rules} score={score} criteria={criteria} grid={grid} axis={axis} />}
+        </div>
+      ),
+    })),
+  ];
+  return {
+    startsPage: true,
+    headHeight: heading.height,
+    rowHeights: pieces.map(({ height }) => height),
+    draw: ({ from, to }) => [heading, ...pieces.slice(from, to)].map(({ draw }) => draw()),
+  };
+}
+
+const byName = new Intl.Collator('en', { numeric: true }).compare;
+
+/** Alphabetical, which is how reports are handed out, and which gives away no turn-in number. */
+export const teamsByName = (contest: Contest): { id: string; name: string }[] =>
+  contest.teams.map(({ id }) => ({ id, name: nameInResults(contest, id) })).sort((a, b) => byName(a.name, b.name));
+
+/** One team's report, or every team's with each starting a page. */
+export function teamReport(contest: Contest, setting: ReportSetting, teamId: string | null = null): Report {
+  const teamIds = teamId === null ? teamsByName(contest).map(({ id }) => id) : [teamId];
+  return layOut(contest, setting, {
+    kind: 'Team report',
+    subject: teamId === null ? 'Team reports' : nameInResults(contest, teamId),
+    showsResults: true,
+    style: SUMMARY_STYLE + CARDS_STYLE,
+    sections: (area) => {
+      const gridFor = gridChooser(contest.rules, area.width);
+      return teamIds.map((id) => teamSection(contest, id, area, gridFor));
+    },
+  });
+}

@@ -1,0 +1,82 @@
+import { tableOfEntry } from '../../contest/entries';
+import type { Points } from '../../contest/points';
+import { remember } from '../../contest/remember';
+import type { Contest } from '../../contest/types';
+import type { Placing } from '../ranking';
+
+/** A team's place, and its distance from the places that matter to it. */
+export interface Position {
+  readonly placing: Placing;
+  /** How many teams have a place. */
+  readonly fieldSize: number;
+  /** First place and the next place up or, for the winner, the next down. `points` is the team's lead. */
+  readonly gaps: readonly { readonly place: number; readonly points: Points }[];
+}
+
+export const placedIn = remember((placings: readonly Placing[]) => placings.filter(({ place }) => place !== null));
+
+const indexOf = remember((placings: readonly Placing[]) => ({
+  byTeam: new Map(placings.map((placing) => [placing.teamId, placing])),
+  runnerUp: placedIn(placings).find(({ place }) => place !== 1),
+}));
+
+export function positionIn(placings: readonly Placing[], teamId: string): Position {
+  const { byTeam, runnerUp } = indexOf(placings);
+  const placing = byTeam.get(teamId);
+  if (!placing) throw new Error(`These standings have no team with the id ${teamId}.`);
+  const { place, total } = placing;
+  const [first, above] = [placings[0], placings[(place ?? 0) - 2]];
+  const rivals = place === null ? [] : place === 1 ? [runnerUp] : above?.place === 1 ? [first] : [first, above];
+  return {
+    placing,
+    fieldSize: placedIn(placings).length,
+    gaps: rivals.flatMap((rival) => (rival?.place ? [{ place: rival.place, points: total - rival.total }] : [])),
+  };
+}
+
+const meanOf = (placings: readonly Placing[], figureOf: (placing: Placing) => number): number =>
+  placings.reduce((sum, placing) => sum + figureOf(placing), 0) / placings.length;
+
+const meanTotal = (placings: readonly Placing[]) => meanOf(placings, ({ total }) => total);
+
+/** Each criterion's counted sum, averaged over the placed teams and over the top quarter of the places. */
+export const benchmarksOf = remember((placings: readonly Placing[]) => {
+  const placed = placedIn(placings);
+  const topQuarter = placed.filter(({ place }) => place !== null && place <= Math.ceil(placed.length / 4));
+  return (placed[0]?.score?.countedSums ?? []).map((_, index) => {
+    const sumOf = ({ score }: Placing) => score?.countedSums[index] ?? 0;
+    return { field: meanOf(placed, sumOf), topQuarter: meanOf(topQuarter, sumOf) };
+  });
+});
+
+export interface TablePosition {
+  readonly number: number;
+  readonly place: number;
+  readonly size: number;
+  /** The table's average total less the field's. Null where the table judged the whole field. */
+  readonly lean: Points | null;
+}
+
+/** Each placed team's rank among the entries that its table judged. */
+export function tablePositions(contest: Contest, categoryId: string, placings: readonly Placing[]) {
+  const placed = placedIn(placings);
+  const tables = new Map<number, Placing[]>();
+  for (const placing of placed) {
+    const number = tableOfEntry(contest, { categoryId, teamId: placing.teamId });
+    if (number === undefined) continue;
+    if (!tables.has(number)) tables.set(number, []);
+    tables.get(number)?.push(placing);
+  }
+
+  const fieldMean = meanTotal(placed);
+  const positions = new Map<string, TablePosition>();
+  tables.forEach((judged, number) => {
+    const lean = judged.length === placed.length ? null : Math.round(meanTotal(judged) - fieldMean);
+    let place = 1;
+    judged.forEach((placing, index) => {
+      if (placing.place !== judged[index - 1]?.place) place = index + 1;
+      positions.set(placing.teamId, { number, place, size: judged.length, lean });
+    });
+  });
+  return positions;
+}

@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { Note } from '../../components/Note';
+import { PickerSheet } from '../../components/PickerSheet';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useContest } from '../../hooks/useContest';
+import type { RouteProps } from '../../navigation/routes';
+import { teamReport, teamsByName } from '../../reports/team/teamReport';
+import { nameInResults } from '../../scoring/placingWording';
+import { shareTeamZip } from '../../stores/exportResults';
+import { reportSetting } from '../../stores/reports';
+import { ReportScreen } from './ReportScreen';
+
+const ALL_TEAMS = { value: null, label: 'All teams' };
+
+export function TeamReportsScreen({ route }: RouteProps<'TeamReports'>) {
+  const contest = useContest();
+  const attempt = useAttempt();
+  const [teamId, setTeamId] = useState(route.params?.teamId ?? null);
+  const [choosing, setChoosing] = useState(false);
+  const report = useMemo(() => teamReport(contest, reportSetting(), teamId), [contest, teamId]);
+  return (
+    <ReportScreen title="Team PDFs" report={report}>
+      <View className="flex-row gap-2">
+        <Chip
+          label={teamId === null ? ALL_TEAMS.label : nameInResults(contest, teamId)}
+          icon="arrow-drop-down"
+          className="flex-1"
+          onPress={() => setChoosing(true)}
+        />
+        {teamId === null && shareTeamZip && (
+          <Chip label="Share as zip" onPress={() => attempt(() => shareTeamZip?.(contest))} />
+        )}
+      </View>
+      {teamId === null && Platform.OS === 'ios' && <Note>Turn off double-sided, or two teams will share a sheet.</Note>}
+      {choosing && (
+        <PickerSheet<string | null>
+          title="Whose report?"
+          options={[ALL_TEAMS, ...teamsByName(contest).map(({ id, name }) => ({ value: id, label: name }))]}
+          value={teamId}
+          onPick={setTeamId}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </ReportScreen>
+  );
+}

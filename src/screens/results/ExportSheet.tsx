@@ -1,0 +1,30 @@
+import { MenuSheet } from '../../components/MenuSheet';
+import { isComplete } from '../../contest/progress';
+import type { Contest } from '../../contest/types';
+import { useAttempt } from '../../hooks/useAttempt';
+import { shareCards, shareStandings } from '../../stores/exportResults';
+
+export function ExportSheet({ contest, onClose }: { readonly contest: Contest; readonly onClose: () => void }) {
+  const attempt = useAttempt();
+  return (
+    <MenuSheet
+      title="Export CSV"
+      onClose={onClose}
+      items={[
+        {
+          icon: 'format-list-numbered',
+          title: 'Standings',
+          detail: isComplete(contest) ? 'Every place, overall and in each category' : 'Once no score is missing',
+          disabled: !isComplete(contest),
+          onPress: () => attempt(() => shareStandings(contest)),
+        },
+        {
+          icon: 'grid-on',
+          title: 'All cards',
+          detail: 'Every score, with its judge',
+          onPress: () => attempt(() => shareCards(contest)),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { Card } from '../../components/Card';
+import { Note } from '../../components/Note';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { tieStepName } from '../../contest/rules';
+import type { Contest } from '../../contest/types';
+import { nameInResults } from '../../scoring/placingWording';
+import { type Placing, tieTrail } from '../../scoring/ranking';
+import { tieFigures, tieMethod } from '../../scoring/tieWording';
+import { FigureLine } from './FigureLine';
+
+/** The teams on the same total that are listed next to this one, and the one that its badge refers to. */
+function rivalsOf(placings: readonly Placing[], placing: Placing): Placing[] {
+  const index = placings.indexOf(placing);
+  return placings.filter(
+    (other, at) =>
+      other.place !== null &&
+      other.total === placing.total &&
+      (Math.abs(at - index) === 1 || other.teamId === placing.tie?.rivalId),
+  );
+}
+
+interface TieWorkingProps {
+  readonly contest: Contest;
+  readonly placings: readonly Placing[];
+  readonly placing: Placing;
+}
+
+/** Each tie step that was tried, with this team's figure first. */
+export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
+  const { rules } = contest;
+  const rivals = placing.place === null ? [] : rivalsOf(placings, placing);
+  if (rivals.length === 0) return null;
+  const sums = rules.tieSumsIncludeDropped ? 'every card, including the dropped one' : 'the counted cards';
+  return (
+    <Section title="Level on points">
+      {rivals.map((rival) => {
+        const trail = tieTrail(placing, rival, rules);
+        const deciding = trail.find(({ own, rival: theirs }) => own !== theirs);
+        const unbroken = rules.tieBreakOn ? 'No step parts them' : 'Tie-break is off';
+        return (
+          <Card key={rival.teamId} className="gap-2">
+            <Text variant="title">{`Against ${nameInResults(contest, rival.teamId)}`}</Text>
+            {trail.map((comparison, index) => (
+              <FigureLine
+                key={comparison.step}
+                label={`Step ${index + 1}: ${tieStepName(rules, comparison.step)}`}
+                figure={tieFigures(comparison)}
+              />
+            ))}
+            <FigureLine
+              isResult
+              label={deciding ? tieMethod(rules, deciding) : unbroken}
+              figure={!deciding ? 'Shared place' : deciding.own > deciding.rival ? 'Won' : 'Lost'}
+            />
+          </Card>
+        );
+      })}
+      {rules.tieBreakOn && <Note>{`The higher figure wins. A criterion’s sum is over ${sums}.`}</Note>}
+    </Section>
+  );
+}
