@@ -14,7 +14,13 @@ async function restartAt(page: Page, time: number) {
 
 test('the Paywall states the offer, and says that its store is a test', async ({ page }) => {
   await openPaywall(page);
-  for (const words of ['$29.99 a year', /renews automatically every year/, 'More than 5 teams', 'No ads', 'Test store']) {
+  for (const words of [
+    '$29.99 a year',
+    /renews automatically every year/,
+    'More than 5 teams',
+    'No ads',
+    'Test store',
+  ]) {
     await expect(text(page, words)).toBeVisible();
   }
 });

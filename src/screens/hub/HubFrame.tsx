@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
 import { Frame } from '../../components/Screen';
 import { percentComplete, STATUS_LABELS, statusOf } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import type { HelpTopic, HubRoutes } from '../../navigation/routes';
+import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
+import { ContestMenu } from './ContestMenu';
 
 const TOPICS: Record<keyof HubRoutes, HelpTopic> = {
   Teams: 'teams',
@@ -33,21 +34,9 @@ export function HubFrame({ tab, children }: PropsWithChildren<{ readonly tab: ke
         </>
       }
     >
+      {tab !== 'Results' && <ReadOnlyBanner contest={contest} />}
       {children}
-      {menuOpen && (
-        <MenuSheet
-          title={contest.name}
-          onClose={() => setMenuOpen(false)}
-          items={[
-            !contest.finalized && {
-              icon: 'edit',
-              title: 'Name and date',
-              onPress: () => navigation.navigate('ContestDetails'),
-            },
-            { icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') },
-          ]}
-        />
-      )}
+      {menuOpen && <ContestMenu contest={contest} onClose={() => setMenuOpen(false)} />}
     </Frame>
   );
 }

@@ -10,7 +10,7 @@ import { useSubscribed } from '../../stores/subscription';
 /** Says why cards cannot be entered, where a contest has more teams than free use allows. */
 export function ReadOnlyBanner({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();
-  if (useSubscribed() || canScore(contest, accessTo(contest.id))) return null;
+  if (useSubscribed() || contest.finalized || canScore(contest, accessTo(contest.id))) return null;
   const { title, reason, message } = scoringLocked();
   return (
     <View className="w-full max-w-[720px] self-center px-4 pb-2">

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { MenuSheet } from '../../components/MenuSheet';
+import type { Contest } from '../../contest/types';
+import { useAttempt } from '../../hooks/useAttempt';
+import { exportContest } from '../../stores/exportContest';
+import { hasReplacedCopy, restoreReplacedCopy } from '../../stores/importContest';
+
+interface ContestMenuProps {
+  readonly contest: Contest;
+  readonly onClose: () => void;
+}
+
+export function ContestMenu({ contest, onClose }: ContestMenuProps) {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const [canRestore] = useState(() => hasReplacedCopy(contest.id));
+  return (
+    <MenuSheet
+      title={contest.name}
+      onClose={onClose}
+      items={[
+        !contest.finalized && {
+          icon: 'edit',
+          title: 'Name and date',
+          onPress: () => navigation.navigate('ContestDetails'),
+        },
+        { icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') },
+        {
+          icon: 'share',
+          title: 'Share contest',
+          detail: 'The file holds captains’ contact details',
+          onPress: () => attempt(() => exportContest(contest)),
+        },
+        canRestore && { icon: 'restore', title: 'Restore replaced copy', onPress: () => attempt(restoreReplacedCopy) },
+      ]}
+    />
+  );
+}
