@@ -9,6 +9,21 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-sharing', () => jest.requireActual('./expoSharing'));
+jest.mock('expo-print', () => jest.requireActual('./expoPrint'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// A list draws only the rows that fit, and nothing has a size here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(64),
+  };
+});
 
 // Phones have no Buffer. Seeing Node's, the decoder would take Expo's UTF-8-only TextDecoder for a full one.
 jest.mock('@exodus/bytes/encoding.js', () => {

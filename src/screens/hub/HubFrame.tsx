@@ -7,7 +7,7 @@ import { percentComplete, STATUS_LABELS, statusOf } from '../../contest/progress
 import { useContest } from '../../hooks/useContest';
 import type { HelpTopic, HubRoutes } from '../../navigation/routes';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
-import { ContestMenu } from './ContestMenu';
+import { HubMenu } from './HubMenu';
 
 const TOPICS: Record<keyof HubRoutes, HelpTopic> = {
   Teams: 'teams',
@@ -36,7 +36,7 @@ export function HubFrame({ tab, children }: PropsWithChildren<{ readonly tab: ke
     >
       {tab !== 'Results' && <ReadOnlyBanner contest={contest} />}
       {children}
-      {menuOpen && <ContestMenu contest={contest} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && <HubMenu contest={contest} onClose={() => setMenuOpen(false)} />}
     </Frame>
   );
 }

@@ -7,12 +7,12 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { exportContest } from '../../stores/exportContest';
 import { hasReplacedCopy, restoreReplacedCopy } from '../../stores/importContest';
 
-interface ContestMenuProps {
+interface HubMenuProps {
   readonly contest: Contest;
   readonly onClose: () => void;
 }
 
-export function ContestMenu({ contest, onClose }: ContestMenuProps) {
+export function HubMenu({ contest, onClose }: HubMenuProps) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const [canRestore] = useState(() => hasReplacedCopy(contest.id));
