@@ -106,3 +106,15 @@ export async function changeLock(page: Page, action: 'Finalize' | 'Reopen') {
   await button(dialog(page), action).click();
   await expect(button(page, action)).toBeHidden();
 }
+
+/** From the standings that are showing to "Why this place?". */
+export async function openPlacing(page: Page, team: string) {
+  await shown(page, 'placing').filter({ hasText: team }).click();
+  await expect(page.getByRole('heading', { name: 'Why this place?' })).toBeVisible();
+}
+
+export async function openKit(page: Page) {
+  await button(page, 'Contest menu').click();
+  await button(dialog(page), /^Contest kit/).click();
+  await expect(preview(page).getByText(/^Page 1 of/)).toBeAttached();
+}

@@ -12,6 +12,8 @@ export interface ReportFont {
   readonly bytes: Uint8Array;
 }
 
+const NO_SCRIPT_OR_NETWORK = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
+
 // Neither phone's renderer waits for a font to load, so each is embedded.
 const fontFace = remember(
   ({ weight, bytes }: ReportFont) =>
@@ -29,6 +31,7 @@ export function documentOf(
     <html lang="en">
       <head>
         <meta charSet="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content={NO_SCRIPT_OR_NETWORK} />
         <meta name="viewport" content={`width=${previewWidthOf(report.paper)}`} />
         <title>{report.title}</title>
         <style dangerouslySetInnerHTML={{ __html: style }} />

@@ -25,13 +25,14 @@ async function loadFrame(html: string): Promise<Window> {
 export const printing: Printing = {
   async prepare({ html, report }) {
     const view = await loadFrame(html);
-    const print = () => {
+    const print = async () => {
+      // The dialog freezes the app, so what the app has to say is painted first.
+      await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
       // Browsers name the saved PDF after the outer page.
       const { title } = document;
       document.title = fileName(report.title, '');
       view.print();
       document.title = title;
-      return Promise.resolve();
     };
     return { print, share: print };
   },

@@ -8,7 +8,7 @@ function emsOf(character: string): number {
   if (character > LAST_EUROPEAN_LETTER) return character === '’' ? 0.4 : 1.3;
   if (character > '~' || WIDE.test(character)) return 1.05;
   if (NARROW.test(character)) return 0.42;
-  return character >= 'A' && character <= 'Z' ? 0.8 : 0.66;
+  return /[A-Z&]/.test(character) ? 0.8 : 0.68;
 }
 
 const ASCII_EMS = Array.from({ length: 128 }, (_, code) => emsOf(String.fromCharCode(code)));

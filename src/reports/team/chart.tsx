@@ -14,15 +14,15 @@ export interface Averages {
   readonly topQuarter: number;
 }
 
-const HEIGHT = 12;
+const HEIGHT = 11;
 const MIDDLE = HEIGHT / 2;
 export const CHART_INSET = 14;
 
 // Each has its own shape, so that the chart reads in greyscale.
 const MARKS = {
   field: (x: number) => <path d={`M${x} 0v${HEIGHT}`} stroke={INK.ink} stroke-width="1.5" />,
-  topQuarter: (x: number) => <path d={`M${x} 0.5l5.5 5.5-5.5 5.5-5.5-5.5z`} fill={INK.ground} stroke={INK.ink} />,
-  own: (x: number, color: string = INK.ink) => <circle cx={x} cy={MIDDLE} r="3.6" fill={color} />,
+  topQuarter: (x: number) => <path d={`M${x} 0.5l5 5-5 5-5-5z`} fill={INK.ground} stroke={INK.ink} />,
+  own: (x: number, color: string = INK.ink) => <circle cx={x} cy={MIDDLE} r="3.4" fill={color} />,
 };
 
 export const KeyMark = ({ of }: { readonly of: keyof Averages }) => (

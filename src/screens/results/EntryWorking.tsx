@@ -34,6 +34,9 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
         {penalty && <Note tone="warning">{`${penalty}.`}</Note>}
         {score ? (
           <>
+            <Text variant="caption" color="muted">
+              {`Cards: ${criteria.map(({ criterion }) => criterion.label.toLowerCase()).join(', ')}`}
+            </Text>
             <View role="list" className="gap-2">
               {[...score.cards]
                 .sort((a, b) => seatOf(a) - seatOf(b))

@@ -1,0 +1,54 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { installedFonts } from '../scripts/writeReports';
+import type { Contest } from '../src/contest/types';
+import { documentOf } from '../src/reports/document';
+import { boxLabels, judgesSlips, organizersKey } from '../src/reports/kit/kitReports';
+import type { Report } from '../src/reports/layout/report';
+import { pixelsOf } from '../src/reports/paper';
+import { teamReport } from '../src/reports/team/teamReport';
+import { announcerReport, winnersReport } from '../src/reports/winners/winnersReport';
+import { rulesWith, scoredContest } from '../testing/contests';
+import { A4, contestJudgedOn, criteriaNamed, LETTER, LONGEST_NAMES, withTeamNames } from '../testing/reports';
+
+// Pages are broken from estimates of text, so each is laid out here with the real font and then measured.
+
+const longNames = (contest: Contest) => ({ ...withTeamNames(contest, LONGEST_NAMES), name: LONGEST_NAMES[0] });
+const longRules = rulesWith({ criteria: criteriaNamed(LONGEST_NAMES), tieBreakOrder: ['c0'] }, LONGEST_NAMES);
+const twentyCategories = Array.from({ length: 20 }, (_, index) => `Category ${index + 1}`);
+
+const CASES = [
+  { name: '1 team on 1 criterion', contest: contestJudgedOn(1, 1), pagesEach: 1 },
+  { name: '30 teams', contest: contestJudgedOn(30, 3), pagesEach: 1 },
+  { name: '8 criteria, 12 judges and the longest names', contest: longNames(contestJudgedOn(7, 8, 12)), pagesEach: 1 },
+  { name: 'the longest categories and criteria', contest: longNames(scoredContest(5, { rules: longRules })) },
+  { name: '20 categories', contest: scoredContest(2, { rules: rulesWith({}, twentyCategories) }) },
+];
+
+/** The text of whatever leaves its page or its own box. */
+async function overflowing(page: Page, report: Report): Promise<string[]> {
+  await page.setContent(documentOf(report, installedFonts()));
+  return page.evaluate(async (height) => {
+    await document.fonts.ready;
+    const tooTall = [...document.querySelectorAll('.page')].filter((sheet) => sheet.offsetHeight > height);
+    const spilling = [...document.querySelectorAll('section, section div, td, th')].filter(
+      (box) => box.scrollWidth > box.clientWidth + 1 || box.scrollHeight > box.clientHeight + 2,
+    );
+    return [...tooTall, ...spilling].map((box) => `${box.tagName} ${box.textContent.slice(0, 200)}`);
+  }, pixelsOf(report.paper.height));
+}
+
+for (const { name, contest, pagesEach } of CASES) {
+  test(`every report fits its pages with ${name}`, async ({ page }) => {
+    for (const setting of [LETTER, A4]) {
+      const teams = teamReport(contest, setting);
+      if (pagesEach) expect(teams.pages).toHaveLength(contest.teams.length * pagesEach);
+      const reports = [
+        teams,
+        ...[winnersReport, announcerReport].map((make) => make(contest, setting, null)),
+        ...[judgesSlips, boxLabels, organizersKey].map((make) => make(contest, setting)),
+      ];
+      for (const report of reports) expect(await overflowing(page, report), report.title).toEqual([]);
+    }
+  });
+}
