@@ -39,6 +39,8 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps) {
         accessibilityLabel={null}
         animationConfigs={SLIDE}
         enablePanDownToClose
+        // The library pads the sheet for an overdrag, and a browser scrolls the heading away into that padding.
+        overDragResistanceFactor={0}
         enableContentPanningGesture={!tall}
         enableDynamicSizing={!tall}
         snapPoints={tall ? ['100%'] : undefined}

@@ -31,7 +31,7 @@ export function documentOf(
     <html lang="en">
       <head>
         <meta charSet="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content={NO_SCRIPT_OR_NETWORK} />
+        <meta httpEquiv="Content-Security-Policy" content={NO_SCRIPT_OR_NETWORK} />
         <meta name="viewport" content={`width=${previewWidthOf(report.paper)}`} />
         <title>{report.title}</title>
         <style dangerouslySetInnerHTML={{ __html: style }} />

@@ -51,4 +51,6 @@ footer { position: absolute; left: ${PAGE.side}px; right: ${PAGE.side}px; bottom
   html { background: ${INK.outline} }
   .page { margin: ${PREVIEW_MARGIN}px auto; border-bottom: ${PAGE.bottom}px solid ${INK.ground};
     min-height: ${pixelsOf(paper.height)}px }
+  /* So that a long report loads quickly on its way to the printer. */
+  .page:nth-child(n + 11) { content-visibility: auto }
 }`;

@@ -20,7 +20,7 @@ export const CHART_INSET = 14;
 
 // Each has its own shape, so that the chart reads in greyscale.
 const MARKS = {
-  field: (x: number) => <path d={`M${x} 0v${HEIGHT}`} stroke={INK.ink} stroke-width="1.5" />,
+  field: (x: number) => <path d={`M${x} 0v${HEIGHT}`} stroke={INK.ink} strokeWidth="1.5" />,
   topQuarter: (x: number) => <path d={`M${x} 0.5l5 5-5 5-5-5z`} fill={INK.ground} stroke={INK.ink} />,
   own: (x: number, color: string = INK.ink) => <circle cx={x} cy={MIDDLE} r="3.4" fill={color} />,
 };
@@ -46,7 +46,7 @@ export function Chart({ averages, axis, width, color }: ChartProps) {
   return (
     <svg width={width} height={HEIGHT} aria-hidden>
       <path d={`M${CHART_INSET} ${MIDDLE}H${width - CHART_INSET}`} stroke={INK.hairline} />
-      <path d={`M${field} ${MIDDLE}H${own}`} stroke={color} stroke-width="4" opacity="0.35" />
+      <path d={`M${field} ${MIDDLE}H${own}`} stroke={color} strokeWidth="4" opacity="0.35" />
       {MARKS.field(field)}
       {MARKS.topQuarter(xOf(averages.topQuarter))}
       {MARKS.own(own, color)}

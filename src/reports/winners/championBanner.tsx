@@ -23,7 +23,7 @@ const Cup = ({ fill, ink }: { readonly fill: string; readonly ink: string }) => 
   <svg width={CUP_SIZE} height={CUP_SIZE} viewBox="0 0 56 56" aria-hidden>
     <circle cx="28" cy="28" r="28" fill={fill} />
     <path d="M20 16h16v9a8 8 0 0 1-16 0zM26.5 32h3v6h-3zM21 37.5h14v3H21z" fill={ink} />
-    <path d="M20 19.5h-4.5v2a6 6 0 0 0 6 6M36 19.5h4.5v2a6 6 0 0 1-6 6" fill="none" stroke={ink} stroke-width="2" />
+    <path d="M20 19.5h-4.5v2a6 6 0 0 0 6 6M36 19.5h4.5v2a6 6 0 0 1-6 6" fill="none" stroke={ink} strokeWidth="2" />
   </svg>
 );
 
