@@ -11,7 +11,7 @@ export interface Job {
 export const useJob = create<{ job: Job | null }>(() => ({ job: null }));
 
 /** Works through items in order, reporting progress, and stops once the job is cancelled. */
-export type EachOf = <Item, Result>(
+type EachOf = <Item, Result>(
   items: readonly Item[],
   work: (item: Item) => Result | Promise<Result>,
 ) => Promise<Result[]>;

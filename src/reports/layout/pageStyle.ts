@@ -23,6 +23,8 @@ export const previewWidthOf = (paper: Paper): number => pixelsOf(paper.width) + 
 
 export const INK = PALETTES.light;
 
+export const CUT_LINE = `1px dashed ${INK.outline}`;
+
 export const pageStyle = (paper: Paper): string => `
 @page { size: ${paper.name}; margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }

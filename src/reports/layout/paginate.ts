@@ -1,7 +1,7 @@
 import type { ComponentChild } from 'preact';
 
 /** The rows of a section that fall on one page. */
-export interface Span {
+interface Span {
   readonly from: number;
   readonly to: number;
 }
@@ -17,6 +17,12 @@ export interface Section {
 
 export interface Part extends Span {
   readonly section: Section;
+}
+
+/** Something on a page, with the height that it is given. */
+export interface Piece {
+  readonly height: number;
+  readonly draw: () => ComponentChild;
 }
 
 export const SECTION_GAP = 16;

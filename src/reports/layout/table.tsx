@@ -1,17 +1,10 @@
 /** @jsxImportSource preact */
-import type { ComponentChild } from 'preact';
-
 import { heightOf } from './measure';
 import { INK } from './pageStyle';
-import { type Section, sumOf } from './paginate';
+import { type Piece, type Section, sumOf } from './paginate';
 import type { Area } from './report';
 
-export interface TableRow {
-  readonly height: number;
-  readonly cells: () => ComponentChild;
-}
-
-export interface Column {
+interface Column {
   readonly label: string;
   /** Columns without a width share what is left. */
   readonly width?: number;
@@ -24,7 +17,8 @@ interface Table {
   readonly titleSize?: number;
   readonly subtitle?: string;
   readonly columns: readonly Column[];
-  readonly rows: readonly TableRow[];
+  /** Each draws its cells. */
+  readonly rows: readonly Piece[];
   readonly startsPage?: boolean;
 }
 
@@ -65,9 +59,9 @@ export function tableSection(table: Table, area: Area): Section {
               </th>
             ))}
           </tr>
-          {rows.slice(from, to).map(({ height, cells }, index) => (
+          {rows.slice(from, to).map(({ height, draw }, index) => (
             <tr key={index} style={{ height }}>
-              {cells()}
+              {draw()}
             </tr>
           ))}
         </table>

@@ -3,13 +3,14 @@ import { highestValue } from '../../contest/rules';
 import type { Contest, RuleSet } from '../../contest/types';
 import { resultOf, type TeamResult } from '../../scoring/analysis/team';
 import { nameInResults } from '../../scoring/placingWording';
-import { type Section, sumOf } from '../layout/paginate';
+import { type Piece, type Section, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { averagesOf, CARDS_STYLE, CardsTable } from './CardsTable';
 import type { Axis } from './chart';
 import { type Grid, gridChooser } from './grid';
+import { categoryHeading, HEADINGS_STYLE, teamHeading } from './headings';
 import { insightsOf } from './insights';
-import { categoryHeading, insightsPanel, type Piece, SUMMARY_STYLE, teamHeading } from './summary';
+import { INSIGHTS_STYLE, insightsPanel } from './insightsPanel';
 
 const CATEGORIES_A_PAGE = 4;
 const CATEGORY_GAP = 6;
@@ -67,7 +68,7 @@ export function teamReport(contest: Contest, setting: ReportSetting, teamId: str
     kind: 'Team report',
     subject: teamId === null ? 'Team reports' : nameInResults(contest, teamId),
     showsResults: true,
-    style: SUMMARY_STYLE + CARDS_STYLE,
+    style: HEADINGS_STYLE + INSIGHTS_STYLE + CARDS_STYLE,
     sections: (area) => {
       const gridFor = gridChooser(contest.rules, area.width);
       return teamIds.map((id) => teamSection(contest, id, area, gridFor));

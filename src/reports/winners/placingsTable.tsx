@@ -5,9 +5,9 @@ import { nameInResults, type Ranking, unplacedReason } from '../../scoring/placi
 import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
-import type { Section } from '../layout/paginate';
+import type { Piece, Section } from '../layout/paginate';
 import type { Area } from '../layout/report';
-import { type TableRow, tableSection } from '../layout/table';
+import { tableSection } from '../layout/table';
 import { tieNote } from '../tieNote';
 
 /** How many places are printed, or null for everyone. */
@@ -36,7 +36,7 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
   const totalWidth = widthOf(formatPoints(highest), size) + size;
   const nameWidth = area.width - placeWidth - totalWidth;
 
-  const rowOf = (placing: Placing): TableRow => {
+  const rowOf = (placing: Placing): Piece => {
     const { teamId, place, total } = placing;
     const name = nameInResults(contest, teamId);
     const note = place === null ? unplacedReason(ranking.categoryId) : tieNote(contest.rules, placing);
@@ -44,7 +44,7 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
     const noteHeight = note ? heightOf(note, size * 0.8, nameWidth) : 0;
     return {
       height: heightOf(name, size, nameWidth) + noteHeight + Math.round(size * 0.65),
-      cells: () => (
+      draw: () => (
         <>
           <td style={{ fontSize: size }}>
             <b className="place" style={medal && { background: medal.fill, color: medal.ink }}>

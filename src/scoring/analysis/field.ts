@@ -13,7 +13,7 @@ export interface Position {
   readonly gaps: readonly { readonly place: number; readonly points: Points }[];
 }
 
-export const placedIn = remember((placings: readonly Placing[]) => placings.filter(({ place }) => place !== null));
+const placedIn = remember((placings: readonly Placing[]) => placings.filter(({ place }) => place !== null));
 
 const indexOf = remember((placings: readonly Placing[]) => ({
   byTeam: new Map(placings.map((placing) => [placing.teamId, placing])),

@@ -4,7 +4,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useContest } from '../../hooks/useContest';
-import { boxLabels, judgesSlips, organizersKey } from '../../reports/kit/kitReports';
+import { boxLabels } from '../../reports/kit/boxLabels';
+import { judgesSlips } from '../../reports/kit/judgesSlips';
+import { organizersKey } from '../../reports/kit/organizersKey';
 import { reportSetting } from '../../stores/reports';
 import { ReportScreen } from './ReportScreen';
 

@@ -1,6 +1,4 @@
 /** @jsxImportSource preact */
-import type { ComponentChild } from 'preact';
-
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
 import type { CategoryResult, TeamResult } from '../../scoring/analysis/team';
@@ -10,32 +8,17 @@ import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';
-import { sumOf } from '../layout/paginate';
+import type { Piece } from '../layout/paginate';
 import { tieNote } from '../tieNote';
-import { KeyMark } from './chart';
-import type { Insights } from './insights';
 
-/** A part of a team's page, with the height that it is given. */
-export interface Piece {
-  readonly height: number;
-  readonly draw: () => ComponentChild;
-}
+const TEXT = { facts: 10, category: 15 };
 
-const TEXT = { size: 11, facts: 10, category: 15 };
-const LABEL_WIDTH = 92;
-const KEY_HEIGHT = 24;
-
-export const SUMMARY_STYLE = `
+export const HEADINGS_STYLE = `
 .line { display: flex; align-items: baseline; white-space: nowrap }
 .line .grow { white-space: normal }
 .line > b { margin-left: 0.6em }
 .rank { padding: 0 0.5em; border-radius: 1em }
 .facts { color: ${INK.muted} }
-.insights { padding: 6px 12px; border-radius: 12px; background: ${INK.card}; font-size: ${TEXT.size}px }
-.insights > div { display: flex; padding: 3px 0 }
-.insights h2 { width: ${LABEL_WIDTH}px; font-size: inherit }
-.legend { height: ${KEY_HEIGHT}px; padding-top: 7px; font-size: 9px; white-space: nowrap }
-.key { margin: 0 1px 0 6px; vertical-align: -3px }
 .category { padding-top: 6px; border-top: 1px solid ${INK.hairline} }`;
 
 function Rank({ label, placing }: { readonly label: string; readonly placing: Placing }) {
@@ -82,42 +65,6 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
         </div>
         <p className="facts">{facts}</p>
       </div>
-    ),
-  };
-}
-
-export function insightsPanel({ strengths, weaknesses, change }: Insights, width: number): Piece {
-  const groups = [
-    { label: 'Strengths', color: INK.success, sentences: strengths },
-    { label: 'Weaknesses', color: INK.warning, sentences: weaknesses },
-    { label: 'One change', color: INK.progress, sentences: [change] },
-  ];
-  const lines = groups.flatMap(({ sentences }) => sentences);
-  const text = sumOf(lines.map((sentence) => heightOf(sentence, TEXT.size, width - LABEL_WIDTH - 24)));
-  return {
-    height: text + 30 + KEY_HEIGHT,
-    draw: () => (
-      <>
-        <div className="insights">
-          {groups.map(({ label, color, sentences }) => (
-            <div key={label}>
-              <h2 style={{ color }}>{label}</h2>
-              <div className="grow">
-                {sentences.map((sentence, index) => (
-                  <p key={index}>{sentence}</p>
-                ))}
-              </div>
-            </div>
-          ))}
-        </div>
-        <p className="legend line quiet">
-          <span className="grow">Cards are in order of total, not of seat.</span>
-          <span>
-            Average counted card: <KeyMark of="own" /> you <KeyMark of="field" /> the field <KeyMark of="topQuarter" />{' '}
-            its top quarter
-          </span>
-        </p>
-      </>
     ),
   };
 }

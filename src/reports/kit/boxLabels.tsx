@@ -1,0 +1,45 @@
+/** @jsxImportSource preact */
+import type { Category, Contest, ContestTeam } from '../../contest/types';
+import { heightOf } from '../layout/measure';
+import { CUT_LINE } from '../layout/pageStyle';
+import type { Section } from '../layout/paginate';
+import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
+
+const LABEL = { across: 3, numberSize: 60, nameSize: 16, padding: 20 };
+
+const LABEL_STYLE = `
+.labels { display: flex }
+.labels div { display: flex; flex-direction: column; justify-content: center; width: ${100 / LABEL.across}%;
+  padding: 0 ${LABEL.padding}px; outline: ${CUT_LINE}; font-size: ${LABEL.nameSize}px; text-align: center }
+.labels b { font-size: ${LABEL.numberSize}px; line-height: 1.1; white-space: nowrap }`;
+
+function labelsOf({ name }: Category, teams: readonly ContestTeam[], area: Area): Section {
+  const nameHeight = heightOf(name, LABEL.nameSize, area.width / LABEL.across - 2 * LABEL.padding);
+  const height = LABEL.numberSize + nameHeight + 2 * LABEL.padding;
+  const rows = Array.from({ length: Math.ceil(teams.length / LABEL.across) }, (_, row) =>
+    teams.slice(row * LABEL.across, (row + 1) * LABEL.across),
+  );
+  return {
+    headHeight: 0,
+    rowHeights: rows.map(() => height),
+    draw: ({ from, to }) =>
+      rows.slice(from, to).map((row, index) => (
+        <div key={index} className="labels" style={{ height }}>
+          {row.map(({ turnInNumber }) => (
+            <div key={turnInNumber}>
+              <b>{turnInNumber}</b> {name}
+            </div>
+          ))}
+        </div>
+      )),
+  };
+}
+
+/** One for each box, with no team's name, since judging is blind. */
+export const boxLabels = (contest: Contest, setting: ReportSetting): Report =>
+  layOut(contest, setting, {
+    kind: 'Box labels',
+    showsResults: false,
+    style: LABEL_STYLE,
+    sections: (area) => contest.categories.map((category) => labelsOf(category, contest.teams, area)),
+  });
