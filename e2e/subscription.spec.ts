@@ -19,7 +19,7 @@ test('the Paywall states the offer, and says that its store is a test', async ({
     /renews automatically every year/,
     'More than 5 teams',
     'No ads',
-    'Test store',
+    'Yearly subscription · Test store',
   ]) {
     await expect(text(page, words)).toBeVisible();
   }

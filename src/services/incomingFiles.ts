@@ -3,7 +3,6 @@ import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Linking } from 'react-native';
 
 import type { FileLimit } from '../contest/limits';
-import { messageOf, Refusal, unreadableFile } from '../contest/refusal';
 import { readBytes } from './pickFile';
 
 const FILE_URL = /^(file|content):/;
@@ -11,14 +10,7 @@ const FILE_URL = /^(file|content):/;
 // The system repeats the launch link to anyone who asks, and it must be acted on only once.
 let launchLinkTaken = false;
 
-async function readUrl(url: string, limit: FileLimit): Promise<Uint8Array> {
-  try {
-    return await readBytes(new File(url), limit);
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw unreadableFile(`The other app did not hand it over (${messageOf(error)}). Save it, then use Import.`);
-  }
-}
+const readUrl = async (url: string, limit: FileLimit) => readBytes(new File(url), limit);
 
 /** iOS hands over some files as their text. Clearing deletes the shared copy, so it comes after the read. */
 function readShared(value: string, limit: FileLimit): Promise<Uint8Array> {
@@ -32,7 +24,7 @@ function readShared(value: string, limit: FileLimit): Promise<Uint8Array> {
  */
 export function watchIncomingFiles(limit: FileLimit, onFile: (bytes: Promise<Uint8Array>) => void): () => void {
   function follow(url: string | null): void {
-    if (url === null) return;
+    if (!url) return;
     if (FILE_URL.test(url)) return onFile(readUrl(url, limit));
     // expo-sharing announces a Share with a link of its own.
     const [shared] = url.endsWith('://expo-sharing') ? getSharedPayloads() : [];

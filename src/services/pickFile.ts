@@ -3,11 +3,15 @@ import { File } from 'expo-file-system';
 
 import { checkFileSize } from '../contest/fileSize';
 import type { FileLimit } from '../contest/limits';
+import { messageOf, unreadableFile } from '../contest/refusal';
 
 /** Refuses by size before reading. */
 export async function readBytes(file: Pick<Blob, 'size' | 'arrayBuffer'>, limit: FileLimit): Promise<Uint8Array> {
   checkFileSize(file.size, limit);
-  return new Uint8Array(await file.arrayBuffer());
+  const contents = await file.arrayBuffer().catch((error: unknown) => {
+    throw unreadableFile(`It could not be opened (${messageOf(error)}). Save it on this device, then import it.`);
+  });
+  return new Uint8Array(contents);
 }
 
 /** Null on a cancel. Any type can be picked, because mail apps mislabel files. */

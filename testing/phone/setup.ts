@@ -13,6 +13,8 @@ jest.mock('expo-sharing', () => jest.requireActual('./expoSharing'));
 jest.mock('expo-print', () => jest.requireActual('./expoPrint'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 
 // A list draws only the rows that fit, and nothing has a size here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

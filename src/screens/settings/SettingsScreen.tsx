@@ -37,7 +37,7 @@ export function SettingsScreen() {
         <Segmented label="Wheel direction" options={DIRECTIONS} {...bind('wheelDirection')} />
       </Section>
       <Section title="Score entry">
-        <ToggleRow icon="vibration" title="Haptics" detail="A tick for each step of the wheel" {...bind('haptics')} />
+        <ToggleRow icon="vibration" title="Haptics" detail="A tick for each step" {...bind('haptics')} />
         <ToggleRow icon="format-size" title="Large digits" detail="On the wheel and cards" {...bind('largeDigits')} />
       </Section>
       <Section title="Theme">

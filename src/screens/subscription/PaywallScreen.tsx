@@ -14,6 +14,8 @@ import { describeSubscription } from './subscriptionWording';
 import { TestStoreControls } from './TestStoreControls';
 import { useOffer, useStoreRequest } from './usePaywall';
 
+const IS_TEST_STORE = billing === testStore;
+
 const TERMS =
   'It renews automatically every year until you cancel it in your store account, at least 24 hours before the renewal.';
 
@@ -52,7 +54,7 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
       {route.params && !subscribed && <Note tone="warning">{route.params.reason}</Note>}
       <Card className="gap-2">
         <Text variant="label" color="muted">
-          Yearly subscription
+          {IS_TEST_STORE ? 'Yearly subscription · Test store' : 'Yearly subscription'}
         </Text>
         {subscribed ? <Text variant="title">{describeSubscription(subscription)}</Text> : <Price />}
         <Text color="muted">{TERMS}</Text>
@@ -66,7 +68,7 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
         />
         <Row flat icon="visibility-off" title="No ads" detail="Your lists show only your contests and teams." />
       </Card>
-      {billing === testStore && <TestStoreControls />}
+      {IS_TEST_STORE && <TestStoreControls />}
     </Screen>
   );
 }

@@ -1,0 +1,66 @@
+import type { Articles } from './types';
+
+export const SCORING_ARTICLES = {
+  scoring: {
+    title: 'Entering scores',
+    icon: 'track-changes',
+    passages: [
+      {
+        heading: 'The wheel',
+        text: 'Tap a numeral to enter it. Or turn the wheel to a value and tap the middle to confirm. The cursor moves on by itself, and Undo takes back one value. In a browser you can also type the digits.',
+      },
+      {
+        heading: 'By box or by judge',
+        text: 'By box, choose a turn-in number and key its judges’ cards in seat order. By judge, choose a table, tap its boxes in tray order, then key each judge’s slip straight down. The app never guesses the next box, because paper comes in any order.',
+      },
+      {
+        heading: 'Saving',
+        text: 'Read the tiles back against the paper, then tap Save. It stores the complete cards and leaves a part-filled one on screen. Unsaved values come back if the app is closed.',
+      },
+      {
+        heading: 'Warnings',
+        text: 'A second card for the same box and judge is stopped. Amber warnings, such as a score far from the other judges’, stop nothing. The Scoring tab lists them as things to check.',
+      },
+    ],
+  },
+  corrections: {
+    title: 'Putting things right',
+    icon: 'edit',
+    passages: [
+      {
+        heading: 'A wrong card',
+        text: 'Open its box from the Scoring tab and tap the card to edit or delete it. Cards keyed under the wrong box, seat or category can be moved without retyping. Every change is kept in the history.',
+      },
+      {
+        heading: 'No turn-in',
+        text: 'For a box that was late or never came. It scores 0, is listed last without a place, and needs no cards. The app never assumes it: a missing card is a gap, not a zero.',
+      },
+      {
+        heading: 'Penalty',
+        text: 'For one criterion or all, every card of the box counts as the lowest allowed value. The cards stay as the judges wrote them.',
+      },
+      {
+        heading: 'Lost card',
+        text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report.',
+      },
+    ],
+  },
+  verifying: {
+    title: 'Verifying cards',
+    icon: 'fact-check',
+    passages: [
+      {
+        heading: 'Key each card again',
+        text: 'Verify cards names a card and hides what was saved. Find its paper and key it on the wheel. A match is marked, and the next card comes up. Skip puts off a card whose paper is not at hand.',
+      },
+      {
+        heading: 'A mismatch',
+        text: 'Both values are shown. Choose the one on the paper. A correction recomputes the results at once.',
+      },
+      {
+        heading: 'Going faster',
+        text: 'Cards come in random order. Pile order follows the order in which they were keyed, so the next paper is on top. You can also verify one category while another is still being judged.',
+      },
+    ],
+  },
+} satisfies Articles;

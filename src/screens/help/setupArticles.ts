@@ -1,0 +1,87 @@
+import { RULEBOOK_NOTICE } from '../../contest/presets';
+import type { Articles } from './types';
+
+export const SETUP_ARTICLES = {
+  contests: {
+    title: 'Running a contest',
+    icon: 'outdoor-grill',
+    passages: [
+      {
+        heading: 'From setup to awards',
+        text: 'Tap New contest and name it. Add the teams, seat the judges, then key the cards from the Scoring tab. Results are ready as the last card is saved. None of it needs a signal.',
+      },
+      {
+        heading: 'What the status means',
+        text: 'Setup lasts until the first card is saved. Scoring follows. Verified means that no score is missing and every card has been checked against its paper. Final means that you have locked the results.',
+      },
+      {
+        heading: 'Next year',
+        text: 'In the menu beside a contest, Run again copies its setup into a new one. Delete removes the contest and keeps its teams in the directory.',
+      },
+    ],
+  },
+  teams: {
+    title: 'Teams',
+    icon: 'groups',
+    passages: [
+      {
+        heading: 'Adding teams',
+        text: 'Type in Find or add a team to search the directory or create a team. Only the name is required. Import a list takes a CSV file or rows pasted from a spreadsheet, and shows a preview before it saves anything.',
+      },
+      {
+        heading: 'Turn-in numbers',
+        text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Score entry shows numbers only, so it stays blind.',
+      },
+      {
+        heading: 'Removing a team',
+        text: 'Tap the team, then Remove from contest. Its cards go with it, and Undo brings both back.',
+      },
+    ],
+  },
+  judges: {
+    title: 'Judges',
+    icon: 'gavel',
+    passages: [
+      {
+        heading: 'Seating the judges',
+        text: 'Add tables fills every seat in one step. Allow a table for every six teams. Names are optional: tap a seat to give it one, or use Paste names for a whole list.',
+      },
+      {
+        heading: 'Substitutes and moves',
+        text: 'For a substitute, tap the seat and change the name. To move a judge, change the table or seat. Saved cards stay with the seat where they were written.',
+      },
+    ],
+  },
+  categories: {
+    title: 'Categories',
+    icon: 'category',
+    passages: [
+      {
+        heading: 'Set them before scoring',
+        text: 'A contest starts with its rule set’s categories. You can add, rename, reorder and remove them until the first card is saved.',
+      },
+      {
+        heading: 'Side categories',
+        text: 'Turn off Counts overall for a category such as dessert, so that it has its own winners and plays no part in Grand Champion. Tick the teams that enter it. The others need no cards.',
+      },
+    ],
+  },
+  rules: {
+    title: 'Rules',
+    icon: 'tune',
+    passages: [
+      {
+        heading: 'The presets',
+        text: `Kansas City scores appearance, taste and tenderness with 1, 2 and 5 to 9. Six judges score each box, and the lowest card is dropped. Pacific Northwest scores 1 to 10, and starts with Kansas City’s weights and tie order. ${RULEBOOK_NOTICE}`,
+      },
+      {
+        heading: 'Your own rules',
+        text: 'Every rule can be changed, and a change affects only this contest. Save as rule set keeps them for new contests.',
+      },
+      {
+        heading: 'After the first card',
+        text: 'A change asks first, says how many places it moves, and recomputes every result. A card that no longer fits is kept but does not count. Show tie method in report changes no result, so it is never locked.',
+      },
+    ],
+  },
+} satisfies Articles;
