@@ -2,6 +2,7 @@ import { contestOf, scoredContest, times } from '../testing/contests';
 import { withTeamNames } from '../testing/reports';
 import { button, dialog, download, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { champions, changeLock, gaps, openPlacing, readStandings, reportPdf } from './support/reports';
+import { chooseCorrect, openVerify, rekey } from './support/verify';
 
 const NAMES = ['Ash', 'Birch', 'Cedar'];
 
@@ -54,6 +55,29 @@ test('a gap with cards asks before No turn-in, and opens at its missing card', a
   await button(dialog(page), 'Cancel').click();
   await gaps(page).click();
   await expect(page.getByTestId('entry-cursor')).toHaveAccessibleName('Brisket, box 101, table 1, seat 6, Appearance');
+});
+
+test('results and the PDF follow a correction and a change of rules', async ({ page }) => {
+  const expectTotal = async (total: string) => {
+    expect((await readStandings(page))[0].total).toBe(total);
+    expect((await reportPdf(page)).text).toContain(`Grand Champion Ash ${total}`);
+  };
+  await importContest(page, withTeamNames(contestOf({ Ribs: [times(6, '111')] }), NAMES));
+  await expectTotal('20.0000');
+
+  await openVerify(page);
+  for (let card = 0; card < 6; card++) {
+    await rekey(page, '999');
+    for (let criterion = 0; criterion < 3; criterion++) await chooseCorrect(page, 9);
+  }
+  await button(page, 'Back').click();
+  await expectTotal('180.0000');
+
+  await button(page, 'Rules').click();
+  await page.getByRole('switch', { name: /^Drop lowest/ }).click();
+  await button(page, 'Save').click();
+  await button(dialog(page), 'Change rules').click();
+  await expectTotal('216.0000');
 });
 
 test('Finalize lasts through a restart and takes Provisional off the report, until reopened', async ({ page }) => {
