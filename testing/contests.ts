@@ -1,4 +1,5 @@
 import { saveCards } from '../src/contest/cardEdits';
+import { cardAt } from '../src/contest/entries';
 import { generateContest } from '../src/contest/generate';
 import { KANSAS_CITY } from '../src/contest/presets';
 import type { Contest, RuleSet } from '../src/contest/types';
@@ -76,3 +77,12 @@ export function contestOf(scores: Record<string, string[]>, rules: Partial<RuleS
 }
 
 export const times = (count: number, card: string) => Array(count).fill(card).join(' ');
+
+/** A box's cards in the form that `withCards` takes, with "-" for a seat of the table that has none. */
+export function cardsOn(contest: Contest, category: string, box: number, table = 1): string {
+  const digits = (seat: number) => {
+    const card = cardAt(contest, cardRef(contest, category, box, seat, table));
+    return card ? contest.rules.criteria.map(({ key }) => card.values[key]).join('') : '-';
+  };
+  return Array.from({ length: contest.rules.judgesPerEntry }, (_, index) => digits(index + 1)).join(' ');
+}

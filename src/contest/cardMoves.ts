@@ -3,6 +3,7 @@ import { cardAt, cardFits, entryOf, isSameBox, isSameCard, updateEntry } from '.
 import { judgeOf } from './lookup';
 import { refreshAverages } from './lostCard';
 import { Refusal } from './refusal';
+import { judgeAt } from './seating';
 import { slipTeams } from './slips';
 import type { CardRef, Contest, EntryRef } from './types';
 
@@ -23,6 +24,11 @@ export interface MovePlan {
 const boxCards = (contest: Contest, { categoryId, teamId }: EntryRef): CardRef[] =>
   entryOf(contest, { categoryId, teamId }).cards.map(({ judgeId }) => ({ categoryId, teamId, judgeId }));
 
+export function cardsInScope(contest: Contest, scope: MoveScope, ref: CardRef): CardRef[] {
+  if (scope === 'slip') return slipTeams(contest, ref.categoryId, ref.judgeId).map((teamId) => ({ ...ref, teamId }));
+  return scope === 'box' ? boxCards(contest, ref) : [ref];
+}
+
 function planCard(contest: Contest, from: CardRef, to: CardRef): MovePlan {
   // An averaged card only stood in for the real one, so it gives way and does not swap.
   const swaps = cardAt(contest, to)?.averaged === false;
@@ -31,7 +37,7 @@ function planCard(contest: Contest, from: CardRef, to: CardRef): MovePlan {
 
 function sameSeatAt(contest: Contest, judgeId: string, table: number): string {
   const { seat } = judgeOf(contest, judgeId);
-  const judge = contest.judges.find((each) => each.table === table && each.seat === seat);
+  const judge = judgeAt(contest, { table, seat });
   if (!judge) throw new Refusal('No such seat', `Table ${table} has no judge in seat ${seat}.`);
   return judge.id;
 }
@@ -55,10 +61,7 @@ function planBox(contest: Contest, from: CardRef, to: CardRef): MovePlan {
 
 function planSlip(contest: Contest, from: CardRef, to: CardRef): MovePlan {
   const steps = (source: CardRef, target: CardRef) =>
-    slipTeams(contest, source.categoryId, source.judgeId).map((teamId) => ({
-      from: { ...source, teamId },
-      to: { ...target, teamId },
-    }));
+    cardsInScope(contest, 'slip', source).map((card) => ({ from: card, to: { ...target, teamId: card.teamId } }));
   return { going: steps(from, to), returning: steps(to, from) };
 }
 

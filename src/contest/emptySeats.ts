@@ -1,14 +1,10 @@
-import { entryOf, missingCards, tableOfEntry } from './entries';
-import { tablesOf } from './lookup';
+import { cardAt, entryOf, missingCards, tableOfEntry } from './entries';
+import { scoringJudges } from './entry/sheet';
 import type { Contest, EntryRef, Judge } from './types';
 
 /** The judges at a begun box's table who still owe it a card. */
 export function emptySeats(contest: Contest, ref: EntryRef): Judge[] {
-  const entry = entryOf(contest, ref);
-  if (missingCards(entry, contest.rules) === 0) return [];
   const table = tableOfEntry(contest, ref);
-  const judges = tablesOf(contest).find(({ number }) => number === table)?.judges ?? [];
-  return judges.filter(
-    ({ id, seat }) => seat <= contest.rules.judgesPerEntry && !entry.cards.some(({ judgeId }) => judgeId === id),
-  );
+  if (table === undefined || missingCards(entryOf(contest, ref), contest.rules) === 0) return [];
+  return scoringJudges(contest, table).filter(({ id }) => !cardAt(contest, { ...ref, judgeId: id }));
 }

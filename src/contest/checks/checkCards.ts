@@ -9,11 +9,12 @@ import {
   tableOfEntry,
   valuesFit,
 } from '../entries';
+import { isBegun } from '../entry/sheet';
 import { judgeOf, teamOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
 import { type Finding, finding, gravestFirst } from './finding';
 import { oddScores } from './oddScores';
-import { boxPapers } from './papers';
+import { papersWith } from './papers';
 import { twinBox, twinSlip } from './twins';
 
 export interface CheckOptions {
@@ -22,8 +23,6 @@ export interface CheckOptions {
   /** The wheel was tapped after the sheet's last value. */
   readonly surplusTap?: boolean;
 }
-
-const isBegun = ({ values }: KeyedCard) => Object.keys(values).length > 0;
 
 /** `ahead` is the sheet's other new cards that would be saved first. */
 function placeFindings(contest: Contest, card: KeyedCard, ahead: readonly KeyedCard[]): Finding[] {
@@ -54,7 +53,7 @@ function skippedCards(contest: Contest, cards: readonly KeyedCard[], isSlip: boo
 
 function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCard[]): Finding[] {
   if (isNoTurnIn(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
-  const box = boxPapers(contest, card, begun);
+  const box = papersWith(contest, card, begun);
   const isLastOfBox = card === box.at(-1);
   return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, card, box) : [])];
 }

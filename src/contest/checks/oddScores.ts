@@ -19,26 +19,27 @@ const thresholdsOf = remember((rules: RuleSet) => {
 
 /** The others' median, where `value` stands far from them. */
 function farFrom(value: number, others: readonly number[], rules: RuleSet): number | undefined {
-  if (others.length < FEWEST_OTHER_JUDGES) return undefined;
   const { fromMedian, fromNearest } = thresholdsOf(rules);
-  const nearestFirst = [...others].sort((a, b) => Math.abs(a - value) - Math.abs(b - value));
-  const [nearest = value] = nearestFirst;
-  const median = nearestFirst[Math.floor((others.length - 1) / 2)] ?? value;
-  return Math.abs(value - median) >= fromMedian && Math.abs(value - nearest) >= fromNearest ? median : undefined;
+  const distance = (other: number) => Math.abs(other - value);
+  if (others.length < FEWEST_OTHER_JUDGES || others.some((other) => distance(other) < fromNearest)) return undefined;
+  const median = [...others].sort((a, b) => distance(a) - distance(b))[Math.floor((others.length - 1) / 2)] ?? value;
+  return distance(median) >= fromMedian ? median : undefined;
 }
 
 /** At most one warning for a card, which may be part-filled. `box` is all of its box's cards. */
 export function oddScores(contest: Contest, card: KeyedCard, box: readonly KeyedCard[]): Finding[] {
   const { rules } = contest;
   if (rules.allowedValues.length < FEWEST_VALUES) return [];
+  const entry = entryOf(contest, card);
+  const otherCards = box.filter(({ judgeId }) => judgeId !== card.judgeId);
   const scores = rules.criteria.flatMap(({ key, label }) => {
     const value = card.values[key];
-    if (value === undefined || isPenalised(entryOf(contest, card), key)) return [];
-    const others = box.flatMap(({ judgeId, values }) => (judgeId === card.judgeId ? [] : (values[key] ?? [])));
-    return { key, value, words: `${label.toLowerCase()} ${value}`, median: farFrom(value, others, rules) };
+    if (value === undefined || isPenalised(entry, key)) return [];
+    const others = otherCards.map(({ values }) => values[key]).filter((other) => other !== undefined);
+    return { key, label, value, median: farFrom(value, others, rules) };
   });
   const warn = (kind: 'penaltyLevel' | 'outlier', odd: typeof scores, remark: string) => {
-    const gave = `Seat ${judgeOf(contest, card.judgeId).seat} gave ${listOf(odd.map(({ words }) => words))}`;
+    const gave = `Seat ${judgeOf(contest, card.judgeId).seat} gave ${listOf(odd.map(({ label, value }) => `${label.toLowerCase()} ${value}`))}`;
     return [finding(kind, card, gave + remark, odd.map(({ key, value }) => `${key}=${value}`).join())];
   };
 

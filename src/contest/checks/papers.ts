@@ -3,23 +3,34 @@ import { entryOf, isSameBox, keyedCards } from '../entries';
 import { remember } from '../remember';
 import type { Contest, Entry, EntryRef, Judge, RuleSet } from '../types';
 
-/** A box's saved cards that came from paper, with any unsaved ones in their places. */
-export function boxPapers(contest: Contest, ref: EntryRef, unsaved: readonly KeyedCard[] = []): KeyedCard[] {
-  const { categoryId, teamId } = ref;
-  const onBox = unsaved.filter((card) => isSameBox(card, ref));
-  const saved = keyedCards(entryOf(contest, ref), contest.rules)
-    .filter(({ judgeId }) => !onBox.some((card) => card.judgeId === judgeId))
-    .map(({ judgeId, values }) => ({ categoryId, teamId, judgeId, values }));
-  return [...saved, ...onBox];
-}
-
 /** Caches what follows from one box's cards, the rules and the seating, so that a Save leaves one box to read again. */
 export function rememberByEntry<Value>(read: (contest: Contest, ref: EntryRef) => Value) {
-  const caches = remember((_rules: RuleSet) => remember((_judges: readonly Judge[]) => new WeakMap<Entry, Value>()));
+  const caches = remember<RuleSet, (judges: readonly Judge[]) => WeakMap<Entry, Value>>(() =>
+    remember(() => new WeakMap()),
+  );
   return (contest: Contest, ref: EntryRef): Value => {
     const cache = caches(contest.rules)(contest.judges);
     const entry = entryOf(contest, ref);
     if (!cache.has(entry)) cache.set(entry, read(contest, ref));
     return cache.get(entry) as Value;
   };
+}
+
+/** A box's saved cards that came from paper. */
+export const savedPapers = rememberByEntry((contest, { categoryId, teamId }): readonly KeyedCard[] =>
+  keyedCards(entryOf(contest, { categoryId, teamId }), contest.rules).map(({ judgeId, values }) => ({
+    categoryId,
+    teamId,
+    judgeId,
+    values,
+  })),
+);
+
+/** The same, with a sheet's unsaved cards in their places. */
+export function papersWith(contest: Contest, ref: EntryRef, unsaved: readonly KeyedCard[]): KeyedCard[] {
+  const onBox = unsaved.filter((card) => isSameBox(card, ref));
+  return [
+    ...savedPapers(contest, ref).filter((paper) => !onBox.some((card) => card.judgeId === paper.judgeId)),
+    ...onBox,
+  ];
 }

@@ -8,13 +8,13 @@ import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
 import { countOf, listOf } from '../wording';
 import { type Finding, finding, gravestFirst } from './finding';
 import { oddScores } from './oddScores';
-import { boxPapers, rememberByEntry } from './papers';
+import { rememberByEntry, savedPapers } from './papers';
 import { twinBox, twinSlip } from './twins';
 
 /** More blank boxes than this share are a category under way, not boxes passed over. */
 const FEW_BLANK_BOXES = 0.1;
 
-export function whyNotCounting(card: Card, rules: RuleSet): string | undefined {
+function whyNotCounting(card: Card, rules: RuleSet): string | undefined {
   if (cardFits(card, rules)) return undefined;
   if (!valuesFit(card.values, rules)) return 'its scores do not fit the rules';
   return card.surplus ? `the rules take ${countOf(rules.judgesPerEntry, 'judge')}` : 'it was never saved';
@@ -41,27 +41,31 @@ function skippedSeats(contest: Contest, ref: EntryRef, { cards }: Entry): Findin
   return [finding('skippedSeat', { ...ref, judgeId: skipped[0]?.id }, message, seats)];
 }
 
-function skippedBoxes(contest: Contest, categoryId: string): Finding[] {
+const isBlank = ({ cards, ruling }: Entry) => cards.length === 0 && !ruling;
+
+/** The categories that scoring has moved on from with just a few boxes blank. */
+const categoriesLeftBehind = remember((contest: Contest) => {
   const { teams, categories } = contest;
-  const later = categories.slice(categories.findIndex(({ id }) => id === categoryId) + 1);
-  if (!later.some(({ id }) => categoryProgress(contest, id).stored > 0)) return [];
-  const blank = teams.filter(({ id: teamId }) => {
-    const { cards, ruling } = entryOf(contest, { categoryId, teamId });
-    return cards.length === 0 && !ruling;
-  });
-  if (blank.length > Math.max(1, teams.length * FEW_BLANK_BOXES)) return [];
-  return blank.map(({ id: teamId }) => finding('skippedBox', { categoryId, teamId }, 'No cards. Was it turned in?'));
-}
+  const lastBegun = categories.map(({ id }) => categoryProgress(contest, id).stored > 0).lastIndexOf(true);
+  const blankIn = (categoryId: string) =>
+    teams.filter(({ id }) => isBlank(entryOf(contest, { categoryId, teamId: id })));
+  return categories
+    .map(({ id }) => id)
+    .filter((id, index) => index < lastBegun && blankIn(id).length <= Math.max(1, teams.length * FEW_BLANK_BOXES));
+});
 
 const scoreWarnings = rememberByEntry((contest, ref) => {
-  const box = boxPapers(contest, ref);
+  const box = savedPapers(contest, ref);
   return box.flatMap((card) => oddScores(contest, card, box));
 });
 
 function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   const entry = entryOf(contest, ref);
+  if (isBlank(entry) && categoriesLeftBehind(contest).includes(ref.categoryId)) {
+    return [finding('skippedBox', ref, 'No cards. Was it turned in?')];
+  }
   if (entry.cards.length === 0 || isNoTurnIn(entry)) return [];
-  const box = boxPapers(contest, ref);
+  const box = savedPapers(contest, ref);
   const firstOfSlips = box.filter(({ judgeId }) => slipTeams(contest, ref.categoryId, judgeId)[0] === ref.teamId);
   return [
     ...cardsNotCounting(contest, ref, entry),
@@ -75,14 +79,16 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   ];
 }
 
-/** The warnings on saved cards that nobody has marked as checked, gravest first. */
+/** The warnings on a box's saved cards that nobody has marked as checked. */
+export const thingsToCheckOn = (contest: Contest, ref: EntryRef): Finding[] =>
+  boxWarnings(contest, ref).filter(({ key }) => !entryOf(contest, ref).checked.includes(key));
+
+/** The same for the whole contest, gravest first. */
 export const thingsToCheck = remember((contest: Contest): readonly Finding[] =>
   contest.categories
-    .flatMap(({ id: categoryId }) => [
-      ...skippedBoxes(contest, categoryId),
-      ...contest.teams.flatMap(({ id: teamId }) => boxWarnings(contest, { categoryId, teamId })),
-    ])
-    .filter((found) => !entryOf(contest, found).checked.includes(found.key))
+    .flatMap(({ id: categoryId }) =>
+      contest.teams.flatMap(({ id }) => thingsToCheckOn(contest, { categoryId, teamId: id })),
+    )
     .sort(gravestFirst),
 );
 

@@ -1,22 +1,19 @@
 import type { KeyedCard } from '../cardEdits';
-import { valuesFit } from '../entries';
+import { cardAt, valuesFit } from '../entries';
 import { categoryOf, judgeOf, teamOf } from '../lookup';
 import { remember } from '../remember';
 import { slipTeams } from '../slips';
 import type { Category, Contest, EntryRef, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
-import { boxPapers, rememberByEntry } from './papers';
+import { rememberByEntry, savedPapers } from './papers';
 
 // Honest sheets often match when they are short or nearly all nines. Long and varied ones hardly ever do.
 const FEWEST_SCORES = 12;
 const LEAST_VARIETY = 1 / 4;
 
-const scoresOf = (cards: readonly KeyedCard[], { criteria }: RuleSet) =>
-  cards.flatMap(({ values }) => criteria.map(({ key }) => values[key]));
-
 /** A sheet's scores as text, where they are complete and varied enough for a match to mean something. */
 function fingerprint(cards: readonly KeyedCard[], rules: RuleSet): string | undefined {
-  const scores = scoresOf(cards, rules);
+  const scores = cards.flatMap(({ values }) => rules.criteria.map(({ key }) => values[key]));
   if (scores.length < FEWEST_SCORES || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;
   const commonest = Math.max(...[...new Set(scores)].map((value) => scores.filter((each) => each === value).length));
   return scores.length - commonest >= scores.length * LEAST_VARIETY ? scores.join() : undefined;
@@ -29,7 +26,7 @@ function boxFingerprint(contest: Contest, cards: readonly KeyedCard[]): string |
   return fingerprint(inSeatOrder, contest.rules);
 }
 
-const savedFingerprint = rememberByEntry((contest, ref) => boxFingerprint(contest, boxPapers(contest, ref)));
+const savedFingerprint = rememberByEntry((contest, ref) => boxFingerprint(contest, savedPapers(contest, ref)));
 
 const teamsByFingerprint = remember((contest: Contest) =>
   remember((category: Category) => {
@@ -57,19 +54,29 @@ export function twinBox(contest: Contest, { categoryId, teamId }: EntryRef, box?
 /** One judge's slip keyed again under another seat. It is reported on `card`, one of the slip's. */
 export function twinSlip(contest: Contest, card: KeyedCard, unsaved: readonly KeyedCard[] = []): Finding[] {
   const { categoryId, judgeId } = card;
-  const unsavedTeams = unsaved.filter((each) => each.judgeId === judgeId).map(({ teamId }) => teamId);
-  const teams = [...new Set([...slipTeams(contest, categoryId, judgeId), ...unsavedTeams])].sort();
-  const papers = teams.flatMap((teamId) => boxPapers(contest, { categoryId, teamId }, unsaved));
-  const slipOf = (id: string) => papers.filter((paper) => paper.judgeId === id);
-  const print = fingerprint(slipOf(judgeId), contest.rules);
-  if (!print) return [];
-  const twin = boxPapers(contest, card).find(
-    (other) =>
-      other.judgeId !== judgeId &&
-      slipTeams(contest, categoryId, other.judgeId).length === teams.length &&
-      scoresOf(slipOf(other.judgeId), contest.rules).join() === print,
+  const ownUnsaved = unsaved.filter((each) => each.judgeId === judgeId);
+  const onlySaved = slipTeams(contest, categoryId, judgeId).filter(
+    (id) => !ownUnsaved.some(({ teamId }) => teamId === id),
   );
-  if (!twin) return [];
+  const slip = [
+    ...onlySaved.flatMap((teamId) =>
+      savedPapers(contest, { categoryId, teamId }).filter((paper) => paper.judgeId === judgeId),
+    ),
+    ...ownUnsaved,
+  ];
+  const gaveTheSame = (otherId: string, { teamId, values }: KeyedCard) => {
+    const other = cardAt(contest, { categoryId, teamId, judgeId: otherId });
+    return contest.rules.criteria.every(({ key }) => other?.values[key] === values[key]);
+  };
+  const twin = savedPapers(contest, card).find(
+    ({ judgeId: otherId }) =>
+      otherId !== judgeId &&
+      slipTeams(contest, categoryId, otherId).length === slip.length &&
+      slip.every((paper) => gaveTheSame(otherId, paper)),
+  );
+  if (!twin || !fingerprint(slip, contest.rules)) return [];
   const [seat, twinSeat] = [judgeId, twin.judgeId].map((id) => judgeOf(contest, id).seat);
-  return [finding('twinSheet', card, `Seat ${seat}'s slip is the same as seat ${twinSeat}'s. Keyed twice?`, print)];
+  return [
+    finding('twinSheet', card, `Seat ${seat}'s slip is the same as seat ${twinSeat}'s. Keyed twice?`, twin.judgeId),
+  ];
 }
