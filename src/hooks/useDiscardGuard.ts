@@ -1,10 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import { confirm } from '../stores/prompts';
-
-export const confirmDiscard = (title: string): Promise<boolean> =>
-  confirm({ title, confirmLabel: 'Discard', tone: 'danger', dismissLabel: 'Keep editing' });
+import { confirmDiscard } from '../stores/prompts';
 
 /**
  * Asks before any way out of the screen while there is unsaved input.

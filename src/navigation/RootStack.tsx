@@ -33,6 +33,9 @@ import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// iOS can take a swipe from anywhere for Back, which a turn of the wheel must never be.
+const HAS_WHEEL = { fullScreenGestureEnabled: false };
+
 export function RootStack() {
   const { scheme, colors } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -64,11 +67,11 @@ export function RootStack() {
         <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
 
         {/* Score entry */}
-        <Stack.Screen name="ScoreEntry" component={ScoreEntryScreen} />
+        <Stack.Screen name="ScoreEntry" component={ScoreEntryScreen} options={HAS_WHEEL} />
 
         {/* Checking and correcting */}
         <Stack.Screen name="Box" component={BoxScreen} />
-        <Stack.Screen name="Verify" component={VerifyScreen} />
+        <Stack.Screen name="Verify" component={VerifyScreen} options={HAS_WHEEL} />
 
         {/* Results and reports */}
         <Stack.Screen name="Placing" component={PlacingScreen} />

@@ -54,6 +54,9 @@ export async function confirm({ confirmLabel, tone, ...question }: Confirmation)
   return (await ask({ ...question, choices: [{ label: confirmLabel, answer: true, tone }] })) ?? false;
 }
 
+export const confirmDiscard = (title: string): Promise<boolean> =>
+  confirm({ title, confirmLabel: 'Discard', tone: 'danger', dismissLabel: 'Keep editing' });
+
 export async function inform(title: string, message: string): Promise<void> {
   await ask({ title, message, choices: [], dismissLabel: 'OK' });
 }

@@ -1,7 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import type { CardValues, Criterion } from '../../contest/types';
-import { useSettings } from '../../stores/settings';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
@@ -10,30 +9,35 @@ import { Touchable } from '../Touchable';
 
 const MARKS = {
   saved: { icon: 'check', color: 'success', spoken: 'saved' },
+  editing: { icon: 'edit', color: 'muted', spoken: 'being edited' },
   warning: { icon: 'warning', color: 'warning', spoken: 'has a warning' },
 } as const;
 
-export interface CardTileProps extends Pick<ViewProps, 'className' | 'testID'> {
+export interface CardTileProps {
   readonly title: string;
   readonly criteria: readonly Criterion[];
   /** A criterion that is absent shows blank. */
   readonly values: CardValues;
+  /** The saved values that these will replace, shown faintly until they do. */
+  readonly replacing?: CardValues;
   /** The key of the awaited criterion, on the card that is being keyed. */
   readonly awaited?: string;
   readonly mark?: keyof typeof MARKS;
+  /** From `useTileFit`. */
+  readonly digitSize: number;
   readonly onPress?: () => void;
 }
 
 /** One card's values, each in its criterion's colour. */
-export function CardTile({ title, criteria, values, awaited, mark, onPress, className = '', testID }: CardTileProps) {
-  const { scheme } = useTheme();
-  const largeDigits = useSettings((settings) => settings.largeDigits);
-  const spoken = criteria.map(({ key, label }) => `${label} ${values[key] ?? 'blank'}`);
-  const surface = awaited ? 'border-ink bg-selected' : 'border-hairline bg-card';
+export function CardTile({ title, criteria, values, replacing, awaited, mark, digitSize, onPress }: CardTileProps) {
+  const { scheme, colors } = useTheme();
+  const spoken = criteria.map(({ key, label }) => {
+    const unkeyed = replacing?.[key] === undefined ? 'blank' : `was ${replacing[key]}`;
+    return `${label} ${values[key] ?? unkeyed}`;
+  });
   const frame = {
-    testID,
     'aria-label': [title, ...spoken, ...(mark ? [MARKS[mark].spoken] : [])].join(', '),
-    className: `rounded-row border px-2 py-1 ${surface} ${className}`,
+    className: `min-h-12 rounded-row border px-2 py-1 ${awaited ? 'border-ink bg-selected' : 'border-hairline bg-card'}`,
   };
   const content = (
     <>
@@ -46,15 +50,20 @@ export function CardTile({ title, criteria, values, awaited, mark, onPress, clas
       <View className="flex-row gap-1">
         {criteria.map(({ key }, position) => {
           const color = criterionColor(scheme, position);
+          const isKeyed = values[key] !== undefined;
           return (
-            <View key={key} className="flex-1 border-b-2" style={{ borderColor: key === awaited ? color : '#0000' }}>
+            <View
+              key={key}
+              className="flex-1 border-b-2"
+              style={{ borderColor: key === awaited ? color : 'transparent' }}
+            >
               <Text
-                variant={largeDigits ? 'display' : 'headline'}
-                maxFontSizeMultiplier={1.2}
+                variant={isKeyed ? 'headline' : 'body'}
+                allowFontScaling={false}
                 className="text-center"
-                style={{ color }}
+                style={{ color: isKeyed ? color : colors.faint, fontSize: digitSize, lineHeight: digitSize + 4 }}
               >
-                {values[key] ?? '·'}
+                {values[key] ?? replacing?.[key] ?? '·'}
               </Text>
             </View>
           );

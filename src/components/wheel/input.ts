@@ -25,7 +25,7 @@ export function readDigits(values: readonly number[], digits: string): Typing {
 
 export interface WheelKeys {
   readonly digit: (digit: string) => void;
-  readonly step: (by: 1 | -1) => void;
+  readonly step?: (by: 1 | -1) => void;
   readonly enter: () => void;
   readonly backspace: () => void;
 }

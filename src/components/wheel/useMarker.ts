@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useHaptics } from '../../hooks/useHaptics';
+import { feel } from '../../stores/haptics';
 import { useSettings } from '../../stores/settings';
 import { clamp, clampWindow, dialFor, windowShowing } from './dial';
 import { readDigits } from './input';
@@ -17,7 +17,6 @@ const BLANK = { index: -1, digits: '', refused: '' };
 
 /** The value that is turned to or half typed, but not yet confirmed. It is blank for each new prompt. */
 export function useMarker(values: readonly number[], promptId: string | undefined, onConfirm: (value: number) => void) {
-  const haptic = useHaptics();
   const sense = useSettings(({ wheelDirection }) => (wheelDirection === 'clockwise' ? 1 : -1));
   const dial = useMemo(() => dialFor(values.length, sense), [values.length, sense]);
   const [held, setHeld] = useState<Held>({ promptId, ...BLANK });
@@ -30,7 +29,7 @@ export function useMarker(values: readonly number[], promptId: string | undefine
 
   function mark(index: number, digits = '') {
     if (promptId === undefined) return;
-    haptic('step');
+    feel('step');
     hold({ index, digits });
     if (index >= 0) setScrolledTo((start) => windowShowing(dial, clampWindow(dial, start), index));
   }
@@ -51,7 +50,7 @@ export function useMarker(values: readonly number[], promptId: string | undefine
     const typing = readDigits(values, digits);
     if (typing.kind === 'whole') return confirm(typing.value);
     if (typing.kind === 'partial') return mark(typing.index, digits);
-    haptic('warning');
+    feel('warning');
     hold({ refused: digits });
   }
 

@@ -3,9 +3,9 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { WheelKeys } from './input';
 
-function actionFor({ key, repeat }: KeyboardEvent, keys: WheelKeys): (() => void) | null {
-  if (key === 'ArrowUp' || key === 'ArrowRight') return () => keys.step(1);
-  if (key === 'ArrowDown' || key === 'ArrowLeft') return () => keys.step(-1);
+function actionFor({ key, repeat }: KeyboardEvent, { step, ...keys }: WheelKeys): (() => void) | null {
+  if (step && (key === 'ArrowUp' || key === 'ArrowRight')) return () => step(1);
+  if (step && (key === 'ArrowDown' || key === 'ArrowLeft')) return () => step(-1);
   // A key that is held down must not fill a sheet, or empty it.
   if (repeat) return null;
   if (key === 'Enter') return keys.enter;
@@ -13,7 +13,7 @@ function actionFor({ key, repeat }: KeyboardEvent, keys: WheelKeys): (() => void
   return /^\d$/.test(key) ? () => keys.digit(key) : null;
 }
 
-/** Gives the wheel the keyboard while its screen is in front and no dialog or text field has it. */
+/** Takes the keyboard while the screen is in front and no dialog or text field has it. */
 export function useWheelKeys(keys: WheelKeys): void {
   const isFocused = useIsFocused();
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { CardTile } from '../../components/wheel/CardTile';
+import { useTileFit } from '../../components/wheel/useTileFit';
 import { describeCard } from '../../contest/entries';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import type { CardRef, CardValues, Contest } from '../../contest/types';
@@ -17,6 +18,7 @@ export interface BlindCardProps {
 /** Which paper to find, and what has been keyed from it. It never reads the saved values. */
 export function BlindCard({ contest, card, values }: BlindCardProps) {
   const { table, seat } = judgeOf(contest, card.judgeId);
+  const { digitSize } = useTileFit(contest.rules, 1);
   const awaited = awaitedCriterion(values, contest.rules);
   const cursor = awaited && {
     testID: 'entry-cursor',
@@ -35,7 +37,13 @@ export function BlindCard({ contest, card, values }: BlindCardProps) {
           Table {table} · seat {seat}
         </Text>
       </View>
-      <CardTile title="From the paper" criteria={contest.rules.criteria} values={values} awaited={awaited?.key} />
+      <CardTile
+        title="From the paper"
+        criteria={contest.rules.criteria}
+        values={values}
+        awaited={awaited?.key}
+        digitSize={digitSize}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Wheel } from '../../components/wheel/Wheel';
 import { awaitedCriterion } from '../../contest/verification';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useHaptics } from '../../hooks/useHaptics';
+import { feel } from '../../stores/haptics';
 import { keyValue, stepBack } from '../../stores/verify';
 import type { BlindCardProps } from './BlindCard';
 import { MismatchDialog } from './MismatchDialog';
@@ -13,7 +13,6 @@ const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ign
 
 export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
-  const haptic = useHaptics();
   const { rules } = contest;
   const awaited = awaitedCriterion(values, rules);
   const prompt = awaited && {
@@ -28,7 +27,7 @@ export function VerifyWheel({ contest, card, values }: BlindCardProps) {
         prompt={prompt ?? null}
         restLabel="Mismatch"
         reservedHeight={ABOVE_THE_WHEEL}
-        onConfirm={(value) => attempt(() => haptic(HAPTICS[keyValue(value)]))}
+        onConfirm={(value) => attempt(() => feel(HAPTICS[keyValue(value)]))}
         onBackspace={() => attempt(stepBack)}
       />
       {!awaited && <MismatchDialog contest={contest} card={card} values={values} />}

@@ -1,0 +1,25 @@
+import { categoryOf, judgeOf, teamOf } from '../lookup';
+import type { CardRef, Contest } from '../types';
+import { countOf } from '../wording';
+import { filledCards } from './saving';
+import type { Sheet } from './sheet';
+
+/** What tells a card from the others on its sheet: "Seat 3", or "Box 101" on a slip. */
+export function cardTitle(contest: Contest, sheet: Sheet, card: CardRef): string {
+  if (sheet.order === 'judge') return `Box ${teamOf(contest, card.teamId).turnInNumber}`;
+  const { table, seat } = judgeOf(contest, card.judgeId);
+  return table === sheet.table ? `Seat ${seat}` : `T${table} · Seat ${seat}`;
+}
+
+/** "Brisket, box 101", or "Brisket, table 1, seat 3" for a slip. */
+export function describeSheet(contest: Contest, { order, categoryId, table, cards: [first] }: Sheet): string {
+  const { name } = categoryOf(contest, categoryId);
+  if (!first) return name;
+  return order === 'box'
+    ? `${name}, box ${teamOf(contest, first.teamId).turnInNumber}`
+    : `${name}, table ${table}, seat ${judgeOf(contest, first.judgeId).seat}`;
+}
+
+/** "6 cards of Brisket, box 101". */
+export const describeSaving = (contest: Contest, sheet: Sheet): string =>
+  `${countOf(filledCards(contest, sheet).length, 'card')} of ${describeSheet(contest, sheet)}`;

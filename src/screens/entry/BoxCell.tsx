@@ -1,0 +1,55 @@
+import { memo } from 'react';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { needsCards } from '../../contest/entries';
+import { entryProgress } from '../../contest/progress';
+import type { ContestTeam, Entry, RuleSet } from '../../contest/types';
+import { ordinal } from '../../contest/wording';
+
+interface BoxCellProps {
+  readonly team: ContestTeam;
+  readonly entry: Entry;
+  readonly rules: RuleSet;
+  readonly selected: boolean;
+  /** From 1, or 0 where it is not in the tray. */
+  readonly placeInTray: number;
+  readonly onPick: (teamId: string) => void;
+}
+
+function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
+  const { counted, expected } = entryProgress(entry, rules);
+  if (placeInTray > 0) return { spoken: `${ordinal(placeInTray)} in the tray`, caption: ordinal(placeInTray) };
+  if (!needsCards(entry, rules)) return { spoken: 'ruled on', icon: 'block', color: 'faint' } as const;
+  if (counted === expected) return { spoken: 'complete', icon: 'check', color: 'success' } as const;
+  if (counted === 0) return { spoken: 'no cards' };
+  return { spoken: `${counted} of ${expected} cards`, caption: `${counted}/${expected}` };
+}
+
+/** Boxes that still need cards stand out, and finished ones fall back. */
+export const BoxCell = memo(function BoxCell(props: BoxCellProps) {
+  const { team, selected, placeInTray, onPick } = props;
+  const { spoken, caption, icon, color } = lookOf(props);
+  const isChosen = selected || placeInTray > 0;
+  const waiting = caption ? 'border-warning bg-raised' : 'border-hairline bg-raised';
+  const surface = isChosen ? 'border-action bg-action' : icon ? 'border-hairline bg-ground' : waiting;
+  return (
+    <Touchable
+      testID={`box-${team.turnInNumber}`}
+      aria-label={`Box ${team.turnInNumber}, ${spoken}`}
+      onPress={() => onPick(team.id)}
+      className={`min-h-[52px] flex-1 items-center justify-center rounded-input border ${surface}`}
+    >
+      <Text variant="title" color={isChosen ? 'onAction' : icon ? 'faint' : 'ink'} maxFontSizeMultiplier={1.4}>
+        {team.turnInNumber}
+      </Text>
+      {icon && <Icon name={icon} size={16} color={isChosen ? 'onAction' : color} />}
+      {caption && (
+        <Text variant="caption" color={isChosen ? 'onAction' : 'warning'} maxFontSizeMultiplier={1.4}>
+          {caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+});

@@ -1,0 +1,97 @@
+import { memo, useCallback, useState } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/SearchField';
+import { usePaneWidth } from '../../components/wheel/useTileFit';
+import { entryOf } from '../../contest/entries';
+import { findBoxes } from '../../contest/entry/boxSearch';
+import type { Contest } from '../../contest/types';
+import { BoxCell } from './BoxCell';
+import { NumberKeys } from './NumberKeys';
+
+const GAP = 6;
+const WIDEST_SHEET = 608;
+const ROWS_AT_FIRST = 12;
+const ROW_STYLE = { gap: GAP, marginBottom: GAP };
+
+interface BoxGridProps {
+  readonly contest: Contest;
+  readonly categoryId: string;
+  /** The box that is awaiting its table. */
+  readonly chosen?: string;
+  /** The tray's boxes, which show their places in it. */
+  readonly tray?: readonly string[];
+  /** Typed digits go to the search, without a click on it first. */
+  readonly takesKeys?: boolean;
+  readonly onPick: (teamId: string) => void;
+  /** Enter, with nothing typed. */
+  readonly onEnter?: () => void;
+}
+
+/** A category's turn-in numbers, each with its state, under a search. */
+export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
+  const { contest, categoryId, chosen, tray, takesKeys, onPick, onEnter } = props;
+  const [typed, setTyped] = useState('');
+  const found = findBoxes(contest.teams, typed);
+  const across = Math.min(usePaneWidth(), WIDEST_SHEET);
+  const narrowest = Math.max(48, 11 * String(contest.teams.at(-1)?.turnInNumber).length + 12);
+  const columns = Math.min(8, Math.floor((across + GAP) / (narrowest + GAP)));
+
+  const pick = useCallback(
+    (teamId: string) => {
+      setTyped('');
+      Keyboard.dismiss();
+      onPick(teamId);
+    },
+    [onPick],
+  );
+
+  function submit() {
+    const exact = found.find(({ turnInNumber }) => turnInNumber === Number(typed));
+    if (typed === '') onEnter?.();
+    else if (exact) pick(exact.id);
+  }
+
+  const blanks = Array.from({ length: (columns - (found.length % columns)) % columns }, () => null);
+  return (
+    <>
+      {takesKeys && <NumberKeys typed={typed} onType={setTyped} onEnter={submit} />}
+      <SearchField
+        label="Find a box number"
+        inputMode="numeric"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+      />
+      {/* Not FlashList: these cells are too small to be worth recycling, and it would redraw them all after a Save. */}
+      <FlatList
+        key={columns}
+        className="mt-2"
+        data={[...found, ...blanks]}
+        numColumns={columns}
+        initialNumToRender={ROWS_AT_FIRST}
+        columnWrapperStyle={columns > 1 ? ROW_STYLE : undefined}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(team, index) => team?.id ?? String(index)}
+        ListEmptyComponent={
+          <EmptyState icon="search-off" title={`No box ${typed}`} message="Check the number on the paper." />
+        }
+        renderItem={({ item: team }) =>
+          team ? (
+            <BoxCell
+              team={team}
+              entry={entryOf(contest, { categoryId, teamId: team.id })}
+              rules={contest.rules}
+              selected={team.id === chosen}
+              placeInTray={(tray?.indexOf(team.id) ?? -1) + 1}
+              onPick={pick}
+            />
+          ) : (
+            <View className="flex-1 border border-transparent" />
+          )
+        }
+      />
+    </>
+  );
+});

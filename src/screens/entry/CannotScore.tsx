@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { canScore, scoringLocked } from '../../contest/access';
+import type { Contest } from '../../contest/types';
+import type { HubRoutes } from '../../navigation/routes';
+import { accessTo } from '../../stores/access';
+import { useSubscribed } from '../../stores/subscription';
+
+interface Bar {
+  readonly icon: IconName;
+  readonly title: string;
+  readonly reason: string;
+  /** The tab where it can be lifted. With none, it takes a subscription. */
+  readonly tab?: keyof HubRoutes;
+}
+
+const lacking = (tab: keyof HubRoutes, icon: IconName): Bar => ({
+  icon,
+  tab,
+  title: `No ${tab.toLowerCase()} yet`,
+  reason: `Add ${tab.toLowerCase()} before scoring.`,
+});
+
+/** What keeps a contest from taking cards, so that it can be said before any are keyed. */
+export function useScoringBar(contest: Contest): Bar | null {
+  const subscribed = useSubscribed();
+  if (contest.finalized) {
+    return {
+      icon: 'lock',
+      title: 'This contest is final',
+      reason: 'Reopen it from Results to change it.',
+      tab: 'Results',
+    };
+  }
+  if (contest.teams.length === 0) return lacking('Teams', 'groups');
+  if (contest.judges.length === 0) return lacking('Judges', 'gavel');
+  if (contest.categories.length === 0) return lacking('Categories', 'category');
+  if (subscribed || canScore(contest, accessTo(contest.id))) return null;
+  const { title, reason } = scoringLocked();
+  return { icon: 'lock', title, reason };
+}
+
+export function CannotScore({ bar: { icon, title, reason, tab } }: { readonly bar: Bar }) {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Score entry" help="scoring">
+      <EmptyState icon={icon} title={title} message={reason}>
+        {tab ? (
+          <Button label={`Open ${tab}`} onPress={() => navigation.navigate('Hub', { screen: tab }, { pop: true })} />
+        ) : (
+          <Button label="See the subscription" onPress={() => navigation.navigate('Paywall', { reason })} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

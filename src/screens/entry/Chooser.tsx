@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+
+import { useAttempt } from '../../hooks/useAttempt';
+import { chooseBox, startTray } from '../../stores/entry/choosing';
+import type { EntryState } from '../../stores/entry/state';
+import { BoxGrid } from './BoxGrid';
+import { TableChips } from './TableChips';
+
+export function Chooser({ entry: { contest, categoryId, step } }: { readonly entry: EntryState }) {
+  const attempt = useAttempt();
+  const pick = useCallback((teamId: string) => attempt(() => chooseBox(teamId)), [attempt]);
+  const tray = step.kind === 'fillTray' ? step.tray : undefined;
+  // The grid stays laid out behind a sheet, so that a Save need not build it again and it keeps its scroll.
+  const isHidden = step.kind === 'key' || step.kind === 'chooseTrayTable';
+  return (
+    <>
+      {step.kind === 'chooseTrayTable' && <TableChips contest={contest} />}
+      <View
+        aria-hidden={isHidden}
+        pointerEvents={isHidden ? 'none' : 'auto'}
+        className={`absolute inset-0 ${isHidden ? 'invisible' : ''}`}
+      >
+        <BoxGrid
+          contest={contest}
+          categoryId={categoryId}
+          chosen={step.kind === 'chooseBoxTable' ? step.teamId : undefined}
+          tray={tray?.teamIds}
+          takesKeys={step.kind === 'chooseBox' || step.kind === 'fillTray'}
+          onPick={pick}
+          onEnter={tray?.teamIds.length ? () => attempt(() => startTray(tray)) : undefined}
+        />
+      </View>
+    </>
+  );
+}

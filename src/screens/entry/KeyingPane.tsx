@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Wheel } from '../../components/wheel/Wheel';
+import { filledCards } from '../../contest/entry/saving';
+import { awaitedCriterion, cursorCard, type Sheet } from '../../contest/entry/sheet';
+import { countOf } from '../../contest/wording';
+import { useAttempt } from '../../hooks/useAttempt';
+import { enterValue } from '../../stores/entry/keying';
+import { moveOn, undo } from '../../stores/entry/saving';
+import { type EntryState, hasUnsaved } from '../../stores/entry/state';
+import { CursorReadout } from './CursorReadout';
+import { useReservedHeight } from './layout';
+import { StatusLine } from './StatusLine';
+
+interface KeyingPaneProps {
+  readonly entry: EntryState;
+  readonly sheet: Sheet;
+  readonly onSave: () => void;
+}
+
+/** Everything here has a fixed height, so the wheel never moves under the thumb. */
+export function KeyingPane({ entry, sheet, onSave }: KeyingPaneProps) {
+  const attempt = useAttempt();
+  const { contest } = entry;
+  const { rules } = contest;
+  const card = cursorCard(sheet);
+  const awaited = card && awaitedCriterion(contest, card);
+  const prompt = awaited && {
+    id: [card.categoryId, card.teamId, card.judgeId, awaited.key].join(),
+    label: awaited.label,
+    position: rules.criteria.indexOf(awaited),
+  };
+  const filled = filledCards(contest, sheet).length;
+  const isIdle = !card && !hasUnsaved(entry);
+  const goOn = () => attempt(() => moveOn(sheet));
+
+  return (
+    <>
+      <StatusLine entry={entry} sheet={sheet} />
+      <View className="mb-2">
+        <CursorReadout contest={contest} sheet={sheet} awaited={awaited} />
+        <Wheel
+          values={rules.allowedValues}
+          prompt={prompt ?? null}
+          restLabel={isIdle ? 'Tap a card to edit it' : 'Read back, then Save'}
+          reservedHeight={useReservedHeight(rules)}
+          onConfirm={enterValue}
+          onBackspace={() => attempt(undo)}
+          onEnter={isIdle ? goOn : onSave}
+        />
+      </View>
+      {isIdle ? (
+        <Button tone="tonal" label={sheet.order === 'box' ? 'Next box' : 'Next slip'} onPress={goOn} />
+      ) : (
+        <Button
+          testID="save-scores"
+          tone={filled > 0 ? 'primary' : 'tonal'}
+          label={filled > 0 ? `Save ${countOf(filled, 'card')}` : 'Save'}
+          onPress={onSave}
+        />
+      )}
+    </>
+  );
+}
