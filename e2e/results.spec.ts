@@ -1,8 +1,9 @@
 import { contestOf, scoredContest, times } from '../testing/contests';
 import { withTeamNames } from '../testing/reports';
 import { button, dialog, download, expect, importContest, openTab, reopen, test, text } from './support/app';
+import { tapCards } from './support/entry';
 import { champions, changeLock, gaps, openPlacing, readStandings, reportPdf } from './support/reports';
-import { chooseCorrect, openVerify, rekey } from './support/verify';
+import { chooseCorrect, openVerify } from './support/verify';
 
 const NAMES = ['Ash', 'Birch', 'Cedar'];
 
@@ -67,7 +68,7 @@ test('results and the PDF follow a correction and a change of rules', async ({ p
 
   await openVerify(page);
   for (let card = 0; card < 6; card++) {
-    await rekey(page, '999');
+    await tapCards(page, '999');
     for (let criterion = 0; criterion < 3; criterion++) await chooseCorrect(page, 9);
   }
   await button(page, 'Back').click();

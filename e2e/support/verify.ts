@@ -4,8 +4,7 @@ import { cardAt } from '../../src/contest/entries';
 import type { Contest } from '../../src/contest/types';
 import { cardRef } from '../../testing/contests';
 import { button, dialog, expect, openTab } from './app';
-
-const cursor = (page: Page) => page.getByTestId('entry-cursor');
+import { cursor } from './entry';
 
 /** From the hub. */
 export async function openVerify(page: Page) {
@@ -28,11 +27,6 @@ export async function awaitedCard(page: Page) {
   const label = await cursor(page).getAttribute('aria-label');
   const [, category, box, table, seat] = /^(.*), box (\d+), table (\d+), seat (\d+), /.exec(label);
   return { category, box: Number(box), table: Number(table), seat: Number(seat) };
-}
-
-/** Keys digits such as "979" on the wheel. */
-export async function rekey(page: Page, digits: string) {
-  for (const digit of digits) await page.getByTestId(`wheel-value-${digit}`).click();
 }
 
 /** The digits of the awaited card, as `contest` has them. */

@@ -16,7 +16,7 @@ export function describeRuling(ruling: Ruling, rules: RuleSet): string {
 }
 
 /** "taste 8 to 7" for each score that differs. */
-export const describeChanges = (before: CardValues, after: CardValues, rules: RuleSet): string =>
+const describeChanges = (before: CardValues, after: CardValues, rules: RuleSet): string =>
   Object.keys({ ...after, ...before })
     .filter((key) => before[key] !== after[key])
     .map((key) => `${labelOf(key, rules)} ${before[key] ?? 'blank'} to ${after[key] ?? 'blank'}`)

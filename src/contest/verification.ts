@@ -29,9 +29,6 @@ export function cardsToVerify(contest: Contest, plan: VerifyPlan, random: () => 
   return waiting.sort((a, b) => a.rank - b.rank).map(({ ref }) => ref);
 }
 
-export const awaitedCriterion = (keyed: CardValues, { criteria }: RuleSet): Criterion | undefined =>
-  criteria.find(({ key }) => keyed[key] === undefined);
-
 export const differingCriteria = (a: CardValues, b: CardValues, { criteria }: RuleSet): Criterion[] =>
   criteria.filter(({ key }) => a[key] !== b[key]);
 

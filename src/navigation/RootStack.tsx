@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { CategoryScreen } from '../screens/categories/CategoryScreen';
 import { BoxScreen } from '../screens/corrections/BoxScreen';
+import { ChecksScreen } from '../screens/corrections/ChecksScreen';
+import { HistoryScreen } from '../screens/corrections/HistoryScreen';
+import { MoveScreen } from '../screens/corrections/MoveScreen';
 import { DirectoryFormScreen } from '../screens/directory/DirectoryFormScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { DirectoryTeamScreen } from '../screens/directory/DirectoryTeamScreen';
@@ -20,6 +23,7 @@ import { TeamReportsScreen } from '../screens/reports/TeamReportsScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { PlacingScreen } from '../screens/results/PlacingScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
+import { BoxMapScreen } from '../screens/scoring/BoxMapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 import { ImportTeamsScreen } from '../screens/teamList/ImportTeamsScreen';
@@ -71,6 +75,10 @@ export function RootStack() {
 
         {/* Checking and correcting */}
         <Stack.Screen name="Box" component={BoxScreen} />
+        <Stack.Screen name="Move" component={MoveScreen} />
+        <Stack.Screen name="BoxMap" component={BoxMapScreen} />
+        <Stack.Screen name="Checks" component={ChecksScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Verify" component={VerifyScreen} options={HAS_WHEEL} />
 
         {/* Results and reports */}

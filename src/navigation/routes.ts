@@ -60,6 +60,10 @@ export type StackRoutes = {
 
   // Checking and correcting
   Box: BoxParams;
+  Move: { scope: 'card' | 'box' | 'slip'; from: BoxParams & { judgeId: string } };
+  BoxMap: { categoryId: string };
+  Checks: undefined;
+  History: undefined;
   Verify: undefined;
 
   // Results and reports

@@ -16,6 +16,8 @@ export interface Verified {
 }
 
 interface Verifying {
+  /** False between visits, when the rest may belong to another contest. */
+  readonly isOpen: boolean;
   readonly plan: VerifyPlan;
   /** The first is on screen. */
   readonly queue: readonly CardRef[];
@@ -35,7 +37,13 @@ const bookmarkSchema = z.object({
 
 const bookmark = () => repository.contestSlot(currentContest().id, 'verifying', bookmarkSchema);
 
-export const useVerifying = create<Verifying>(() => ({ plan: DEFAULT_PLAN, queue: [], values: {}, last: null }));
+export const useVerifying = create<Verifying>(() => ({
+  isOpen: false,
+  plan: DEFAULT_PLAN,
+  queue: [],
+  values: {},
+  last: null,
+}));
 
 /** Shown before it is stored: a bookmark that fails to write must not hold back a card that is already verified. */
 function update(change: Partial<Verifying>): void {
@@ -62,8 +70,10 @@ export function resumeVerifying(): void {
     card && queue.some((ref) => isSameCard(ref, card))
       ? { queue: toFront(card, queue), values: valuesToResume(values, contest) }
       : { queue, values: {} };
-  useVerifying.setState({ plan, last: null, ...resumed });
+  useVerifying.setState({ isOpen: true, plan, last: null, ...resumed });
 }
+
+export const leaveVerifying = (): void => useVerifying.setState({ isOpen: false });
 
 export function changePlan(change: Partial<VerifyPlan>): void {
   const plan = { ...useVerifying.getState().plan, ...change };

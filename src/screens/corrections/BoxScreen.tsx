@@ -1,5 +1,54 @@
-import { Screen } from '../../components/Screen';
+import { useNavigation } from '@react-navigation/native';
 
-export function BoxScreen() {
-  return <Screen title="Box" help="corrections" />;
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
+import { describeBox, entryOf, missingCards, tableOfEntry } from '../../contest/entries';
+import { entryProgress } from '../../contest/progress';
+import type { Contest, EntryRef } from '../../contest/types';
+import { countOf } from '../../contest/wording';
+import { useContest } from '../../hooks/useContest';
+import type { RouteProps } from '../../navigation/routes';
+import { BoxActions } from './BoxActions';
+import { BoxCards } from './BoxCards';
+import { RulingBanner } from './RulingBanner';
+import { WarningRow } from './WarningRow';
+
+function summaryOf(contest: Contest, box: EntryRef): string {
+  const table = tableOfEntry(contest, box);
+  const { counted, expected } = entryProgress(entryOf(contest, box), contest.rules);
+  const cards = expected > 0 ? `${counted} of ${countOf(expected, 'card')}` : 'No cards needed';
+  return table === undefined ? cards : `Table ${table} · ${cards}`;
+}
+
+/** One entry's cards, and every way of putting them right. Like score entry, it never names the team. */
+export function BoxScreen({ route }: RouteProps<'Box'>) {
+  const navigation = useNavigation();
+  const contest = useContest();
+  const box = { categoryId: route.params.categoryId, teamId: route.params.teamId };
+  const entry = entryOf(contest, box);
+  const warnings = thingsToCheckOn(contest, box);
+  const missing = missingCards(entry, contest.rules);
+  return (
+    <Screen
+      title={describeBox(contest, box)}
+      subtitle={summaryOf(contest, box)}
+      help="corrections"
+      footer={
+        missing > 0 && (
+          <Button
+            label={`Key ${countOf(missing, 'missing card')}`}
+            onPress={() => navigation.navigate('ScoreEntry', box)}
+          />
+        )
+      }
+    >
+      {entry.ruling && <RulingBanner box={box} ruling={entry.ruling} rules={contest.rules} />}
+      <BoxCards contest={contest} box={box} warnings={warnings} />
+      {warnings.map((warning) => (
+        <WarningRow key={warning.key} warning={warning} title={warning.message} />
+      ))}
+      <BoxActions contest={contest} box={box} />
+    </Screen>
+  );
 }

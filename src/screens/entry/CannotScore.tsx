@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { AppBarProps } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
@@ -44,10 +45,15 @@ export function useScoringBar(contest: Contest): Bar | null {
   return { icon: 'lock', title, reason };
 }
 
-export function CannotScore({ bar: { icon, title, reason, tab } }: { readonly bar: Bar }) {
+interface CannotScoreProps {
+  readonly bar: Bar;
+  readonly screen?: AppBarProps;
+}
+
+export function CannotScore({ bar: { icon, title, reason, tab }, screen }: CannotScoreProps) {
   const navigation = useNavigation();
   return (
-    <Screen title="Score entry" help="scoring">
+    <Screen title="Score entry" help="scoring" {...screen}>
       <EmptyState icon={icon} title={title} message={reason}>
         {tab ? (
           <Button label={`Open ${tab}`} onPress={() => navigation.navigate('Hub', { screen: tab }, { pop: true })} />

@@ -7,29 +7,14 @@ import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { setRuling } from '../../contest/cardEdits';
 import { describeBox } from '../../contest/entries';
 import type { Gap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { standingsOf } from '../../scoring/standings';
-import { editContestWithUndo } from '../../stores/contests';
-import { confirm } from '../../stores/prompts';
+import { ruleNoTurnIn } from '../../stores/rulings';
 import { ResultsActions } from './ResultsActions';
-
-/** A box that has cards did reach the judges, so calling it a no turn-in is more likely a slip than a ruling. */
-async function ruleNoTurnIn(box: string, gap: Gap): Promise<void> {
-  const isSure =
-    gap.cards === 0 ||
-    (await confirm({
-      title: 'Rule No turn-in?',
-      message: `${box} already has ${countOf(gap.cards, 'card')}. As a no turn-in it scores 0 and takes no place.`,
-      confirmLabel: 'No turn-in',
-      tone: 'danger',
-    }));
-  if (isSure) editContestWithUndo(`${box}: No turn-in`, (contest) => setRuling(contest, gap, { kind: 'noTurnIn' }));
-}
 
 function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap }) {
   const navigation = useNavigation();
@@ -46,7 +31,7 @@ function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap
           label="No turn-in"
           aria-label={`No turn-in: ${box}`}
           className="mr-1"
-          onPress={() => attempt(() => ruleNoTurnIn(box, gap))}
+          onPress={() => attempt(() => ruleNoTurnIn(gap))}
         />
       }
     />

@@ -4,9 +4,9 @@ import { Text } from '../../components/Text';
 import { CardTile } from '../../components/wheel/CardTile';
 import { useTileFit } from '../../components/wheel/useTileFit';
 import { describeCard } from '../../contest/entries';
+import { awaitedCriterion } from '../../contest/entry/sheet';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import type { CardRef, CardValues, Contest } from '../../contest/types';
-import { awaitedCriterion } from '../../contest/verification';
 
 export interface BlindCardProps {
   readonly contest: Contest;
@@ -19,7 +19,7 @@ export interface BlindCardProps {
 export function BlindCard({ contest, card, values }: BlindCardProps) {
   const { table, seat } = judgeOf(contest, card.judgeId);
   const { digitSize } = useTileFit(contest.rules, 1);
-  const awaited = awaitedCriterion(values, contest.rules);
+  const awaited = awaitedCriterion(contest, { ...card, values });
   const cursor = awaited && {
     testID: 'entry-cursor',
     'aria-label': `${describeCard(contest, card)}, ${awaited.label}`,

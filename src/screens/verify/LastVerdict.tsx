@@ -1,6 +1,5 @@
 import { Note } from '../../components/Note';
 import { cardAt, describeBox } from '../../contest/entries';
-import { describeChanges } from '../../contest/historyWording';
 import { judgeOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import type { Verified } from '../../stores/verify';
@@ -12,7 +11,9 @@ export function LastVerdict({
   readonly contest: Contest;
   readonly last: Verified;
 }) {
-  const changes = describeChanges(before.values, cardAt(contest, ref)?.values ?? {}, contest.rules);
+  const [was, is] = [before, cardAt(contest, ref)].map((card) =>
+    contest.rules.criteria.map(({ key }) => card?.values[key]).join(' '),
+  );
   const place = `${describeBox(contest, ref)}, seat ${judgeOf(contest, ref.judgeId).seat}`;
-  return <Note tone="success">{changes ? `${place} corrected: ${changes}.` : `${place} verified.`}</Note>;
+  return <Note tone="success">{was === is ? `${place} verified.` : `${place} corrected from ${was} to ${is}.`}</Note>;
 }

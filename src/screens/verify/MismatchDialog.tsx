@@ -19,8 +19,8 @@ import type { BlindCardProps } from './BlindCard';
 const TITLE = 'Mismatch. Which is correct?';
 
 /**
- * Asks about each differing score in turn, since each keying may have had its own slip. It opens at the top, clear of
- * the wheel, so that a tap meant for the next card cannot answer it.
+ * Asks about each differing score in turn, since each keying may have had its own slip. It opens at the top and
+ * covers the scrim, so that a tap meant for the next card can neither answer nor dismiss it.
  */
 export function MismatchDialog({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
@@ -42,7 +42,7 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
   const count = differing.length > 1 ? ` · ${differing.indexOf(asked) + 1} of ${differing.length}` : '';
   return (
     <Overlay label={TITLE} onDismiss={keyAgain}>
-      <View pointerEvents="box-none" className="flex-1 items-center px-4 pb-12" style={{ paddingTop: top + 8 }}>
+      <View className="flex-1 items-center px-4 pb-12" style={{ paddingTop: top + 8 }}>
         <Card className="max-h-full w-full max-w-[400px]">
           <ScrollView contentContainerClassName="gap-2">
             <Text role="heading" variant="title">

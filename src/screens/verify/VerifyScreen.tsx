@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -10,25 +10,29 @@ import { formatCount } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import { useWindowClass } from '../../hooks/useWindowClass';
-import { resumeVerifying, stepBack, useVerifying } from '../../stores/verify';
+import { leaveVerifying, resumeVerifying, stepBack, useVerifying } from '../../stores/verify';
+import { CannotScore, useScoringBar } from '../entry/CannotScore';
 import { BlindCard } from './BlindCard';
 import { LastVerdict } from './LastVerdict';
 import { NothingToVerify } from './NothingToVerify';
 import { PlanChips } from './PlanChips';
 import { VerifyWheel } from './VerifyWheel';
 
+const SCREEN = { title: 'Verify cards', help: 'verifying' } as const;
+
 export function VerifyScreen() {
-  // The store may still hold another contest's cards, so nothing is drawn until it has resumed.
-  const [resumed, setResumed] = useState(false);
+  const bar = useScoringBar(useContest());
+  const isOpen = useVerifying((state) => state.isOpen);
   useLayoutEffect(() => {
     resumeVerifying();
-    setResumed(true);
+    return leaveVerifying;
   }, []);
-  return resumed && <Verifying />;
+  if (bar) return <CannotScore bar={bar} screen={SCREEN} />;
+  return isOpen && <Verifying />;
 }
 
 function Verifying() {
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const attempt = useAttempt();
   const contest = useContest();
   const { hasTwoPanes } = useWindowClass();
@@ -38,15 +42,17 @@ function Verifying() {
   const canUndo = last !== null || Object.keys(values).length > 0;
   return (
     <Screen
-      title="Verify cards"
+      {...SCREEN}
       subtitle={`${formatCount(verified)} of ${formatCount(keyed)} verified`}
-      help="verifying"
       scroll={false}
       wide={hasTwoPanes}
       actions={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={() => attempt(stepBack)} />}
     >
       <View className={`flex-1 pb-4 ${hasTwoPanes ? 'w-[1000px] flex-row items-center gap-8 self-center px-4' : ''}`}>
-        <ScrollView className="flex-1" contentContainerClassName="grow gap-2 px-4">
+        <ScrollView
+          className={hasTwoPanes ? 'h-full max-h-[440px] flex-1' : 'flex-1'}
+          contentContainerClassName="grow gap-2 px-4"
+        >
           <PlanChips contest={contest} plan={plan} canSkip={queue.length > 1} />
           <ProgressBar label="Cards verified" done={verified} total={keyed} />
           {card && <BlindCard contest={contest} card={card} values={values} />}

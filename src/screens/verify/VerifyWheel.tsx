@@ -1,5 +1,5 @@
 import { Wheel } from '../../components/wheel/Wheel';
-import { awaitedCriterion } from '../../contest/verification';
+import { awaitedCriterion } from '../../contest/entry/sheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { feel } from '../../stores/haptics';
 import { keyValue, stepBack } from '../../stores/verify';
@@ -14,7 +14,7 @@ const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ign
 export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
   const { rules } = contest;
-  const awaited = awaitedCriterion(values, rules);
+  const awaited = awaitedCriterion(contest, { ...card, values });
   const prompt = awaited && {
     id: [card.categoryId, card.teamId, card.judgeId, awaited.key].join(),
     label: awaited.label,

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { describeEvent } from '../../contest/historyWording';
+import { countOf } from '../../contest/wording';
+import { useContest } from '../../hooks/useContest';
+import { deviceLocale } from '../../services/locale';
+
+const clock = new Intl.DateTimeFormat(deviceLocale, {
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+export function HistoryScreen() {
+  const { history, rules } = useContest();
+  const newestFirst = useMemo(() => [...history].reverse(), [history]);
+  return (
+    <Screen title="History" subtitle={countOf(history.length, 'change')} help="corrections" scroll={false}>
+      {history.length === 0 ? (
+        <EmptyState
+          icon="history"
+          title="No changes yet"
+          message="Rulings and changes to saved cards are listed here."
+        />
+      ) : (
+        <List
+          tabIndex={0}
+          data={newestFirst}
+          renderItem={({ item }) => {
+            const { title, lines } = describeEvent(item, rules);
+            return <Row title={title} detail={[...lines, clock.format(new Date(item.at))].join('\n')} />;
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

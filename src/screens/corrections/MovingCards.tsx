@@ -1,0 +1,32 @@
+import { Section } from '../../components/Section';
+import { cardsInScope, type MoveScope } from '../../contest/cardMoves';
+import { cardAt, describeBox } from '../../contest/entries';
+import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
+import { describeSeat } from '../../contest/seating';
+import type { CardRef, Contest } from '../../contest/types';
+import { TileGrid } from './TileGrid';
+
+interface MovingCardsProps {
+  readonly contest: Contest;
+  readonly scope: MoveScope;
+  readonly from: CardRef;
+  readonly verb: string;
+}
+
+/** One side of a move, to read against the paper before anything changes. */
+export function MovingCards({ contest, scope, from, verb }: MovingCardsProps) {
+  const seatOf = ({ judgeId }: CardRef) => describeSeat(judgeOf(contest, judgeId));
+  const isSlip = scope === 'slip';
+  const source = isSlip
+    ? `${categoryOf(contest, from.categoryId).name}, ${seatOf(from).toLowerCase()}`
+    : describeBox(contest, from);
+  const tiles = cardsInScope(contest, scope, from).map((card) => ({
+    title: isSlip ? `Box ${teamOf(contest, card.teamId).turnInNumber}` : seatOf(card),
+    values: cardAt(contest, card)?.values ?? {},
+  }));
+  return (
+    <Section title={`${verb} ${source}`}>
+      <TileGrid rules={contest.rules} tiles={tiles} />
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { setRuling } from '../../contest/cardEdits';
+import { describeRuling } from '../../contest/historyWording';
+import { lowestValue } from '../../contest/rules';
+import type { EntryRef, RuleSet, Ruling } from '../../contest/types';
+import { useCorrect } from './useCorrect';
+
+const NO_TURN_IN_EFFECT = 'Scores 0 and takes no place. Any cards are kept, but do not count.';
+
+export const penaltyEffect = (rules: RuleSet): string =>
+  `Counts as ${lowestValue(rules)} on every card. The cards stay as the judges wrote them.`;
+
+interface RulingBannerProps {
+  readonly box: EntryRef;
+  readonly ruling: Ruling;
+  readonly rules: RuleSet;
+}
+
+export function RulingBanner({ box, ruling, rules }: RulingBannerProps) {
+  const correct = useCorrect();
+  return (
+    <Card className="gap-2">
+      <Text role="heading" variant="title" color="warning">
+        {describeRuling(ruling, rules)}
+      </Text>
+      <Text color="muted">{ruling.kind === 'noTurnIn' ? NO_TURN_IN_EFFECT : penaltyEffect(rules)}</Text>
+      <Button
+        tone="tonal"
+        label="Undo ruling"
+        onPress={() => correct('Ruling undone', (contest) => setRuling(contest, box, null))}
+      />
+    </Card>
+  );
+}

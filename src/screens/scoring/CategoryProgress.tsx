@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { categoryProgress, hasGap } from '../../contest/progress';
+import type { Category, Contest } from '../../contest/types';
+import { formatCount } from '../../contest/wording';
+
+export function CategoryProgress({ contest, category }: { readonly contest: Contest; readonly category: Category }) {
+  const navigation = useNavigation();
+  const progress = categoryProgress(contest, category.id);
+  const { counted, expected, keyed, verified } = progress;
+  const isVerified = !hasGap(progress) && keyed > 0 && verified === keyed;
+  const tally = `${formatCount(counted)} of ${formatCount(expected)}${isVerified ? ' · verified' : ''}`;
+  return (
+    <Touchable
+      aria-label={`${category.name}, ${tally}`}
+      onPress={() => navigation.navigate('BoxMap', { categoryId: category.id })}
+      className="gap-2 rounded-row border border-hairline bg-card px-4 pb-4 pt-3"
+    >
+      <View className="flex-row items-center gap-2">
+        <Text variant="title" className="flex-1">
+          {category.name}
+        </Text>
+        <Text color="muted" className="shrink">
+          {tally}
+        </Text>
+        <Icon name="grid-view" size={20} color="muted" />
+      </View>
+      <ProgressBar label={`${category.name} cards entered`} done={counted} total={expected} />
+    </Touchable>
+  );
+}
