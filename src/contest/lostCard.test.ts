@@ -1,10 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { boxRef, cardRef, cardsOn, contestOf, context, times, valuesOf } from '../../testing/contests';
+import {
+  boxRef,
+  cardRef,
+  cardsOn,
+  contestOf,
+  context,
+  times,
+  unscoredContest,
+  valuesOf,
+  withCards,
+} from '../../testing/contests';
 import { deleteCard, fillLostCard, reviseCard, saveCards } from './cardEdits';
-import { cardAt, entryOf } from './entries';
+import { cardAt, entryOf, fittingCards } from './entries';
 import { statusOf } from './progress';
+import { changeRules } from './ruleEdits';
 import type { Contest } from './types';
 import { verifyCard } from './verification';
 
@@ -50,4 +61,11 @@ test('an averaged card needs no verifying, until the real one turns up', () => {
   const found = reviseCard(verified, paper(verified, 6, '888'));
   assert.equal(cardAt(found, seat(found, 6)).averaged, false);
   assert.equal(statusOf(found), 'scoring');
+});
+
+test('an averaged card that the rules set aside cannot come back as a seventh card', () => {
+  const keyed = withCards(unscoredContest(7), 'Ribs', 101, '999 999 777 777 777');
+  const averaged = fillLostCard(keyed, seat(keyed, 6), context);
+  const contest = withCards(changeRules(averaged, { ...keyed.rules, allowedValues: [7, 9] }), 'Ribs', 101, '999', 2);
+  assert.equal(fittingCards(entryOf(contest, seat(contest, 1)), contest.rules).length, 6);
 });

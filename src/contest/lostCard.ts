@@ -1,4 +1,4 @@
-import { entryOf, fittingCards, updateEntry } from './entries';
+import { cardFits, entryOf, fittingCards, updateEntry } from './entries';
 import type { Card, CardValues, Contest, Entry, EntryRef, RuleSet } from './types';
 
 /** The allowed value nearest to `sum / count`, half up. Distances are compared times `count`, so they stay whole. */
@@ -28,6 +28,10 @@ export function refreshAverages(contest: Contest, ref: EntryRef): Contest {
       if (!values) return [];
       return [rules.criteria.every(({ key }) => card.values[key] === values[key]) ? card : { ...card, values }];
     };
-    return { ...entry, cards: entry.cards.flatMap((card) => (card.averaged ? refreshed(card) : card)) };
+    // One that has stopped counting is left alone, since another card may have taken its place.
+    return {
+      ...entry,
+      cards: entry.cards.flatMap((card) => (card.averaged && cardFits(card, rules) ? refreshed(card) : card)),
+    };
   });
 }
