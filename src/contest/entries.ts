@@ -41,14 +41,19 @@ export function updateEntry(contest: Contest, ref: EntryRef, change: (entry: Ent
   return withEntries(contest, [{ categoryId, teamId, entry: change(entryOf(contest, ref)) }]);
 }
 
-export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet): boolean {
-  for (const { key } of criteria) if (!allowedValues.includes(values[key] ?? NaN)) return false;
+/** Whether every criterion has an allowed value. `inOrder` receives the values, which spares scoring a second pass. */
+export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet, inOrder?: number[]): boolean {
+  for (let index = 0; index < criteria.length; index += 1) {
+    const value = values[criteria[index]?.key ?? ''];
+    if (value === undefined || !allowedValues.includes(value)) return false;
+    if (inOrder) inOrder[index] = value;
+  }
   return true;
 }
 
 /** A card that does not fit is kept, but counts for nothing and leaves a gap. */
-export const cardFits = (card: Card, rules: RuleSet): boolean =>
-  card.saved && !card.surplus && valuesFit(card.values, rules);
+export const cardFits = (card: Card, rules: RuleSet, inOrder?: number[]): boolean =>
+  card.saved && !card.surplus && valuesFit(card.values, rules, inOrder);
 
 export const fittingCards = (entry: Entry, rules: RuleSet): Card[] =>
   entry.cards.filter((card) => cardFits(card, rules));

@@ -1,4 +1,4 @@
-import { fittingCards, isNoTurnIn, isPenalised, needsCards } from '../contest/entries';
+import { cardFits, isNoTurnIn, isPenalised, needsCards } from '../contest/entries';
 import { type Points, pointsOf } from '../contest/points';
 import { remember } from '../contest/remember';
 import { countedCardsPerEntry, highestValue, lowestValue } from '../contest/rules';
@@ -26,6 +26,11 @@ export interface EntryScore extends Score {
   readonly dropped: ScoredCard | null;
 }
 
+interface Workings {
+  cards: ScoredCard[];
+  dropped: ScoredCard | null;
+}
+
 const planFor = remember((rules: RuleSet) => {
   const keys = rules.criteria.map(({ key }) => key);
   const tieKeys = rules.tieBreakOrder.filter((step) => keys.includes(step));
@@ -33,42 +38,83 @@ const planFor = remember((rules: RuleSet) => {
     weights: rules.criteria.map(({ weight }) => pointsOf(weight)),
     /** Criterion positions in the order that picks the dropped card among equal totals. */
     dropOrder: [...new Set([...tieKeys, ...keys])].map((key) => keys.indexOf(key)),
-    lowest: lowestValue(rules),
+    zeros: Array.from(keys, () => 0),
   };
 });
 
+function weighWith(weights: readonly Points[], values: readonly number[]): Points {
+  let total = 0;
+  for (let index = 0; index < weights.length; index += 1) total += (weights[index] ?? 0) * (values[index] ?? 0);
+  return total;
+}
+
 /** Weighs one value per criterion, in the rules' order. */
-export function weigh(values: readonly number[], rules: RuleSet): Points {
-  return planFor(rules).weights.reduce((total, weight, index) => total + weight * (values[index] ?? 0), 0);
+export const weigh = (values: readonly number[], rules: RuleSet): Points => weighWith(planFor(rules).weights, values);
+
+export function perfectScore(rules: RuleSet): Points {
+  const perfectCard = rules.criteria.map(() => highestValue(rules));
+  return weigh(perfectCard, rules) * countedCardsPerEntry(rules);
 }
 
-export const perfectScore = (rules: RuleSet): Points =>
-  weigh(
-    rules.criteria.map(() => highestValue(rules)),
-    rules,
-  ) * countedCardsPerEntry(rules);
-
-function isLower(a: ScoredCard, b: ScoredCard, dropOrder: readonly number[]): boolean {
-  if (a.total !== b.total) return a.total < b.total;
-  const index = dropOrder.find((at) => a.values[at] !== b.values[at]);
-  return index !== undefined && (a.values[index] ?? 0) < (b.values[index] ?? 0);
-}
-
-/** Null for a no turn-in and for an entry with a gap: neither has a score, and neither is a zero. */
-export function scoreEntry(entry: Entry, rules: RuleSet): EntryScore | null {
-  if (isNoTurnIn(entry)) return null;
-  const papers = needsCards(entry, rules) ? fittingCards(entry, rules) : Array<null>(rules.judgesPerEntry).fill(null);
-  if (papers.length !== rules.judgesPerEntry) return null;
-
-  const { dropOrder, lowest } = planFor(rules);
-  const cards = papers.map((card): ScoredCard => {
-    const values = rules.criteria.map(({ key }) => (isPenalised(entry, key) ? lowest : (card?.values[key] ?? lowest)));
-    return { card, values, total: weigh(values, rules) };
+function penalise(values: number[], entry: Entry, rules: RuleSet): void {
+  rules.criteria.forEach(({ key }, index) => {
+    if (isPenalised(entry, key)) values[index] = lowestValue(rules);
   });
-  const dropped = rules.dropLowest ? cards.reduce((low, card) => (isLower(card, low, dropOrder) ? card : low)) : null;
-  const allSums = rules.criteria.map((_, index) => cards.reduce((sum, { values }) => sum + (values[index] ?? 0), 0));
-  const countedSums = allSums.map((sum, index) => sum - (dropped?.values[index] ?? 0));
-  return { total: weigh(countedSums, rules), countedSums, allSums, droppedTotal: dropped?.total ?? 0, cards, dropped };
+}
+
+/** Parts two cards of equal weighted total. */
+function dropsFirst(values: readonly number[], other: readonly number[], dropOrder: readonly number[]): boolean {
+  for (const index of dropOrder) {
+    const difference = (values[index] ?? 0) - (other[index] ?? 0);
+    if (difference !== 0) return difference < 0;
+  }
+  return false;
+}
+
+/**
+ * Null for a no turn-in and for an entry with a gap: neither has a score, and neither is a zero.
+ * It runs for every card while the organizer waits, so it makes nothing per card unless given `workings` to fill.
+ */
+export function sumEntry(entry: Entry, rules: RuleSet, workings?: Workings): Score | null {
+  if (isNoTurnIn(entry)) return null;
+  const { weights, dropOrder, zeros } = planFor(rules);
+  const allSums = zeros.slice();
+  let values = zeros.slice();
+  let dropped = zeros.slice();
+  let droppedTotal = 0;
+  let count = 0;
+  const cards = needsCards(entry, rules) ? entry.cards : Array<null>(rules.judgesPerEntry).fill(null);
+
+  for (let at = 0; at < cards.length; at += 1) {
+    const card = cards[at] ?? null;
+    if (card && !cardFits(card, rules, values)) continue;
+    if (entry.ruling) penalise(values, entry, rules);
+    for (let index = 0; index < values.length; index += 1)
+      allSums[index] = (allSums[index] ?? 0) + (values[index] ?? 0);
+    const total = weighWith(weights, values);
+    workings?.cards.push({ card, values: [...values], total });
+    count += 1;
+    const isLowest =
+      count === 1 || total < droppedTotal || (total === droppedTotal && dropsFirst(values, dropped, dropOrder));
+    if (rules.dropLowest && isLowest) {
+      const spare = dropped;
+      dropped = values;
+      values = spare;
+      droppedTotal = total;
+      if (workings) workings.dropped = workings.cards.at(-1) ?? null;
+    }
+  }
+  if (count !== rules.judgesPerEntry) return null;
+
+  for (let index = 0; index < values.length; index += 1) values[index] = (allSums[index] ?? 0) - (dropped[index] ?? 0);
+  return { total: weighWith(weights, values), countedSums: values, allSums, droppedTotal };
+}
+
+/** The score together with each card's part in it. */
+export function scoreEntry(entry: Entry, rules: RuleSet): EntryScore | null {
+  const workings: Workings = { cards: [], dropped: null };
+  const score = sumEntry(entry, rules, workings);
+  return score && { ...score, ...workings };
 }
 
 const addEach = (a: readonly number[], b: readonly number[]) => a.map((value, index) => value + (b[index] ?? 0));

@@ -1,12 +1,14 @@
 import type { Points } from '../contest/points';
+import { remember } from '../contest/remember';
 import { DRAW_STEP, DROPPED_STEP } from '../contest/rules';
 import type { RuleSet } from '../contest/types';
+import type { LotDrawer } from './draw';
 import type { Score } from './entryScore';
 
-export interface Contender<S extends Score = Score> {
+export interface Contender {
   readonly teamId: string;
   /** Null for a team that takes no place. */
-  readonly score: S | null;
+  readonly score: Score | null;
 }
 
 /** One tie step's figures for a team and its rival. The higher figure wins. */
@@ -21,7 +23,7 @@ export interface TieBreak extends TieComparison {
   readonly rivalId: string;
 }
 
-export interface Placing<S extends Score = Score> extends Contender<S> {
+export interface Placing extends Contender {
   readonly total: Points;
   readonly place: number | null;
   /** Another team has the same place. */
@@ -32,89 +34,88 @@ export interface Placing<S extends Score = Score> extends Contender<S> {
   readonly draw: number | null;
 }
 
-interface Ranked<S extends Score> {
-  readonly teamId: string;
-  readonly score: S;
-  place: number;
-  draw: number | null;
-}
+type OpenPlacing = { -readonly [Key in keyof Placing]: Placing[Key] };
 
 interface TieStep {
   readonly step: string;
-  readonly figureOf: (team: Ranked<Score>) => number;
+  readonly figureOf: (team: Placing) => number;
 }
 
-export type LotDrawer = (teamId: string) => number;
-
-function tieSteps(rules: RuleSet, lotOf: LotDrawer): TieStep[] {
+const tieStepsOf = remember((rules: RuleSet) => {
   const sums = rules.tieSumsIncludeDropped ? 'allSums' : 'countedSums';
   return (rules.tieBreakOn ? rules.tieBreakOrder : []).map((step): TieStep => {
-    if (step === DROPPED_STEP) return { step, figureOf: ({ score }) => score.droppedTotal };
-    if (step === DRAW_STEP) return { step, figureOf: (team) => (team.draw ??= lotOf(team.teamId)) };
+    if (step === DRAW_STEP) return { step, figureOf: ({ draw }) => draw ?? 0 };
+    if (step === DROPPED_STEP) return { step, figureOf: ({ score }) => score?.droppedTotal ?? 0 };
     const index = rules.criteria.findIndex(({ key }) => key === step);
-    return { step, figureOf: ({ score }) => score[sums][index] ?? 0 };
+    return { step, figureOf: ({ score }) => score?.[sums][index] ?? 0 };
   });
+});
+
+/** Splits teams into groups of equal figure, highest first. Within a group they keep their order. */
+function groupsBy(teams: OpenPlacing[], figureOf: (team: Placing) => number): OpenPlacing[][] {
+  const groups: OpenPlacing[][] = [];
+  let last = NaN;
+  for (const team of teams.sort((a, b) => figureOf(b) - figureOf(a))) {
+    const figure = figureOf(team);
+    if (figure === last) groups[groups.length - 1]?.push(team);
+    else groups.push([team]);
+    last = figure;
+  }
+  return groups;
 }
 
-/** The first step that parts two teams on one total. */
-function breakTie(steps: readonly TieStep[], team: Ranked<Score>, other: Ranked<Score>): TieBreak | null {
-  for (const { step, figureOf } of steps) {
-    const own = figureOf(team);
-    const rival = figureOf(other);
-    if (own !== rival) return { step, own, rival, rivalId: other.teamId };
-  }
-  return null;
+function noteTie(teams: readonly OpenPlacing[], rivals: readonly Placing[], { step, figureOf }: TieStep): void {
+  const rival = rivals[0] as Placing;
+  for (const team of teams) team.tie = { step, own: figureOf(team), rival: figureOf(rival), rivalId: rival.teamId };
 }
 
 /** Teams that nothing separates, and teams without a place, keep the order they were given in. */
-export function rank<S extends Score>(
-  contenders: readonly Contender<S>[],
-  rules: RuleSet,
-  lotOf: LotDrawer,
-): Placing<S>[] {
-  const steps = tieSteps(rules, lotOf);
-  const behind = (a: Ranked<S>, b: Ranked<S>) => {
-    if (a.score.total !== b.score.total) return b.score.total - a.score.total;
-    const tie = breakTie(steps, a, b);
-    return tie ? tie.rival - tie.own : 0;
-  };
+export function rank(contenders: readonly Contender[], rules: RuleSet, lotOf: LotDrawer): Placing[] {
+  const steps = tieStepsOf(rules);
+  const teams = contenders.map(({ teamId, score }): OpenPlacing => ({
+    teamId,
+    score,
+    total: score?.total ?? 0,
+    place: null,
+    shared: false,
+    tie: null,
+    draw: null,
+  }));
+  const placed: OpenPlacing[] = [];
+  let lastPlace: readonly OpenPlacing[] = [];
 
-  const ranked: Ranked<S>[] = [];
-  const unplaced: Placing<S>[] = [];
-  for (const { teamId, score } of contenders) {
-    if (score) ranked.push({ teamId, score, place: 0, draw: null });
-    else unplaced.push({ teamId, score, total: 0, place: null, shared: false, tie: null, draw: null });
-  }
-  ranked.sort(behind);
-
-  const places: Ranked<S>[][] = [];
-  ranked.forEach((team, index) => {
-    const above = ranked[index - 1];
-    const isLevel = above !== undefined && behind(above, team) === 0;
-    team.place = isLevel ? above.place : index + 1;
-    if (isLevel) places.at(-1)?.push(team);
-    else places.push([team]);
-  });
-
-  const placings: Placing<S>[] = [];
-  places.forEach((sharing, index) => {
-    for (const team of sharing) {
-      const { teamId, score, place, draw } = team;
-      const rival = [places[index + 1]?.[0], places[index - 1]?.[0]].find((next) => next?.score.total === score.total);
-      const tie = rival ? breakTie(steps, team, rival) : null;
-      placings.push({ teamId, score, total: score.total, place, shared: sharing.length > 1, tie, draw });
+  /** Places teams that are level so far. `partedBy` is the step that put them below the last place given. */
+  function settle(level: OpenPlacing[], depth: number, partedBy: TieStep | undefined): void {
+    const next = level.length > 1 ? steps[depth] : undefined;
+    if (next) {
+      if (next.step === DRAW_STEP) for (const team of level) team.draw = lotOf(team.teamId);
+      const figure = next.figureOf(level[0] as Placing);
+      if (level.every((team) => next.figureOf(team) === figure)) return settle(level, depth + 1, partedBy);
+      return groupsBy(level, next.figureOf).forEach((group, index) =>
+        settle(group, depth + 1, index === 0 ? partedBy : next),
+      );
     }
-  });
-  return [...placings, ...unplaced];
+    const place = placed.length + 1;
+    for (const team of level) {
+      team.place = place;
+      team.shared = level.length > 1;
+      placed.push(team);
+    }
+    if (partedBy) {
+      noteTie(lastPlace, level, partedBy);
+      noteTie(level, lastPlace, partedBy);
+    }
+    lastPlace = level;
+  }
+
+  const scored = teams.filter(({ score }) => score);
+  for (const level of groupsBy(scored, ({ total }) => total)) settle(level, 0, undefined);
+  return placed.concat(teams.filter(({ score }) => !score));
 }
 
 /** Each step that was tried between two teams on one total, ending with the one that decided. */
 export function tieTrail(team: Placing, other: Placing, rules: RuleSet): TieComparison[] {
-  if (!team.score || !other.score) return [];
-  const a = { ...team, score: team.score, place: 0 };
-  const b = { ...other, score: other.score, place: 0 };
-  // A tie that reached the draw has both lots on its placings, and the trail of any other ends before it.
-  const trail = tieSteps(rules, () => 0).map(({ step, figureOf }) => ({ step, own: figureOf(a), rival: figureOf(b) }));
+  const trail = tieStepsOf(rules).map(({ step, figureOf }) => ({ step, own: figureOf(team), rival: figureOf(other) }));
   const deciding = trail.findIndex(({ own, rival }) => own !== rival);
   return deciding < 0 ? trail : trail.slice(0, deciding + 1);
 }

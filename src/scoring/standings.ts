@@ -1,15 +1,15 @@
-import { entryOf } from '../contest/entries';
-import { type Gap, gapsOf, isComplete } from '../contest/progress';
+import { BLANK_ENTRY, entryOf, isNoTurnIn } from '../contest/entries';
+import { type Gap, gapsOf } from '../contest/progress';
 import { remember } from '../contest/remember';
 import type { Category, Contest } from '../contest/types';
-import { drawLot } from './draw';
-import { addScores, type EntryScore, type Score, scoreEntry } from './entryScore';
+import { drawFor } from './draw';
+import { addScores, type Score, sumEntry } from './entryScore';
 import { type Contender, type Placing, rank } from './ranking';
 
 export interface CategoryStanding {
   readonly category: Category;
   /** In place order, with no turn-ins last. */
-  readonly placings: readonly Placing<EntryScore>[];
+  readonly placings: readonly Placing[];
 }
 
 export interface Rankings {
@@ -23,20 +23,18 @@ export interface Standings extends Rankings {
 }
 
 /** Ranks the teams of one category, or overall where `categoryId` is null. */
-export const rankIn = <S extends Score>(
-  contest: Contest,
-  categoryId: string | null,
-  contenders: readonly Contender<S>[],
-) => rank(contenders, contest.rules, (teamId) => drawLot(contest.drawSeed, categoryId, teamId));
+export const rankIn = (contest: Contest, categoryId: string | null, contenders: readonly Contender[]) =>
+  rank(contenders, contest.rules, drawFor(contest.drawSeed, categoryId));
 
 /** Ranks the entries that are complete so far. It previews a rule change, and is never shown as results. */
 export function rankSoFar(contest: Contest): Rankings {
   const { rules, teams } = contest;
   const overall = teams.map(({ id }) => ({ teamId: id, score: null as Score | null }));
   const categories = contest.categories.map((category) => {
+    const entries = contest.entries.get(category.id);
     const contenders = overall.map((team) => {
       const { teamId } = team;
-      const score = scoreEntry(entryOf(contest, { categoryId: category.id, teamId }), rules);
+      const score = sumEntry(entries?.get(teamId) ?? BLANK_ENTRY, rules);
       if (score && category.countsForOverall) team.score = team.score ? addScores(team.score, score) : score;
       return { teamId, score };
     });
@@ -46,9 +44,15 @@ export function rankSoFar(contest: Contest): Rankings {
 }
 
 /** The one source of results, for the screen, the reports and the command line. */
-export const standingsOf = remember((contest: Contest): Standings =>
-  isComplete(contest) ? { gaps: [], ...rankSoFar(contest) } : { gaps: gapsOf(contest), categories: [], overall: [] },
-);
+export const standingsOf = remember((contest: Contest): Standings => {
+  const rankings = rankSoFar(contest);
+  // Only a team without a place can have a gap, so a complete contest is spared a second pass over its cards.
+  const isWhole = rankings.categories.every(({ category, placings }) =>
+    placings.every(({ teamId, score }) => score ?? isNoTurnIn(entryOf(contest, { categoryId: category.id, teamId }))),
+  );
+  const hasField = contest.teams.length > 0 && contest.categories.length > 0;
+  return isWhole && hasField ? { gaps: [], ...rankings } : { gaps: gapsOf(contest), categories: [], overall: [] };
+});
 
 export interface Champions {
   readonly grand: readonly Placing[];
