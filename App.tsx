@@ -13,6 +13,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from './src/components/DialogHost';
 import { RootStack } from './src/navigation/RootStack';
+import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
+import { useContestsLost } from './src/stores/otherTabs';
+import { watchStorage } from './src/stores/storageWatch';
 import { watchSubscription } from './src/stores/subscription';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
@@ -24,7 +27,9 @@ export function App() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // The system's font is better than no app on contest day.
   const ready = fontsLoaded || fontError !== null;
+  const contestsLost = useContestsLost();
 
+  useEffect(watchStorage, []);
   useEffect(watchSubscription, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -35,7 +40,9 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider>
-          <RootStack />
+          <CrashBoundary key={contestsLost}>
+            <RootStack />
+          </CrashBoundary>
           <DialogHost />
         </ThemeProvider>
       </SafeAreaProvider>

@@ -19,7 +19,10 @@ export function mmkvStorage(folder: InstanceFolder): Storage {
     open: (name) => ({
       get: (key) => instanceOf(name).getString(key),
       set: (key, value) => instanceOf(name).set(key, value),
-      remove: (key) => void instanceOf(name).remove(key),
+      remove(key) {
+        // MMKV answers false both for a key that is absent and for a removal that failed.
+        if (!instanceOf(name).remove(key) && instanceOf(name).contains(key)) throw new Error(`${key} was not removed.`);
+      },
       keys: () => instanceOf(name).getAllKeys(),
     }),
     names: () => folder.list(),

@@ -1,18 +1,43 @@
-import { Refusal } from '../contest/refusal';
 import type { KeyValueStore } from './keyValue';
+import type { Problem } from './problems';
 
-export const STORED_VERSION = 1;
+const STORED_VERSION = 1;
 
-export function writeRecord(store: KeyValueStore, key: string, data: unknown): void {
-  store.set(key, JSON.stringify({ version: STORED_VERSION, data }));
+const HEADER = /^\{"version":(\d+),(?:"sum":(\d+),"data":)?/;
+
+/** FNV-1a, which changes whenever any one character does. */
+function checksum(text: string): number {
+  let sum = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) sum = Math.imul(sum ^ text.charCodeAt(index), 0x01000193);
+  return sum >>> 0;
 }
 
-export function readRecord(store: KeyValueStore, key: string): unknown {
-  const text = store.get(key);
-  if (text === undefined) return undefined;
-  const { version, data } = JSON.parse(text) as { version: number; data: unknown };
-  if (version > STORED_VERSION) {
-    throw new Refusal('Update the app', 'This data was stored by a newer version. It has been left untouched.');
-  }
-  return data;
+export function seal(data: unknown): string {
+  const json = JSON.stringify(data);
+  return `{"version":${STORED_VERSION},"sum":${checksum(json)},"data":${json}}`;
+}
+
+export const isNewer = (text = ''): boolean => Number(HEADER.exec(text)?.[1]) > STORED_VERSION;
+
+export interface WholeRecord<Data = unknown> {
+  readonly state: 'whole';
+  readonly text: string;
+  readonly data: Data;
+}
+
+export type StoredRecord<Data = unknown> = WholeRecord<Data> | { readonly state: Problem | 'absent' };
+
+/** The checksum vouches for the shape: a whole record is exactly what this version wrote. */
+export function unseal<Data>(text: string | undefined): StoredRecord<Data> {
+  if (text === undefined) return { state: 'absent' };
+  if (isNewer(text)) return { state: 'newer' };
+  const [header = '', , sum] = HEADER.exec(text) ?? [];
+  const json = text.slice(header.length, -1);
+  if (checksum(json) !== Number(sum)) return { state: 'damaged' };
+  return { state: 'whole', text, data: JSON.parse(json) as Data };
+}
+
+/** Keeps unreadable text under a key of its own, so that nothing set aside earlier is overwritten. */
+export function setAside(aside: KeyValueStore, key: string, text: string | undefined): void {
+  if (text !== undefined) aside.set(`${key}.${checksum(text)}`, text);
 }

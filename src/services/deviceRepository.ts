@@ -1,5 +1,4 @@
-import { mmkvStorage } from '../db/mmkvStorage';
 import { createRepository } from '../db/repository';
-import { instanceFolder } from './instanceFolder';
+import { mainStorage, secondCopies } from './deviceStorage';
 
-export const repository = createRepository(mmkvStorage(instanceFolder));
+export const repository = createRepository(mainStorage, secondCopies);

@@ -9,6 +9,7 @@ import { editContext } from '../services/editContext';
 import { accessTo, earnAllowance } from './access';
 import { commit, useOpenContest } from './commit';
 import { directoryTeams } from './directory';
+import { refreshOpenContest } from './otherTabs';
 import { notify } from './prompts';
 
 /** Takes in what was edited in the directory while the contest was closed. */
@@ -51,6 +52,7 @@ function store(before: Contest, edited: Contest, directory?: readonly DirectoryT
 
 /** Checks, logs, stores and publishes an edit to the open contest, or throws with nothing changed. */
 export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
+  refreshOpenContest();
   const before = currentContest();
   const edited = edit(before, editContext());
   const access = accessTo(before.id);
@@ -61,6 +63,7 @@ export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): v
 
 /** The same, with an Undo snackbar that lasts until the next change. */
 export function editContestWithUndo(message: string, edit: Edit): void {
+  refreshOpenContest();
   const before = currentContest();
   editContest(edit);
   const after = currentContest();

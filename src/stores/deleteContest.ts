@@ -1,14 +1,29 @@
 import type { ContestSummary } from '../db/repository';
 import { repository } from '../services/deviceRepository';
-import { commit } from './commit';
+import { accessTo, restoreAllowance } from './access';
+import { commit, useOpenContest } from './commit';
 import { refreshContestList } from './contestList';
-import { notify } from './prompts';
+import { confirm, notify } from './prompts';
 
-export function deleteContest({ id, name }: ContestSummary): void {
-  const contest = repository.readContest(id);
-  const replaced = repository.readReplaced(id);
+function remove(id: string): void {
   repository.deleteContest(id);
+  if (useOpenContest.getState().contest?.id === id) useOpenContest.setState({ contest: null });
   refreshContestList();
-  const undo = () => commit({ contest: contest && { before: null, after: contest }, replaced });
+}
+
+export async function deleteContest({ id, name }: ContestSummary): Promise<void> {
+  const contest = repository.readIntact(id);
+  if (!contest) {
+    const message = 'It cannot be read, so this cannot be undone.';
+    if (await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', tone: 'danger' })) remove(id);
+    return;
+  }
+  const replaced = repository.readReplaced(id);
+  const access = accessTo(id);
+  remove(id);
+  const undo = () => {
+    restoreAllowance(id, access);
+    commit({ contest: { before: null, after: contest }, replaced });
+  };
   notify({ message: `${name} deleted`, action: { label: 'Undo', run: undo } });
 }

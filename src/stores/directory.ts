@@ -13,5 +13,5 @@ export const directoryTeams = (): readonly DirectoryTeam[] =>
 
 export const useDirectory = (): readonly DirectoryTeam[] => useLoadedDirectory(directoryTeams);
 
-/** For `commit` alone, once the teams are stored. */
+/** Only for teams that are already stored. */
 export const publishDirectory = (teams: readonly DirectoryTeam[]): void => useLoadedDirectory.setState({ teams });

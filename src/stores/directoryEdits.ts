@@ -6,15 +6,12 @@ import { applyPlan, type ImportPlan } from '../directory/teamList/plan';
 import type { Directory, DirectoryTeam } from '../directory/types';
 import { editContext } from '../services/editContext';
 import { commit, useOpenContest } from './commit';
-import { useContestList } from './contestList';
 import { directoryTeams } from './directory';
 import { notify } from './prompts';
 
 /** The open contest catches up in the same step. The others do when they are opened. */
 function storeDirectory(directory: Directory): void {
-  const open = useOpenContest.getState().contest;
-  // Writing the contest that was last open would bring it back if it has been deleted since.
-  const before = useContestList.getState().contests.some(({ id }) => id === open?.id) ? open : null;
+  const before = useOpenContest.getState().contest;
   const after = before && catchUp(before, directory);
   commit({ directory, contest: after && after !== before ? { before, after } : undefined });
 }

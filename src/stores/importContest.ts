@@ -53,7 +53,7 @@ function askAboutClash(existing: Contest, imported: Contest) {
 
 /** Stores a contest from a file and opens it. False where the user cancels. */
 export async function importContest(imported: Contest): Promise<boolean> {
-  const existing = repository.readContest(imported.id);
+  const existing = repository.readIntact(imported.id);
   if (!existing) {
     storeAndOpen(imported);
     return true;
@@ -61,7 +61,7 @@ export async function importContest(imported: Contest): Promise<boolean> {
   const answer = await askAboutClash(existing, imported);
   if (answer === 'keepBoth') storeAndOpen(copyOf(imported));
   // Read again, so that what is set aside is the latest even after a long wait for the answer.
-  if (answer === 'replace') storeAndOpen(imported, repository.readContest(imported.id));
+  if (answer === 'replace') storeAndOpen(imported, repository.readIntact(imported.id));
   return answer !== undefined;
 }
 

@@ -5,7 +5,6 @@ import { type Finish, finishesIn } from '../directory/history';
 import type { DirectoryTeam } from '../directory/types';
 import { type Usage, usageOf } from '../directory/usage';
 import { repository } from '../services/deviceRepository';
-import { useOpenContest } from './commit';
 import { useContestList } from './contestList';
 import { useDirectory } from './directory';
 
@@ -20,7 +19,6 @@ export function useUsage(): Usage {
 }
 
 export function readFinishes({ id }: ContestSummary, team: DirectoryTeam): Finish[] {
-  const open = useOpenContest.getState().contest;
-  const contest = open?.id === id ? open : repository.readContest(id);
+  const contest = repository.readIntact(id);
   return contest ? finishesIn(contest, team) : [];
 }

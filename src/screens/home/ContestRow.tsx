@@ -22,18 +22,25 @@ const STATUS_COLORS: Record<ContestStatus, ColorName> = {
   final: 'ink',
 };
 
+const PROBLEMS = {
+  damaged: { label: 'Damaged', advice: 'Import its file to bring it back' },
+  newer: { label: 'Newer version', advice: 'Update the app to open it' },
+};
+
 export function ContestRow({ summary, onMenu }: { readonly summary: ContestSummary; readonly onMenu: () => void }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const { id, name, date, teamCount, status } = summary;
+  const { id, name, date, teamCount, status, problem } = summary;
   return (
     <Row
       title={name}
-      detail={`${formatCalendarDate(date, deviceLocale)} · ${countOf(teamCount, 'team')}`}
+      detail={
+        problem ? PROBLEMS[problem].advice : `${formatCalendarDate(date, deviceLocale)} · ${countOf(teamCount, 'team')}`
+      }
       trailing={
         <View className="-ml-2 -mr-4 rounded-full bg-raised px-2 py-1">
-          <Text variant="caption" color={STATUS_COLORS[status]}>
-            {STATUS_LABELS[status]}
+          <Text variant="caption" color={problem ? 'error' : STATUS_COLORS[status]}>
+            {problem ? PROBLEMS[problem].label : STATUS_LABELS[status]}
           </Text>
         </View>
       }

@@ -1,0 +1,42 @@
+import { guardedStorage } from '../db/guardedStorage';
+import { NO_STORAGE, type Storage } from '../db/keyValue';
+import { mmkvStorage } from '../db/mmkvStorage';
+
+function isBlocked(): boolean {
+  try {
+    return !window.localStorage;
+  } catch {
+    return true;
+  }
+}
+
+export const storageIsBlocked = isBlocked();
+
+function refuse(): never {
+  throw new Error('localStorage is blocked.');
+}
+
+// MMKV would fall back to memory without a word, and every card would be gone at the next reload.
+const blocked: Storage = { ...NO_STORAGE, open: (name) => ({ ...NO_STORAGE.open(name), set: refuse }) };
+
+// MMKV keeps each value in localStorage under "<instance>\<key>".
+const list = () => [...new Set(Object.keys(localStorage).map((key) => key.split('\\')[0] ?? ''))];
+
+export const mainStorage = storageIsBlocked
+  ? guardedStorage(blocked, 'This browser is blocking storage. Allow site data for this page, then reload it.')
+  : guardedStorage(
+      mmkvStorage({ list }),
+      "This browser's storage is full or blocked. Export and delete a contest that you no longer need, then try again.",
+    );
+
+export const secondCopies = NO_STORAGE;
+
+export function onWriteElsewhere(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}
+
+/** A browser may otherwise evict a site's data when the disk runs low. Only secure pages can ask. */
+export function askToKeepStorage(): void {
+  if (window.isSecureContext) navigator.storage.persist().catch(() => undefined);
+}

@@ -1,0 +1,43 @@
+import { guardedStorage } from '../src/db/guardedStorage';
+import type { Storage } from '../src/db/keyValue';
+import type { Contest } from '../src/contest/types';
+
+export interface Write {
+  name: string;
+  key: string;
+  /** Absent for a removal. */
+  value?: string;
+}
+
+/** Shows each write to `before`, which fails it by throwing. A store is destroyed key by key, as in a browser. */
+export function watched(storage: Storage, before: (write: Write) => void): Storage {
+  const open = (name: string) => {
+    const store = storage.open(name);
+    return {
+      ...store,
+      set(key: string, value: string) {
+        before({ name, key, value });
+        store.set(key, value);
+      },
+      remove(key: string) {
+        before({ name, key });
+        store.remove(key);
+      },
+    };
+  };
+  const destroy = (name: string) => open(name).keys().forEach(open(name).remove);
+  return guardedStorage({ open, names: storage.names, destroy }, 'It is full.');
+}
+
+/** Every record, under the key that a browser gives it. */
+export const dump = (storage: Storage): Record<string, string> =>
+  Object.fromEntries(
+    storage.names().flatMap((name) => {
+      const store = storage.open(name);
+      return store.keys().map((key) => [`${name}\\${key}`, store.get(key)]);
+    }),
+  );
+
+/** For comparing contests: a category with no entries may be present or absent. */
+export const comparable = (contest?: Contest) =>
+  contest && { ...contest, entries: new Map([...contest.entries].filter(([, byTeam]) => byTeam.size > 0)) };
