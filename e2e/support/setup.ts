@@ -28,3 +28,22 @@ export async function addTables(page: Page, count = 1) {
   await add.click();
   await expect(dialog(page)).toBeHidden();
 }
+
+export const toggle = (page: Page, name: string) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
+
+export const nextStep = (page: Page) => page.getByTestId('next-step').filter({ visible: true });
+
+/** On the home screen. Its text holds the date, the team count and the status. */
+export const contestRow = (page: Page, name = 'Spring Smoke') => button(page, new RegExp(`^${name} .* teams? `));
+
+export async function contestAction(page: Page, name: string, action: 'Name and date' | 'Run again' | 'Delete') {
+  await button(page, `More for ${name}`).click();
+  await button(dialog(page), new RegExp(`^${action}`)).click();
+}
+
+/** From the hub, flips one switch of the rules and presses Save. Once scoring has started, a question may follow. */
+export async function flipRule(page: Page, name: string) {
+  await button(page, 'Rules').click();
+  await toggle(page, name).click();
+  await button(page, 'Save').click();
+}

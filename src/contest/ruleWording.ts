@@ -1,10 +1,11 @@
 import { highestValue, lowestValue } from './rules';
 import type { RuleSet } from './types';
-import { countOf, listOf } from './wording';
+import { countOf } from './wording';
 
-/** "1 to 9 on appearance, taste and tenderness · 6 judges, lowest dropped". */
+/** "1–9 · 3 criteria · best 5 of 6 judges". */
 export function summariseRules(rules: RuleSet): string {
-  const criteria = listOf(rules.criteria.map(({ label }) => label.toLowerCase()));
-  const judges = countOf(rules.judgesPerEntry, 'judge') + (rules.dropLowest ? ', lowest dropped' : '');
-  return `${lowestValue(rules)} to ${highestValue(rules)} on ${criteria} · ${judges}`;
+  const criteria = countOf(rules.criteria.length, 'criterion', 'criteria');
+  const judges =
+    (rules.dropLowest ? `best ${rules.judgesPerEntry - 1} of ` : '') + countOf(rules.judgesPerEntry, 'judge');
+  return `${lowestValue(rules)}–${highestValue(rules)} · ${criteria} · ${judges}`;
 }

@@ -1,5 +1,6 @@
 import { type Table, tablesOf } from './lookup';
 import type { Contest, Judge, RuleSet } from './types';
+import { countOf } from './wording';
 
 /** How many boxes one table tastes in a category. */
 export const BOXES_PER_TABLE = 6;
@@ -7,6 +8,9 @@ export const BOXES_PER_TABLE = 6;
 export type Seat = Pick<Judge, 'table' | 'seat'>;
 
 export const describeSeat = ({ table, seat }: Seat): string => `Table ${table}, seat ${seat}`;
+
+export const describeSeating = (contest: Contest): string =>
+  `${countOf(contest.judges.length, 'judge')} at ${countOf(tablesOf(contest).length, 'table')}`;
 
 export const seatNumbers = (rules: RuleSet): number[] =>
   Array.from({ length: rules.judgesPerEntry }, (_, index) => index + 1);

@@ -22,3 +22,13 @@ export function useDiscardGuard(unsaved: boolean, title = 'Discard changes?', on
     released.current = true;
   }, []);
 }
+
+/** The same guard, for a form that goes back once it is saved. Returns the way back. */
+export function useGuardedExit(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const release = useDiscardGuard(unsaved);
+  return () => {
+    release();
+    navigation.goBack();
+  };
+}

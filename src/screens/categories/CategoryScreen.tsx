@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -12,16 +11,16 @@ import { categoryFormSchema, entrantsOf, putCategory, removeCategory, setEntrant
 import { findById } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useContestOnArrival } from '../../hooks/useContest';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { editContext } from '../../services/editContext';
-import { currentContest, editContest, editContestWithUndo } from '../../stores/contests';
+import { editContest, editContestWithUndo } from '../../stores/contests';
 import { EntrantList } from './EntrantList';
 
 export function CategoryScreen({ route }: RouteProps<'Category'>) {
-  const navigation = useNavigation();
   const attempt = useAttempt();
-  const [contest] = useState(currentContest);
+  const contest = useContestOnArrival();
   const [id] = useState(() => route.params?.categoryId ?? editContext().newId());
   const category = findById(contest.categories, id);
   const locked = scoringHasStarted(contest);
@@ -33,12 +32,8 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
     },
     resolver: zodResolver(categoryFormSchema(contest, id)),
   });
-  const release = useDiscardGuard(formState.isDirty);
-  const leaveAfter = (action: () => void) => {
-    if (!attempt(action)) return;
-    release();
-    navigation.goBack();
-  };
+  const leave = useGuardedExit(formState.isDirty);
+  const leaveAfter = (action: () => void) => attempt(action) && leave();
   const save = handleSubmit(({ entrants, ...fields }) =>
     leaveAfter(() =>
       editContest((current) => setEntrants(locked ? current : putCategory(current, { id, ...fields }), id, entrants)),

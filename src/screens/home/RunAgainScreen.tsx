@@ -6,15 +6,14 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { calendarDateOf } from '../../contest/calendarDate';
 import { nameForYear, runAgain } from '../../contest/runAgain';
 import { countOf } from '../../contest/wording';
-import { catchUp } from '../../directory/link';
+import { useContestOnArrival } from '../../hooks/useContest';
 import { createContest, currentContest } from '../../stores/contests';
-import { directoryTeams } from '../../stores/directory';
 import { landingTab } from '../hub/landingTab';
 import { ContestForm } from './ContestForm';
 
 export function RunAgainScreen() {
   const navigation = useNavigation();
-  const [past] = useState(currentContest);
+  const past = useContestOnArrival();
   const [withTeams, setWithTeams] = useState(true);
   const today = calendarDateOf(new Date());
   return (
@@ -22,10 +21,7 @@ export function RunAgainScreen() {
       title="Run again"
       submitLabel="Create contest"
       initial={{ name: nameForYear(past, today), date: today }}
-      // A final contest kept its teams' details as they were, and the new one takes today's.
-      onSubmit={(values) =>
-        createContest((context) => catchUp(runAgain(past, { ...values, withTeams }, context), directoryTeams()))
-      }
+      onSubmit={(values) => createContest((context) => runAgain(past, { ...values, withTeams }, context))}
       onDone={() => navigation.dispatch(StackActions.replace('Hub', { screen: landingTab(currentContest()) }))}
     >
       {past.teams.length > 0 && (

@@ -1,19 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
+import { LIMITS } from '../../contest/limits';
 import { statusOf } from '../../contest/progress';
 import { SETUP_STEPS, setupProblems } from '../../contest/readiness';
 import { useContest } from '../../hooks/useContest';
 import type { HubRoutes } from '../../navigation/routes';
+import { useSubscribed } from '../../stores/subscription';
 import { FixChip } from './FixChip';
 
 /** One line above each setup tab: what to do next, and the way to do it. */
 export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const contest = useContest();
-  if (statusOf(contest) !== 'setup' || !SETUP_STEPS.some((step) => step === tab)) return null;
+  const subscribed = useSubscribed();
+  if (!isFocused || statusOf(contest) !== 'setup' || !SETUP_STEPS.some((step) => step === tab)) return null;
   const [problem] = setupProblems(contest);
   const screen = problem?.step ?? 'Scoring';
   const fix = problem?.fixes[0];
@@ -28,10 +32,16 @@ export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
         </Text>
         <Text variant="label">{problem?.message ?? 'Start scoring'}</Text>
       </View>
-      {screen === tab ? (
-        fix && <FixChip fix={fix} />
-      ) : (
+      {screen !== tab && (
         <Chip label={`Go to ${screen}`} icon="chevron-right" onPress={() => navigation.navigate('Hub', { screen })} />
+      )}
+      {screen === tab && fix && <FixChip fix={fix} />}
+      {screen === tab && tab === 'Teams' && !subscribed && (
+        <Chip
+          label={`Free up to ${LIMITS.freeTeams} teams`}
+          icon="chevron-right"
+          onPress={() => navigation.navigate('Paywall')}
+        />
       )}
     </View>
   );

@@ -7,11 +7,11 @@ import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { CATEGORY_LOCK_NOTICE } from '../../contest/categoryEdits';
-import { tablesOf } from '../../contest/lookup';
 import { RULEBOOK_NOTICE } from '../../contest/presets';
 import { statusOf } from '../../contest/progress';
 import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/readiness';
 import { summariseRules } from '../../contest/ruleWording';
+import { describeSeating } from '../../contest/seating';
 import type { Contest } from '../../contest/types';
 import { countOf, listOf } from '../../contest/wording';
 import { useContest } from '../../hooks/useContest';
@@ -20,7 +20,7 @@ import { SubscriptionStep } from './SubscriptionStep';
 
 const SUMMARIES: Record<SetupStep, (contest: Contest) => string> = {
   Teams: ({ teams }) => countOf(teams.length, 'team'),
-  Judges: (contest) => `${countOf(contest.judges.length, 'judge')} at ${countOf(tablesOf(contest).length, 'table')}`,
+  Judges: describeSeating,
   Categories: ({ categories }) => listOf(categories.map(({ name }) => name)),
 };
 

@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -17,7 +15,8 @@ import { describeSeat, judgeAt, nextFreeSeat, type Seat } from '../../contest/se
 import type { Judge } from '../../contest/types';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useContestOnArrival } from '../../hooks/useContest';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { currentContest, editContestWithUndo } from '../../stores/contests';
 import { addJudge, changeJudge } from './judgeActions';
@@ -25,22 +24,16 @@ import { addJudge, changeJudge } from './judgeActions';
 const typedAs = ({ table, seat }: Seat, name = '') => ({ name, table: String(table), seat: String(seat) });
 
 export function JudgeScreen({ route: { params } }: RouteProps<'Judge'>) {
-  const navigation = useNavigation();
   const attempt = useAttempt();
-  // Fixed on arrival, since a move or a removal takes the judge away while the screen is still closing.
-  const [contest] = useState(currentContest);
+  const contest = useContestOnArrival();
   const judge = params && 'judgeId' in params ? findById(contest.judges, params.judgeId) : undefined;
   const seat = judge ?? (params && 'seat' in params ? params : nextFreeSeat(contest));
   const form = useForm({
     defaultValues: typedAs(seat, judge?.name),
     resolver: zodResolver(judgeFormSchema(contest.rules)),
   });
-  const release = useDiscardGuard(form.formState.isDirty);
+  const leave = useGuardedExit(form.formState.isDirty);
 
-  const leave = () => {
-    release();
-    navigation.goBack();
-  };
   const startAnother = () => {
     form.reset(typedAs(nextFreeSeat(currentContest())), { keepFieldsRef: true });
     form.setFocus('name');

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
 import { tablesOf } from '../../contest/lookup';
+import { describeSeating } from '../../contest/seating';
 import { useContest } from '../../hooks/useContest';
 import { AddTablesSheet } from './AddTablesSheet';
 import { TableCard } from './TableCard';
@@ -16,18 +20,13 @@ export function JudgesTab() {
   const contest = useContest();
   const tables = tablesOf(contest);
   const [addingTables, setAddingTables] = useState(false);
+  const pasteNames = <Chip label="Paste names" onPress={() => navigation.navigate('PasteJudges')} />;
   return (
     <Page
       scroll={tables.length === 0}
       footer={
         <ButtonRow>
           <Button tone="tonal" label="Add judge" className="grow" onPress={() => navigation.navigate('Judge')} />
-          <Button
-            tone="tonal"
-            label="Paste names"
-            className="grow"
-            onPress={() => navigation.navigate('PasteJudges')}
-          />
           <Button label="Add tables" className="grow" onPress={() => setAddingTables(true)} />
         </ButtonRow>
       }
@@ -37,10 +36,20 @@ export function JudgesTab() {
           icon="gavel"
           title="No judges yet"
           message="Add tables to fill every seat in one step. Names are optional."
-        />
+        >
+          {pasteNames}
+        </EmptyState>
       ) : (
         <List
           data={tables}
+          ListHeaderComponent={
+            <View className="flex-row items-center gap-2 pb-2 pl-1">
+              <Text color="muted" className="flex-1">
+                {describeSeating(contest)}
+              </Text>
+              {pasteNames}
+            </View>
+          }
           keyExtractor={({ number }) => String(number)}
           renderItem={({ item }) => <TableCard table={item} rules={contest.rules} />}
         />

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
@@ -9,22 +8,19 @@ import { seatNames } from '../../contest/judgeEdits';
 import { nameListSchema } from '../../contest/judgeForms';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import { editContestWithUndo } from '../../stores/contests';
 
 export function PasteJudgesScreen() {
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { names: '' },
     resolver: zodResolver(nameListSchema),
   });
-  const release = useDiscardGuard(formState.isDirty);
+  const leave = useGuardedExit(formState.isDirty);
   const save = handleSubmit(({ names }) => {
     const outcome = `${countOf(names.length, 'judge')} seated`;
-    if (!attempt(() => editContestWithUndo(outcome, (contest, context) => seatNames(contest, names, context)))) return;
-    release();
-    navigation.goBack();
+    if (attempt(() => editContestWithUndo(outcome, (contest, context) => seatNames(contest, names, context)))) leave();
   });
   return (
     <Screen title="Paste names" help="judges" footer={<Button label="Seat these judges" onPress={save} />}>

@@ -1,20 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { FormField } from '../../components/FormField';
-import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { ruleSetNameField } from '../../contest/ruleDraft';
 import type { RuleSet } from '../../contest/types';
-import { useAttempt } from '../../hooks/useAttempt';
 import { deleteRuleSet, saveRuleSet, useRuleSet, useRuleSets } from '../../stores/ruleSets';
 import { RuleEditor } from './RuleEditor';
 import { useRuleForm } from './useRuleForm';
 
 /** A preset or a saved rule set, apart from any contest. */
 export function StoredRules({ ruleSetId }: { readonly ruleSetId: string }) {
-  const navigation = useNavigation();
-  const attempt = useAttempt();
   const [stored] = useState(useRuleSet(ruleSetId));
   const others = useRuleSets().filter(({ id }) => id !== ruleSetId);
   const form = useRuleForm(stored);
@@ -32,14 +27,8 @@ export function StoredRules({ ruleSetId }: { readonly ruleSetId: string }) {
     else saveRuleSet(rules);
     return !issue;
   };
-  const remove = () => attempt(() => deleteRuleSet(stored)) && navigation.goBack();
   return (
-    <RuleEditor
-      form={form}
-      subtitle={stored.name}
-      onSave={save}
-      actions={<IconButton icon="delete-outline" label="Delete rule set" onPress={remove} />}
-    >
+    <RuleEditor form={form} subtitle={stored.name} onSave={save} onDelete={() => deleteRuleSet(stored)}>
       <FormField
         control={form.control}
         name="name"

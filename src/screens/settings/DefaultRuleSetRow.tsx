@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Row } from '../../components/Row';
@@ -10,12 +12,25 @@ import { useDefaultRuleSet, useRuleSets } from '../../stores/ruleSets';
 const TITLE = 'Default rule set';
 
 export function DefaultRuleSetRow({ onChange }: { readonly onChange: (ruleSetId: string) => void }) {
+  const navigation = useNavigation();
   const ruleSets = useRuleSets();
   const chosen = useDefaultRuleSet();
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <Row icon="tune" title={TITLE} detail={chosen.name} onPress={() => setPicking(true)} />
+      <Row
+        icon="tune"
+        title={TITLE}
+        detail={chosen.name}
+        onPress={() => setPicking(true)}
+        action={
+          <IconButton
+            icon="edit"
+            label={`Edit ${chosen.name}`}
+            onPress={() => navigation.navigate('Rules', { ruleSetId: chosen.id })}
+          />
+        }
+      />
       {chosen.preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
       {picking && (
         <PickerSheet

@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { scoredContest, unscoredContest } from '../testing/contests';
+import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
+import { readStandings } from './support/reports';
+import { addTables, createContest, field, nextStep, seat } from './support/setup';
+
+async function pasteNames(page: Page, names: string[]) {
+  await openTab(page, 'judges');
+  await button(page, 'Paste names').click();
+  await field(page, 'Judge names, one to a line').fill(names.join('\n'));
+  await button(page, 'Seat these judges').click();
+}
+
+test('judges are added at the next free seat, and never at a taken or seventh one', async ({ page }) => {
+  await createContest(page);
+  await openTab(page, 'judges');
+  await button(page, 'Add judge').click();
+  await field(page, 'Judge name').fill('Ann Lee');
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Seat')).toHaveValue('2');
+  await expect(field(page, 'Judge name')).toBeFocused();
+
+  await field(page, 'Judge name').fill('Bo Diaz');
+  for (const [number, refusal] of [
+    ['1', 'This seat is taken.'],
+    ['7', 'The seat must be a whole number from 1 to 6.'],
+  ]) {
+    await field(page, 'Seat').fill(number);
+    await button(page, 'Save').click();
+    await expect(text(page, refusal)).toBeVisible();
+  }
+  await field(page, 'Seat').fill('4');
+  await button(page, 'Save').click();
+  await expect(seat(page, 1, 1)).toContainText('Ann Lee');
+  await expect(seat(page, 1, 4)).toContainText('Bo Diaz');
+});
+
+test('Add tables fills every seat, and a removed table comes back with Undo', async ({ page }) => {
+  await createContest(page);
+  await addTables(page, 2);
+  await button(page, 'Remove table 1').click();
+  await expect(text(page, '6 judges at 1 table')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(text(page, '12 judges at 2 tables')).toBeVisible();
+});
+
+test('four pasted judges are offered four-judge rules in one tap', async ({ page }) => {
+  await importContest(page, { ...unscoredContest(3), judges: [] });
+  await pasteNames(page, ['Ann', 'Bo', '', 'Cy', 'Dee']);
+  await expect(nextStep(page)).toContainText('Table 1 has 4 of 6 judges');
+  await button(page, 'Score with 4?').click();
+  await expect(nextStep(page)).toContainText('Start scoring');
+  await button(page, 'Rules').click();
+  await expect(text(page, 'Perfect score: 108.0000')).toBeVisible();
+});
+
+test('a substitute and a swap leave the cards alone, and a seat with cards cannot be removed', async ({ page }) => {
+  await importContest(page, scoredContest(3));
+  const standings = await readStandings(page);
+  await pasteNames(page, ['Ann', 'Bo']);
+
+  await seat(page, 1, 1).click();
+  await button(page, 'Remove judge').click();
+  await expect(dialog(page)).toContainText('12 cards would be lost');
+  await button(page, 'OK').click();
+  await field(page, 'Judge name').fill('Sub');
+  await button(page, 'Save').click();
+
+  await seat(page, 1, 1).click();
+  await field(page, 'Seat').fill('2');
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText('24 cards');
+  await button(dialog(page), 'Swap').click();
+  await expect(seat(page, 1, 1)).toContainText('Bo');
+  await expect(seat(page, 1, 2)).toContainText('Sub');
+  expect(await readStandings(page)).toEqual(standings);
+});

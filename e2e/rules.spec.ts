@@ -1,0 +1,113 @@
+import { contestOf, times } from '../testing/contests';
+import { button, dialog, expect, importContest, test, text } from './support/app';
+import { readStandings } from './support/reports';
+import { createContest, field, flipRule, toggle } from './support/setup';
+
+const closeContest = () => contestOf({ Ribs: [`${times(5, '999')} 222`, times(6, '989')] });
+
+test('impossible rules are refused beside their field, and mending another field clears the refusal', async ({
+  page,
+}) => {
+  await createContest(page);
+  await button(page, 'Rules').click();
+  await field(page, 'Judges per entry').fill('1');
+  await button(page, 'Save').click();
+  const refusal = text(page, /^Dropping the lowest card needs at least two judges/);
+  await expect(refusal).toBeVisible();
+  await field(page, 'Judges per entry').fill('3');
+  await expect(refusal).toBeHidden();
+
+  for (let left = 3; left > 0; left--) await button(page, 'Remove criterion 1').click();
+  await expect(text(page, /^Add at least one criterion/)).toBeVisible();
+  await button(page, 'Add criterion').click();
+  await field(page, 'Criterion 1').fill('Smoke');
+  await field(page, 'Weight 1').fill('2,5');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(text(page, 'Perfect score: 45.0000')).toBeVisible();
+  await expect(page.getByTestId('tie-order')).toContainText(/1\. Smoke.*2\. Dropped score.*3\. Random draw/);
+});
+
+test('every field is kept, and leaving with changes asks first', async ({ page }) => {
+  await createContest(page);
+  await button(page, 'Rules').click();
+  await field(page, 'Highest score').fill('10');
+  await page.getByRole('checkbox', { name: 'Allow 3' }).click();
+  await button(page, 'Move Tenderness up').click();
+  await button(page, 'Leave out Random draw').click();
+  await toggle(page, 'Include the dropped card').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+
+  await button(page, 'Rules').click();
+  await expect(text(page, 'Kansas City (modified)')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveText(['4']);
+  await expect(text(page, 'Perfect score: 200.0000')).toBeVisible();
+  await expect(page.getByTestId('tie-order')).toContainText(/1\. Tenderness.*2\. Taste/);
+  await expect(button(page, 'Add Random draw')).toBeVisible();
+  await expect(toggle(page, 'Include the dropped card')).toBeChecked();
+});
+
+test('a contest can start again from another rule set', async ({ page }) => {
+  await createContest(page);
+  await button(page, 'Rules').click();
+  await button(page, /Start from another rule set/).click();
+  await dialog(page).getByRole('radio', { name: 'Pacific Northwest' }).click();
+  await expect(text(page, /current rulebook/)).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Rules').click();
+  await expect(field(page, 'Criterion 3')).toHaveValue('Texture');
+  await expect(button(page, 'Pacific Northwest Start from another rule set')).toBeVisible();
+});
+
+test('after the first card, a change says how many places it moves, and recomputes', async ({ page }) => {
+  await importContest(page, closeContest());
+  const totals = async () => (await readStandings(page)).map(({ total }) => total);
+  expect(await totals()).toEqual(['180.0000', '168.5140']);
+  await flipRule(page, 'Drop lowest');
+  await expect(dialog(page)).toContainText('4 places would change');
+  await button(dialog(page), 'Change rules').click();
+  await expect.poll(totals).toEqual(['202.2168', '188.0000']);
+});
+
+test('a final contest takes a change to the tie method note without a question, and no other', async ({ page }) => {
+  await importContest(page, { ...closeContest(), finalized: true });
+  await flipRule(page, 'Show tie method');
+  await flipRule(page, 'Drop lowest');
+  await expect(dialog(page)).toContainText('This contest is final');
+  await button(page, 'OK').click();
+  await expect(toggle(page, 'Show tie method')).toBeChecked();
+});
+
+test('a rule set is saved, used, renamed and deleted, and its contest keeps a copy', async ({ page }) => {
+  await button(page, 'New contest').click();
+  await button(page, 'Edit Kansas City').click();
+  await field(page, 'Judges per entry').fill('4');
+  await field(page, 'Category 1').fill('Wings');
+  await button(page, 'Save as rule set').click();
+  await field(page, 'Rule set name').fill('kansas city');
+  await button(page, 'Save rule set').click();
+  await expect(text(page, 'Another rule set has this name.')).toBeVisible();
+  await field(page, 'Rule set name').fill('Backyard');
+  await button(page, 'Save rule set').click();
+  await expect(page.getByRole('radio', { name: /^Backyard .* best 3 of 4 judges/ })).toBeChecked();
+  await field(page, 'Contest name').fill('Block Party');
+  await button(page, 'Create contest').click();
+  await expect(page.getByTestId('tab-teams')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'New contest').click();
+  await button(page, 'Edit Backyard').click();
+  await field(page, 'Name').fill('Patio');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Patio').click();
+  await toggle(page, 'Drop lowest').click();
+  await button(page, 'Delete rule set').click();
+  await expect(page.getByRole('radio')).toHaveCount(2);
+
+  await button(page, 'Back').click();
+  await text(page, 'Block Party').click();
+  await button(page, 'Rules').click();
+  await expect(field(page, 'Judges per entry')).toHaveValue('4');
+  await expect(field(page, 'Category 1')).toHaveValue('Wings');
+});
