@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { messageOf } from '../src/contest/refusal';
 import type { Command } from './command';
 
@@ -21,10 +22,6 @@ async function main(words: string[]): Promise<void> {
   const command = await load();
   await command(args);
 }
-
-// `npm run` moves to the project's folder, but a path is meant from where it was typed.
-const { INIT_CWD, npm_package_name: runningPackage } = process.env;
-if (INIT_CWD && runningPackage === 'bbq-contest-scoring') process.chdir(INIT_CWD);
 
 main(process.argv.slice(2)).catch((error: unknown) => {
   console.error(messageOf(error));

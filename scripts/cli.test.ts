@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+
+import { setRuling } from '../src/contest/cardEdits';
+import { writeContestFile } from '../src/contest/file/write';
+import { boxRef, contestOf, times } from '../testing/contests';
+
+const folder = mkdtempSync(join(tmpdir(), 'bbq-'));
+after(() => rmSync(folder, { recursive: true }));
+
+/** Runs an npm script from another folder, on a file named by a relative path. */
+function npmRun(script, contents, ...args) {
+  writeFileSync(join(folder, 'input'), contents);
+  const words = ['--prefix', join(__dirname, '..'), 'run', '-s', script, '--', 'input', ...args];
+  return spawnSync('npm', words, { cwd: folder, encoding: 'utf8', shell: process.platform === 'win32' });
+}
+
+const unfinished = contestOf({ Ribs: [`${times(5, '999')} 777`, `${times(5, '999')} 888`, times(5, '999')] });
+const finished = setRuling(unfinished, boxRef(unfinished, 'Ribs', 103), { kind: 'noTurnIn' });
+
+test('tally prints the standings as JSON, and writes the reports', () => {
+  const { stdout, status } = npmRun('tally', writeContestFile(finished), '--json', '--reports', 'made');
+  const placings = [
+    { turnInNumber: 102, team: 'Hickory Hogs', total: '180.0000', place: 1, tieBrokenBy: 'dropped' },
+    { turnInNumber: 101, team: 'Ember Crew', total: '180.0000', place: 2, tieBrokenBy: 'dropped' },
+    { turnInNumber: 103, team: 'Mesquite Smokers', total: '0.0000', place: null, tieBrokenBy: null },
+  ];
+  assert.equal(status, 0);
+  assert.deepEqual(JSON.parse(stdout), { gaps: [], categories: [{ name: 'Ribs', placings }], overall: placings });
+  for (const report of ['winners.html', 'teams.html'])
+    assert.match(readFileSync(join(folder, 'made', report), 'utf8'), /Hickory Hogs/);
+});
+
+test('tally prints readable standings with the reason for a tie', () => {
+  assert.match(
+    npmRun('tally', writeContestFile(finished)).stdout,
+    /1 +180\.0000 +#102 Hickory Hogs.*dropped score.*32\.0000 to 28\.0000/,
+  );
+});
+
+test('with a score missing, tally lists the gap and writes no report', () => {
+  const { stdout, status } = npmRun('tally', writeContestFile(unfinished), '--json', '--reports', 'unmade');
+  assert.equal(status, 0);
+  assert.deepEqual(JSON.parse(stdout), {
+    gaps: [{ category: 'Ribs', turnInNumber: 103, cards: 5 }],
+    categories: [],
+    overall: [],
+  });
+  assert.equal(existsSync(join(folder, 'unmade')), false);
+});
+
+test('a refusal exits 1 with its cause on standard error', () => {
+  const { stdout, stderr, status } = npmRun('tally', '{"schemaVersion":2}');
+  assert.deepEqual([status, stdout], [1, '']);
+  assert.match(stderr, /^This file can't be read\. .*newer version/);
+});
+
+test('read-teams prints the teams of a list', () => {
+  assert.deepEqual(JSON.parse(npmRun('read-teams', 'Team;Phone\nEmber Crew;(816) 555-0100').stdout), [
+    { name: 'Ember Crew', captainName: '', address: '', phone: '+18165550100', email: '', notes: '' },
+  ]);
+});
