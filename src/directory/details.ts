@@ -17,8 +17,13 @@ export const teamDetailsSchema = z.object({
   notes: text,
 });
 
-const block = (typed: string) => typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
-const line = (typed: string) => block(typed).replace(/[\n\t]+/g, ' ');
+const block = (typed: string) =>
+  typed
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/\u00a0/g, ' ')
+    .trim();
+const line = (typed: string) => block(typed).replace(/[\u0000-\u001f]+/g, ' ');
 
 /** Details as they are stored, whether they were typed or read from a list. */
 export const storedDetails = (typed: TeamDetails, region: string): TeamDetails => ({

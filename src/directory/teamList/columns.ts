@@ -23,19 +23,19 @@ export type Column = keyof typeof COLUMN_LABELS;
 export type Mapping = readonly (Column | null)[];
 
 const LONGEST_HEADING = 80;
-const ASIDES = /\(.*?\)|'s\b/g;
+const ASIDE = /\(.*?\)/g;
 const FILLER = /\b(what|is|please|enter|your|the|of|s|bbq|barbecue|primary|main|best|billing|mailing|home|work)\b/g;
 const TEAM = /\b((cook|cooking|competition) ?)?(teams?|competitor|contestant|entrant)\b/g;
 const PERSON = /\b(captains?|capt|(head|chief|lead)? ?(cook|chef)|pit ?master|contact( person)?|leader|owner)\b/g;
 
 // Matched against what is left of a heading without its filler, its owner and its spaces.
 const SUBJECTS: readonly (readonly [Column, RegExp])[] = [
-  ['firstName', /^(first|given|fore|f)(name)?$/],
-  ['lastName', /^(last|family|sur|l)(name)?$/],
+  ['firstName', /^(name)?(first|given|fore|f)(name)?$/],
+  ['lastName', /^(name)?(last|family|sur|l)(name)?$/],
   ['address', /^(street|(street|postal|mail|full)?addr(ess)?)(line)?\d?$|^citystatezip$/],
   ['city', /^(address)?(city|town|hometown|citytown|citystate)$/],
   ['state', /^(address)?(state|st|province|stateprov(ince)?|stateregion)$/],
-  ['zip', /^(address)?(zip|postal|post|zippostal)(code)?$/],
+  ['zip', /^(address)?(zip|postal|post|zippostal)(code|4)?$/],
   ['country', /^(address)?country$/],
   ['phone', /^(day(time)?|evening)?(cell|mobile|tel|ph|(cell|mobile|tele)?phone)(number|num|no|#)?\d?$/],
   ['email', /^(e?mail|emailaddr(ess)?)\d?$/],
@@ -49,15 +49,14 @@ const NAME_HEADINGS = ['teamName', 'team', 'bareName'] as const;
 type Meaning = Column | (typeof NAME_HEADINGS)[number];
 
 function meaningOf(heading: string): Meaning | null {
-  if (heading.length > LONGEST_HEADING || heading.includes('@')) return null;
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(ASIDES, ' ')
     .replace(/[^a-z0-9#]+/g, ' ')
     .replace(/\b(team|captain)(?=name)/, '$1 ')
     .replace(FILLER, ' ');
   const withoutTeam = words.replace(TEAM, ' ');
   const withoutOwner = withoutTeam.replace(PERSON, ' ');
   const subject = withoutOwner.replace(/ /g, '');
+  if (/^ *contact (number|no|#) *$/.test(words)) return 'phone';
   if (!/^((full)?names?)?$/.test(subject)) return SUBJECTS.find(([, pattern]) => pattern.test(subject))?.[0] ?? null;
   if (withoutOwner !== withoutTeam) return 'captainName';
   if (withoutTeam !== words) return subject ? 'teamName' : 'team';
@@ -65,9 +64,15 @@ function meaningOf(heading: string): Meaning | null {
   return subject ? 'bareName' : null;
 }
 
+/** Brackets can name a part, as in "Name (First)", or only remark, as in "Phone (required)". */
+function meaningOfCell(cell: string): Meaning | null {
+  if (cell.length > LONGEST_HEADING || cell.includes('@')) return null;
+  return meaningOf(cell) ?? meaningOf(cell.replace(ASIDE, ' '));
+}
+
 /** Recognises columns by their usual headings. */
 export function mappingOf(headings: readonly string[]): Mapping {
-  const meanings = headings.map(meaningOf);
+  const meanings = headings.map(meaningOfCell);
   const nameAt = NAME_HEADINGS.map((kind) => meanings.indexOf(kind)).find((position) => position >= 0);
   return meanings.map((meaning, position) => {
     if (position === nameAt) return 'name';

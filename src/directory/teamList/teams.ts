@@ -29,6 +29,8 @@ export interface TeamList {
 const noTeamColumn = () =>
   new Refusal('This list has no team column', 'Put the heading "Team" above the team names, and import it again.');
 
+// Blank, or a rule or a code fence drawn in text.
+const NO_NAME = /^[\s\-–—=_*:.]*$|^```/;
 const TOTAL_LINE = /^((grand |sub)?totals?( teams| entries)?:? ?\d*( teams| entries)?|\d+ (teams|entries))$/i;
 
 const joined = (parts: readonly string[], between: string) => parts.filter(Boolean).join(between);
@@ -49,12 +51,13 @@ function teamIn({ number, cells }: ListRow, mapping: Mapping, region: string): L
   return { ...storedDetails(typed, region), row: number, wantedNumber };
 }
 
+/** `headings` are as `matchKey` gives them. */
 function faultIn({ cells }: ListRow, team: ListedTeam, headings: readonly string[] | undefined): string | undefined {
-  if (headings?.every((heading, at) => matchKey(heading) === matchKey(cells[at] ?? ''))) return 'Repeats the headings';
+  if (headings?.every((heading, at) => heading === matchKey(cells[at] ?? ''))) return 'Repeats the headings';
   if (headings && cells.slice(headings.length).some(Boolean)) {
     return 'Has more cells than there are headings. Put quotes around text that holds a comma';
   }
-  if (team.name === '') return 'No team name';
+  if (NO_NAME.test(team.name)) return 'No team name';
   if (TOTAL_LINE.test(team.name) && !team.phone && !team.email) return 'A total, not a team';
   if (!nameField.safeParse(team.name).success) return `The team name is longer than ${LIMITS.nameLength} characters`;
   return undefined;
@@ -81,7 +84,7 @@ function createTeamSet() {
 export function teamsIn(table: ListTable, region: string): TeamList {
   const { rows, headingsAt, mapping } = table;
   if (!mapping.includes('name')) throw noTeamColumn();
-  const headings = headingsOf(table)?.slice(0, mapping.length);
+  const headings = headingsOf(table)?.slice(0, mapping.length).map(matchKey);
   const found = createTeamSet();
 
   function take(row: ListRow): string | undefined {
