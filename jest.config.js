@@ -6,6 +6,7 @@ const TRANSPILED = ['nativewind', '@exodus', '@gorhom', '@shopify/flash-list', '
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,testing}/**/*.test.tsx'],
+  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
   setupFiles: ['<rootDir>/testing/phone/setup.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/testing/phone/noStyles.ts' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -29,7 +29,7 @@ export const SCORING_ARTICLES = {
     passages: [
       {
         heading: 'A wrong card',
-        text: 'Open its box from the Scoring tab and tap the card to edit or delete it. Cards keyed under the wrong box, seat or category can be moved without retyping. Every change is kept in the history.',
+        text: 'On the Scoring tab, tap the category, then the box, then the card to edit or delete it. Cards keyed under the wrong box, seat or category can be moved without retyping. Every change is kept in the history.',
       },
       {
         heading: 'No turn-in',
