@@ -5,6 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { type Grip, gripAt, type Point, turnGrip } from './dial';
 import { isBounce, type Tap } from './input';
 import type { Marker } from './useMarker';
+import { useNoFling } from './useNoFling';
 
 /** A tap may slide this far. */
 const DRAG_FROM = 12;
@@ -16,6 +17,7 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
   const grip = useRef<Grip | null>(null);
   const dragged = useRef(false);
   const lastTap = useRef<Tap | null>(null);
+  useNoFling(dragged);
 
   function follow({ x, y }: Point) {
     dragged.current = true;

@@ -32,7 +32,7 @@ export function ChooserPrompt({ entry: { contest, categoryId, step, note } }: { 
       <View className="max-h-64 gap-1 pt-2">
         <View className="flex-row items-center justify-between">
           <Text variant="title" role="status" className="flex-1 px-1">
-            Which table judged box {teamOf(contest, teamId).turnInNumber}?
+            Box {teamOf(contest, teamId).turnInNumber}: which table?
           </Text>
           <Button tone="plain" label="No cards" onPress={() => navigation.navigate('Box', { categoryId, teamId })} />
         </View>

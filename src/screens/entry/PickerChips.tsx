@@ -39,12 +39,12 @@ export function PickerChips({ entry: { contest, categoryId, step }, onOpen }: Pi
   );
   return (
     <View className="flex-row gap-2">
-      {chip('category', 'Category', categoryOf(contest, categoryId).name, 'flex-[3]')}
-      {step.kind === 'fillTray' && chip('table', 'Table', `Table ${step.tray.table}`, 'flex-[3]')}
+      {chip('category', 'Category', categoryOf(contest, categoryId).name, 'shrink grow')}
+      {step.kind === 'fillTray' && chip('table', 'Table', `Table ${step.tray.table}`, 'grow')}
       {step.kind === 'key' && (
         <>
-          {chip(step.sheet.order === 'box' ? 'box' : 'tray', 'Box', boxLabel(contest, step.sheet), 'flex-[3.2]')}
-          {chip('judge', 'Judge', judgeLabel(contest, step.sheet, tableWord), 'flex-[4.2]')}
+          {chip(step.sheet.order === 'box' ? 'box' : 'tray', 'Box', boxLabel(contest, step.sheet), 'grow')}
+          {chip('judge', 'Judge', judgeLabel(contest, step.sheet, tableWord), 'grow')}
         </>
       )}
     </View>

@@ -9,6 +9,8 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { chooseTable } from '../../stores/entry/choosing';
 import { NumberKeys } from './NumberKeys';
 
+const FOUR_ACROSS = { minWidth: 76, paddingLeft: 8, paddingRight: 8 };
+
 export function TableChips({ contest }: { readonly contest: Contest }) {
   const attempt = useAttempt();
   const [typed, setTyped] = useState('');
@@ -31,6 +33,7 @@ export function TableChips({ contest }: { readonly contest: Contest }) {
           testID={`table-${table}`}
           label={`Table ${table}`}
           selected={table === spelt}
+          style={FOUR_ACROSS}
           onPress={() => choose(table)}
         />
       ))}
