@@ -38,7 +38,7 @@ export function Field({ label, hint, error, className, ...input }: FieldProps) {
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.faint}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-input border bg-raised px-4 py-3 font-regular text-input text-ink web:outline-none web:placeholder:text-faint ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+        className={`rounded-input border bg-raised px-4 py-3 font-regular text-input text-ink web:outline-none web:placeholder-shown:text-ink ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
         {...input}
       />
     </FieldFrame>

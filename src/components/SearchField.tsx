@@ -22,7 +22,7 @@ export function SearchField({ label, className = '', ...input }: SearchFieldProp
         maxFontSizeMultiplier={2}
         placeholder={label}
         placeholderTextColor={colors.faint}
-        className="min-h-12 min-w-0 flex-1 font-regular text-input text-ink web:outline-none web:placeholder:text-faint"
+        className="min-h-12 min-w-0 flex-1 font-regular text-input text-ink web:outline-none web:placeholder-shown:text-ink"
         {...input}
       />
       {input.value !== '' && <IconButton icon="close" label="Clear search" onPress={() => input.onChangeText('')} />}
