@@ -14,6 +14,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'flows', testDir: 'e2e' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: '*.shots.ts', timeout: 600_000 },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
   ],
   use: {
