@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { readContestFile } from '../src/contest/file/read';
-import { standingsOf } from '../src/scoring/standings';
-import { scoredContest } from '../testing/contests';
-import { button, chooseFile, dialog, download, expect, importContest, test, text } from './support/app';
 import { writeContestFile } from '../src/contest/file/write';
+import { standingsOf } from '../src/scoring/standings';
+import { rulesWith, scoredContest, unscoredContest } from '../testing/contests';
+import { button, chooseFile, dialog, download, expect, importContest, reopen, test, text } from './support/app';
+import { openEntry, scoreBox } from './support/entry';
 
 const contest = scoredContest(3);
 const other = scoredContest(2, { seed: 2, name: 'Fall Classic' });
@@ -76,6 +77,24 @@ test('a tab follows what another does to the contest that it shows', async ({ pa
   await expect(dialog(page)).toContainText('Spring Smoke was closed');
   await button(dialog(page), 'OK').click();
   await expect(text(page, /No contests yet/)).toBeVisible();
+});
+
+test('cards saved in two tabs all survive', async ({ page, context }) => {
+  await importContest(
+    page,
+    unscoredContest(4, { rules: rulesWith({ judgesPerEntry: 1, dropLowest: false }, ['Ribs']) }),
+  );
+  const second = await context.newPage();
+  await second.goto('/');
+  await reopen(second);
+  for (const tab of [page, second]) await openEntry(tab);
+  for (const [turn, tab] of [page, second, page].entries()) {
+    await tab.bringToFront();
+    await scoreBox(tab, 101 + turn, '989');
+  }
+  await second.bringToFront();
+  await reopen(second);
+  await expect(text(second, /75% complete/)).toBeVisible();
 });
 
 test('a crash in a screen shows the recovery screen, with Export', async ({ page }) => {
