@@ -2,12 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { remember } from '../contest/remember';
 import { useAttempt } from '../hooks/useAttempt';
-import { dismissNotice, usePrompts } from '../stores/prompts';
+import { dismissNotice, type Notice, usePrompts } from '../stores/prompts';
 import { Button } from './Button';
 import { Text } from './Text';
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000 };
+
+// Fixed at its first showing, so that a notice does not start over on each new screen.
+const endOf = remember(({ action }: Notice) => Date.now() + (action ? SHOWN_MS.withAction : SHOWN_MS.plain));
 
 /** Shows the notice given to `notify`, on the screen in front. */
 export function Snackbar() {
@@ -18,7 +22,7 @@ export function Snackbar() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = setTimeout(dismissNotice, notice.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    const timer = setTimeout(dismissNotice, endOf(notice) - Date.now());
     return () => clearTimeout(timer);
   }, [notice]);
 
