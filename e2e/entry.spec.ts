@@ -1,7 +1,9 @@
+import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { times, unscoredContest, withCards } from '../testing/contests';
 import { button, dialog, expect, importContest, reopen, test, text } from './support/app';
+import { actOnCard, expectCard } from './support/corrections';
 import * as entry from './support/entry';
 import { subscribe } from './support/subscription';
 
@@ -89,4 +91,48 @@ test('by judge, Save opens the next slip and the tray is remembered', async ({ p
   await entry.openEntry(page);
   await entry.chooseTray(page, 2, []);
   await entry.expectCursor(page, 'Chicken, box 107, table 2, seat 2, Appearance');
+});
+
+test('a seat beyond the rules is stopped, and a card from another table asks first', async ({ page }) => {
+  const contest = withCards(unscoredContest(2), 'Chicken', 101, '999');
+  const extra = [
+    { id: 'spare', name: '', table: 1, seat: 7 },
+    { id: 'neighbour', name: '', table: 2, seat: 1 },
+  ];
+  await openBox(page, { ...contest, judges: [...contest.judges, ...extra] });
+  await entry.pick(page, 'Judge', 'Table 1, seat 7');
+  await expect(dialog(page)).toContainText('Seat 7 does not score');
+  await answer(page, 'OK');
+  await entry.pick(page, 'Judge', 'Table 2, seat 1');
+  await answer(page, 'Use it anyway');
+  await entry.expectCursor(page, 'Chicken, box 101, table 2, seat 1, Appearance');
+  await entry.tapCards(page, '888');
+  await entry.save(page);
+  await expect(entry.box(page, 101)).toHaveAccessibleName('Box 101, 2 of 6 cards');
+});
+
+test('a card can be edited by way of the menu, and entry then carries on', async ({ page }) => {
+  await openBox(page, withCards(unscoredContest(2), 'Chicken', 101, '999'));
+  await button(page, 'Score entry menu').click();
+  await button(page, /^Correct box 101/).click();
+  await actOnCard(page, 1, 'Edit card');
+  await entry.expectCursor(page, 'Chicken, box 101, table 1, seat 1, Appearance');
+  await entry.tapCards(page, '878');
+  await entry.save(page);
+  await expectCard(page, 1, '878');
+  await expect(entry.cursor(page)).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(entry.box(page, 101)).toHaveAccessibleName('Box 101, 1 of 6 cards');
+});
+
+test('the chooser and the sheet have no serious accessibility fault', async ({ page }) => {
+  const faults = async () =>
+    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact));
+  await importContest(page, withCards(unscoredContest(2), 'Chicken', 101, '999'));
+  await entry.openEntry(page);
+  await expect(entry.box(page, 101)).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await entry.chooseBox(page, 101);
+  await entry.tapCards(page, '919 9');
+  expect(await faults()).toEqual([]);
 });

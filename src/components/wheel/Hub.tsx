@@ -5,18 +5,11 @@ import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import type { Prompt } from './prompt';
 import type { Marker } from './useMarker';
 
 /** A share of the wheel's width. */
 const HUB = 0.47;
-
-export interface Prompt {
-  /** Differs for each awaited value, so that a turn is never carried over to the next. */
-  readonly id: string;
-  readonly label: string;
-  /** The criterion's place in the rules, which gives it its colour. */
-  readonly position: number;
-}
 
 interface HubProps {
   readonly wheelSize: number;
@@ -47,7 +40,7 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
     >
       {prompt ? (
         <>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color, maxWidth: size * 0.78 }}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color, maxWidth: size * 0.72 }}>
             {prompt.label}
           </Text>
           <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>

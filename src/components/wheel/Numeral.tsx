@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import { useSettings } from '../../stores/settings';
@@ -15,10 +16,10 @@ interface NumeralProps {
   readonly index: number;
   readonly value: number;
   readonly marked: boolean;
-  readonly onPress: (event?: GestureResponderEvent) => void;
+  readonly onTap: (value: number, event?: GestureResponderEvent) => void;
 }
 
-export function Numeral({ dial, wheelSize, index, value, marked, onPress }: NumeralProps) {
+export const Numeral = memo(function Numeral({ dial, wheelSize, index, value, marked, onTap }: NumeralProps) {
   const largeDigits = useSettings((settings) => settings.largeDigits);
   const spacing = 2 * RING * Math.sin((dial.step * Math.PI) / 360);
   const size = wheelSize * Math.min(WIDEST, spacing);
@@ -29,8 +30,8 @@ export function Numeral({ dial, wheelSize, index, value, marked, onPress }: Nume
     <Touchable
       testID={`wheel-value-${value}`}
       tabIndex={-1}
-      onPress={onPress}
-      className={`absolute items-center justify-center rounded-full ${marked ? 'bg-action' : 'bg-transparent'}`}
+      onPress={(event) => onTap(value, event)}
+      className={`absolute items-center justify-center rounded-full web:outline-none ${marked ? 'bg-action' : 'bg-transparent'}`}
       style={{ left: inset + x, top: inset + y, width: size, height: size }}
     >
       <Text
@@ -43,4 +44,4 @@ export function Numeral({ dial, wheelSize, index, value, marked, onPress }: Nume
       </Text>
     </Touchable>
   );
-}
+});

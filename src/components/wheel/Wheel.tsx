@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { IconButton } from '../IconButton';
 import { Face } from './Face';
-import { Hub, type Prompt } from './Hub';
+import { Hub } from './Hub';
 import { Numeral } from './Numeral';
+import type { Prompt } from './prompt';
 import { type Marker, useMarker } from './useMarker';
 import { useTouches } from './useTouches';
 import { useWheelKeys } from './useWheelKeys';
@@ -36,6 +38,10 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
   const { dial, windowStart } = marker;
   const isBlank = marker.value === undefined && marker.digits === '';
   const confirmMarked = () => marker.value !== undefined && marker.confirm(marker.value);
+
+  const tapNumeral = useStableCallback(
+    (value: number, event?: GestureResponderEvent) => isTap(value, event) && marker.confirm(value),
+  );
 
   useWheelKeys({
     digit: marker.type,
@@ -73,7 +79,7 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
               index={windowStart + offset}
               value={value}
               marked={value === marker.value}
-              onPress={(event) => isTap(value, event) && marker.confirm(value)}
+              onTap={tapNumeral}
             />
           ))}
           <Hub

@@ -16,5 +16,6 @@ export function usePaneWidth(): number {
 
 export function useTileFit(rules: RuleSet, mostColumns: number): TileFit {
   const largeDigits = useSettings((settings) => settings.largeDigits);
-  return fitTiles(usePaneWidth(), rules, largeDigits, mostColumns);
+  const { hasTwoPanes } = useWindowClass();
+  return fitTiles(usePaneWidth(), rules, largeDigits || hasTwoPanes, mostColumns);
 }

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { describeCard } from '../../contest/entries';
 import { cursorCard, type Sheet } from '../../contest/entry/sheet';
 import { judgeOf, teamOf } from '../../contest/lookup';
-import type { Contest, Criterion } from '../../contest/types';
+import type { Contest } from '../../contest/types';
 
 function Figure({
   name,
@@ -37,13 +37,13 @@ function Figure({
 interface CursorReadoutProps {
   readonly contest: Contest;
   readonly sheet: Sheet;
-  readonly awaited: Criterion | undefined;
+  readonly awaited: string | undefined;
 }
 
 /** The box and the seat, in the free corners above the wheel, where the eye already is. */
 export function CursorReadout({ contest, sheet, awaited }: CursorReadoutProps) {
   const card = cursorCard(sheet);
-  const label = card && awaited && `${describeCard(contest, card)}, ${awaited.label}`;
+  const label = card && awaited && `${describeCard(contest, card)}, ${awaited}`;
   const [boxCard, seatCard] = sheet.order === 'box' ? [sheet.cards[0], card] : [card, sheet.cards[0]];
 
   useEffect(() => {

@@ -4,12 +4,10 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import type { StackRoutes } from '../../navigation/routes';
-import { chooseOrder } from '../../stores/entry/choosing';
 import { discardDraft } from '../../stores/entry/opening';
 import { DISCARD_TITLE } from '../../stores/entry/questions';
 import { save, undo } from '../../stores/entry/saving';
@@ -17,8 +15,9 @@ import { type EntryState, hasUnsaved, sheetOf } from '../../stores/entry/state';
 import { Chooser } from './Chooser';
 import { ChooserPrompt } from './ChooserPrompt';
 import { KeyingPane } from './KeyingPane';
-import { ORDERS, useIsShort } from './layout';
+import { useIsShort } from './layout';
 import { OpenPicker, type Picker } from './OpenPicker';
+import { OrderSwitch } from './OrderSwitch';
 import { PickerChips } from './PickerChips';
 import { SheetTiles } from './SheetTiles';
 
@@ -62,14 +61,7 @@ export function Desk({ entry, target }: DeskProps) {
     >
       <View className={`w-full flex-1 self-center ${hasTwoPanes ? 'max-w-[1440px] flex-row' : 'max-w-[720px]'}`}>
         <View className={`flex-1 gap-2 px-4 ${hasTwoPanes ? 'max-w-[50%]' : ''}`}>
-          {showsOrders && (
-            <Segmented
-              label="Keying order"
-              options={ORDERS}
-              value={entry.order}
-              onChange={(order) => order !== entry.order && attempt(() => chooseOrder(order))}
-            />
-          )}
+          {showsOrders && <OrderSwitch order={entry.order} />}
           <PickerChips entry={entry} onOpen={setPicker} />
           <View className="flex-1">
             {sheet && <SheetTiles entry={entry} sheet={sheet} />}

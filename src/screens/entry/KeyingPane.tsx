@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { filledCards } from '../../contest/entry/saving';
-import { awaitedCriterion, cursorCard, type Sheet } from '../../contest/entry/sheet';
+import { cursorCard, type Sheet } from '../../contest/entry/sheet';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { enterValue } from '../../stores/entry/keying';
@@ -25,12 +26,7 @@ export function KeyingPane({ entry, sheet, onSave }: KeyingPaneProps) {
   const { contest } = entry;
   const { rules } = contest;
   const card = cursorCard(sheet);
-  const awaited = card && awaitedCriterion(contest, card);
-  const prompt = awaited && {
-    id: [card.categoryId, card.teamId, card.judgeId, awaited.key].join(),
-    label: awaited.label,
-    position: rules.criteria.indexOf(awaited),
-  };
+  const prompt = card ? promptFor(contest, card) : null;
   const filled = filledCards(contest, sheet).length;
   const isIdle = !card && !hasUnsaved(entry);
   const goOn = () => attempt(() => moveOn(sheet));
@@ -39,10 +35,10 @@ export function KeyingPane({ entry, sheet, onSave }: KeyingPaneProps) {
     <>
       <StatusLine entry={entry} sheet={sheet} />
       <View className="mb-2">
-        <CursorReadout contest={contest} sheet={sheet} awaited={awaited} />
+        <CursorReadout contest={contest} sheet={sheet} awaited={prompt?.label} />
         <Wheel
           values={rules.allowedValues}
-          prompt={prompt ?? null}
+          prompt={prompt}
           restLabel={isIdle ? 'Tap a card to edit it' : 'Read back, then Save'}
           reservedHeight={useReservedHeight(rules)}
           onConfirm={enterValue}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { CardTile, type CardTileProps } from '../../components/wheel/CardTile';
@@ -50,8 +50,19 @@ function useCursorInSight(row: number, rows: number) {
   };
 }
 
-export function SheetTiles({ entry, sheet }: { readonly entry: EntryState; readonly sheet: Sheet }) {
+type TileProps = CardTileProps & { readonly card: SheetCard; readonly width: number };
+
+// A value redraws only the tiles that it changes.
+const Tile = memo(function Tile({ card, width, ...tile }: TileProps) {
   const attempt = useAttempt();
+  return (
+    <View style={{ width }}>
+      <CardTile {...tile} onPress={() => attempt(() => goToCard(card))} />
+    </View>
+  );
+});
+
+export function SheetTiles({ entry, sheet }: { readonly entry: EntryState; readonly sheet: Sheet }) {
   const { contest } = entry;
   const { columns, width, digitSize } = useSheetTileFit(contest.rules);
   const rows = Math.ceil(sheet.cards.length / columns);
@@ -59,15 +70,15 @@ export function SheetTiles({ entry, sheet }: { readonly entry: EntryState; reado
   return (
     <ScrollView {...scrolling} contentContainerClassName="flex-row flex-wrap gap-2">
       {sheet.cards.map((card, index) => (
-        <View key={index} style={{ width }}>
-          <CardTile
-            title={cardTitle(contest, sheet, card)}
-            criteria={contest.rules.criteria}
-            digitSize={digitSize}
-            onPress={() => attempt(() => goToCard(card))}
-            {...faceOf(entry, sheet, card)}
-          />
-        </View>
+        <Tile
+          key={index}
+          card={card}
+          width={width}
+          title={cardTitle(contest, sheet, card)}
+          criteria={contest.rules.criteria}
+          digitSize={digitSize}
+          {...faceOf(entry, sheet, card)}
+        />
       ))}
     </ScrollView>
   );

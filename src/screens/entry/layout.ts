@@ -9,11 +9,6 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 const SHORT = 720;
 const HEIGHTS = { appBar: 56, controlRow: 56, tileFrame: 32, statusLine: 48, footer: 72 };
 
-export const ORDERS = [
-  { value: 'box', label: 'By box' },
-  { value: 'judge', label: 'By judge' },
-] as const;
-
 export const useIsShort = (): boolean => useWindowDimensions().height < SHORT;
 
 export const useSheetTileFit = (rules: RuleSet) => useTileFit(rules, 3);

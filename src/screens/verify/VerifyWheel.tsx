@@ -1,5 +1,5 @@
+import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
-import { awaitedCriterion } from '../../contest/entry/sheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { feel } from '../../stores/haptics';
 import { keyValue, stepBack } from '../../stores/verify';
@@ -14,23 +14,18 @@ const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ign
 export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
   const { rules } = contest;
-  const awaited = awaitedCriterion(contest, { ...card, values });
-  const prompt = awaited && {
-    id: [card.categoryId, card.teamId, card.judgeId, awaited.key].join(),
-    label: awaited.label,
-    position: rules.criteria.indexOf(awaited),
-  };
+  const prompt = promptFor(contest, { ...card, values });
   return (
     <>
       <Wheel
         values={rules.allowedValues}
-        prompt={prompt ?? null}
+        prompt={prompt}
         restLabel="Mismatch"
         reservedHeight={ABOVE_THE_WHEEL}
         onConfirm={(value) => attempt(() => feel(HAPTICS[keyValue(value)]))}
         onBackspace={() => attempt(stepBack)}
       />
-      {!awaited && <MismatchDialog contest={contest} card={card} values={values} />}
+      {!prompt && <MismatchDialog contest={contest} card={card} values={values} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isSameBox, tableOfEntry } from '../../contest/entries';
+import { isSameBox, isSameCard, tableOfEntry } from '../../contest/entries';
 import { refit, withCursorOn } from '../../contest/entry/keying';
 import { blankCard, boxSheet, isBegun, isCounted, type Sheet } from '../../contest/entry/sheet';
 import { findById, judgeOf } from '../../contest/lookup';
@@ -26,7 +26,7 @@ function start(contest: Contest, sheet: Sheet | null, categoryId = contest.categ
 }
 
 async function openCard(contest: Contest, ref: CardRef, draft: Sheet | null): Promise<void> {
-  const onDraft = draft?.cards.find((card) => isSameBox(card, ref) && card.judgeId === ref.judgeId);
+  const onDraft = draft?.cards.find((card) => isSameCard(card, ref));
   if (onDraft && isBegun(onDraft)) return;
   const card = onDraft ?? blankCard(ref, ref.judgeId);
   const show = (sheet: Sheet) => {
@@ -65,4 +65,13 @@ export function discardDraft(): void {
   keepDraft(entryState().contest, null);
 }
 
-export const closeEntry = (): void => useEntryStore.setState({ entry: null });
+/** Says whether the store has changed hands, and so is empty and must be opened. */
+export function claimEntry(owner: string): boolean {
+  if (useEntryStore.getState().owner === owner) return false;
+  useEntryStore.setState({ owner, entry: null });
+  return true;
+}
+
+export function closeEntry(owner: string): void {
+  if (useEntryStore.getState().owner === owner) useEntryStore.setState({ owner: null, entry: null });
+}

@@ -1,4 +1,4 @@
-import { entryOf, isSameCard, withEntries } from '../../contest/entries';
+import { entryOf, isSameBox, withEntries } from '../../contest/entries';
 import { findingsOn, stepBack } from '../../contest/entry/keying';
 import { afterSave, filledCards, nextSlip, saveSheet, unfinishedCategory } from '../../contest/entry/saving';
 import { type Sheet, trayOf } from '../../contest/entry/sheet';
@@ -48,7 +48,7 @@ export async function save(): Promise<boolean> {
   const findings = findingsOn(state.contest, sheet, cards);
   const duplicate = findings.find(({ kind }) => kind === 'duplicate');
   if (duplicate) {
-    const card = cards.find((each) => isSameCard(each, { judgeId: '', ...duplicate }));
+    const card = cards.find((each) => isSameBox(each, duplicate) && each.judgeId === duplicate.judgeId);
     if (card && (await wantsExisting(duplicate.message, 'card'))) reviseOn(sheet, card);
     return false;
   }

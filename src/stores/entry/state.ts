@@ -15,7 +15,7 @@ export type Step =
   | { readonly kind: 'fillTray'; readonly tray: Tray }
   | { readonly kind: 'key'; readonly sheet: Sheet };
 
-export interface LastSave {
+interface LastSave {
   readonly sheet: Sheet;
   readonly entriesBefore: readonly PlacedEntry[];
 }
@@ -36,8 +36,13 @@ export interface EntryState {
   readonly draftKept: boolean;
 }
 
-/** Null while score entry is closed. */
-export const useEntryStore = create<{ entry: EntryState | null }>(() => ({ entry: null }));
+interface EntryStore {
+  /** The key of the screen that shows it. A box's corrections can open a second entry screen above the first. */
+  readonly owner: string | null;
+  readonly entry: EntryState | null;
+}
+
+export const useEntryStore = create<EntryStore>(() => ({ owner: null, entry: null }));
 
 export function entryState(): EntryState {
   const { entry } = useEntryStore.getState();

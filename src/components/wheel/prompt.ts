@@ -1,0 +1,19 @@
+import type { KeyedCard } from '../../contest/cardEdits';
+import { awaitedCriterion } from '../../contest/entry/sheet';
+import type { Contest } from '../../contest/types';
+
+export interface Prompt {
+  /** Differs for each awaited value, so that a turn is never carried over to the next. */
+  readonly id: string;
+  readonly label: string;
+  /** The criterion's place in the rules, which gives it its colour. */
+  readonly position: number;
+}
+
+/** The value that a card needs next, or null where it has them all. */
+export function promptFor(contest: Contest, card: KeyedCard): Prompt | null {
+  const awaited = awaitedCriterion(contest, card);
+  if (!awaited) return null;
+  const id = [card.categoryId, card.teamId, card.judgeId, awaited.key].join();
+  return { id, label: awaited.label, position: contest.rules.criteria.indexOf(awaited) };
+}
