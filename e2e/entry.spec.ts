@@ -119,8 +119,8 @@ test('a card can be edited by way of the menu, and entry then carries on', async
   await entry.expectCursor(page, 'Chicken, box 101, table 1, seat 1, Appearance');
   await entry.tapCards(page, '878');
   await entry.save(page);
-  await expectCard(page, 1, '878');
   await expect(entry.cursor(page)).toHaveCount(0);
+  await expectCard(page, 1, '878');
   await button(page, 'Back').click();
   await expect(entry.box(page, 101)).toHaveAccessibleName('Box 101, 1 of 6 cards');
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
+import { unsavedCards } from '../../contest/entry/sheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -38,12 +39,12 @@ export function Desk({ entry, target }: DeskProps) {
   const canUndo = hasUnsaved(entry) || entry.earlier.length > 0 || entry.lastSave !== null;
 
   async function saveAndGoOn() {
-    const cameForThis = sheet?.cards.some(
+    const cameForThis = unsavedCards(sheet).some(
       ({ teamId, judgeId }) => teamId === target?.teamId && judgeId === target.judgeId,
     );
-    const finished = await save();
+    const allSaved = await save();
     // Someone who was sent here for one card wants the screen that sent them, not the next box.
-    if (!finished || !cameForThis) return;
+    if (!allSaved || !cameForThis) return;
     release();
     navigation.goBack();
   }

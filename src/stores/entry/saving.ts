@@ -19,8 +19,8 @@ export function moveOn(sheet: Sheet, changed: Partial<Standing> = {}): void {
   goTo(chooserFor(sheet.order), { categoryId, ...changed });
 }
 
-/** Says whether the sheet is finished. A failed write throws before anything on screen changes. */
-function store(sheet: Sheet): boolean {
+/** A failed write throws before anything on screen changes. */
+function store(sheet: Sheet): void {
   const before = entryState().contest;
   editContest((contest, context) => saveSheet(contest, sheet, context));
   const contest = currentContest();
@@ -30,10 +30,9 @@ function store(sheet: Sheet): boolean {
   if (left.cursor === null) moveOn(left, saved);
   else openSheet(left, saved);
   feel('cardDone');
-  return left.cursor === null;
 }
 
-/** Stores the complete cards, and says whether that finished the sheet. */
+/** Stores the complete cards, and says whether that leaves nothing unsaved. */
 export async function save(): Promise<boolean> {
   const state = entryState();
   const sheet = sheetOf(state);
@@ -54,7 +53,8 @@ export async function save(): Promise<boolean> {
   }
   // Any other stop is refused by the edit itself.
   for (const doubt of findings.filter(({ level }) => level === 'ask')) if (!(await agreesTo(doubt))) return false;
-  return store(sheet);
+  store(sheet);
+  return !hasUnsaved(entryState());
 }
 
 /** Steps back one value. With none left, it offers to take back the last Save. */
