@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, chooseFile, expect } from './app';
+import { button, chooseFile, dialog, expect } from './app';
 import { field } from './setup';
 
 /** Values by the label of their field, such as `{ 'Captain name': 'Pat Lee' }`. */
@@ -40,7 +40,7 @@ export function teamList(count: number) {
   return ['Team,Captain,Phone', ...rows].join('\n');
 }
 
-/** From the directory, or the Teams tab while the directory has no team to offer, to the preview. */
+/** From the directory, or a Teams tab that is empty or has no directory team to offer, to the preview. */
 export async function previewList(page: Page, list: string | Uint8Array) {
   await button(page, 'Import a list').click();
   await chooseFile(page, button(page, /^Choose a file/), list, 'teams.csv');
@@ -53,4 +53,16 @@ export async function importList(page: Page, list: string | Uint8Array) {
   await previewList(page, list);
   await importButton(page).click();
   await expect(button(page, 'New team')).toBeVisible();
+}
+
+/** From the Teams tab or the directory. */
+export async function menuAction(page: Page, menu: 'Teams menu' | 'Directory menu', action: string) {
+  await button(page, menu).click();
+  await dialog(page).getByRole('button', { name: action }).click();
+}
+
+/** From the hub. */
+export async function goToDirectory(page: Page) {
+  await button(page, 'Back').click();
+  await button(page, 'Team directory').click();
 }

@@ -16,7 +16,7 @@ const freeId = (directory: Directory, id: string): string =>
 export function linkToDirectory(
   contest: Contest,
   directory: Directory,
-  region = 'US',
+  region: string,
 ): { contest: Contest; directory: Directory } {
   // Two teams of one contest never merge, so each record is claimed once, and ids claim first.
   const owners = new Map<DirectoryTeam, ContestTeam>();

@@ -33,7 +33,7 @@ function findHeadings(rows: readonly ListRow[]) {
 }
 
 const isMostlySplit = (rows: readonly ListRow[]) =>
-  rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
+  rows.length === 0 || rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
 
 /** The one that shows the most headings. Counting cells is misled by title rows and by commas in addresses. */
 function findSeparator(text: string): string {

@@ -62,7 +62,7 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
         onChangeText={setPasted}
       />
       <Note>
-        Columns such as Team, Captain, Phone, E-mail and Address can come in any order. You will see a preview before
+        Columns such as Team, Captain, Phone, Email and Address can come in any order. You will see a preview before
         anything is saved.
       </Note>
     </Screen>

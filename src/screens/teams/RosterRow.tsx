@@ -24,7 +24,7 @@ export function RosterRow({ contest, team }: { readonly contest: Contest; readon
           <Text variant="title">{team.turnInNumber}</Text>
         </View>
       }
-      trailing={sharesName ? <Icon name="warning" color="warning" /> : undefined}
+      trailing={sharesName && <Icon name="warning" color="warning" />}
       onPress={() =>
         contest.finalized
           ? navigation.navigate('DirectoryTeam', { recordId: team.directoryId })

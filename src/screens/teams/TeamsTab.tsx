@@ -12,20 +12,26 @@ import { TeamResults } from './TeamResults';
 import { TeamsMenu } from './TeamsMenu';
 import { useAvailableTeams } from './useAvailableTeams';
 
+function ImportButton({ className }: { readonly className?: string }) {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('ImportTeams', { into: 'contest' });
+  return <Button tone="tonal" label="Import a list" className={className} onPress={open} />;
+}
+
 /** Beside "New team" stands the directory where it has teams to offer, and otherwise the list import. */
 function AddButtons({ hasAvailable }: { readonly hasAvailable: boolean }) {
   const navigation = useNavigation();
-  const look = { tone: 'tonal', className: 'flex-1' } as const;
   return (
     <View className="flex-row gap-2">
       {hasAvailable ? (
-        <Button {...look} label="From directory" onPress={() => navigation.navigate('PickTeams')} />
-      ) : (
         <Button
-          {...look}
-          label="Import a list"
-          onPress={() => navigation.navigate('ImportTeams', { into: 'contest' })}
+          tone="tonal"
+          className="flex-1"
+          label="From directory"
+          onPress={() => navigation.navigate('PickTeams')}
         />
+      ) : (
+        <ImportButton className="flex-1" />
       )}
       <Button label="New team" className="flex-1" onPress={() => navigation.navigate('NewTeam')} />
     </View>
@@ -58,7 +64,9 @@ export function TeamsTab() {
             icon="groups"
             title="No teams yet"
             message="Type a name above, or import your sign-up list. Each team gets a turn-in number."
-          />
+          >
+            {available.length > 0 && <ImportButton />}
+          </EmptyState>
         </ScrollView>
       ) : (
         <TeamResults contest={contest} available={available} query={query} onDone={() => setTyped('')} />

@@ -1,0 +1,118 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { contestOf, times } from '../testing/contests';
+import { button, dialog, download, expect, importContest, openTab, reopen, test, text } from './support/app';
+import { field } from './support/setup';
+import { exportContest, importFile } from './support/sharing';
+import { addTeam, fillTeam, goToDirectory, importList, menuAction, previewList, teamRow } from './support/teams';
+
+const contest = contestOf({ Brisket: [times(6, '999'), times(6, '888')] });
+const champion = contest.teams[0].name;
+const LIST = 'Team,Captain,Email\nJalapeño Joe’s,José Peña,jose@example.com\n=SUM(A1),Pat Lee,pat@example.com';
+
+const openTeam = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
+
+async function filterBy(page: Page, name: string) {
+  await button(page, /^Filter by contest/).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+test('the directory is searched, filtered, copied and exported, and its export matches itself', async ({ page }) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await importContest(page, contest);
+  await goToDirectory(page);
+  await importList(page, LIST);
+  await field(page, 'Search teams').fill("jalapeno joe's");
+  await expect(text(page, /^1 team$/)).toBeVisible();
+  await button(page, 'Clear search').click();
+
+  await menuAction(page, 'Directory menu', 'Copy e-mail addresses');
+  await expect(text(page, 'Copied 2 addresses')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('pat@example.com, jose@example.com');
+
+  const everyone = await download(page, () => menuAction(page, 'Directory menu', 'Export CSV'));
+  await filterBy(page, 'Spring Smoke');
+  const entered = await download(page, () => menuAction(page, 'Directory menu', 'Export CSV'));
+  expect(entered.name).toBe('Spring Smoke teams.csv');
+  expect(entered.bytes.toString().trim().split('\r\n')).toHaveLength(3);
+  await previewList(page, everyone.bytes);
+  await expect(page.getByLabel('4 matched')).toBeVisible();
+});
+
+test('a team’s page shows its places, and an edit reaches a contest that was closed', async ({ page }) => {
+  await importContest(page, contest);
+  await page.reload();
+  await button(page, 'Team directory').click();
+  await openTeam(page, champion);
+  await expect(text(page, '1st')).toHaveCount(2);
+  await expect(text(page, '180.0000')).toHaveCount(2);
+  await button(page, 'Edit').click();
+  await fillTeam(page, { 'Team name': 'Renamed', Phone: '8165550100' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Call (816) 555-0100')).toBeVisible();
+  await reopen(page);
+  await openTab(page, 'teams');
+  await expect(teamRow(page, 101)).toContainText('Renamed');
+});
+
+test('deleting the Grand Champion only hides it, and a fresh install still names it', async ({ page }) => {
+  await importContest(page, contest);
+  await goToDirectory(page);
+  await openTeam(page, champion);
+  await button(page, 'Delete').click();
+  await expect(text(page, /^1 team$/)).toBeVisible();
+  await reopen(page);
+  const { bytes } = await exportContest(page);
+
+  await goToDirectory(page);
+  await filterBy(page, 'Hidden teams');
+  await openTeam(page, champion);
+  await button(page, 'Restore').click();
+  await expect(button(page, 'Delete')).toBeVisible();
+
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await importFile(page, bytes);
+  await openTab(page, 'results');
+  await expect(button(page, new RegExp(`${champion}.*180\\.0000`)).first()).toBeVisible();
+});
+
+test('a merge keeps the history, and a deletion can be undone', async ({ page }) => {
+  await importContest(page, contest);
+  await goToDirectory(page);
+  await addTeam(page, `The ${champion} BBQ`, { 'Captain name': 'Pat Lee' });
+  await openTeam(page, 'Pat Lee');
+  await button(page, 'Delete').click();
+  await button(page, 'Undo').click();
+
+  await menuAction(page, 'Directory menu', 'Find duplicates');
+  await button(page, 'Keep').last().click();
+  await button(dialog(page), 'Merge').click();
+  await expect(text(page, 'No duplicates found')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, /^2 teams$/)).toBeVisible();
+  await openTeam(page, 'Pat Lee');
+  await expect(text(page, '1st')).toHaveCount(2);
+});
+
+test('the team screens have no serious accessibility finding', async ({ page }) => {
+  const check = async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  };
+  await importContest(page, contest);
+  await openTab(page, 'teams');
+  await check();
+  await goToDirectory(page);
+  await check();
+  for (const step of [champion, 'Edit']) {
+    await openTeam(page, step);
+    await check();
+  }
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await previewList(page, `${LIST}\n${'Hogs\n'.repeat(20)}`);
+  await expect(page.getByLabel('19 skipped')).toBeVisible();
+  await check();
+});

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { team } from '../../../testing/teams';
+import { detailsOf } from '../../contest/teamDetails';
+import { storedDetails } from '../details';
+import { mappingOf } from './columns';
+import { textOfList } from './decode';
+import { withColumn } from './mapping';
+import { readTable } from './table';
+import { teamsIn } from './teams';
+import { writeTeamList } from './write';
+
+const listOf = (text: string) => teamsIn(readTable(text), 'US');
+const teamsOf = (text: string) => listOf(text).teams.map(detailsOf);
+const namesOf = (text: string) => listOf(text).teams.map(({ name }) => name);
+
+const TEAMS = [
+  team('Café Fumé', { captainName: 'Zoë Muñoz', address: '4 Elm St, Hartford, CT 06103', phone: '+18605550142' }),
+  team('Two Hogs Down', { captainName: 'Cy Young' }),
+];
+
+const listWith = (separator: string) =>
+  [
+    ['Team', 'Captain', 'Address', 'Phone'],
+    ['Café Fumé', 'Zoë Muñoz', separator === ',' ? `"${TEAMS[0].address}"` : TEAMS[0].address, '(860) 555-0142'],
+    ['Two Hogs Down', 'Cy Young', '', ''],
+  ]
+    .map((cells) => cells.join(separator))
+    .join('\r\n');
+
+const FILES = {
+  'UTF-8': Buffer.from(listWith(',')),
+  'semicolons with a byte-order mark': Buffer.from(`\uFEFF${listWith(';')}`),
+  'tabs in UTF-16': Buffer.from(`\uFEFF${listWith('\t')}`, 'utf16le'),
+  'Windows-1252': Buffer.from(listWith(','), 'latin1'),
+  'a sep= line': Buffer.from(`sep=^\r\n${listWith('^')}`),
+  'old Mac line ends': Buffer.from(listWith('|').replaceAll('\r\n', '\r')),
+  'title and blank rows': Buffer.from(`Teams\nAs of May 1, 2027\n;;;\n${listWith(';')}\n\n;;;\n`),
+  'spaces after commas': Buffer.from(listWith(',').replace(',"', ', "')),
+};
+
+for (const [form, bytes] of Object.entries(FILES)) {
+  test(`a list reads the same as ${form}`, () => assert.deepEqual(teamsOf(textOfList(bytes)), TEAMS));
+}
+
+test('split names and addresses are joined in any order, and unknown columns are ignored', () => {
+  const list =
+    'ZIP,Last Name,Team #,State,Team Name,Paid,City,First Name,Street\n06103,Lee,7,CT,Hogs,yes,Hartford,Pat,4 Elm St';
+  assert.deepEqual(teamsOf(list), [team('Hogs', { captainName: 'Pat Lee', address: '4 Elm St, Hartford, CT 06103' })]);
+});
+
+test('columns are known by their usual headings', () => {
+  const usual = {
+    name: ['TEAM NAME ', 'team_name', 'teamName', 'Name', 'What is your team’s name?', 'Team Name (required)'],
+    captainName: ['Head Cook', 'Team Captain', 'captainName', 'Pitmaster', 'Contact Name'],
+    phone: ['Cell', 'Phone #', 'Head cook’s phone number', 'Contact Number', 'Phone (day)'],
+    email: ['E-mail', 'Email Address', 'Team Email'],
+    firstName: ['Name (First)', 'Captain First Name'],
+    address: ['Mailing Address', 'Address Line 2'],
+  };
+  for (const [column, headings] of Object.entries(usual)) {
+    for (const heading of headings) assert.deepEqual(mappingOf([heading]), [column], heading);
+  }
+  assert.deepEqual(mappingOf(['Team ID', 'Team size', 'Contest name', 'Emergency contact phone']), [
+    null,
+    null,
+    null,
+    null,
+  ]);
+  assert.deepEqual(mappingOf(['Name', 'Team']), ['captainName', 'name']);
+});
+
+test('one column of names needs no heading, and keeps its commas and quotes', () => {
+  const names = ['Ember Street', 'Bark, Bite & Co', '"Big" Al’s', '#1 Smokers', '🔥'];
+  assert.deepEqual(namesOf(names.join('\n')), names);
+  assert.deepEqual(namesOf(['Team', ...names].join('\n')), names);
+});
+
+test('each skipped row is named with its reason', () => {
+  const rows = [
+    'Entries',
+    '',
+    'Team,Captain',
+    'Hogs,Pat',
+    ',Sam',
+    'Team,Captain',
+    'Bark, Bite,Al',
+    `${'x'.repeat(81)},`,
+    'HOGS,',
+    '---,---',
+    'Total: 4,',
+    'Pigs,Cy,extra',
+  ];
+  const { teams, skipped } = listOf(rows.join('\n'));
+  assert.equal(teams.length, 1);
+  assert.deepEqual(
+    skipped.map(({ row, reason }) => `${row} ${reason.split('.')[0]}`),
+    [
+      '1 Above the headings',
+      '5 No team name',
+      '6 Repeats the headings',
+      '7 Has more cells than there are headings',
+      '8 The team name is longer than 80 characters',
+      '9 Repeats row 4',
+      '10 No team name',
+      '11 A total, not a team',
+      '12 Has more cells than there are headings',
+    ],
+  );
+});
+
+test('a repeat fills its first row’s blanks, and a namesake with another captain stays apart', () => {
+  assert.deepEqual(teamsOf('Team,Captain,Email\nHogs,,a@example.com\nhogs,Pat,b@example.com\nHogs,Sam,'), [
+    team('Hogs', { captainName: 'Pat', email: 'a@example.com' }),
+    team('Hogs', { captainName: 'Sam' }),
+  ]);
+});
+
+test('the user’s choice of column replaces the one that was recognised', () => {
+  const table = withColumn(readTable('Name,Outfit\nPat Lee,Hogs'), 1, 'name');
+  assert.deepEqual(teamsIn(table, 'US').teams.map(detailsOf), [team('Hogs')]);
+});
+
+test('what cannot be read is refused with its cause', () => {
+  assert.throws(() => textOfList(Buffer.from('PK\x03\x04rest')), /workbook.*Save it as CSV/);
+  assert.throws(() => textOfList(Buffer.from('%PDF-1.7 and so on')), /not a CSV or text file/);
+  assert.throws(() => listOf(' \n,,\n'), /empty/);
+  assert.throws(() => listOf('Captain,Phone\nPat,816-555-0100'), /no team column/);
+  assert.throws(() => listOf('Hogs,Pat\nPigs,Sam'), /no team column/);
+  assert.throws(() => listOf('Team,Address\nHogs,"4 Elm St\nPigs,'), /Row 2 opens a quotation mark/);
+  assert.throws(() => listOf('a\n'.repeat(30_000)), /at most 20,000 teams/);
+});
+
+test('an export keeps accents, runs no formula and gives each team one row', () => {
+  const teams = [
+    team('=SUM(A1)', { captainName: 'José "Pepe" Peña', address: '12 Oak St\nLenexa', phone: '+18165550100' }),
+    team('Müller & Sons <BBQ> 🔥', { phone: '+447700900123', notes: '@home\n-later' }),
+  ];
+  const csv = writeTeamList(teams, 'US');
+  assert.deepEqual(csv.split('\r\n'), [
+    '\uFEFFTeam name,Captain name,Address,Phone,E-mail,Notes',
+    `"'=SUM(A1)","José ""Pepe"" Peña","12 Oak St\nLenexa",(816) 555-0100,,`,
+    `Müller & Sons <BBQ> 🔥,,,"'+44 7700 900123",,"'@home\n-later"`,
+    '',
+  ]);
+  assert.deepEqual(teamsOf(textOfList(Buffer.from(csv))), teams);
+});
+
+test('any export imports back unchanged', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'aé🔥1 \n\t,;|"\'=+-@'), maxLength: 12 });
+  const details = fc.record({ name: text, captainName: text, address: text, phone: text, email: text, notes: text });
+  const roundTrip = fc.property(fc.array(details, { maxLength: 5 }), (typed) => {
+    const teams = typed.map((each, at) => storedDetails({ ...each, name: `${each.name}x${at}` }, 'US'));
+    assert.deepEqual(teamsOf(textOfList(Buffer.from(writeTeamList(teams, 'US')))), teams);
+  });
+  fc.assert(roundTrip, { seed: 1, numRuns: 300 });
+});
