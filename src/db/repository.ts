@@ -36,6 +36,8 @@ export interface Repository {
   appSlot<Value>(name: string, schema: z.ZodType<Value>): Slot<Value>;
   /** Belongs to one contest on this device: deleted with it, and never exported. */
   contestSlot<Value>(contestId: string, name: string, schema: z.ZodType<Value>): Slot<Value>;
+  /** Takes a contest's slots into memory before it is deleted. Returns a way to put them back. */
+  holdSlots(contestId: string): () => void;
   /** Looks for damage to a contest, and mends what it can. Reading one does the same. */
   checkContest(id: string): void;
   checkDirectory(): void;
@@ -83,6 +85,13 @@ export function createRepository(storage: Storage, copies: Storage = NO_STORAGE)
       slotOn(shelfOf(storage, copies, 'app'), name, schema, (outcome) => report({ subject: 'settings', outcome })),
     contestSlot: (contestId, name, schema) =>
       slotOn(shelfOf(storage, NO_STORAGE, contests.slotsName(contestId)), name, schema),
+    holdSlots(contestId) {
+      const slots = () => storage.open(contests.slotsName(contestId));
+      const held = slots()
+        .keys()
+        .map((key) => [key, slots().get(key) ?? ''] as const);
+      return () => held.forEach(([key, text]) => slots().set(key, text));
+    },
     checkContest: contests.check,
     checkDirectory: directory.check,
     upkeep() {

@@ -19,7 +19,3 @@ export function earnAllowance(contest: Contest, { subscribed, allowedTeams }: Ac
   const teams = contest.teams.length;
   if (subscribed && teams > allowedTeams && scoringHasStarted(contest)) allowanceOf(contest.id).write(teams);
 }
-
-/** For a deleted contest that is brought back. */
-export const restoreAllowance = (contestId: string, { allowedTeams }: Access): void =>
-  allowanceOf(contestId).write(allowedTeams);

@@ -1,6 +1,5 @@
 import type { ContestSummary } from '../db/repository';
 import { repository } from '../services/deviceRepository';
-import { accessTo, restoreAllowance } from './access';
 import { commit, useOpenContest } from './commit';
 import { refreshContestList } from './contestList';
 import { confirm, notify } from './prompts';
@@ -19,10 +18,10 @@ export async function deleteContest({ id, name }: ContestSummary): Promise<void>
     return;
   }
   const replaced = repository.readReplaced(id);
-  const access = accessTo(id);
+  const restoreSlots = repository.holdSlots(id);
   remove(id);
   const undo = () => {
-    restoreAllowance(id, access);
+    restoreSlots();
     commit({ contest: { before: null, after: contest }, replaced });
   };
   notify({ message: `${name} deleted`, action: { label: 'Undo', run: undo } });

@@ -1,0 +1,17 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { DateField } from './DateField';
+
+jest.mock('@react-native-community/datetimepicker', () => 'SystemCalendar');
+
+test('the system calendar opens on the day shown, and an evening pick keeps its local day', () => {
+  const onChange = jest.fn();
+  render(<DateField label="Date" value="2027-05-15" onChange={onChange} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Date, May 15, 2027' }));
+
+  const calendar = screen.UNSAFE_getByType('SystemCalendar');
+  expect(calendar.props.value.getDate()).toBe(15);
+  fireEvent(calendar, 'valueChange', {}, new Date(2027, 9, 2, 23, 30));
+  expect(onChange).toHaveBeenCalledWith('2027-10-02');
+});
