@@ -5,6 +5,7 @@ import { contestAction, contestRow, createContest, field, nextStep, seat, toggle
 import { addTeam, teamRow } from './support/teams';
 
 test('the hub leads from a name to a contest that is ready to score', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await createContest(page);
   await expect(nextStep(page)).toContainText('Add the teams');
   await expect(nextStep(page)).toContainText('Free up to 5 teams');
@@ -14,6 +15,7 @@ test('the hub leads from a name to a contest that is ready to score', async ({ p
   await button(page, 'Go to Scoring').click();
   await expect(page.getByTestId('setup-checklist')).toContainText('Ready to score');
   await expect(page.getByTestId('setup-checklist')).toContainText('Categories lock');
+  await expect(page.getByTestId('continue-scoring')).toBeInViewport();
 });
 
 test('a name must have 1 to 80 characters, and a date must be real', async ({ page }) => {

@@ -5,10 +5,10 @@ import { DateField } from './DateField';
 
 jest.mock('@react-native-community/datetimepicker', () => 'SystemCalendar');
 
-test('the system calendar opens on the day shown, and an evening pick keeps its local day', () => {
+test('the system calendar opens on the day shown, and an evening pick keeps its local day', async () => {
   const onChange = jest.fn();
   render(<DateField label="Date" value="2027-05-15" onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Date, May 15, 2027' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Date, May 15, 2027' }));
 
   const calendar = screen.UNSAFE_getByType('SystemCalendar');
   expect(calendar.props.value.getDate()).toBe(15);

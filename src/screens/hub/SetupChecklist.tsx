@@ -13,7 +13,7 @@ import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '.
 import { summariseRules } from '../../contest/ruleWording';
 import { describeSeating } from '../../contest/seating';
 import type { Contest } from '../../contest/types';
-import { countOf, listOf } from '../../contest/wording';
+import { countOf } from '../../contest/wording';
 import { useContest } from '../../hooks/useContest';
 import { FixChip } from './FixChip';
 import { SubscriptionStep } from './SubscriptionStep';
@@ -21,7 +21,7 @@ import { SubscriptionStep } from './SubscriptionStep';
 const SUMMARIES: Record<SetupStep, (contest: Contest) => string> = {
   Teams: ({ teams }) => countOf(teams.length, 'team'),
   Judges: describeSeating,
-  Categories: ({ categories }) => listOf(categories.map(({ name }) => name)),
+  Categories: ({ categories }) => countOf(categories.length, 'category', 'categories'),
 };
 
 /** What is ready and what is not, each with its fix. It goes once the first card is saved. */
@@ -37,14 +37,21 @@ export function SetupChecklist() {
       <Text role="heading" variant="headline" className="px-4 pb-2">
         {problems.length === 0 ? 'Ready to score' : 'Before you score'}
       </Text>
-      {SETUP_STEPS.map((step) => (
-        <Step
-          key={step}
-          step={step}
-          summary={SUMMARIES[step](contest)}
-          problems={problems.filter((problem) => problem.step === step)}
-        />
-      ))}
+      {problems.length === 0 ? (
+        // Folded, so that the way into scoring stays in sight on a small phone.
+        <Text color="muted" className="px-4 pb-2">
+          {SETUP_STEPS.map((step) => SUMMARIES[step](contest)).join(' · ')}
+        </Text>
+      ) : (
+        SETUP_STEPS.map((step) => (
+          <Step
+            key={step}
+            step={step}
+            summary={SUMMARIES[step](contest)}
+            problems={problems.filter((problem) => problem.step === step)}
+          />
+        ))
+      )}
       <Row
         flat
         icon={unconfirmed ? 'warning' : 'check-circle'}

@@ -20,15 +20,19 @@ export function JudgesTab() {
   const contest = useContest();
   const tables = tablesOf(contest);
   const [addingTables, setAddingTables] = useState(false);
-  const pasteNames = <Chip label="Paste names" onPress={() => navigation.navigate('PasteJudges')} />;
+  const pasteNames = !contest.finalized && (
+    <Chip label="Paste names" onPress={() => navigation.navigate('PasteJudges')} />
+  );
   return (
     <Page
       scroll={tables.length === 0}
       footer={
-        <ButtonRow>
-          <Button tone="tonal" label="Add judge" className="grow" onPress={() => navigation.navigate('Judge')} />
-          <Button label="Add tables" className="grow" onPress={() => setAddingTables(true)} />
-        </ButtonRow>
+        !contest.finalized && (
+          <ButtonRow>
+            <Button tone="tonal" label="Add judge" className="grow" onPress={() => navigation.navigate('Judge')} />
+            <Button label="Add tables" className="grow" onPress={() => setAddingTables(true)} />
+          </ButtonRow>
+        )
       }
     >
       {tables.length === 0 ? (
