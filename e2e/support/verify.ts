@@ -43,5 +43,3 @@ export async function verifyCards(page: Page, contest: Contest, count: number) {
 
 /** Answers the mismatch dialog with the value that the paper shows. */
 export const chooseCorrect = (page: Page, value: number) => button(dialog(page), new RegExp(` ${value}$`)).click();
-
-export { tapCards as rekey } from './entry';

@@ -69,3 +69,9 @@ test('an averaged card that the rules set aside cannot come back as a seventh ca
   const contest = withCards(changeRules(averaged, { ...keyed.rules, allowedValues: [7, 9] }), 'Ribs', 101, '999', 2);
   assert.equal(fittingCards(entryOf(contest, seat(contest, 1)), contest.rules).length, 6);
 });
+
+test('an averaged card leaves out a card that the rules no longer allow, until they allow it again', () => {
+  const contest = withLostCard('999 999 999 999 919');
+  const stricter = changeRules(contest, { ...contest.rules, allowedValues: [5, 6, 7, 8, 9] });
+  assert.deepEqual([contest, stricter, changeRules(stricter, contest.rules)].map(lostCard), ['979', '999', '979']);
+});

@@ -1,6 +1,7 @@
 import { cardFits, storedEntries, withEntries } from './entries';
 import { nameField } from './fields';
 import { judgeOf } from './lookup';
+import { averageOf, refreshAverages } from './lostCard';
 import { scoresAlike } from './rules';
 import type { Card, Contest, Entry, RuleSet, Ruling } from './types';
 
@@ -32,7 +33,11 @@ export function changeRules(contest: Contest, rules: RuleSet): Contest {
     ruling: refitRuling(entry.ruling, contest.rules, rules),
   });
   const refitted = storedEntries(contest).map((placed) => ({ ...placed, entry: refit(placed.entry) }));
-  return withEntries({ ...contest, rules }, refitted);
+  // An average with no card left to take it from is kept too, in case the rules change back.
+  const toAverage = refitted.filter(
+    ({ entry }) => entry.cards.some((card) => card.averaged) && averageOf(entry, rules),
+  );
+  return toAverage.reduce(refreshAverages, withEntries({ ...contest, rules }, refitted));
 }
 
 /** A preset's name goes on reports, so rules that score differently from it stop passing for it. */
