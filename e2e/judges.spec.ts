@@ -1,16 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { scoredContest, unscoredContest } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { readStandings } from './support/reports';
-import { addTables, createContest, field, nextStep, seat } from './support/setup';
-
-async function pasteNames(page: Page, names: string[]) {
-  await openTab(page, 'judges');
-  await button(page, 'Paste names').click();
-  await field(page, 'Judge names, one to a line').fill(names.join('\n'));
-  await button(page, 'Seat these judges').click();
-}
+import { addTables, createContest, field, nextStep, pasteJudges, seat } from './support/setup';
 
 test('judges are added at the next free seat, and never at a taken or seventh one', async ({ page }) => {
   await createContest(page);
@@ -47,7 +38,7 @@ test('Add tables fills every seat, and a removed table comes back with Undo', as
 
 test('four pasted judges are offered four-judge rules in one tap', async ({ page }) => {
   await importContest(page, { ...unscoredContest(3), judges: [] });
-  await pasteNames(page, ['Ann', 'Bo', '', 'Cy', 'Dee']);
+  await pasteJudges(page, ['Ann', 'Bo', '', 'Cy', 'Dee']);
   await expect(nextStep(page)).toContainText('Table 1 has 4 of 6 judges');
   await button(page, 'Score with 4?').click();
   await expect(nextStep(page)).toContainText('Start scoring');
@@ -58,7 +49,7 @@ test('four pasted judges are offered four-judge rules in one tap', async ({ page
 test('a substitute and a swap leave the cards alone, and a seat with cards cannot be removed', async ({ page }) => {
   await importContest(page, scoredContest(3));
   const standings = await readStandings(page);
-  await pasteNames(page, ['Ann', 'Bo']);
+  await pasteJudges(page, ['Ann', 'Bo']);
 
   await seat(page, 1, 1).click();
   await button(page, 'Remove judge').click();

@@ -47,3 +47,20 @@ export async function flipRule(page: Page, name: string) {
   await toggle(page, name).click();
   await button(page, 'Save').click();
 }
+
+/** From anywhere in the hub, and stays on the Categories tab. */
+export async function removeCategories(page: Page, names: string[]) {
+  await openTab(page, 'categories');
+  for (const name of names) {
+    await button(page, new RegExp(`^${name} Counts`)).click();
+    await button(page, 'Remove category').click();
+  }
+}
+
+/** From anywhere in the hub, and stays on the Judges tab. */
+export async function pasteJudges(page: Page, names: string[]) {
+  await openTab(page, 'judges');
+  await button(page, 'Paste names').click();
+  await field(page, 'Judge names, one to a line').fill(names.join('\n'));
+  await button(page, 'Seat these judges').click();
+}
