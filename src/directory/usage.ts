@@ -3,7 +3,7 @@ import { recordFor } from './records';
 import type { Directory, DirectoryTeam } from './types';
 
 /** The directory ids of each contest's teams, by contest id. */
-export type Rosters = ReadonlyMap<string, readonly string[]>;
+type Rosters = ReadonlyMap<string, readonly string[]>;
 
 /** The ids of the contests that use each record. A record that none uses is absent. */
 export type Usage = ReadonlyMap<DirectoryTeam, readonly string[]>;

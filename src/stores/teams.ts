@@ -1,10 +1,12 @@
 import { addTeams, type Entrant, renumberTeam, reviseTeam } from '../contest/teamEdits';
 import type { Contest, ContestTeam, TeamDetails } from '../contest/types';
+import { storedDetails } from '../directory/details';
 import { recordToEnter, withChanges } from '../directory/edits';
 import { recordFor, withRecords } from '../directory/records';
 import { applyPlan, type ImportPlan } from '../directory/teamList/plan';
 import type { DirectoryTeam } from '../directory/types';
 import { editContext } from '../services/editContext';
+import { deviceRegion } from '../services/locale';
 import { currentContest, editContest } from './contests';
 import { directoryTeams } from './directory';
 
@@ -37,7 +39,7 @@ export function enterNewTeam({ details, turnInNumber }: NumberedTeam, picked?: D
 /** Changes a team of the open contest, and its record in the directory with it. */
 export function editTeam(team: ContestTeam, { details, turnInNumber }: NumberedTeam): void {
   const linked = recordFor(directoryTeams(), team.directoryId);
-  const record = linked && withChanges(linked, team, details);
+  const record = linked && withChanges(linked, storedDetails(team, deviceRegion), details);
   const { revision } = record ?? team;
   editContest(
     (contest) => renumberTeam(reviseTeam(contest, team.id, details, revision), team.id, turnInNumber),

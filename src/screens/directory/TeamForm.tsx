@@ -15,7 +15,7 @@ import type { NumberedTeam } from '../../stores/teams';
 import { ContactFields, NameFields } from './TeamFields';
 import { formValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
 
-export interface FormControls {
+interface FormControls {
   readonly name: string;
   readonly fill: (details: TeamDetails) => void;
   /** Goes back without asking about what was typed. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -8,8 +9,13 @@ import type { Contest, ContestTeam } from '../../contest/types';
 import { hasNamesake } from '../../directory/search';
 import { teamRow } from '../directory/teamRow';
 
+interface RosterRowProps {
+  readonly contest: Contest;
+  readonly team: ContestTeam;
+}
+
 /** Opens the team for editing or, once the contest is final, its page in the directory. */
-export function RosterRow({ contest, team }: { readonly contest: Contest; readonly team: ContestTeam }) {
+export const RosterRow = memo(function RosterRow({ contest, team }: RosterRowProps) {
   const navigation = useNavigation();
   const { title, detail } = teamRow(team);
   const sharesName = hasNamesake(contest.teams, team.name, team);
@@ -32,4 +38,4 @@ export function RosterRow({ contest, team }: { readonly contest: Contest; readon
       }
     />
   );
-}
+});
