@@ -12,7 +12,7 @@ export function cardTitle(contest: Contest, sheet: Sheet, card: CardRef): string
 }
 
 /** "Brisket, box 101", or "Brisket, table 1, seat 3" for a slip. */
-export function describeSheet(contest: Contest, { order, categoryId, table, cards: [first] }: Sheet): string {
+function describeSheet(contest: Contest, { order, categoryId, table, cards: [first] }: Sheet): string {
   const { name } = categoryOf(contest, categoryId);
   if (!first) return name;
   return order === 'box'

@@ -29,7 +29,7 @@ export const lastOrder = (): Order => orderSlot.read() ?? 'box';
 export const rememberOrder = (order: Order): boolean => succeeds(() => orderSlot.write(order));
 
 /** The sheet that was on screen when the app last closed, if it still has unsaved values. */
-export function readDraft(contest: Contest): Sheet | null {
+function readDraft(contest: Contest): Sheet | null {
   const stored = draftSlot(contest).read();
   const sheet = stored ? refit(contest, stored) : null;
   return unsavedCards(sheet).length > 0 ? sheet : null;
