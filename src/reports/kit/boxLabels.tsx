@@ -1,5 +1,6 @@
 /** @jsxImportSource preact */
-import type { Category, Contest, ContestTeam } from '../../contest/types';
+import { entryOf, isNoTurnIn } from '../../contest/entries';
+import type { Category, Contest } from '../../contest/types';
 import { heightOf } from '../layout/measure';
 import { CUT_LINE } from '../layout/pageStyle';
 import type { Section } from '../layout/paginate';
@@ -13,7 +14,8 @@ const LABEL_STYLE = `
   padding: 0 ${LABEL.padding}px; outline: ${CUT_LINE}; font-size: ${LABEL.nameSize}px; text-align: center }
 .labels b { font-size: ${LABEL.numberSize}px; line-height: 1.1; white-space: nowrap }`;
 
-function labelsOf({ name }: Category, teams: readonly ContestTeam[], area: Area): Section {
+function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Area): Section {
+  const teams = contest.teams.filter(({ id: teamId }) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
   const nameHeight = heightOf(name, LABEL.nameSize, area.width / LABEL.across - 2 * LABEL.padding);
   const height = LABEL.numberSize + nameHeight + 2 * LABEL.padding;
   const rows = Array.from({ length: Math.ceil(teams.length / LABEL.across) }, (_, row) =>
@@ -41,5 +43,5 @@ export const boxLabels = (contest: Contest, setting: ReportSetting): Report =>
     kind: 'Box labels',
     showsResults: false,
     style: LABEL_STYLE,
-    sections: (area) => contest.categories.map((category) => labelsOf(category, contest.teams, area)),
+    sections: (area) => contest.categories.map((category) => labelsOf(contest, category, area)),
   });

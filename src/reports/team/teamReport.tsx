@@ -28,7 +28,10 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (hei
   const team = resultOf(contest, teamId);
   const heading = teamHeading(contest, team, area.width);
   const insights = insightsPanel(insightsOf(contest, team), area.width);
-  const categories = team.categories.map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
+  // A side category that the team never entered would cost it a second page with nothing on it.
+  const categories = team.categories
+    .filter(({ category, score }) => score || category.countsForOverall)
+    .map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
 
   const onFirstPage = categories.slice(0, CATEGORIES_A_PAGE);
   const taken = heading.height + insights.height + sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
