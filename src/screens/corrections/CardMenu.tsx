@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { deleteCard, fillLostCard } from '../../contest/cardEdits';
 import { cardAt, describeCard, entryOf } from '../../contest/entries';
-import { categoryOf } from '../../contest/lookup';
+import { categoryOf, teamOf } from '../../contest/lookup';
 import { averageOf } from '../../contest/lostCard';
+import { awaitedFromSlip, fillLostSlip } from '../../contest/lostSlip';
 import { slipTeams } from '../../contest/slips';
 import type { CardRef, Contest } from '../../contest/types';
+import { listOf } from '../../contest/wording';
 import { useCorrect } from './useCorrect';
 
 interface CardMenuProps {
@@ -23,6 +25,7 @@ export function CardMenu({ contest, place, onClose }: CardMenuProps) {
   const isKeyed = card?.averaged === false;
   const average = averageOf(entryOf(contest, place), contest.rules);
   const slipLength = slipTeams(contest, place.categoryId, place.judgeId).length;
+  const awaited = awaitedFromSlip(contest, place).map(({ teamId }) => teamOf(contest, teamId).turnInNumber);
 
   const items: (MenuItem | false)[] = [
     {
@@ -36,6 +39,13 @@ export function CardMenu({ contest, place, onClose }: CardMenuProps) {
         title: 'Lost card',
         detail: `Fill it with the other cards' average: ${Object.values(average).join(', ')}`,
         onPress: () => correct('Lost card averaged', (current, context) => fillLostCard(current, place, context)),
+      },
+    !card &&
+      awaited.length > 1 && {
+        icon: 'receipt-long',
+        title: 'Lost slip',
+        detail: `Fill this seat with averages on boxes ${listOf(awaited)}`,
+        onPress: () => correct('Lost slip averaged', (current, context) => fillLostSlip(current, place, context)),
       },
     isKeyed && {
       icon: 'swap-horiz',

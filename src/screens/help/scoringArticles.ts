@@ -41,7 +41,7 @@ export const SCORING_ARTICLES = {
       },
       {
         heading: 'Lost card',
-        text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report.',
+        text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report. Lost slip does the same for every box that still waits for that judge.',
       },
     ],
   },
