@@ -2,7 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Ref } from 'react';
 import { View } from 'react-native';
 
-const PADDED = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 };
+// The last row can be scrolled clear of the snackbar.
+const PADDED = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 80 };
 
 const Gap = () => <View className="h-2" />;
 

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { cursorCard, unsavedCards } from '../../contest/entry/sheet';
 import { categoryOf, teamOf } from '../../contest/lookup';
-import { categoryProgress, contestProgress, isComplete } from '../../contest/progress';
+import { categoryProgress, contestProgress, isComplete, scoringHasStarted } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { countOf, formatCount } from '../../contest/wording';
 import { nextUp } from '../../stores/entry/drafts';
@@ -62,7 +62,7 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
         <Button
           testID="continue-scoring"
           tone={leadsTo === 'scoring' ? 'primary' : 'plain'}
-          label="Continue scoring"
+          label={scoringHasStarted(contest) ? 'Continue scoring' : 'Start scoring'}
           onPress={() => navigation.navigate('ScoreEntry')}
         />
       )}
