@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 import { unreadableFile } from '../../contest/refusal';
 
@@ -11,22 +11,15 @@ const WORKBOOK_MARKS = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 
-const notText = () => unreadableFile(`It is not a CSV or text file. ${ADVICE}`);
+// What spreadsheets save in. Given every encoding to choose from, chardet reads a short list's ñ as a Polish ń.
+const SAVED_AS = /^(UTF-8|UTF-16.E|ASCII|windows-1252|ISO-8859-1)$/;
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return legacyHookDecode(bytes, detect(bytes) ?? undefined);
-  } catch {
-    throw notText();
-  }
-}
-
-/** The text of a team list file, in whatever encoding it was saved. */
+/** The text of a team list file. */
 export function textOfList(bytes: Uint8Array): string {
   if (WORKBOOK_MARKS.some((mark) => mark.every((byte, index) => bytes[index] === byte))) {
     throw unreadableFile(`It is a workbook, such as an Excel file. ${ADVICE}`);
   }
-  const text = decode(bytes);
-  if (/^%PDF|^\{\\rtf|[\u0000-\u0008]/.test(text)) throw notText();
+  const text = legacyHookDecode(bytes, analyse(bytes).find(({ name }) => SAVED_AS.test(name))?.name);
+  if (/^%PDF|^\{\\rtf|[\u0000-\u0008]/.test(text)) throw unreadableFile(`It is not a CSV or text file. ${ADVICE}`);
   return text;
 }

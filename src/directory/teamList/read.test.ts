@@ -46,6 +46,14 @@ for (const [form, bytes] of Object.entries(FILES)) {
   test(`a list reads the same as ${form}`, () => assert.deepEqual(teamsOf(textOfList(bytes)), TEAMS));
 }
 
+test('a list of one team keeps its accents', () => {
+  for (const name of ['Señor Smoke', 'Piña', 'Crème Brûlée', 'Müller & Sons']) {
+    for (const list of [`Team\n${name}\n`, `Team,Captain,Phone\n${name},Pat Lee,816-555-0100\n`]) {
+      for (const encoding of ['utf8', 'latin1']) assert.equal(textOfList(Buffer.from(list, encoding)), list);
+    }
+  }
+});
+
 test('split names and addresses are joined in any order, and unknown columns are ignored', () => {
   const list =
     'ZIP,Last Name,Team #,State,Team Name,Paid,City,First Name,Street\n06103,Lee,7,CT,Hogs,yes,Hartford,Pat,4 Elm St';
