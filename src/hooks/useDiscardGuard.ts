@@ -24,9 +24,9 @@ export function useDiscardGuard(unsaved: boolean, title = 'Discard changes?', on
 }
 
 /** The same guard, for a form that goes back once it is saved. Returns the way back. */
-export function useGuardedExit(unsaved: boolean): () => void {
+export function useGuardedExit(...guard: Parameters<typeof useDiscardGuard>): () => void {
   const navigation = useNavigation();
-  const release = useDiscardGuard(unsaved);
+  const release = useDiscardGuard(...guard);
   return () => {
     release();
     navigation.goBack();

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { TeamDetails } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import { notify } from '../../stores/prompts';
 import type { NumberedTeam } from '../../stores/teams';
 import { ContactFields, NameFields } from './TeamFields';
@@ -33,22 +32,20 @@ interface TeamFormProps extends Pick<AppBarProps, 'title' | 'subtitle' | 'help'>
 }
 
 export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar }: TeamFormProps) {
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const isNumbered = initial.turnInNumber !== '';
   const { control, formState, getValues, handleSubmit, reset, setFocus } = useForm({
     defaultValues: initial,
     resolver: zodResolver(teamFormSchema(isNumbered)),
   });
-  const release = useDiscardGuard(formState.isDirty);
+  const leave = useGuardedExit(formState.isDirty);
 
   const controls: FormControls = {
     name: useWatch({ control, name: 'name' }),
     fill: (details) =>
       reset({ ...formValuesOf(details), turnInNumber: getValues('turnInNumber') }, { keepDefaultValues: true }),
     leave() {
-      release();
-      navigation.goBack();
+      leave();
     },
   };
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
@@ -11,18 +10,17 @@ import { TEAM_LIST_LIMIT } from '../../contest/limits';
 import { textOfList } from '../../directory/teamList/decode';
 import { type ListTable, readTable } from '../../directory/teamList/table';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { pickFile } from '../../services/pickFile';
 import { ImportPreview } from './ImportPreview';
 
 export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams'>) {
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const [pasted, setPasted] = useState('');
   const [table, setTable] = useState<ListTable>();
   const hasPasted = pasted.trim() !== '';
-  const release = useDiscardGuard(hasPasted, 'Discard this list?');
+  const exit = useGuardedExit(hasPasted, 'Discard this list?');
 
   async function readFile() {
     const bytes = await pickFile(TEAM_LIST_LIMIT);
@@ -35,8 +33,7 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   }
 
   function leave() {
-    release();
-    navigation.goBack();
+    exit();
   }
 
   if (table) return <ImportPreview into={params.into} table={table} onChange={setTable} onDone={leave} />;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
@@ -10,7 +9,7 @@ import { countOf } from '../../contest/wording';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import { enterTeams } from '../../stores/teams';
 import { DirectoryFilter } from '../directory/DirectoryFilter';
 import { ResultList } from '../directory/ResultList';
@@ -19,12 +18,11 @@ import { useDirectorySearch } from '../directory/useDirectorySearch';
 import { useAvailableTeams } from './useAvailableTeams';
 
 export function PickTeamsScreen() {
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const contest = useContest();
   const search = useDirectorySearch(useAvailableTeams(contest));
   const [picked, setPicked] = useState<ReadonlySet<DirectoryTeam>>(new Set());
-  const release = useDiscardGuard(picked.size > 0, 'Leave without adding these teams?');
+  const leave = useGuardedExit(picked.size > 0, 'Leave without adding these teams?');
   const { found } = search;
   const allPicked = found.every((team) => picked.has(team));
 
@@ -36,8 +34,7 @@ export function PickTeamsScreen() {
 
   function add() {
     enterTeams([...picked]);
-    release();
-    navigation.goBack();
+    leave();
   }
 
   return (
