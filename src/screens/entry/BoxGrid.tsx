@@ -13,7 +13,8 @@ import { NumberKeys } from './NumberKeys';
 const GAP = 6;
 const WIDEST_SHEET = 608;
 const ROWS_AT_FIRST = 12;
-const ROW_STYLE = { gap: GAP, marginBottom: GAP };
+// A browser skips the rows out of sight, so showing the grid after a Save does not restyle them all.
+const ROW_CLASSES = 'mb-1.5 min-h-[52px] gap-1.5 web:[content-visibility:auto]';
 
 interface BoxGridProps {
   readonly contest: Contest;
@@ -71,7 +72,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
         data={[...found, ...blanks]}
         numColumns={columns}
         initialNumToRender={ROWS_AT_FIRST}
-        columnWrapperStyle={columns > 1 ? ROW_STYLE : undefined}
+        columnWrapperClassName={columns > 1 ? ROW_CLASSES : undefined}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(team, index) => team?.id ?? String(index)}
         ListEmptyComponent={
