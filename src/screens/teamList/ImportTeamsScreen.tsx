@@ -20,7 +20,7 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   const [pasted, setPasted] = useState('');
   const [table, setTable] = useState<ListTable>();
   const hasPasted = pasted.trim() !== '';
-  const exit = useGuardedExit(hasPasted, 'Discard this list?');
+  const leave = useGuardedExit(hasPasted, 'Discard this list?');
 
   async function readFile() {
     const bytes = await pickFile(TEAM_LIST_LIMIT);
@@ -30,10 +30,6 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   function readPasted() {
     checkFileSize(pasted.length, TEAM_LIST_LIMIT);
     setTable(readTable(pasted));
-  }
-
-  function leave() {
-    exit();
   }
 
   if (table) return <ImportPreview into={params.into} table={table} onChange={setTable} onDone={leave} />;
