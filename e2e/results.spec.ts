@@ -48,6 +48,13 @@ test('one ruling clears a no-show’s gap, the team stays listed, and Undo bring
   });
 });
 
+test('a double tap on No turn-in rules on one box, not also the next', async ({ page }) => {
+  await importContest(page, contestOf({ Brisket: ['', '', ''] }));
+  await openTab(page, 'results');
+  await button(page, 'No turn-in: Brisket, box 101').dblclick({ delay: 80 });
+  await expect(gaps(page)).toHaveText([/box 102/, /box 103/]);
+});
+
 test('a gap with cards asks before No turn-in, and opens at its missing card', async ({ page }) => {
   await importContest(page, contestOf({ Brisket: [times(5, '999')] }));
   await openTab(page, 'results');
