@@ -136,3 +136,11 @@ test('the chooser and the sheet have no serious accessibility fault', async ({ p
   await entry.tapCards(page, '919 9');
   expect(await faults()).toEqual([]);
 });
+
+test('a contest without judges says so before any keying, and leads to them', async ({ page }) => {
+  await importContest(page, { ...unscoredContest(2), judges: [] });
+  await entry.openEntry(page);
+  await expect(text(page, 'Add judges before scoring.')).toBeVisible();
+  await button(page, 'Open Judges').click();
+  await expect(button(page, 'Add tables')).toBeVisible();
+});

@@ -29,6 +29,17 @@ test('the wheel turns both ways, stops at its ends, and a drag never confirms', 
   await entry.expectCursor(page, 'Chicken, box 101, table 1, seat 1, Appearance');
 });
 
+test('set to counterclockwise, the values rise the other way to the same stops', async ({ page }) => {
+  await button(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Counterclockwise' }).click();
+  await button(page, 'Back').click();
+  await openWheel(page);
+  await entry.turnWheel(page, 6, -300);
+  await entry.expectMarked(page, 9);
+  await entry.turnWheel(page, 6, 300);
+  await entry.expectMarked(page, 1);
+});
+
 test('a tap straight after a turn confirms, and the next value starts blank', async ({ page }) => {
   await openWheel(page);
   await entry.dragCards(page, '958');

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -83,4 +83,18 @@ test('each step of the wheel ticks, unless haptics are off', async () => {
   await turnThrough(7, 6, 5);
   await shows('Tap to confirm');
   expect(tick).toHaveBeenCalledTimes(3);
+});
+
+test('a screen reader steps the wheel and confirms a value', async () => {
+  await launchWith(unscoredContest(1));
+  await tapId('tab-scoring');
+  await tapId('continue-scoring');
+  await tapId('box-101');
+  await showsId('entry-cursor');
+  for (const actionName of ['increment', 'increment', 'increment', 'decrement', 'activate']) {
+    await act(async () =>
+      fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } }),
+    );
+  }
+  expect(screen.getByLabelText(/^Seat 1, Appearance 2, Taste blank/)).toBeTruthy();
 });

@@ -10,6 +10,8 @@ import type { Marker } from './useMarker';
 
 /** A share of the wheel's width. */
 const HUB = 0.47;
+/** In a smaller hub, the full hint would run over the rim. */
+const FULL_HINT_FROM = 130;
 
 interface HubProps {
   readonly wheelSize: number;
@@ -19,9 +21,10 @@ interface HubProps {
   readonly onPress: (event?: GestureResponderEvent) => void;
 }
 
-function hintFor({ value, refused }: Marker): string {
+function hintFor({ value, refused }: Marker, size: number): string {
   if (refused) return `${refused} is not allowed`;
-  return value === undefined ? 'Turn or tap' : 'Tap to confirm';
+  if (value === undefined) return 'Turn or tap';
+  return size < FULL_HINT_FROM ? 'Confirm' : 'Tap to confirm';
 }
 
 export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps) {
@@ -47,7 +50,7 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
             {marker.value ?? (marker.digits || '–')}
           </Text>
           <Text variant="caption" color={marker.refused ? 'warning' : 'muted'} allowFontScaling={false}>
-            {hintFor(marker)}
+            {hintFor(marker, size)}
           </Text>
         </>
       ) : (

@@ -24,12 +24,10 @@ const keyed = (contest: Contest, card: string) =>
   Object.fromEntries(Object.entries(valuesOf(contest.rules, card)).filter(([, value]) => !Number.isNaN(value)));
 
 const boxSheet = (contest: Contest, cards: string, { box = 101, fromSeat = 1, table = 1 } = {}) =>
-  cards
-    .split(' ')
-    .map((card, index) => ({
-      ...cardRef(contest, 'Pork', box, fromSeat + index, table),
-      values: keyed(contest, card),
-    }));
+  cards.split(' ').map((card, index) => ({
+    ...cardRef(contest, 'Pork', box, fromSeat + index, table),
+    values: keyed(contest, card),
+  }));
 
 const slip = (contest: Contest, seat: number, cards: string) =>
   cards

@@ -12,7 +12,7 @@ import type { MoveScope } from '../../contest/cardMoves';
 import { scoringJudges } from '../../contest/entry/sheet';
 import { categoryOf, judgeOf, tablesOf, teamOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
-import { BoxGrid } from '../entry/BoxGrid';
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 
 type Part = 'Category' | 'Box' | 'Table' | 'Seat';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { chooseBox, startTray } from '../../stores/entry/choosing';
 import type { EntryState } from '../../stores/entry/state';
-import { BoxGrid } from './BoxGrid';
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { TableChips } from './TableChips';
 
 export function Chooser({ entry: { contest, categoryId, step } }: { readonly entry: EntryState }) {

@@ -13,7 +13,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { chooseBox, chooseCategory, chooseJudge, chooseTable } from '../../stores/entry/choosing';
 import { goToCard } from '../../stores/entry/keying';
 import { type EntryState, sheetOf } from '../../stores/entry/state';
-import { BoxGrid } from './BoxGrid';
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { EntryMenu } from './EntryMenu';
 
 export type Picker = 'category' | 'box' | 'tray' | 'table' | 'judge' | 'menu' | 'correction';

@@ -7,7 +7,7 @@ import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
 import { claimEntry, closeEntry, followContest, openEntry } from '../../stores/entry/opening';
 import { useEntryStore } from '../../stores/entry/state';
-import { CannotScore, useScoringBar } from './CannotScore';
+import { CannotScore, useScoringBar } from '../../components/CannotScore';
 import { Desk } from './Desk';
 
 export function ScoreEntryScreen({ route: { params } }: RouteProps<'ScoreEntry'>) {

@@ -7,7 +7,7 @@ import { tablesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { chooseTable } from '../../stores/entry/choosing';
-import { NumberKeys } from './NumberKeys';
+import { NumberKeys } from '../../components/wheel/NumberKeys';
 
 const FOUR_ACROSS = { minWidth: 76, paddingLeft: 8, paddingRight: 8 };
 

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
-import { BoxGrid } from '../entry/BoxGrid';
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 
 export function BoxMapScreen({ route }: RouteProps<'BoxMap'>) {
   const navigation = useNavigation();

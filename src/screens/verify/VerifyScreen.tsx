@@ -11,7 +11,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { leaveVerifying, resumeVerifying, stepBack, useVerifying } from '../../stores/verify';
-import { CannotScore, useScoringBar } from '../entry/CannotScore';
+import { CannotScore, useScoringBar } from '../../components/CannotScore';
 import { BlindCard } from './BlindCard';
 import { LastVerdict } from './LastVerdict';
 import { NothingToVerify } from './NothingToVerify';

@@ -1,14 +1,14 @@
 import { memo, useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/SearchField';
-import { usePaneWidth } from '../../components/wheel/useTileFit';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../SearchField';
+import { usePaneWidth } from '../wheel/useTileFit';
 import { entryOf } from '../../contest/entries';
 import { findBoxes } from '../../contest/entry/boxSearch';
 import type { Contest } from '../../contest/types';
 import { BoxCell } from './BoxCell';
-import { NumberKeys } from './NumberKeys';
+import { NumberKeys } from '../wheel/NumberKeys';
 
 const GAP = 6;
 const WIDEST_SHEET = 608;

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { needsCards } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
 import type { ContestTeam, Entry, RuleSet } from '../../contest/types';

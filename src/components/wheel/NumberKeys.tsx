@@ -1,4 +1,4 @@
-import { useWheelKeys } from '../../components/wheel/useWheelKeys';
+import { useWheelKeys } from './useWheelKeys';
 
 interface NumberKeysProps {
   readonly typed: string;

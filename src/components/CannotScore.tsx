@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { AppBarProps } from '../../components/AppBar';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import type { IconName } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
-import { canScore, scoringLocked } from '../../contest/access';
-import type { Contest } from '../../contest/types';
-import type { HubRoutes } from '../../navigation/routes';
-import { accessTo } from '../../stores/access';
-import { useSubscribed } from '../../stores/subscription';
+import type { AppBarProps } from './AppBar';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { Screen } from './Screen';
+import { canScore, scoringLocked } from '../contest/access';
+import type { Contest } from '../contest/types';
+import type { HubRoutes } from '../navigation/routes';
+import { accessTo } from '../stores/access';
+import { useSubscribed } from '../stores/subscription';
 
 interface Bar {
   readonly icon: IconName;
