@@ -13,6 +13,8 @@ import { NumberKeys } from '../wheel/NumberKeys';
 const GAP = 6;
 const WIDEST_SHEET = 608;
 const ROWS_AT_FIRST = 12;
+/** A Save redraws every row that is kept, so a large contest keeps only the screenfuls beside the one in sight. */
+const SCREENS_KEPT = 3;
 // A browser skips the rows out of sight, so showing the grid after a Save does not restyle them all.
 const ROW_CLASSES = 'mb-1.5 min-h-[52px] gap-1.5 web:[content-visibility:auto]';
 
@@ -72,6 +74,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
         data={[...found, ...blanks]}
         numColumns={columns}
         initialNumToRender={ROWS_AT_FIRST}
+        windowSize={SCREENS_KEPT}
         columnWrapperClassName={columns > 1 ? ROW_CLASSES : undefined}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(team, index) => team?.id ?? String(index)}
