@@ -24,16 +24,12 @@ export async function readStandings(page: Page, ranking = 'Overall'): Promise<St
   await choice.click();
   await expect(choice).toBeChecked();
   await expect(shown(page, 'placing').first()).toBeVisible();
-  return shown(page, 'placing').evaluateAll(async (rows) => {
-    await new Promise(requestAnimationFrame);
-    const drawn = [...rows[0].ownerDocument.querySelectorAll('[data-testid=placing]')];
-    // The list recycles its rows, so their order in the document is not their order on screen.
-    drawn.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
-    return drawn.map((row) => {
+  return shown(page, 'placing').evaluateAll((rows) =>
+    rows.map((row) => {
       const part = (name: string) => row.querySelector(`[data-testid=placing-${name}]`)?.textContent ?? '';
       return { place: part('place'), team: part('team'), total: part('total'), note: part('note') };
-    });
-  });
+    }),
+  );
 }
 
 export const champions = (page: Page) => shown(page, 'champions');

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { List } from '../../components/List';
 import { Segmented } from '../../components/Segmented';
 import type { Contest } from '../../contest/types';
 import { rankingsOf } from '../../scoring/placingWording';
@@ -10,15 +9,19 @@ import { ChampionsCard } from './ChampionsCard';
 import { PlacingRow } from './PlacingRow';
 import { ResultsActions } from './ResultsActions';
 
+const SCREENS_KEPT = 7;
+
+// Not FlashList, which lays out several times before its first paint, and the organizer is waiting for this one.
 export function StandingsList({ contest }: { readonly contest: Contest }) {
   const [chosen, setChosen] = useState<string | null>(null);
   const rankings = rankingsOf(standingsOf(contest));
   const ranking = rankings.find(({ categoryId }) => categoryId === chosen) ?? rankings[0];
   const categoryId = ranking?.categoryId ?? null;
   return (
-    <List
-      flush
+    <FlatList
       data={ranking?.placings}
+      keyExtractor={({ teamId }) => teamId}
+      windowSize={SCREENS_KEPT}
       renderItem={({ item }) => <PlacingRow contest={contest} categoryId={categoryId} placing={item} />}
       ListHeaderComponent={
         <View className="gap-2 px-4 py-2">
