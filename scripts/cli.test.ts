@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 
-import { setRuling } from '../src/contest/cardEdits';
+import { setRuling } from '../src/contest/rulings';
 import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
 

@@ -49,7 +49,7 @@ export const arbitraryContest = fc
       const placed = entries[position % entries.length];
       const criteria = rules.criteria.slice(0, penalised).map(({ key }) => key);
       const ruling = penalised === 0 ? { kind: 'noTurnIn' } : { kind: 'penalty', criteria };
-      return { ...placed, entry: { ...placed.entry, ruling } };
+      return { ...placed, entry: { ...placed.entry, rulings: [ruling] } };
     });
     return withEntries(contest, ruled);
   });

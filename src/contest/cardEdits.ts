@@ -2,7 +2,7 @@ import { cardAt, describeBox, describeCard, entryOf, fittingCards, updateEntry, 
 import { judgeOf } from './lookup';
 import { averageOf, refreshAverages } from './lostCard';
 import { Refusal } from './refusal';
-import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef, Ruling } from './types';
+import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef } from './types';
 import { countOf } from './wording';
 
 export interface KeyedCard extends CardRef {
@@ -101,7 +101,3 @@ export function fillLostCard(contest: Contest, ref: CardRef, context: EditContex
   if (!values) throw new Refusal('Nothing to average', `${describeBox(contest, ref)} has no other card yet.`);
   return placeCard(contest, ref, { ...newCard(ref.judgeId, values, context), averaged: true });
 }
-
-/** Makes a ruling, or undoes it with null. The cards stay as the judges wrote them. */
-export const setRuling = (contest: Contest, ref: EntryRef, ruling: Ruling | null): Contest =>
-  updateEntry(contest, ref, (entry) => ({ ...entry, ruling }));

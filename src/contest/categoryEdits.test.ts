@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, scoredContest, unscoredContest } from '../../testing/contests';
-import { setRuling } from './cardEdits';
+import { setRuling } from './rulings';
 import {
   categoryFormSchema,
   entrantsOf,

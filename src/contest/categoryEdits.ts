@@ -6,6 +6,7 @@ import { findById } from './lookup';
 import { scoringHasStarted } from './progress';
 import { Refusal } from './refusal';
 import { shifted } from './reorder';
+import { NO_TURN_IN, withoutRuling, withRuling } from './rulings';
 import type { Category, Contest } from './types';
 
 export const CATEGORY_LOCK_NOTICE = 'Categories lock when the first card is saved.';
@@ -56,14 +57,14 @@ export const countAllOverall = (contest: Contest): Contest =>
 export const entrantsOf = (contest: Contest, categoryId: string): string[] =>
   contest.teams.map(({ id }) => id).filter((teamId) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
 
-/** Rules every other team No turn-in. Cards, and the penalties of teams that stay in, are left alone. */
+/** Rules every other team No turn-in. Cards and penalties are left alone. */
 export function setEntrants(contest: Contest, categoryId: string, teamIds: readonly string[]): Contest {
   const entrants = new Set(teamIds);
   const changes = contest.teams.flatMap(({ id: teamId }) => {
     const entry = entryOf(contest, { categoryId, teamId });
     const enters = entrants.has(teamId);
     if (enters !== isNoTurnIn(entry)) return [];
-    return [{ categoryId, teamId, entry: { ...entry, ruling: enters ? null : ({ kind: 'noTurnIn' } as const) } }];
+    return [{ categoryId, teamId, entry: enters ? withoutRuling(entry, 'noTurnIn') : withRuling(entry, NO_TURN_IN) }];
   });
   return withEntries(contest, changes);
 }

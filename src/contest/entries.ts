@@ -1,7 +1,7 @@
 import { categoryOf, judgeOf, teamOf } from './lookup';
-import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, RuleSet } from './types';
+import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, Penalty, RuleSet } from './types';
 
-export const BLANK_ENTRY: Entry = { cards: [], ruling: null, checked: [] };
+export const BLANK_ENTRY: Entry = { cards: [], rulings: [], checked: [] };
 
 export interface PlacedEntry extends EntryRef {
   readonly entry: Entry;
@@ -30,7 +30,7 @@ export function withEntries(contest: Contest, changes: readonly PlacedEntry[]): 
   for (const { categoryId, teamId, entry } of changes) {
     const byTeam = copied.get(categoryId) ?? new Map(contest.entries.get(categoryId));
     copied.set(categoryId, byTeam);
-    if (entry.cards.length === 0 && !entry.ruling && entry.checked.length === 0) byTeam.delete(teamId);
+    if (entry.cards.length === 0 && entry.rulings.length === 0 && entry.checked.length === 0) byTeam.delete(teamId);
     else byTeam.set(teamId, entry);
   }
   return { ...contest, entries: new Map([...contest.entries, ...copied]) };
@@ -58,14 +58,16 @@ export const cardFits = (card: Card, rules: RuleSet, inOrder?: number[]): boolea
 export const fittingCards = (entry: Entry, rules: RuleSet): Card[] =>
   entry.cards.filter((card) => cardFits(card, rules));
 
-export const isNoTurnIn = (entry: Entry): boolean => entry.ruling?.kind === 'noTurnIn';
+export const isNoTurnIn = ({ rulings }: Entry): boolean => rulings[0]?.kind === 'noTurnIn';
 
-export const isPenalised = ({ ruling }: Entry, criterionKey: string): boolean =>
-  ruling?.kind === 'penalty' && ruling.criteria.includes(criterionKey);
+export const penaltyOn = ({ rulings }: Entry): Penalty | undefined => rulings.find((each) => each.kind === 'penalty');
+
+export const isPenalised = (entry: Entry, criterionKey: string): boolean =>
+  penaltyOn(entry)?.criteria.includes(criterionKey) ?? false;
 
 /** False where a ruling settles the entry's score whatever the cards say. */
 export const needsCards = (entry: Entry, rules: RuleSet): boolean =>
-  !entry.ruling || !(isNoTurnIn(entry) || rules.criteria.every(({ key }) => isPenalised(entry, key)));
+  entry.rulings.length === 0 || !(isNoTurnIn(entry) || rules.criteria.every(({ key }) => isPenalised(entry, key)));
 
 export const missingCards = (entry: Entry, rules: RuleSet): number =>
   needsCards(entry, rules) ? rules.judgesPerEntry - fittingCards(entry, rules).length : 0;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, cardsOn, context, times, unscoredContest, withCards } from '../../testing/contests';
-import { setRuling } from './cardEdits';
+import { setRuling } from './rulings';
 import { entryOf } from './entries';
 import { fillLostSlip } from './lostSlip';
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, scoredContest, times, unscoredContest } from '../../testing/contests';
-import { deleteCard, setRuling } from './cardEdits';
+import { deleteCard } from './cardEdits';
+import { setRuling } from './rulings';
 import { updateEntry } from './entries';
 import { gapsOf, percentComplete, statusOf } from './progress';
 import { changeRules } from './ruleEdits';

@@ -16,12 +16,12 @@ function refitCards(contest: Contest, cards: readonly Card[], rules: RuleSet): C
 }
 
 /** A penalty on every criterion stays one, and a penalty on a criterion that is gone goes with it. */
-function refitRuling(ruling: Ruling | null, before: RuleSet, after: RuleSet): Ruling | null {
-  if (ruling?.kind !== 'penalty') return ruling;
+function refitRuling(ruling: Ruling, before: RuleSet, after: RuleSet): Ruling | [] {
+  if (ruling.kind !== 'penalty') return ruling;
   const onAll = before.criteria.every(({ key }) => ruling.criteria.includes(key));
   const criteria = after.criteria.map(({ key }) => key).filter((key) => onAll || ruling.criteria.includes(key));
   if (criteria.join() === ruling.criteria.join()) return ruling;
-  return criteria.length > 0 ? { kind: 'penalty', criteria } : null;
+  return criteria.length > 0 ? { kind: 'penalty', criteria } : [];
 }
 
 /** No card is lost: those that no longer fit stop counting, and count again if the rules change back. */
@@ -30,7 +30,7 @@ export function changeRules(contest: Contest, rules: RuleSet): Contest {
   const refit = (entry: Entry): Entry => ({
     ...entry,
     cards: refitCards(contest, entry.cards, rules),
-    ruling: refitRuling(entry.ruling, contest.rules, rules),
+    rulings: entry.rulings.flatMap((ruling) => refitRuling(ruling, contest.rules, rules)),
   });
   const refitted = storedEntries(contest).map((placed) => ({ ...placed, entry: refit(placed.entry) }));
   // An average with no card left to take it from is kept too, in case the rules change back.

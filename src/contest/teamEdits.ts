@@ -2,9 +2,8 @@ import { BLANK_ENTRY, entryOf, withEntries } from './entries';
 import { checkLimit } from './limits';
 import { findById, inTurnInOrder, teamOf } from './lookup';
 import { detailsOf } from './teamDetails';
+import { numberAfter } from './turnInNumbers';
 import type { Contest, ContestTeam, EditContext, TeamDetails } from './types';
-
-const FIRST_NUMBER = 101;
 
 /** A directory record on its way into a contest. */
 export interface Entrant extends TeamDetails {
@@ -13,9 +12,6 @@ export interface Entrant extends TeamDetails {
   /** Taken where it is free. */
   readonly wantedNumber?: number;
 }
-
-/** One past the highest, so that a number that was freed is never given out beside an old box. */
-export const nextTurnInNumber = ({ teams }: Contest): number => (teams.at(-1)?.turnInNumber ?? FIRST_NUMBER - 1) + 1;
 
 export const teamNumbered = ({ teams }: Contest, turnInNumber: number): ContestTeam | undefined =>
   teams.find((team) => team.turnInNumber === turnInNumber);
@@ -28,14 +24,14 @@ export function addTeams(contest: Contest, entrants: readonly Entrant[], { newId
     taken.add(wantedNumber);
     return wantedNumber;
   });
-  let highest = taken.size > 0 ? Math.max(...taken) : FIRST_NUMBER - 1;
+  let highest = taken.size > 0 ? Math.max(...taken) : undefined;
   const added = entrants.map((entrant, index) => ({
     ...detailsOf(entrant),
     // An imported team may hold this id while it links to another record.
     id: findById(contest.teams, entrant.id) ? newId() : entrant.id,
     directoryId: entrant.id,
     revision: entrant.revision,
-    turnInNumber: granted[index] ?? ++highest,
+    turnInNumber: granted[index] ?? (highest = numberAfter(contest, highest)),
   }));
   return { ...contest, teams: inTurnInOrder([...contest.teams, ...added]) };
 }

@@ -77,12 +77,18 @@ export interface Card {
   readonly surplus: boolean;
 }
 
-export type Ruling = { readonly kind: 'noTurnIn' } | { readonly kind: 'penalty'; readonly criteria: readonly string[] };
+export interface Penalty {
+  readonly kind: 'penalty';
+  readonly criteria: readonly string[];
+}
+
+export type Ruling = { readonly kind: 'noTurnIn' } | Penalty;
 
 /** One team's turn-in in one category: a box. */
 export interface Entry {
   readonly cards: readonly Card[];
-  readonly ruling: Ruling | null;
+  /** At most one of a kind. A no turn-in overrides a penalty, and comes first. */
+  readonly rulings: readonly Ruling[];
   /** Keys of the warnings on this entry that a person has marked as checked. */
   readonly checked: readonly string[];
 }
@@ -134,6 +140,10 @@ export interface Contest {
   readonly categories: readonly Category[];
   /** In turn-in number order. */
   readonly teams: readonly ContestTeam[];
+  /** Numbers that no team holds but that paper may carry, and so are never given out by default. */
+  readonly retiredNumbers?: readonly number[];
+  /** The kit was printed or shared, which put the numbers on paper before any card did. */
+  readonly kitPrinted?: boolean;
   readonly judges: readonly Judge[];
   /** By category id, then team id. An entry with nothing on it may be absent. */
   readonly entries: ReadonlyMap<string, ReadonlyMap<string, Entry>>;

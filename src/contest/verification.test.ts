@@ -10,7 +10,8 @@ import {
   unscoredContest,
   valuesOf,
 } from '../../testing/contests';
-import { reviseCard, saveCards, setRuling } from './cardEdits';
+import { reviseCard, saveCards } from './cardEdits';
+import { setRuling } from './rulings';
 import { cardAt } from './entries';
 import type { CardRef, Contest } from './types';
 import { cardsToVerify, verifyCard, type VerifyPlan } from './verification';

@@ -5,7 +5,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { rulesWith, seededRandom, testContext, unscoredContest } from '../../testing/contests';
 import { runs } from '../../testing/soak';
 import { comparable, watched } from '../../testing/storage';
-import { deleteCard, saveCards, setRuling } from '../contest/cardEdits';
+import { deleteCard, saveCards } from '../contest/cardEdits';
+import { liftRuling, setRuling } from '../contest/rulings';
 import { cardAt } from '../contest/entries';
 import { withHistory } from '../contest/history';
 import { changeRules } from '../contest/ruleEdits';
@@ -41,7 +42,9 @@ function randomEdit(contest: Contest, random: () => number, context): Contest {
   const ref = { categoryId, teamId, judgeId };
   const roll = random();
   if (roll < 0.02) return changeRules(contest, { ...contest.rules, dropLowest: !contest.rules.dropLowest });
-  if (roll < 0.1) return setRuling(contest, ref, pick([null, { kind: 'noTurnIn' }]));
+  if (roll < 0.04) return liftRuling(contest, ref, 'noTurnIn');
+  if (roll < 0.1)
+    return setRuling(contest, ref, pick([{ kind: 'penalty', criteria: ['taste'] }, { kind: 'noTurnIn' }]));
   if (cardAt(contest, ref)) return deleteCard(contest, ref);
   const values = Object.fromEntries(RULES.criteria.map(({ key }) => [key, pick(RULES.allowedValues)]));
   return saveCards(contest, [{ ...ref, values }], context);

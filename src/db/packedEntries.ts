@@ -23,8 +23,9 @@ type PackedEntry = [
   category: Word,
   team: Word,
   cards: (PackedCard | number)[],
-  ruling: Ruling | null,
+  firstRuling: Ruling | null,
   checked: readonly string[],
+  ...otherRulings: Ruling[],
 ];
 
 export interface PackedEntries {
@@ -51,8 +52,9 @@ export function packEntries(changes: readonly EntryChange[]): PackedEntries {
     word(categoryId),
     word(teamId),
     after.cards.map((card) => (before.cards.includes(card) ? before.cards.indexOf(card) : packCard(card))),
-    after.ruling,
+    after.rulings[0] ?? null,
     after.checked,
+    ...after.rulings.slice(1),
   ]);
   return { words: [...positions.keys()], entries };
 }
@@ -77,11 +79,11 @@ export function unpackEntries({ words, entries }: PackedEntries, entryBefore: (r
     averaged: Boolean(flags & AVERAGED),
     surplus: Boolean(flags & SURPLUS),
   });
-  return entries.map(([category, team, cards, ruling, checked]) => {
+  return entries.map(([category, team, cards, first, checked, ...others]) => {
     const ref = { categoryId: at(words, category), teamId: at(words, team) };
     const unpacked = cards.map((card) =>
       typeof card === 'number' ? at(entryBefore(ref).cards, card) : unpackCard(card),
     );
-    return { ...ref, entry: { cards: unpacked, ruling, checked } };
+    return { ...ref, entry: { cards: unpacked, rulings: first ? [first, ...others] : [], checked } };
   });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, contestOf, EQUAL_WEIGHTS, times } from '../../testing/contests';
-import { setRuling } from '../contest/cardEdits';
+import { setRuling } from '../contest/rulings';
 import { entryOf } from '../contest/entries';
 import { formatPoints } from '../contest/points';
 import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../contest/presets';
@@ -11,7 +11,7 @@ import { perfectScore, scoreEntry, weigh } from './entryScore';
 function score(cards, rules = {}, ruling = null) {
   const contest = contestOf({ Brisket: [cards] }, rules);
   const box = boxRef(contest, 'Brisket', 101);
-  return scoreEntry(entryOf(setRuling(contest, box, ruling), box), contest.rules);
+  return scoreEntry(entryOf(ruling ? setRuling(contest, box, ruling) : contest, box), contest.rules);
 }
 
 const total = (...args) => formatPoints(score(...args).total);

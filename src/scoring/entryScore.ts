@@ -88,7 +88,7 @@ export function sumEntry(entry: Entry, rules: RuleSet, workings?: Workings): Sco
   for (let at = 0; at < cards.length; at += 1) {
     const card = cards[at] ?? null;
     if (card && !cardFits(card, rules, values)) continue;
-    if (entry.ruling) penalise(values, entry, rules);
+    if (entry.rulings.length > 0) penalise(values, entry, rules);
     for (let index = 0; index < values.length; index += 1)
       allSums[index] = (allSums[index] ?? 0) + (values[index] ?? 0);
     const total = weighWith(weights, values);

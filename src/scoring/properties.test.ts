@@ -25,7 +25,7 @@ const firstDifference = (a, b) => a.findIndex((figure, index) => figure !== b[in
 const isAbove = (a, b) => a[firstDifference(a, b)] > b[firstDifference(a, b)];
 
 /** The rules worked out the slow way, in big integers: an entry's total, then its figure for each tie step. */
-function figuresByHand({ cards, ruling }, rules) {
+function figuresByHand({ cards, rulings: [ruling] }, rules) {
   const keys = rules.criteria.map(({ key }) => key);
   const value = (card, key) => BigInt(ruling?.criteria.includes(key) ? rules.allowedValues[0] : card.values[key]);
   const total = (card) =>
@@ -52,7 +52,7 @@ function placingsByHand(contest, categoryId) {
   const teams = contest.teams.flatMap(({ id: teamId }) => {
     const parts = categories
       .map(({ id }) => entryOf(contest, { categoryId: id, teamId }))
-      .filter(({ ruling }) => ruling?.kind !== 'noTurnIn')
+      .filter(({ rulings: [ruling] }) => ruling?.kind !== 'noTurnIn')
       .map((entry) => figuresByHand(entry, rules));
     const figure = (step) =>
       step === 'random' ? drawFor(contest.drawSeed, categoryId)(teamId) : sum(parts.map((part) => part.figure(step)));

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, context, EQUAL_WEIGHTS, times, valuesOf } from '../../testing/contests';
-import { reviseCard, setRuling } from '../contest/cardEdits';
+import { reviseCard } from '../contest/cardEdits';
+import { setRuling } from '../contest/rulings';
 import { teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
 import { changeRules } from '../contest/ruleEdits';

@@ -1,28 +1,16 @@
 import { checkChange } from '../contest/access';
 import { withHistory } from '../contest/history';
 import { Refusal } from '../contest/refusal';
+import { withFreedNumbersRetired } from '../contest/turnInNumbers';
 import type { Contest, Edit, EditContext } from '../contest/types';
-import { catchUp } from '../directory/link';
 import type { DirectoryTeam } from '../directory/types';
 import { repository } from '../services/deviceRepository';
 import { editContext } from '../services/editContext';
 import { accessTo, earnAllowance } from './access';
+import { caughtUp, withLatestDetails } from './catchUp';
 import { commit, useOpenContest } from './commit';
 import { directoryTeams } from './directory';
-import { refreshOpenContest } from './otherTabs';
 import { notify } from './prompts';
-
-/** Takes in what was edited in the directory while the contest was closed. */
-function caughtUp(before: Contest): Contest {
-  try {
-    const after = catchUp(before, directoryTeams());
-    if (after !== before) commit({ contest: { before, after } });
-    return after;
-  } catch {
-    // Full storage must not lock anyone out of their scores. The next opening tries again.
-    return before;
-  }
-}
 
 export function openContest(id: string): Contest {
   const stored = repository.readContest(id);
@@ -40,7 +28,7 @@ export function currentContest(): Contest {
 
 /** Stores a new contest and opens it. `directory` is stored in the same step. */
 export function createContest(make: (context: EditContext) => Contest, directory?: readonly DirectoryTeam[]): void {
-  const contest = catchUp(make(editContext()), directory ?? directoryTeams());
+  const contest = withLatestDetails(make(editContext()), directory);
   checkChange(null, contest, accessTo(contest.id));
   commit({ contest: { before: null, after: contest }, directory });
   useOpenContest.setState({ contest });
@@ -52,9 +40,8 @@ function store(before: Contest, edited: Contest, directory?: readonly DirectoryT
 
 /** Checks, logs, stores and publishes an edit to the open contest, or throws with nothing changed. */
 export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
-  refreshOpenContest();
   const before = currentContest();
-  const edited = edit(before, editContext());
+  const edited = withFreedNumbersRetired(before, edit(before, editContext()));
   const access = accessTo(before.id);
   checkChange(before, edited, access);
   earnAllowance(edited, access);
@@ -62,11 +49,11 @@ export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): v
 }
 
 /** The same, with an Undo snackbar that lasts until the next change. */
-export function editContestWithUndo(message: string, edit: Edit): void {
-  refreshOpenContest();
+export function editContestWithUndo(message: string, edit: Edit, directory?: readonly DirectoryTeam[]): void {
   const before = currentContest();
-  editContest(edit);
+  const directoryBefore = directory && directoryTeams();
+  editContest(edit, directory);
   const after = currentContest();
   // Undo skips the gate: a lapsed subscription must not keep a removed team's cards away.
-  notify({ message, action: { label: 'Undo', run: () => store(after, before) } });
+  notify({ message, action: { label: 'Undo', run: () => store(after, before, directoryBefore) } });
 }

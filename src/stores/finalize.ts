@@ -1,4 +1,4 @@
-import { finalize, reopen } from '../contest/finalize';
+import { finalize } from '../contest/finalize';
 import { contestProgress } from '../contest/progress';
 import { countOf } from '../contest/wording';
 import { currentContest, editContest } from './contests';
@@ -10,9 +10,4 @@ export async function askToFinalize(): Promise<void> {
     keyed > verified ? `${countOf(keyed - verified, 'card has', 'cards have')} not been verified. ` : '';
   const message = `${unverified}Finalizing locks the scores, teams and rules, and takes “Provisional” off the reports.`;
   if (await confirm({ title: 'Finalize results?', message, confirmLabel: 'Finalize' })) editContest(finalize);
-}
-
-export async function askToReopen(): Promise<void> {
-  const message = 'Scores can change again, and reports say “Provisional”. The reopening is logged in the history.';
-  if (await confirm({ title: 'Reopen this contest?', message, confirmLabel: 'Reopen' })) editContest(reopen);
 }

@@ -1,4 +1,4 @@
-import { setRuling } from '../contest/cardEdits';
+import { setRuling } from '../contest/rulings';
 import { describeBox, entryOf } from '../contest/entries';
 import { describeRuling } from '../contest/historyWording';
 import type { EntryRef, Ruling } from '../contest/types';

@@ -12,7 +12,7 @@ import {
   valuesOf,
   withCards,
 } from '../../../testing/contests';
-import { setRuling } from '../cardEdits';
+import { setRuling } from '../rulings';
 import type { Contest } from '../types';
 import { checkCards } from './checkCards';
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, rulesWith, scoredContest, times, valuesOf } from '../../../testing/contests';
-import { deleteCard, reviseCard, setRuling } from '../cardEdits';
+import { deleteCard, reviseCard } from '../cardEdits';
+import { setRuling } from '../rulings';
 import { describeBox } from '../entries';
 import { PRESETS } from '../presets';
 import { changeRules } from '../ruleEdits';

@@ -41,7 +41,7 @@ function skippedSeats(contest: Contest, ref: EntryRef, { cards }: Entry): Findin
   return [finding('skippedSeat', { ...ref, judgeId: skipped[0]?.id }, message, seats)];
 }
 
-const isBlank = ({ cards, ruling }: Entry) => cards.length === 0 && !ruling;
+const isBlank = ({ cards, rulings }: Entry) => cards.length + rulings.length === 0;
 
 /** The categories that scoring has moved on from with just a few boxes blank. */
 const categoriesLeftBehind = remember((contest: Contest) => {

@@ -1,28 +1,30 @@
-import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
+import { describeBox, describeCard, fittingCards, penaltyOn, storedEntries } from '../entries';
 import { inTurnInOrder } from '../lookup';
 import { isComplete } from '../progress';
 import { unreadableFile } from '../refusal';
+import { withRuling } from '../rulings';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
 import { countOf } from '../wording';
 import type { ContestFile } from './schema';
 
 interface GrowingEntry {
   cards: Card[];
-  ruling: Ruling | null;
+  rulings: readonly Ruling[];
   checked: string[];
 }
 
-/** Rulings on one entry add up in any order: a no turn-in wins, and penalties join. */
-function joinRulings(earlier: Ruling | null, later: Ruling): Ruling {
-  if (earlier?.kind === 'noTurnIn' || later.kind === 'noTurnIn') return { kind: 'noTurnIn' };
-  return { kind: 'penalty', criteria: [...new Set([...(earlier?.criteria ?? []), ...later.criteria])] };
+/** Rulings on one entry add up in any order, so two penalties join. */
+function joinedRulings(entry: GrowingEntry, added: Ruling): readonly Ruling[] {
+  if (added.kind !== 'penalty') return withRuling(entry, { kind: added.kind }).rulings;
+  const criteria = [...new Set([...(penaltyOn(entry)?.criteria ?? []), ...added.criteria])];
+  return withRuling(entry, { kind: 'penalty', criteria }).rulings;
 }
 
 function entriesOf(file: ContestFile): Contest['entries'] {
   const entries = new Map<string, Map<string, GrowingEntry>>();
   const entryAt = ({ categoryId, teamId }: EntryRef) => {
     const byTeam = entries.get(categoryId) ?? new Map<string, GrowingEntry>();
-    const entry = byTeam.get(teamId) ?? { cards: [], ruling: null, checked: [] };
+    const entry = byTeam.get(teamId) ?? { cards: [], rulings: [], checked: [] };
     entries.set(categoryId, byTeam.set(teamId, entry));
     return entry;
   };
@@ -39,7 +41,7 @@ function entriesOf(file: ContestFile): Contest['entries'] {
       surplus,
     });
   }
-  for (const ruling of file.rulings) entryAt(ruling).ruling = joinRulings(entryAt(ruling).ruling, ruling);
+  for (const ruling of file.rulings) entryAt(ruling).rulings = joinedRulings(entryAt(ruling), ruling);
   for (const checked of file.checkedWarnings) entryAt(checked).checked = checked.keys;
   return entries;
 }

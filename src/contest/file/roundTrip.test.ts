@@ -7,7 +7,7 @@ import { rulesWith, seededRandom, testContext } from '../../../testing/contests'
 import { criteriaNamed } from '../../../testing/reports';
 import { runs } from '../../../testing/soak';
 import { standingsOf } from '../../scoring/standings';
-import { setRuling } from '../cardEdits';
+import { setRuling } from '../rulings';
 import { generateContest } from '../generate';
 import { changeRules } from '../ruleEdits';
 import { readContestFile } from './read';
@@ -27,17 +27,18 @@ const anyRules = fc.array(fc.integer({ min: 1, max: 5_000_000 }), { minLength: 1
     .map((rules) => rulesWith({ ...rules, criteria, scaleMin: 0, scaleMax: 100 }));
 });
 
-const anyRuling = fc.constantFrom(null, { kind: 'noTurnIn' }, { kind: 'penalty', criteria: ['c0'] });
+const anyRulings = fc.shuffledSubarray([{ kind: 'noTurnIn' }, { kind: 'penalty', criteria: ['c0'] }]);
 
 test('export then import gives identical standings, draws included', () => {
   let draws = 0;
   const teamCounts = fc.integer({ min: 1, max: 8 });
   fc.assert(
-    fc.property(anyRules, teamCounts, fc.nat(), anyRuling, fc.nat(1), (rules, teams, seed, ruling, fewerJudges) => {
+    fc.property(anyRules, teamCounts, fc.nat(), anyRulings, fc.nat(1), (rules, teams, seed, rulings, fewerJudges) => {
       // In a third of the contests every card is the same, so that the draw decides.
       const random = seed % 3 === 0 ? () => 0 : seededRandom(seed);
       const scored = generateContest({ name: 'Spring Smoke', date: '2027-05-15', teams, rules, random }, testContext());
-      const ruled = setRuling(scored, { categoryId: scored.categories[0].id, teamId: scored.teams[0].id }, ruling);
+      const box = { categoryId: scored.categories[0].id, teamId: scored.teams[0].id };
+      const ruled = rulings.reduce((each, ruling) => setRuling(each, box, ruling), scored);
       const contest = changeRules(ruled, { ...rules, judgesPerEntry: rules.judgesPerEntry - fewerJudges });
       const standings = standingsOf(contest);
       assert.deepEqual(standingsOf(readContestFile(Buffer.from(writeContestFile(contest)))), standings);

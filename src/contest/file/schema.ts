@@ -21,6 +21,8 @@ export const contestFileSchema = z.object({
     updatedAt: instantField,
     drawSeed: z.string(),
     ruleSetSnapshot: ruleSetSchema,
+    retiredNumbers: z.array(z.int().nonnegative()).optional(),
+    kitPrinted: z.boolean().optional(),
   }),
   categories: z.array(
     z.object({ id: idField, contestId: idField, name: filledText, order: z.int(), countsForOverall: z.boolean() }),

@@ -8,7 +8,7 @@ import { SCHEMA_VERSION } from './schema';
 export const contestFileName = (contest: Contest): string => fileName(contest.name, '.bbq.json');
 
 export function writeContestFile(contest: Contest): string {
-  const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules } = contest;
+  const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules, retiredNumbers, kitPrinted } = contest;
   const entries = storedEntries(contest);
   return JSON.stringify({
     schemaVersion: SCHEMA_VERSION,
@@ -21,6 +21,8 @@ export function writeContestFile(contest: Contest): string {
       updatedAt,
       drawSeed,
       ruleSetSnapshot: rules,
+      retiredNumbers,
+      kitPrinted,
     },
     categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
     teams: contest.teams.map((team) => ({ id: team.id, ...detailsOf(team) })),
@@ -42,7 +44,7 @@ export function writeContestFile(contest: Contest): string {
         surplus: card.surplus || undefined,
       })),
     ),
-    rulings: entries.flatMap(({ entry, ...ref }) => (entry.ruling ? [{ ...ref, ...entry.ruling }] : [])),
+    rulings: entries.flatMap(({ entry, ...ref }) => entry.rulings.map((ruling) => ({ ...ref, ...ruling }))),
     checkedWarnings: entries.flatMap(({ entry, ...ref }) =>
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
     ),

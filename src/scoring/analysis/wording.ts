@@ -1,3 +1,4 @@
+import { penaltyOn } from '../../contest/entries';
 import { formatPoints } from '../../contest/points';
 import { lowestValue } from '../../contest/rules';
 import type { Entry, RuleSet } from '../../contest/types';
@@ -26,8 +27,9 @@ export function describeTable({ number, place, size, lean }: TablePosition): str
 }
 
 /** "Penalty: every card counts as 1 on taste". */
-export function describePenalty({ ruling }: Entry, rules: RuleSet): string | null {
-  if (ruling?.kind !== 'penalty') return null;
+export function describePenalty(entry: Entry, rules: RuleSet): string | null {
+  const ruling = penaltyOn(entry);
+  if (!ruling) return null;
   const labels = rules.criteria.filter(({ key }) => ruling.criteria.includes(key)).map(({ label }) => label);
   const which = labels.length === rules.criteria.length ? 'every criterion' : listOf(labels).toLowerCase();
   return `Penalty: every card counts as ${lowestValue(rules)} on ${which}`;

@@ -6,7 +6,7 @@ import { List } from '../../components/List';
 import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { entryOf } from '../../contest/entries';
+import { entryOf, penaltyOn } from '../../contest/entries';
 import type { Contest } from '../../contest/types';
 
 interface EntrantListProps extends PropsWithChildren {
@@ -22,8 +22,8 @@ export function EntrantList({ contest, categoryId, entrants, onChange, children 
   const ticked = new Set(entrants);
   // A stray tap here must not take a scored or penalised box out of the results.
   const isSettled = (teamId: string) => {
-    const { cards, ruling } = entryOf(contest, { categoryId, teamId });
-    return cards.length > 0 || ruling?.kind === 'penalty';
+    const entry = entryOf(contest, { categoryId, teamId });
+    return entry.cards.length > 0 || penaltyOn(entry) !== undefined;
   };
   const tick = (enters: (teamId: string) => boolean) =>
     onChange(teams.map(({ id }) => id).filter((id) => (isSettled(id) ? ticked.has(id) : enters(id))));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { entryOf, isNoTurnIn } from '../../contest/entries';
+import { entryOf, isNoTurnIn, penaltyOn } from '../../contest/entries';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { makeRuling, ruleNoTurnIn } from '../../stores/rulings';
@@ -38,7 +38,7 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
       {penalising && (
         <PenaltySheet
           rules={contest.rules}
-          ruling={entry.ruling}
+          penalty={penaltyOn(entry)}
           onApply={(ruling) => attempt(() => makeRuling(box, ruling))}
           onClose={() => setPenalising(false)}
         />

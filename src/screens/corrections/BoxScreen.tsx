@@ -43,7 +43,9 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
         )
       }
     >
-      {entry.ruling && <RulingBanner box={box} ruling={entry.ruling} rules={contest.rules} />}
+      {entry.rulings.map((ruling) => (
+        <RulingBanner key={ruling.kind} box={box} ruling={ruling} rules={contest.rules} />
+      ))}
       <BoxCards contest={contest} box={box} warnings={warnings} />
       {warnings.map((warning) => (
         <WarningRow key={warning.key} warning={warning} title={warning.message} />

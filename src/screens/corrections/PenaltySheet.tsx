@@ -5,18 +5,18 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import type { RuleSet, Ruling } from '../../contest/types';
+import type { Penalty, RuleSet } from '../../contest/types';
 import { penaltyEffect } from './RulingBanner';
 
 interface PenaltySheetProps {
   readonly rules: RuleSet;
-  readonly ruling: Ruling | null;
-  readonly onApply: (ruling: Ruling) => void;
+  readonly penalty: Penalty | undefined;
+  readonly onApply: (penalty: Penalty) => void;
   readonly onClose: () => void;
 }
 
-export function PenaltySheet({ rules, ruling, onApply, onClose }: PenaltySheetProps) {
-  const [chosen, setChosen] = useState(ruling?.kind === 'penalty' ? ruling.criteria : []);
+export function PenaltySheet({ rules, penalty, onApply, onClose }: PenaltySheetProps) {
+  const [chosen, setChosen] = useState(penalty?.criteria ?? []);
   const keys = rules.criteria.map(({ key }) => key);
   const apply = () => {
     onClose();

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { setRuling } from '../../contest/cardEdits';
+import { liftRuling } from '../../contest/rulings';
 import { describeRuling } from '../../contest/historyWording';
 import { lowestValue } from '../../contest/rules';
 import type { EntryRef, RuleSet, Ruling } from '../../contest/types';
@@ -29,7 +29,7 @@ export function RulingBanner({ box, ruling, rules }: RulingBannerProps) {
       <Button
         tone="tonal"
         label="Undo ruling"
-        onPress={() => correct('Ruling undone', (contest) => setRuling(contest, box, null))}
+        onPress={() => correct('Ruling undone', (contest) => liftRuling(contest, box, ruling.kind))}
       />
     </Card>
   );

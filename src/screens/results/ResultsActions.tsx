@@ -8,7 +8,8 @@ import { isComplete } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { winnersReport } from '../../reports/winners/winnersReport';
-import { askToFinalize, askToReopen } from '../../stores/finalize';
+import { askToFinalize } from '../../stores/finalize';
+import { askToReopen } from '../../stores/reopen';
 import { printReport, reportSetting, shareReport, winnersCut } from '../../stores/reports';
 import { ExportSheet } from './ExportSheet';
 

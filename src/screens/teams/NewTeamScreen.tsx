@@ -4,7 +4,7 @@ import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { BLANK_TEAM } from '../../contest/teamDetails';
-import { nextTurnInNumber } from '../../contest/teamEdits';
+import { nextTurnInNumber } from '../../contest/turnInNumbers';
 import { searchTeams } from '../../directory/search';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useContest } from '../../hooks/useContest';

@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { refit } from '../../contest/entry/keying';
 import { unfinishedCategory } from '../../contest/entry/saving';
-import { type Order, orderSchema, type Sheet, sheetSchema, type Tray, unsavedCards } from '../../contest/entry/sheet';
+import {
+  type Order,
+  orderSchema,
+  type Sheet,
+  type SheetCard,
+  sheetSchema,
+  type Tray,
+  unsavedCards,
+} from '../../contest/entry/sheet';
 import { findById } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { repository } from '../../services/deviceRepository';
@@ -60,3 +68,6 @@ export function nextUp(contest: Contest): NextUp {
   const draft = readDraft(contest);
   return { categoryId: draft?.categoryId ?? unfinishedCategory(contest), draft };
 }
+
+/** The cards that were keyed but not saved. They are in no total, report or file. */
+export const unsavedIn = (contest: Contest): SheetCard[] => unsavedCards(readDraft(contest));

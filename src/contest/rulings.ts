@@ -1,0 +1,22 @@
+import { updateEntry } from './entries';
+import type { Contest, Entry, EntryRef, Ruling } from './types';
+
+export const NO_TURN_IN: Ruling = { kind: 'noTurnIn' };
+
+export const withoutRuling = (entry: Entry, kind: Ruling['kind']): Entry => ({
+  ...entry,
+  rulings: entry.rulings.filter((ruling) => ruling.kind !== kind),
+});
+
+/** In place of any of its kind, and beside one of the other kind. */
+export function withRuling(entry: Entry, ruling: Ruling): Entry {
+  const others = withoutRuling(entry, ruling.kind).rulings;
+  return { ...entry, rulings: ruling.kind === 'penalty' ? [...others, ruling] : [ruling, ...others] };
+}
+
+/** The cards stay as the judges wrote them. */
+export const setRuling = (contest: Contest, ref: EntryRef, ruling: Ruling): Contest =>
+  updateEntry(contest, ref, (entry) => withRuling(entry, ruling));
+
+export const liftRuling = (contest: Contest, ref: EntryRef, kind: Ruling['kind']): Contest =>
+  updateEntry(contest, ref, (entry) => withoutRuling(entry, kind));

@@ -1,0 +1,21 @@
+import type { Contest } from '../contest/types';
+import { catchUp } from '../directory/link';
+import type { Directory } from '../directory/types';
+import { commit } from './commit';
+import { directoryTeams } from './directory';
+
+/** A contest that is about to be created, with its teams' latest details. */
+export const withLatestDetails = (contest: Contest, directory: Directory = directoryTeams()): Contest =>
+  catchUp(contest, directory);
+
+/** Takes in what was edited in the directory while the contest was closed. */
+export function caughtUp(before: Contest): Contest {
+  try {
+    const after = catchUp(before, directoryTeams());
+    if (after !== before) commit({ contest: { before, after } });
+    return after;
+  } catch {
+    // Full storage must not lock anyone out of their scores. The next opening tries again.
+    return before;
+  }
+}
