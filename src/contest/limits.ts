@@ -1,5 +1,7 @@
+import { contestProgress } from './progress';
 import { Refusal } from './refusal';
-import { formatCount } from './wording';
+import type { Contest } from './types';
+import { countOf, formatCount } from './wording';
 
 export const LIMITS = {
   teams: 1000,
@@ -31,4 +33,20 @@ export const limitMessage = (what: Counted): string =>
 
 export function checkLimit(what: Counted, count: number): void {
   if (count > LIMITS[what]) throw new Refusal(`Too many ${what}`, limitMessage(what));
+}
+
+/**
+ * Refuses a setup that could never be scored to the end. Given the contest as it was `before` a change, it lets one
+ * that is already past the limit be changed in any way that needs no more cards.
+ */
+export function checkCardsNeeded(contest: Contest, before?: Contest | null): void {
+  const needed = contestProgress(contest).expected;
+  if (needed <= LIMITS.cards || (before && needed <= contestProgress(before).expected)) return;
+  const teams = countOf(contest.teams.length, 'team');
+  const categories = countOf(contest.categories.length, 'category', 'categories');
+  const judges = countOf(contest.rules.judgesPerEntry, 'judge');
+  throw new Refusal(
+    'Too many cards',
+    `${teams} in ${categories}, with ${judges} per entry, would need ${countOf(needed, 'card')}. ${limitMessage('cards')}`,
+  );
 }
