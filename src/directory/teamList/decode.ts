@@ -1,25 +1,22 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
+import { foreignKindOf, isPlainText } from '../../contest/file/foreign';
 import { unreadableFile } from '../../contest/refusal';
 
 const ADVICE = 'Save it as CSV, or copy its rows and paste them here.';
-
-// A zip holds Excel's, Numbers' and LibreOffice's workbooks; the other is Excel's older form.
-const WORKBOOK_MARKS = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
 
 // What spreadsheets save in. Given every encoding to choose from, chardet reads a short list's ñ as a Polish ń.
 const SAVED_AS = /^(UTF-8|UTF-16.E|ASCII|windows-1252|ISO-8859-1)$/;
 
 /** The text of a team list file. */
 export function textOfList(bytes: Uint8Array): string {
-  if (WORKBOOK_MARKS.some((mark) => mark.every((byte, index) => bytes[index] === byte))) {
-    throw unreadableFile(`It is a workbook, such as an Excel file. ${ADVICE}`);
-  }
+  const kind = foreignKindOf(bytes);
+  if (kind) throw unreadableFile(`It is ${kind}, not a CSV or text file. ${ADVICE}`);
   const text = legacyHookDecode(bytes, analyse(bytes).find(({ name }) => SAVED_AS.test(name))?.name);
-  if (/^%PDF|^\{\\rtf|[\u0000-\u0008]/.test(text)) throw unreadableFile(`It is not a CSV or text file. ${ADVICE}`);
+  if (!isPlainText(text)) throw unreadableFile(`It is not a CSV or text file. ${ADVICE}`);
+  if (/^\s*\{\s*"\w+"\s*:/.test(text)) {
+    throw unreadableFile('It looks like a contest file or a backup, not a team list. Use Import on the contest list.');
+  }
   return text;
 }

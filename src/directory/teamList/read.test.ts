@@ -166,3 +166,9 @@ test('any export imports back unchanged', () => {
   });
   fc.assert(roundTrip, { seed: 1, numRuns: 300 });
 });
+
+test('a list takes 20,000 teams and refuses one more, with or without headings', () => {
+  const names = (count: number) => Array.from({ length: count }, (_, at) => `Smokers ${at}`).join('\n');
+  assert.equal(listOf(`Team\n${names(20_000)}\nSmokers 0`).teams.length, 20_000);
+  for (const headings of ['', 'Team\n']) assert.throws(() => listOf(headings + names(20_001)), /at most 20,000 teams/);
+});

@@ -20,6 +20,9 @@ const SEPARATOR_LINE = /^"?sep=([\t,;|:^~])"?[\t,;]*\n/i;
 const SAMPLE = { characters: 50_000, rows: 30 };
 const MOST_COLUMNS = 200;
 
+export const tooManyTeams = () =>
+  new Refusal('Too many teams', `A list can have at most ${formatCount(LIMITS.directoryTeams)} teams.`);
+
 function findHeadings(rows: readonly ListRow[]) {
   const candidates = rows.slice(0, SAMPLE.rows).map(({ cells }, at) => {
     const mapping = mappingOf(cells.slice(0, MOST_COLUMNS));
@@ -54,9 +57,7 @@ function readRows(typed: string): readonly ListRow[] {
   const { rows, brokenRow } = splitRows(text, named ?? findSeparator(text), mostRows + 1);
   if (brokenRow) throw unclosedQuote(brokenRow);
   if (rows.length === 0) throw new Refusal('This list is empty', 'Give it one team on each row.');
-  if (rows.length > mostRows) {
-    throw new Refusal('Too many teams', `A list can have at most ${formatCount(LIMITS.directoryTeams)} teams.`);
-  }
+  if (rows.length > mostRows) throw tooManyTeams();
   return rows;
 }
 

@@ -7,7 +7,7 @@ import { matchKey } from '../fold';
 import { couldShareCaptain, createMatcher, fillBlanks } from '../matching';
 import type { Column, Mapping } from './columns';
 import { excerpt, type ListRow } from './rows';
-import { headingsOf, type ListTable } from './table';
+import { headingsOf, type ListTable, tooManyTeams } from './table';
 
 export interface ListedTeam extends TeamDetails {
   readonly row: number;
@@ -74,6 +74,7 @@ function createTeamSet() {
     add(team: ListedTeam): number | undefined {
       const first = matcher.find(team, (earlier) => couldShareCaptain(current(earlier), team));
       filled.set(first ?? team, first ? fillBlanks(current(first), team) : team);
+      if (filled.size > LIMITS.directoryTeams) throw tooManyTeams();
       if (!first) matcher.add(team);
       return first?.row;
     },
