@@ -32,6 +32,7 @@ const REFUSALS: [RegExp, (file) => unknown][] = [
   [/another contest/, (file) => (file.judges[0].contestId = 'x')],
   [/Two teams have the same id/, (file) => file.teams.push(file.teams[0])],
   [/Two score cards have the same id/, (file) => (file.scoreCards[1].id = file.scoreCards[0].id)],
+  [/^Table 1, seat 1 has two judges\.$/, (file) => (file.judges[1].seat = 1)],
   [/turn-in number 101/, (file) => (file.contestTeams[1].turnInNumber = 101)],
   [
     /Chicken, box 101, table 1, seat 1 has two cards/,

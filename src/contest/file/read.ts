@@ -1,12 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { z } from 'zod';
 
-import { checkFileSize } from '../fileSize';
-import { CONTEST_FILE_LIMIT, limitMessage, LIMITS } from '../limits';
-import { messageOf, unreadableFile } from '../refusal';
+import { limitMessage, LIMITS } from '../limits';
 import type { Contest } from '../types';
+import { validate } from './firstFault';
 import { contestFromFile } from './fromFile';
-import { describeIssue, plainWords } from './issues';
+import { readJson } from './json';
 import { checkReferences } from './references';
 import { contestFileSchema, SCHEMA_VERSION } from './schema';
 
@@ -37,27 +35,12 @@ const envelopeSchema = z.object(
   NOT_A_CONTEST,
 );
 
-function parseJson(text: string): unknown {
-  if (text.trim() === '') throw unreadableFile('It is empty.');
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw unreadableFile(`It is damaged, or not a contest file: its JSON is not valid (${messageOf(error)}).`);
-  }
-}
-
-function validate<Output>(schema: z.ZodType<Output>, json: unknown, describe: typeof describeIssue): Output {
-  const result = schema.safeParse(json, { error: plainWords });
-  if (result.success) return result.data;
-  throw unreadableFile(result.error.issues.slice(0, 1).map(describe).join());
-}
-
-/** Throws a refusal that names the cause. */
-export function readContestFile(bytes: Uint8Array): Contest {
-  checkFileSize(bytes.length, CONTEST_FILE_LIMIT);
-  const json = parseJson(legacyHookDecode(bytes, 'utf-8'));
+/** The contest in a contest file's parsed JSON. Throws a refusal that names the cause. */
+export function contestFromJson(json: unknown): Contest {
   validate(envelopeSchema, json, ({ message }) => message);
-  const file = validate(contestFileSchema, json, describeIssue);
+  const file = validate(contestFileSchema, json);
   checkReferences(file);
   return contestFromFile(file);
 }
+
+export const readContestFile = (bytes: Uint8Array): Contest => contestFromJson(readJson(bytes));

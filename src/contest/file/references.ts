@@ -1,4 +1,5 @@
 import { unreadableFile } from '../refusal';
+import { describeSeat } from '../seating';
 import type { ContestFile } from './schema';
 
 function distinct<Value>(values: readonly Value[], repeated: (value: Value) => string): Set<Value> {
@@ -20,7 +21,7 @@ function checkKnown(known: ReadonlySet<string>, id: string, holder: string, kind
   if (!known.has(id)) throw unreadableFile(`${holder} refers to a ${kind} that is not in the contest (${id}).`);
 }
 
-/** Refuses a file with a repeated or dangling id, or a repeated turn-in number. */
+/** Refuses a file with a repeated or dangling id, a repeated turn-in number, or two judges in one seat. */
 export function checkReferences(file: ContestFile): void {
   const categories = idsOf(file.categories, 'categories');
   const judges = idsOf(file.judges, 'judges');
@@ -35,6 +36,7 @@ export function checkReferences(file: ContestFile): void {
     file.contestTeams.map(({ turnInNumber }) => turnInNumber),
     (number) => `Two teams have the turn-in number ${number}.`,
   );
+  distinct(file.judges.map(describeSeat), (seat) => `${seat} has two judges.`);
 
   for (const records of [file.categories, file.contestTeams, file.judges, file.scoreCards]) {
     const stray = records.find(({ contestId }) => contestId !== file.contest.id);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { dateField, idField, instantField, nameField } from '../fields';
 import { historyEventSchema, noTurnInSchema, penaltySchema, valuesSchema } from '../historySchema';
 import { ruleSetSchema } from '../rules';
+import { oneRecord, records } from './firstFault';
 
 export const SCHEMA_VERSION = 1;
 
@@ -12,22 +13,24 @@ const entryRef = { categoryId: idField, teamId: idField };
 
 export const contestFileSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  contest: z.object({
-    id: idField,
-    name: nameField,
-    date: dateField,
-    status: z.enum(['setup', 'scoring', 'verified', 'final']),
-    createdAt: instantField,
-    updatedAt: instantField,
-    drawSeed: z.string(),
-    ruleSetSnapshot: ruleSetSchema,
-    retiredNumbers: z.array(z.int().nonnegative()).optional(),
-    kitPrinted: z.boolean().optional(),
-  }),
-  categories: z.array(
+  contest: oneRecord(
+    z.object({
+      id: idField,
+      name: nameField,
+      date: dateField,
+      status: z.enum(['setup', 'scoring', 'verified', 'final']),
+      createdAt: instantField,
+      updatedAt: instantField,
+      drawSeed: z.string(),
+      ruleSetSnapshot: ruleSetSchema,
+      retiredNumbers: z.array(z.int().nonnegative()).optional(),
+      kitPrinted: z.boolean().optional(),
+    }),
+  ),
+  categories: records(
     z.object({ id: idField, contestId: idField, name: filledText, order: z.int(), countsForOverall: z.boolean() }),
   ),
-  teams: z.array(
+  teams: records(
     z.object({
       id: idField,
       name: filledText,
@@ -38,11 +41,11 @@ export const contestFileSchema = z.object({
       notes: text,
     }),
   ),
-  contestTeams: z.array(z.object({ contestId: idField, teamId: idField, turnInNumber: z.int().nonnegative() })),
-  judges: z.array(
+  contestTeams: records(z.object({ contestId: idField, teamId: idField, turnInNumber: z.int().nonnegative() })),
+  judges: records(
     z.object({ id: idField, contestId: idField, name: text, table: z.int().nonnegative(), seat: z.int().positive() }),
   ),
-  scoreCards: z.array(
+  scoreCards: records(
     z.object({
       id: idField,
       contestId: idField,
@@ -56,11 +59,11 @@ export const contestFileSchema = z.object({
       surplus: z.boolean().optional(),
     }),
   ),
-  rulings: z
-    .array(z.discriminatedUnion('kind', [noTurnInSchema.extend(entryRef), penaltySchema.extend(entryRef)]))
-    .default([]),
-  checkedWarnings: z.array(z.object({ ...entryRef, keys: z.array(z.string()) })).default([]),
-  history: z.array(historyEventSchema).default([]),
+  rulings: records(
+    z.discriminatedUnion('kind', [noTurnInSchema.extend(entryRef), penaltySchema.extend(entryRef)]),
+  ).default([]),
+  checkedWarnings: records(z.object({ ...entryRef, keys: z.array(z.string()) })).default([]),
+  history: records(historyEventSchema).default([]),
 });
 
 export type ContestFile = z.output<typeof contestFileSchema>;

@@ -7,10 +7,11 @@ import { SCHEMA_VERSION } from './schema';
 
 export const contestFileName = (contest: Contest): string => fileName(contest.name, '.bbq.json');
 
-export function writeContestFile(contest: Contest): string {
+/** The contest file, ready for `JSON.stringify`. */
+export function contestAsJson(contest: Contest) {
   const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules, retiredNumbers, kitPrinted } = contest;
   const entries = storedEntries(contest);
-  return JSON.stringify({
+  return {
     schemaVersion: SCHEMA_VERSION,
     contest: {
       id: contestId,
@@ -49,5 +50,7 @@ export function writeContestFile(contest: Contest): string {
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
     ),
     history: contest.history,
-  });
+  };
 }
+
+export const writeContestFile = (contest: Contest): string => JSON.stringify(contestAsJson(contest));

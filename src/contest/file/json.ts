@@ -1,0 +1,28 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
+import { checkFileSize } from '../fileSize';
+import { CONTEST_FILE_LIMIT, type FileLimit } from '../limits';
+import { unreadableFile } from '../refusal';
+import { foreignKindOf, isPlainText } from './foreign';
+
+const WHICH_FILE = 'Choose the file that Share contest made. Its name ends in .bbq.json.';
+
+function whyNotJson(text: string): string {
+  if (text.trim() === '') return 'It is empty.';
+  if (/^\s*\{/.test(text)) return 'It is damaged or cut short. Ask for it to be shared again.';
+  if (!isPlainText(text) || /^\s*</.test(text)) return `It is not a contest file. ${WHICH_FILE}`;
+  return 'It is plain text or a team list, not a contest file. For a team list, use Import a list in the Team directory.';
+}
+
+/** A file's JSON. What is not JSON is refused in words that say what it is instead. */
+export function readJson(bytes: Uint8Array, limit: FileLimit = CONTEST_FILE_LIMIT): unknown {
+  checkFileSize(bytes.length, limit);
+  const kind = foreignKindOf(bytes);
+  if (kind) throw unreadableFile(`It is ${kind}, not a contest file. ${WHICH_FILE}`);
+  const text = legacyHookDecode(bytes, 'utf-8');
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw unreadableFile(whyNotJson(text));
+  }
+}
