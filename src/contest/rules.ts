@@ -100,3 +100,14 @@ export function scoresAlike(a: RuleSet, b: RuleSet): boolean {
     ]);
   return a === b || essence(a) === essence(b);
 }
+
+/** Whether two rule sets are the same in everything but `showTieMethod`, the one rule that never locks. */
+export function sameRules(a: RuleSet, b: RuleSet): boolean {
+  const wording = (rules: RuleSet) =>
+    JSON.stringify([
+      [rules.id, rules.name, rules.preset, rules.scaleMin, rules.scaleMax],
+      rules.criteria.map(({ label }) => label),
+      rules.defaultCategories.map(({ name, countsForOverall }) => [name, countsForOverall]),
+    ]);
+  return a === b || (scoresAlike(a, b) && wording(a) === wording(b));
+}

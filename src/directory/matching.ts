@@ -1,7 +1,7 @@
 import { detailsOf } from '../contest/teamDetails';
 import type { TeamDetails } from '../contest/types';
-import { matchKey } from './fold';
-import { addToGroup } from './groups';
+import { matchKey } from '../contest/fold';
+import { addToGroup } from '../contest/groups';
 
 /** Two blank phones say nothing, so the captains must then not differ. */
 export const couldShareCaptain = (a: TeamDetails, b: TeamDetails): boolean =>

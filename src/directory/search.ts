@@ -1,7 +1,6 @@
 import { remember } from '../contest/remember';
 import type { ContestTeam, TeamDetails } from '../contest/types';
-import { fold, matchKey } from './fold';
-import { addToGroup } from './groups';
+import { fold } from '../contest/fold';
 
 // Without punctuation, "joes" finds "Joe’s" and "(816) 555-0100" finds its E.164 form.
 const searchable = (text: string) => fold(text).replace(/['"().,+-]/g, '');
@@ -44,14 +43,4 @@ export function inNameOrder<Team extends TeamDetails>(teams: readonly Team[]): T
     .map(({ team }) => team);
 }
 
-const groupByName = remember((teams: readonly TeamDetails[]) => {
-  const groups = new Map<string, TeamDetails[]>();
-  for (const team of teams) addToGroup(groups, matchKey(team.name), team);
-  return groups;
-});
-
-/** Whether any of the teams but `self` goes by this name. */
-export const hasNamesake = (teams: readonly TeamDetails[], name: string, self?: TeamDetails): boolean =>
-  groupByName(teams)
-    .get(matchKey(name))
-    ?.some((team) => team !== self) ?? false;
+export { hasNamesake } from '../contest/namesakes';

@@ -1,4 +1,4 @@
-import { addToGroup } from './groups';
+import { addToGroup } from '../contest/groups';
 import { recordFor } from './records';
 import type { Directory, DirectoryTeam } from './types';
 
