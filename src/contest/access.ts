@@ -1,8 +1,7 @@
-import { setupChanged } from './changes';
+import { changedBeyond, rulesChanged, setupChanged } from './changes';
 import { checkLimit, LIMITS } from './limits';
 import { contestProgress } from './progress';
 import { Refusal, SubscriptionNeeded } from './refusal';
-import { scoresAlike } from './rules';
 import type { Contest } from './types';
 
 export interface Access {
@@ -14,12 +13,12 @@ export interface Access {
 export const canScore = (contest: Contest, { subscribed, allowedTeams }: Access): boolean =>
   subscribed || contest.teams.length <= Math.max(allowedTeams, LIMITS.freeTeams);
 
+export const finalLock = () => new Refusal('This contest is final', 'Reopen it from Results to change it.');
+
+/** Everything is locked, whatever is added to a contest later. The one exception is `showTieMethod`. */
 function checkFinalLock(before: Contest, after: Contest): void {
   if (!before.finalized || !after.finalized) return;
-  const parts = ['name', 'date', 'categories', 'teams', 'judges', 'entries'] as const;
-  if (parts.some((part) => before[part] !== after[part]) || !scoresAlike(before.rules, after.rules)) {
-    throw new Refusal('This contest is final', 'Reopen it from Results to change it.');
-  }
+  if (changedBeyond('rules', before, after) || rulesChanged(before, after)) throw finalLock();
 }
 
 /** The one gate that every change passes, however it was made. `before` is null for a new contest. */

@@ -24,9 +24,24 @@ export function changedEntries(before: Contest, after: Contest): EntryChange[] {
   return changes;
 }
 
-/** Whether anything differs beyond the entries, the history and the time of the last change. */
-export function setupChanged(before: Contest, after: Contest): boolean {
-  const scoringParts = ['entries', 'history', 'updatedAt'];
-  const parts = Object.keys(after) as (keyof Contest)[];
-  return parts.some((part) => !scoringParts.includes(part) && before[part] !== after[part]);
+type Part = keyof Contest;
+
+/** Whether any part differs, other than the given one and the log. */
+export function changedBeyond(allowed: Part, before: Contest, after: Contest): boolean {
+  const ignored: Part[] = [allowed, 'history', 'updatedAt'];
+  const parts = Object.keys({ ...before, ...after }) as Part[];
+  return parts.some((part) => !ignored.includes(part) && before[part] !== after[part]);
+}
+
+export const setupChanged = (before: Contest, after: Contest): boolean => changedBeyond('entries', before, after);
+
+const inKeyOrder = (_key: string, value: unknown) =>
+  value instanceof Object && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+/** Whether the rules differ in anything but `showTieMethod`, which changes no result and is never locked. */
+export function rulesChanged(before: Contest, after: Contest): boolean {
+  const spelt = ({ rules }: Contest) => JSON.stringify({ ...rules, showTieMethod: false }, inKeyOrder);
+  return before.rules !== after.rules && spelt(before) !== spelt(after);
 }

@@ -1,5 +1,5 @@
 import type { CardValues, HistoryEvent, LoggedBox, LoggedCard, RuleSet, Ruling } from './types';
-import { listOf } from './wording';
+import { countOf, listOf } from './wording';
 
 export interface Account {
   readonly title: string;
@@ -32,19 +32,51 @@ function describeCardEvent(before: LoggedCard | null, after: LoggedCard | null, 
       .join(', ')}`;
   if (!before || !after) {
     const lines = [before, after].flatMap((card) => (card ? [placeOf(card), scoresOf(card)] : []));
-    return { title: before ? 'Card deleted' : 'Card restored', lines };
+    const arrival = after?.averaged ? 'Lost card averaged' : 'Card restored';
+    return { title: before ? 'Card deleted' : arrival, lines };
   }
   const changes = describeChanges(before.values, after.values, rules);
   const scores = changes ? `Scores: ${changes}` : scoresOf(after);
+  const keyed = before.averaged ? 'Card keyed in place of its average' : 'Card changed';
   return placeOf(before) === placeOf(after)
-    ? { title: 'Card changed', lines: [placeOf(after), scores] }
+    ? { title: after.averaged ? 'Average updated' : keyed, lines: [placeOf(after), scores] }
     : { title: 'Card moved', lines: [`From ${placeOf(before)}`, `To ${placeOf(after)}`, scores] };
 }
 
-const TITLES = { finalized: 'Contest finalized', reopened: 'Contest reopened', rulesChanged: 'Rules changed' };
+const MILESTONES = {
+  finalized: 'Contest finalized',
+  reopened: 'Contest reopened',
+  restored: 'Contest restored',
+  replaced: 'Contest replaced from a file',
+};
+
+const NUMBERS = {
+  renumbered: { title: 'Boxes renumbered', subject: 'Box' },
+  reseated: { title: 'Seats renumbered', subject: 'Seat' },
+};
 
 export function describeEvent(event: HistoryEvent, rules: RuleSet): Account {
-  if (event.kind === 'card') return describeCardEvent(event.before, event.after, rules);
-  if (event.kind !== 'ruling') return { title: TITLES[event.kind], lines: [] };
-  return { title: event.ruling ? describeRuling(event.ruling, rules) : 'Ruling undone', lines: [boxOf(event.box)] };
+  switch (event.kind) {
+    case 'card':
+      return describeCardEvent(event.before, event.after, rules);
+    case 'ruling': {
+      const lifted = event.lifted ? [describeRuling(event.lifted, rules)] : [];
+      const title = event.ruling ? describeRuling(event.ruling, rules) : 'Ruling undone';
+      return { title, lines: [boxOf(event.box), ...lifted] };
+    }
+    case 'renumbered':
+    case 'reseated': {
+      const { title, subject } = NUMBERS[event.kind];
+      return { title, lines: [`${subject} ${event.numbers.map(([from, to]) => `${from} to ${to}`).join(', ')}`] };
+    }
+    case 'rulesChanged': {
+      const line = (cards = 0, fate: string) => (cards > 0 ? [`${countOf(cards, 'card')} ${fate}`] : []);
+      return {
+        title: 'Rules changed',
+        lines: [...line(event.setAside, 'set aside'), ...line(event.countedAgain, 'counted again')],
+      };
+    }
+    default:
+      return { title: MILESTONES[event.kind], lines: [] };
+  }
 }

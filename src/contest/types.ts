@@ -112,7 +112,11 @@ export interface LoggedCard extends LoggedBox {
   readonly table: number;
   readonly seat: number;
   readonly values: CardValues;
+  readonly averaged?: boolean;
 }
+
+/** What happened to a contest as a whole. */
+export type Milestone = 'finalized' | 'reopened' | 'restored' | 'replaced';
 
 export type HistoryEvent = { readonly at: string } & (
   | {
@@ -121,8 +125,10 @@ export type HistoryEvent = { readonly at: string } & (
       readonly before: LoggedCard | null;
       readonly after: LoggedCard | null;
     }
-  | { readonly kind: 'ruling'; readonly box: LoggedBox; readonly ruling: Ruling | null }
-  | { readonly kind: 'finalized' | 'reopened' | 'rulesChanged' }
+  | { readonly kind: 'ruling'; readonly box: LoggedBox; readonly ruling: Ruling | null; readonly lifted?: Ruling }
+  | { readonly kind: 'renumbered' | 'reseated'; readonly numbers: readonly (readonly [from: number, to: number])[] }
+  | { readonly kind: 'rulesChanged'; readonly setAside?: number; readonly countedAgain?: number }
+  | { readonly kind: Milestone }
 );
 
 /** Immutable. An edit shares every part that it leaves alone, and storage and caches rely on that. */

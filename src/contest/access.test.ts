@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { boxRef, scoredContest } from '../../testing/contests';
+import { checkChange } from './access';
+import { finalize, reopen } from './finalize';
+import { NO_TURN_IN, setRuling } from './rulings';
+
+const FREE = { subscribed: false, allowedTeams: 0 };
+const final = finalize(scoredContest(2));
+const under = (change) => ({ ...final, rules: { ...final.rules, ...change } });
+
+test('a Final contest refuses a change to any part', () => {
+  const renamed = final.rules.criteria.map((criterion) => ({ ...criterion, label: 'Smoke' }));
+  const changes = [
+    under({ criteria: renamed }),
+    under({ name: 'House rules' }),
+    under({ scaleMax: 10 }),
+    { ...final, name: 'Autumn Smoke' },
+    { ...final, drawSeed: 'another' },
+    { ...final, judges: final.judges.map((judge) => ({ ...judge, name: 'Pat' })) },
+    setRuling(final, boxRef(final, 'Ribs', 101), NO_TURN_IN),
+  ];
+  for (const after of changes) assert.throws(() => checkChange(final, after, FREE), /This contest is final/);
+});
+
+test('a Final contest can show its tie method, and be reopened', () => {
+  const retyped = Object.fromEntries(Object.entries({ ...final.rules, showTieMethod: true }).reverse());
+  for (const after of [{ ...final, rules: retyped }, reopen(final)]) {
+    assert.doesNotThrow(() => checkChange(final, after, FREE));
+  }
+});
