@@ -2,13 +2,39 @@ import { readFile } from 'node:fs/promises';
 
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
+import { DOUBLE_TAP_MS } from '../../src/components/doubleTap';
 import { writeContestFile } from '../../src/contest/file/write';
 import type { Contest } from '../../src/contest/types';
 
 export { expect };
 
+/** Marks a touch that keeps its own time. */
+export const TIMED_PRESSURE = 0.25;
+
+/**
+ * A test clicks faster than a person, which the app would take for a double tap. The app goes by the events' own times,
+ * so the pause is put into those, and neither a test nor a benchmark waits. No pause comes before the wheel or a
+ * chooser, in a `dblclick`, or before a touch that keeps its own time.
+ */
+function pauseBeforeClicks({ pause, timed }: { pause: number; timed: number }) {
+  const keying = '[data-testid^="wheel"], [data-testid^="box-"], [data-testid^="table-"]';
+  let paused = 0;
+  let isTimed = false;
+  addEventListener('pointerdown', ({ pressure }) => (isTimed = pressure === timed), true);
+  const restamp = (click: PointerEvent) => {
+    const isDoubleClick = click.pointerType === 'mouse' && click.detail > 1;
+    if (!isTimed && !isDoubleClick && !(click.target as Element).closest(keying)) paused += pause;
+    Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + paused });
+  };
+  addEventListener('click', restamp, true);
+}
+
 /** Starts on the home screen of an empty app, and fails on any uncaught error. */
 export const test = base.extend({
+  context: async ({ context }, run) => {
+    await context.addInitScript(pauseBeforeClicks, { pause: 2 * DOUBLE_TAP_MS, timed: TIMED_PRESSURE });
+    await run(context);
+  },
   page: async ({ page }, run) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));

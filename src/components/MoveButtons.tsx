@@ -1,4 +1,5 @@
 import { IconButton } from './IconButton';
+import { TouchPace } from './TouchPace';
 
 interface MoveButtonsProps {
   readonly name: string;
@@ -10,7 +11,7 @@ interface MoveButtonsProps {
 /** Reorders a short list without a drag, which a screen reader or a greasy thumb cannot make. */
 export function MoveButtons({ name, index, count, onMove }: MoveButtonsProps) {
   return (
-    <>
+    <TouchPace value={`repeat ${name}`}>
       <IconButton icon="arrow-upward" label={`Move ${name} up`} disabled={index === 0} onPress={() => onMove(-1)} />
       <IconButton
         icon="arrow-downward"
@@ -18,6 +19,6 @@ export function MoveButtons({ name, index, count, onMove }: MoveButtonsProps) {
         disabled={index === count - 1}
         onPress={() => onMove(1)}
       />
-    </>
+    </TouchPace>
   );
 }

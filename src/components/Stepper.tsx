@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { TouchPace } from './TouchPace';
 
 interface StepperProps {
   readonly label: string;
@@ -19,16 +20,23 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         {label}
       </Text>
       <View className="flex-row items-center rounded-full bg-raised">
-        <IconButton
-          icon="remove"
-          label={`Fewer ${counted}`}
-          disabled={value <= min}
-          onPress={() => onChange(value - 1)}
-        />
-        <Text aria-live="polite" variant="headline" className="min-w-12 text-center">
-          {value}
-        </Text>
-        <IconButton icon="add" label={`More ${counted}`} disabled={value >= max} onPress={() => onChange(value + 1)} />
+        <TouchPace value={`repeat ${label}`}>
+          <IconButton
+            icon="remove"
+            label={`Fewer ${counted}`}
+            disabled={value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <Text aria-live="polite" variant="headline" className="min-w-12 text-center">
+            {value}
+          </Text>
+          <IconButton
+            icon="add"
+            label={`More ${counted}`}
+            disabled={value >= max}
+            onPress={() => onChange(value + 1)}
+          />
+        </TouchPace>
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
+import { TouchPace } from './TouchPace';
 
 interface ToggleRowProps extends Omit<RowProps, 'onPress' | 'trailing' | 'role'> {
   readonly value: boolean;
@@ -23,5 +24,9 @@ function SwitchMark({ on }: { readonly on: boolean }) {
 export function ToggleRow({ value, onChange, kind = 'switch', ...row }: ToggleRowProps) {
   const mark =
     kind === 'switch' ? <SwitchMark on={value} /> : <Icon name={value ? 'check-box' : 'check-box-outline-blank'} />;
-  return <Row role={kind} aria-checked={value} trailing={mark} onPress={() => onChange(!value)} {...row} />;
+  return (
+    <TouchPace value={`repeat ${row.title}`}>
+      <Row role={kind} aria-checked={value} trailing={mark} onPress={() => onChange(!value)} {...row} />
+    </TouchPace>
+  );
 }

@@ -3,6 +3,7 @@ import { FlatList, Keyboard, View } from 'react-native';
 
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
+import { TouchPace } from '../TouchPace';
 import { usePaneWidth } from '../wheel/useTileFit';
 import { entryOf } from '../../contest/entries';
 import { findBoxes } from '../../contest/entry/boxSearch';
@@ -58,7 +59,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
 
   const blanks = Array.from({ length: (columns - (found.length % columns)) % columns }, () => null);
   return (
-    <>
+    <TouchPace value="chooser">
       {takesKeys && <NumberKeys typed={typed} onType={setTyped} onEnter={submit} />}
       <SearchField
         label="Find a box number"
@@ -96,6 +97,6 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
           )
         }
       />
-    </>
+    </TouchPace>
   );
 });

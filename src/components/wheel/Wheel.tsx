@@ -3,6 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { IconButton } from '../IconButton';
+import { TouchPace } from '../TouchPace';
 import { Face } from './Face';
 import { Hub } from './Hub';
 import { Numeral } from './Numeral';
@@ -52,46 +53,48 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
 
   return (
     <View className="select-none self-center" style={{ width: size, height: size }}>
-      <GestureDetector gesture={turn}>
-        <View testID="wheel" collapsable={false} className="flex-1">
-          <View
-            accessible
-            role="slider"
-            tabIndex={0}
-            aria-label={prompt?.label ?? 'Score'}
-            aria-valuemin={values[0]}
-            aria-valuemax={values.at(-1)}
-            aria-valuenow={marker.value}
-            aria-valuetext={String(marker.value ?? 'Blank')}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              actionName === 'activate' ? confirmMarked() : marker.step(actionName === 'increment' ? 1 : -1)
-            }
-            className="flex-1 rounded-full"
-          >
-            <Face dial={dial} />
-          </View>
-          {values.slice(windowStart, windowStart + dial.shown).map((value, offset) => (
-            <Numeral
-              key={value}
-              dial={dial}
+      <TouchPace value="wheel">
+        <GestureDetector gesture={turn}>
+          <View testID="wheel" collapsable={false} className="flex-1">
+            <View
+              accessible
+              role="slider"
+              tabIndex={0}
+              aria-label={prompt?.label ?? 'Score'}
+              aria-valuemin={values[0]}
+              aria-valuemax={values.at(-1)}
+              aria-valuenow={marker.value}
+              aria-valuetext={String(marker.value ?? 'Blank')}
+              accessibilityActions={ACTIONS}
+              onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+                actionName === 'activate' ? confirmMarked() : marker.step(actionName === 'increment' ? 1 : -1)
+              }
+              className="flex-1 rounded-full"
+            >
+              <Face dial={dial} />
+            </View>
+            {values.slice(windowStart, windowStart + dial.shown).map((value, offset) => (
+              <Numeral
+                key={value}
+                dial={dial}
+                wheelSize={size}
+                index={windowStart + offset}
+                value={value}
+                marked={value === marker.value}
+                onTap={tapNumeral}
+              />
+            ))}
+            <Hub
               wheelSize={size}
-              index={windowStart + offset}
-              value={value}
-              marked={value === marker.value}
-              onTap={tapNumeral}
+              prompt={prompt}
+              restLabel={restLabel}
+              marker={marker}
+              onPress={(event) => isTap('hub', event) && confirmMarked()}
             />
-          ))}
-          <Hub
-            wheelSize={size}
-            prompt={prompt}
-            restLabel={restLabel}
-            marker={marker}
-            onPress={(event) => isTap('hub', event) && confirmMarked()}
-          />
-        </View>
-      </GestureDetector>
-      {dial.shown < dial.count && <Pager marker={marker} />}
+          </View>
+        </GestureDetector>
+        {dial.shown < dial.count && <Pager marker={marker} />}
+      </TouchPace>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
+import { UndoButton } from '../../components/UndoButton';
 import { unsavedCards } from '../../contest/entry/sheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -55,7 +56,7 @@ export function Desk({ entry, target }: DeskProps) {
       help="scoring"
       actions={
         <>
-          <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={() => attempt(undo)} />
+          <UndoButton disabled={!canUndo} onPress={() => attempt(undo)} />
           <IconButton icon="more-vert" label="Score entry menu" onPress={() => setPicker('menu')} />
         </>
       }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { TouchPace } from '../../components/TouchPace';
 import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { filledCards } from '../../contest/entry/saving';
@@ -49,12 +50,14 @@ export function KeyingPane({ entry, sheet, onSave }: KeyingPaneProps) {
       {isIdle ? (
         <Button tone="tonal" label={sheet.order === 'box' ? 'Next box' : 'Next slip'} onPress={goOn} />
       ) : (
-        <Button
-          testID="save-scores"
-          tone={filled > 0 ? 'primary' : 'tonal'}
-          label={filled > 0 ? `Save ${countOf(filled, 'card')}` : 'Save'}
-          onPress={onSave}
-        />
+        <TouchPace value="after wheel">
+          <Button
+            testID="save-scores"
+            tone={filled > 0 ? 'primary' : 'tonal'}
+            label={filled > 0 ? `Save ${countOf(filled, 'card')}` : 'Save'}
+            onPress={onSave}
+          />
+        </TouchPace>
       )}
     </>
   );

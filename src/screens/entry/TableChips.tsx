@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { TouchPace } from '../../components/TouchPace';
 import { readDigits } from '../../components/wheel/input';
 import { tablesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
@@ -27,16 +28,18 @@ export function TableChips({ contest }: { readonly contest: Contest }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="flex-row flex-wrap gap-2">
       <NumberKeys typed={typed} onType={type} onEnter={() => spelt !== undefined && choose(spelt)} />
-      {tables.map((table) => (
-        <Chip
-          key={table}
-          testID={`table-${table}`}
-          label={`Table ${table}`}
-          selected={table === spelt}
-          style={FOUR_ACROSS}
-          onPress={() => choose(table)}
-        />
-      ))}
+      <TouchPace value="chooser">
+        {tables.map((table) => (
+          <Chip
+            key={table}
+            testID={`table-${table}`}
+            label={`Table ${table}`}
+            selected={table === spelt}
+            style={FOUR_ACROSS}
+            onPress={() => choose(table)}
+          />
+        ))}
+      </TouchPace>
     </ScrollView>
   );
 }

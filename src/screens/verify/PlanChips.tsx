@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
+import { TouchPace } from '../../components/TouchPace';
 import { categoryOf } from '../../contest/lookup';
 import { categoryProgress } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
@@ -48,7 +49,9 @@ export function PlanChips({ contest, plan, canSkip }: PlanChipsProps) {
         className="flex-1"
         onPress={() => setPicking('categoryId')}
       />
-      <Chip label="Skip" disabled={!canSkip} onPress={() => attempt(skipCard)} />
+      <TouchPace value="repeat Skip">
+        <Chip label="Skip" disabled={!canSkip} onPress={() => attempt(skipCard)} />
+      </TouchPace>
       {picking === 'order' && (
         <PickerSheet
           title="Order"

@@ -2,9 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { UndoButton } from '../../components/UndoButton';
 import { categoryProgress, contestProgress } from '../../contest/progress';
 import { formatCount } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -46,7 +46,7 @@ function Verifying() {
       subtitle={`${formatCount(verified)} of ${formatCount(keyed)} verified`}
       scroll={false}
       wide={hasTwoPanes}
-      actions={<IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={() => attempt(stepBack)} />}
+      actions={<UndoButton disabled={!canUndo} onPress={() => attempt(stepBack)} />}
     >
       <View className={`flex-1 pb-4 ${hasTwoPanes ? 'w-[1000px] flex-row items-center gap-8 self-center px-4' : ''}`}>
         <ScrollView
