@@ -31,6 +31,28 @@ export const withTeamNames = (contest: Contest, names: string[]): Contest => ({
 export const withNoTurnIn = (contest: Contest, category: string, box: number): Contest =>
   setRuling(contest, boxRef(contest, category, box), { kind: 'noTurnIn' });
 
+/** On every criterion, unless some are named. */
+export const withPenalty = (contest: Contest, category: string, box: number, criteria?: string[]): Contest =>
+  setRuling(contest, boxRef(contest, category, box), {
+    kind: 'penalty',
+    criteria: criteria ?? contest.rules.criteria.map(({ key }) => key),
+  });
+
+/** Every category is a side category. */
+export const withNoOverall = (contest: Contest): Contest => ({
+  ...contest,
+  categories: contest.categories.map((category) => ({ ...category, countsForOverall: false })),
+});
+
+/** Puts the text in the name of the contest and of each category, criterion, team and judge. */
+export function withEveryName(contest: Contest, name: string): Contest {
+  const named = <Item>(items: readonly Item[]) =>
+    items.map((item, index) => ({ ...item, name: name + 'x'.repeat(index) }));
+  const criteria = contest.rules.criteria.map((criterion) => ({ ...criterion, label: name }));
+  const [categories, teams, judges] = [named(contest.categories), named(contest.teams), named(contest.judges)];
+  return { ...contest, name, categories, teams, judges, rules: { ...contest.rules, criteria } };
+}
+
 export const LONGEST_NAMES = [
   'W'.repeat(80),
   'Smokestack'.repeat(8),

@@ -1,21 +1,12 @@
 import { teamOf } from '../contest/lookup';
-import { remember } from '../contest/remember';
-import type { Contest, ContestTeam } from '../contest/types';
+import { distinctName } from '../contest/namesakes';
+import type { Contest } from '../contest/types';
 import type { Placing } from './ranking';
 import { championsOf, type Rankings } from './standings';
 
-const sharedNames = remember((teams: readonly ContestTeam[]) => {
-  const seen = new Set<string>();
-  const shared = new Set<string>();
-  for (const { name } of teams) (seen.has(name.toLowerCase()) ? shared : seen).add(name.toLowerCase());
-  return shared;
-});
-
-/** A team as results name it: with its captain, where another team has the same name. */
-export function nameInResults(contest: Contest, teamId: string): string {
-  const { name, captainName } = teamOf(contest, teamId);
-  return captainName && sharedNames(contest.teams).has(name.toLowerCase()) ? `${name} (${captainName})` : name;
-}
+/** A team as results name it: told apart from any other of its name, and never by its turn-in number. */
+export const nameInResults = (contest: Contest, teamId: string): string =>
+  distinctName(contest.teams, teamOf(contest, teamId));
 
 /** Why a team has no place in a category, or overall where `categoryId` is null. */
 export const unplacedReason = (categoryId: string | null): string =>
@@ -40,11 +31,14 @@ export interface Ranking {
   readonly placings: readonly Placing[];
 }
 
+export const hasOverall = ({ categories }: Rankings): boolean =>
+  categories.some(({ category }) => category.countsForOverall);
+
 /** Overall, then each category. Overall is left out where nothing counts towards it. */
-export function rankingsOf({ overall, categories }: Rankings): Ranking[] {
-  const counts = categories.some(({ category }) => category.countsForOverall);
+export function rankingsOf(rankings: Rankings): Ranking[] {
+  const { overall, categories } = rankings;
   return [
-    ...(counts ? [{ categoryId: null, name: 'Overall', placings: overall }] : []),
+    ...(hasOverall(rankings) ? [{ categoryId: null, name: 'Overall', placings: overall }] : []),
     ...categories.map(({ category, placings }) => ({ categoryId: category.id, name: category.name, placings })),
   ];
 }

@@ -31,6 +31,7 @@ interface CardsTableProps {
   readonly axis: Axis;
 }
 
+/** The cards as the judges wrote them. A penalty is stated above the table, and never enters it. */
 export function CardsTable({ rules, score, criteria, grid, axis }: CardsTableProps) {
   // In order of total, so that no card can be traced to a seat.
   const isDropped = (card: ScoredCard) => card === score.dropped;

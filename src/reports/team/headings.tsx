@@ -2,9 +2,16 @@
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
 import type { CategoryResult, TeamResult } from '../../scoring/analysis/team';
-import { describeGaps, describePenalty, describePlace, describeTable } from '../../scoring/analysis/wording';
-import { championTitle, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import {
+  describeGaps,
+  describePenalty,
+  describePlace,
+  describeRulingCost,
+  describeTable,
+} from '../../scoring/analysis/wording';
+import { championTitle, hasOverall, nameInResults, unplacedReason } from '../../scoring/placingWording';
 import type { Placing } from '../../scoring/ranking';
+import { standingsOf } from '../../scoring/standings';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';
@@ -46,11 +53,12 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
   const { placing } = overall;
   const name = nameInResults(contest, teamId);
   const place = describePlace(overall);
-  const label = place ? `${place} overall` : 'No overall place';
+  const label = place && `${place} overall`;
+  const unplaced = hasOverall(standingsOf(contest)) ? `No overall place · ${unplacedReason(null)}` : '';
   const facts = place
     ? joined([championTitle(placing), ...describeGaps(overall), methodNote(contest, placing)])
-    : unplacedReason(null);
-  const nameWidth = width - rankWidth(label, placing, TEXT.category);
+    : unplaced;
+  const nameWidth = width - (label ? rankWidth(label, placing, TEXT.category) : 0);
   const size = [28, 22].find((large) => widthOf(name, large) <= nameWidth) ?? 16;
   const height = heightOf(name, size, nameWidth) + heightOf(facts, 12, width) + 10;
   return {
@@ -61,7 +69,7 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
           <h1 className="grow" style={{ fontSize: size }}>
             {name}
           </h1>
-          <Rank label={label} placing={placing} />
+          {label && <Rank label={label} placing={placing} />}
         </div>
         <p className="facts">{facts}</p>
       </div>
@@ -70,15 +78,16 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
 }
 
 export function categoryHeading(contest: Contest, result: CategoryResult, width: number): Piece {
-  const { category, position, entry, score, table } = result;
+  const { category, position, entry, score, written, table } = result;
   const label = describePlace(position) ?? unplacedReason(category.id);
   const facts = joined([
     ...describeGaps(position),
     methodNote(contest, position.placing),
     table && describeTable(table),
     describePenalty(entry, contest.rules),
-    !category.countsForOverall && 'Does not count overall',
-    score?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
+    describeRulingCost(result),
+    !category.countsForOverall && hasOverall(standingsOf(contest)) && 'Does not count overall',
+    score && written?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
   ]);
   const nameWidth = width - rankWidth(label, position.placing, TEXT.category);
   return {

@@ -1,76 +1,106 @@
-import { formatPoints, pointsOf } from '../../contest/points';
+import { isPenalised, penaltyOn } from '../../contest/entries';
+import { formatPoints, type Points, pointsOf } from '../../contest/points';
 import { countedCardsPerEntry, highestValue } from '../../contest/rules';
 import type { Category, Contest, Criterion, RuleSet } from '../../contest/types';
 import { listOf, ordinal } from '../../contest/wording';
 import { bestChange, type Climb } from '../../scoring/analysis/bestChange';
 import type { CategoryResult, CriterionResult, TeamResult } from '../../scoring/analysis/team';
 import { perfectScore } from '../../scoring/entryScore';
+import { sumOf } from '../layout/paginate';
 
 export interface Insights {
   readonly strengths: readonly string[];
   readonly weaknesses: readonly string[];
+  /** What rulings cost. The two lists above describe only what the judges wrote. */
+  readonly rulings: readonly string[];
   readonly change: string;
 }
 
 interface Mark extends CriterionResult {
   readonly category: Category;
+  readonly isPenalised: boolean;
+}
+
+interface Remark {
+  readonly sentence: string;
+  /** The one mark that it is about, if any. */
+  readonly mark?: Mark;
 }
 
 const MOST_SENTENCES = 3;
 const NOTHING_SCORED = 'No entry of yours was scored.';
+const NONE_STANDS_OUT = 'None stands out.';
+const NO_CARDS = 'The judges wrote no full set of cards to compare.';
 
 const subjectOf = ({ category, criterion }: { category: Category; criterion: Criterion }) =>
   `${category.name} ${criterion.label.toLowerCase()}`;
 
 const namesOf = (results: readonly CategoryResult[]) => listOf(results.map(({ category }) => category.name));
 
-/** A sentence for each mark whose difference, once weighted, shows at two decimals. The largest comes first. */
-function byWeight(
-  marks: readonly Mark[],
-  differenceOf: (mark: Mark) => number,
-  say: (subject: string, points: string) => string,
-): string[] {
+const weighted = (mark: Mark, difference: number): Points => Math.round(difference * pointsOf(mark.criterion.weight));
+
+/** A remark on each mark whose difference, once weighted, shows at two decimals. The largest comes first. */
+function byWeight(marks: readonly Mark[], differenceOf: (mark: Mark) => number, say: (points: string) => string) {
   return marks
-    .map((mark) => ({ mark, points: Math.round(differenceOf(mark) * pointsOf(mark.criterion.weight)) }))
+    .map((mark) => ({ mark, points: weighted(mark, differenceOf(mark)) }))
     .filter(({ points }) => Number(formatPoints(points, 2)) > 0)
     .sort((a, b) => b.points - a.points)
-    .map(({ mark, points }) => say(subjectOf(mark), formatPoints(points, 2)));
+    .map(({ mark, points }): Remark => {
+      const opening = mark.isPenalised ? 'Before the penalty, ' : '';
+      return { mark, sentence: `${opening}${subjectOf(mark)} ${say(formatPoints(points, 2))}.` };
+    });
 }
 
-function strengthsOf(team: TeamResult, marks: readonly Mark[], rules: RuleSet): string[] {
-  const perfect = team.categories.filter(({ score }) => score?.total === perfectScore(rules));
-  const sentences = [
-    ...(perfect.length > 0 ? [`You had a perfect score in ${namesOf(perfect)}.`] : []),
+/** For a team that beat the field nowhere. Of equal marks it takes the one that cost least. */
+function highestMark(marks: readonly Mark[], rules: RuleSet): Remark[] {
+  const costOf = (mark: Mark) => weighted(mark, mark.topQuarter - mark.own);
+  const [best, next] = [...marks].sort((a, b) => b.own - a.own || costOf(a) - costOf(b));
+  if (!best || !next) return [];
+  const average = (best.own / countedCardsPerEntry(rules)).toFixed(2);
+  return [
+    { mark: best, sentence: `Your highest marks were for ${subjectOf(best)}, averaging ${average} a counted card.` },
+  ];
+}
+
+function strengthsOf(team: TeamResult, marks: readonly Mark[], rules: RuleSet): Remark[] {
+  const perfect = team.categories.filter(({ score, written }) => score && written?.total === perfectScore(rules));
+  const opening = perfect.some(({ entry }) => penaltyOn(entry)) ? 'The judges gave you' : 'You had';
+  const remarks = [
+    ...(perfect.length > 0 ? [{ sentence: `${opening} a perfect score in ${namesOf(perfect)}.` }] : []),
     ...byWeight(
       marks,
       ({ own, field }) => own - field,
-      (subject, points) => `${subject} earned you ${points} points over the field’s average.`,
+      (points) => `earned you ${points} points over the field’s average`,
     ),
   ];
-  if (sentences.length > 0) return sentences;
-  const [best] = [...marks].sort((a, b) => b.own - a.own);
-  if (!best) return [NOTHING_SCORED];
-  const average = (best.own / countedCardsPerEntry(rules)).toFixed(2);
-  return [`Your highest marks were for ${subjectOf(best)}, averaging ${average} a counted card.`];
+  return remarks.length > 0 ? remarks.slice(0, MOST_SENTENCES) : highestMark(marks, rules);
 }
 
-function weaknessesOf(team: TeamResult, marks: readonly Mark[], rules: RuleSet): string[] {
-  const missed = team.categories.filter(({ category, score }) => !score && category.countsForOverall);
-  const costAgainst = (standard: string, sumOf: (mark: Mark) => number) =>
+function weaknessesOf(marks: readonly Mark[], rules: RuleSet): Remark[] {
+  const costAgainst = (standard: string, standardOf: (mark: Mark) => number) =>
     byWeight(
       marks,
-      (mark) => sumOf(mark) - mark.own,
-      (subject, points) => `${subject} cost you ${points} points against ${standard}.`,
-    );
+      (mark) => standardOf(mark) - mark.own,
+      (points) => `cost you ${points} points against ${standard}`,
+    ).slice(0, MOST_SENTENCES);
   const behindTheBest = costAgainst('the top quarter', ({ topQuarter }) => topQuarter);
-  const sentences = [
-    ...(missed.length > 0 ? [`With no turn-in, ${namesOf(missed)} added nothing to your overall total.`] : []),
-    ...(behindTheBest.length > 0
-      ? behindTheBest
-      : costAgainst('a perfect score', () => highestValue(rules) * countedCardsPerEntry(rules))),
-  ];
-  if (sentences.length > 0) return sentences;
-  return [marks.length > 0 ? 'None. No criterion cost you as much as 0.01 points.' : NOTHING_SCORED];
+  return behindTheBest.length > 0
+    ? behindTheBest
+    : costAgainst('a perfect score', () => highestValue(rules) * countedCardsPerEntry(rules));
+}
+
+function rulingsOf({ categories }: TeamResult): string[] {
+  const missed = categories.filter(({ category, score }) => !score && category.countsForOverall);
+  const penalised = categories.filter(({ entry, score }) => score && penaltyOn(entry));
+  const judged = penalised.filter(({ written }) => written);
+  const unjudged = penalised.filter(({ written }) => !written);
+  const cost = sumOf(judged.map(({ score, written }) => (written?.total ?? 0) - (score?.total ?? 0)));
+  const penalties = judged.length === 1 ? 'The penalty' : 'The penalties';
+  return [
+    judged.length > 0 && `${penalties} in ${namesOf(judged)} cost you ${formatPoints(cost, 2)} points.`,
+    unjudged.length > 0 && `A penalty gave ${namesOf(unjudged)} the lowest score on every criterion.`,
+    missed.length > 0 && `With no turn-in, ${namesOf(missed)} added nothing to your overall total.`,
+  ].filter((sentence) => sentence !== false);
 }
 
 function changeOf(contest: Contest, team: TeamResult): string {
@@ -84,10 +114,26 @@ function changeOf(contest: Contest, team: TeamResult): string {
 
 /** Strengths and weaknesses in weighted points, so that a criterion matters as much here as it did in the total. */
 export function insightsOf(contest: Contest, team: TeamResult): Insights {
-  const marks = team.categories.flatMap(({ category, criteria }) => criteria.map((each) => ({ ...each, category })));
+  const { rules } = contest;
+  const marks = team.categories.flatMap(({ category, entry, criteria }) =>
+    criteria.map((each) => ({ ...each, category, isPenalised: isPenalised(entry, each.criterion.key) })),
+  );
+  const strengths = strengthsOf(team, marks, rules);
+  // A mark between the field and its top quarter would otherwise be on both lists.
+  const others = marks.filter((mark) => !strengths.some((strength) => strength.mark === mark));
+  const weaknesses = weaknessesOf(others, rules);
+
+  const noMarks = team.categories.some(({ score }) => score) ? NO_CARDS : NOTHING_SCORED;
+  const sentencesOf = (remarks: readonly Remark[], none: string) =>
+    remarks.length > 0 ? remarks.map(({ sentence }) => sentence) : [marks.length > 0 ? none : noMarks];
+  const isFlawless = weaknessesOf(marks, rules).length === 0;
   return {
-    strengths: strengthsOf(team, marks, contest.rules).slice(0, MOST_SENTENCES),
-    weaknesses: weaknessesOf(team, marks, contest.rules).slice(0, MOST_SENTENCES),
+    strengths: sentencesOf(strengths, NONE_STANDS_OUT),
+    weaknesses: sentencesOf(
+      weaknesses,
+      isFlawless ? 'None. No criterion cost you as much as 0.01 points.' : NONE_STANDS_OUT,
+    ),
+    rulings: rulingsOf(team),
     change: changeOf(contest, team),
   };
 }

@@ -19,12 +19,13 @@ export const INSIGHTS_STYLE = `
 .key { margin: 0 1px 0 6px; vertical-align: -3px }`;
 
 /** The sentences, over the key to the charts that follow. */
-export function insightsPanel({ strengths, weaknesses, change }: Insights, width: number): Piece {
+export function insightsPanel({ strengths, weaknesses, rulings, change }: Insights, width: number): Piece {
   const groups = [
     { label: 'Strengths', color: INK.success, sentences: strengths },
     { label: 'Weaknesses', color: INK.warning, sentences: weaknesses },
+    { label: 'Rulings', color: INK.error, sentences: rulings },
     { label: 'One change', color: INK.progress, sentences: [change] },
-  ];
+  ].filter(({ sentences }) => sentences.length > 0);
   const lines = groups.flatMap(({ sentences }) => sentences);
   const text = sumOf(lines.map((sentence) => heightOf(sentence, TEXT_SIZE, width - LABEL_WIDTH - 2 * PADDING)));
   return {
@@ -44,7 +45,7 @@ export function insightsPanel({ strengths, weaknesses, change }: Insights, width
           ))}
         </div>
         <p className="legend quiet">
-          <span className="grow">Cards are in order of total, not of seat.</span>
+          <span className="grow">Cards are as the judges wrote them, in order of total, not of seat.</span>
           <span>
             Average counted card: <KeyMark of="own" /> you <KeyMark of="field" /> the field <KeyMark of="topQuarter" />{' '}
             its top quarter

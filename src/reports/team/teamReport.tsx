@@ -40,12 +40,12 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (hei
 
   const pieces: Piece[] = [
     insights,
-    ...categories.map(({ result: { score, criteria }, top }) => ({
-      height: top.height + (score ? grid.height : 0) + CATEGORY_GAP,
+    ...categories.map(({ result: { score, written, criteria }, top }) => ({
+      height: top.height + (score && written ? grid.height : 0) + CATEGORY_GAP,
       draw: () => (
         <div style={{ paddingBottom: CATEGORY_GAP }}>
           {top.draw()}
-          {score && <CardsTable rules={rules} score={score} criteria={criteria} grid={grid} axis={axis} />}
+          {score && written && <CardsTable rules={rules} score={written} criteria={criteria} grid={grid} axis={axis} />}
         </div>
       ),
     })),

@@ -3,6 +3,7 @@ import type { Points } from '../../contest/points';
 import { remember } from '../../contest/remember';
 import type { Contest } from '../../contest/types';
 import type { Placing } from '../ranking';
+import type { CategoryStanding } from '../standings';
 
 /** A team's place, and its distance from the places that matter to it. */
 export interface Position {
@@ -40,38 +41,48 @@ const meanOf = (placings: readonly Placing[], figureOf: (placing: Placing) => nu
 const meanTotal = (placings: readonly Placing[]) => meanOf(placings, ({ total }) => total);
 
 /** Each criterion's counted sum, averaged over the placed teams and over the top quarter of the places. */
-export const benchmarksOf = remember((placings: readonly Placing[]) => {
+export function benchmarksOf(placings: readonly Placing[]) {
   const placed = placedIn(placings);
   const topQuarter = placed.filter(({ place }) => place !== null && place <= Math.ceil(placed.length / 4));
   return (placed[0]?.score?.countedSums ?? []).map((_, index) => {
     const sumOf = ({ score }: Placing) => score?.countedSums[index] ?? 0;
     return { field: meanOf(placed, sumOf), topQuarter: meanOf(topQuarter, sumOf) };
   });
-});
+}
 
 export interface TablePosition {
   readonly number: number;
   readonly place: number;
   readonly size: number;
-  /** The table's average total less the field's. Null where the table judged the whole field. */
+  /** The table's average total less the field's, as the judges wrote them. Null where it judged the whole field. */
   readonly lean: Points | null;
 }
 
-/** Each placed team's rank among the entries that its table judged. */
-export function tablePositions(contest: Contest, categoryId: string, placings: readonly Placing[]) {
-  const placed = placedIn(placings);
+function byTable(contest: Contest, categoryId: string, placings: readonly Placing[]) {
   const tables = new Map<number, Placing[]>();
-  for (const placing of placed) {
+  for (const placing of placedIn(placings)) {
     const number = tableOfEntry(contest, { categoryId, teamId: placing.teamId });
     if (number === undefined) continue;
     if (!tables.has(number)) tables.set(number, []);
     tables.get(number)?.push(placing);
   }
+  return tables;
+}
 
-  const fieldMean = meanTotal(placed);
+/** Each placed team's rank among the entries that its table judged. */
+export function tablePositions(
+  contest: Contest,
+  { category, placings }: CategoryStanding,
+  asWritten: readonly Placing[],
+) {
+  const field = placedIn(asWritten);
+  const fieldMean = meanTotal(field);
+  const writtenByTable = byTable(contest, category.id, asWritten);
   const positions = new Map<string, TablePosition>();
-  tables.forEach((judged, number) => {
-    const lean = judged.length === placed.length ? null : Math.round(meanTotal(judged) - fieldMean);
+  byTable(contest, category.id, placings).forEach((judged, number) => {
+    const written = writtenByTable.get(number);
+    if (!written) return;
+    const lean = written.length === field.length ? null : Math.round(meanTotal(written) - fieldMean);
     let place = 1;
     judged.forEach((placing, index) => {
       if (placing.place !== judged[index - 1]?.place) place = index + 1;

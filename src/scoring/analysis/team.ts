@@ -4,9 +4,10 @@ import type { Category, Contest, Criterion, Entry } from '../../contest/types';
 import { type EntryScore, scoreEntry } from '../entryScore';
 import type { Placing } from '../ranking';
 import { standingsOf } from '../standings';
+import { rankingsAsWritten, withoutRulings } from './asWritten';
 import { benchmarksOf, type Position, positionIn, type TablePosition, tablePositions } from './field';
 
-/** Unweighted sums over the counted cards. */
+/** Unweighted sums over the counted cards, as the judges wrote them. */
 export interface CriterionResult {
   readonly criterion: Criterion;
   readonly own: number;
@@ -19,8 +20,11 @@ export interface CategoryResult {
   readonly placings: readonly Placing[];
   readonly position: Position;
   readonly entry: Entry;
-  /** Null for a no turn-in, which has no criteria and no table either. */
+  /** Null for a no turn-in, which has no table either. */
   readonly score: EntryScore | null;
+  /** What the cards come to without any ruling. Null where a ruling settled the box without a full set. */
+  readonly written: EntryScore | null;
+  /** Empty unless the box has both of these scores. */
   readonly criteria: readonly CriterionResult[];
   readonly table: TablePosition | undefined;
 }
@@ -31,24 +35,26 @@ export interface TeamResult {
   readonly categories: readonly CategoryResult[];
 }
 
-const tablesOfCategories = remember((contest: Contest) =>
-  standingsOf(contest).categories.map(({ category, placings }) => tablePositions(contest, category.id, placings)),
+const fieldsOf = remember((contest: Contest) =>
+  standingsOf(contest).categories.map((standing, order) => {
+    const asWritten = rankingsAsWritten(contest).categories[order]?.placings ?? [];
+    return { ...standing, benchmarks: benchmarksOf(asWritten), tables: tablePositions(contest, standing, asWritten) };
+  }),
 );
 
 /** How one team did against the field. The contest must be complete. */
 export function resultOf(contest: Contest, teamId: string): TeamResult {
   const { rules } = contest;
-  const standings = standingsOf(contest);
-  const categories = standings.categories.map(({ category, placings }, order): CategoryResult => {
+  const categories = fieldsOf(contest).map(({ category, placings, benchmarks, tables }): CategoryResult => {
     const entry = entryOf(contest, { categoryId: category.id, teamId });
     const score = scoreEntry(entry, rules);
+    const written = entry.rulings.length > 0 ? scoreEntry(withoutRulings(entry), rules) : score;
     const criteria = rules.criteria.flatMap((criterion, index) => {
-      const own = score?.countedSums[index];
-      const benchmarks = benchmarksOf(placings)[index];
-      return own !== undefined && benchmarks ? [{ criterion, own, ...benchmarks }] : [];
+      const [own, benchmark] = [written?.countedSums[index], benchmarks[index]];
+      return score && own !== undefined && benchmark ? [{ criterion, own, ...benchmark }] : [];
     });
-    const table = tablesOfCategories(contest)[order]?.get(teamId);
-    return { category, placings, position: positionIn(placings, teamId), entry, score, criteria, table };
+    const position = positionIn(placings, teamId);
+    return { category, placings, position, entry, score, written, criteria, table: tables.get(teamId) };
   });
-  return { teamId, overall: positionIn(standings.overall, teamId), categories };
+  return { teamId, overall: positionIn(standingsOf(contest).overall, teamId), categories };
 }

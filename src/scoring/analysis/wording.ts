@@ -1,9 +1,10 @@
-import { penaltyOn } from '../../contest/entries';
+import { isNoTurnIn, penaltyOn } from '../../contest/entries';
 import { formatPoints } from '../../contest/points';
 import { lowestValue } from '../../contest/rules';
 import type { Entry, RuleSet } from '../../contest/types';
 import { formatCount, listOf, ordinal } from '../../contest/wording';
 import type { Position, TablePosition } from './field';
+import type { CategoryResult } from './team';
 
 /** "3rd of 60", or "Shared 3rd of 60". Null for a team without a place. */
 export const describePlace = ({ placing: { place, shared }, fieldSize }: Position): string | null =>
@@ -26,11 +27,21 @@ export function describeTable({ number, place, size, lean }: TablePosition): str
   return `${rank}, which averaged ${points} ${lean > 0 ? 'above' : 'below'} the field`;
 }
 
-/** "Penalty: every card counts as 1 on taste". */
+/** "Penalty: every card counts as 1 on taste". Beside a No turn-in, it says which of the two stands. */
 export function describePenalty(entry: Entry, rules: RuleSet): string | null {
   const ruling = penaltyOn(entry);
   if (!ruling) return null;
   const labels = rules.criteria.filter(({ key }) => ruling.criteria.includes(key)).map(({ label }) => label);
   const which = labels.length === rules.criteria.length ? 'every criterion' : listOf(labels).toLowerCase();
+  if (isNoTurnIn(entry)) return `Penalty on ${which}, overridden by No turn-in`;
   return `Penalty: every card counts as ${lowestValue(rules)} on ${which}`;
+}
+
+/** What the box's rulings cost, against what its judges wrote. Null without a ruling, or a full set of cards. */
+export function describeRulingCost({ entry, score, written }: CategoryResult): string | null {
+  if (entry.rulings.length === 0 || !written) return null;
+  const cards = `The judges’ cards came to ${formatPoints(written.total)}`;
+  return score
+    ? `${cards}, so the penalty cost ${formatPoints(written.total - score.total)}`
+    : `${cards}, and do not count`;
 }
