@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../../contest/fold';
 
 /** What a column can hold, in the order that the mapping offers it. */
 export const COLUMN_LABELS = {

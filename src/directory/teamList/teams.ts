@@ -3,7 +3,7 @@ import { LIMITS } from '../../contest/limits';
 import { Refusal } from '../../contest/refusal';
 import type { TeamDetails } from '../../contest/types';
 import { storedDetails } from '../details';
-import { matchKey } from '../fold';
+import { matchKey } from '../../contest/fold';
 import { couldShareCaptain, createMatcher, fillBlanks } from '../matching';
 import type { Column, Mapping } from './columns';
 import { excerpt, type ListRow } from './rows';

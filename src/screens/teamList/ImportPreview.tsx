@@ -7,6 +7,7 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { LIMITS } from '../../contest/limits';
+import { Refusal } from '../../contest/refusal';
 import { countOf } from '../../contest/wording';
 import { type ImportPlan, planImport } from '../../directory/teamList/plan';
 import type { ListTable } from '../../directory/teamList/table';
@@ -64,6 +65,20 @@ function ImportButtons({ into, plan, onDone }: ImportButtonsProps) {
   );
 }
 
+function previewOf(table: ListTable, into: Target): { plan?: ImportPlan; problem?: string } {
+  if (!table.mapping.includes('name')) {
+    return { problem: 'This list has no team column. Tap the column that holds the team names, and choose Team name.' };
+  }
+  try {
+    const roster = into === 'contest' ? rosterOf(currentContest()) : [];
+    return { plan: planImport(teamsIn(table, deviceRegion), directoryTeams(), roster) };
+  } catch (error) {
+    // The columns that are chosen decide how many teams there are, so the limit can be met at any time.
+    if (error instanceof Refusal) return { problem: error.message };
+    throw error;
+  }
+}
+
 interface ImportPreviewProps extends Omit<ImportButtonsProps, 'plan'> {
   readonly table: ListTable;
   /** Undefined to start again with another list. */
@@ -71,14 +86,7 @@ interface ImportPreviewProps extends Omit<ImportButtonsProps, 'plan'> {
 }
 
 export function ImportPreview({ into, table, onChange, onDone }: ImportPreviewProps) {
-  const plan = useMemo(() => {
-    if (!table.mapping.includes('name')) return undefined;
-    return planImport(
-      teamsIn(table, deviceRegion),
-      directoryTeams(),
-      into === 'contest' ? rosterOf(currentContest()) : [],
-    );
-  }, [table, into]);
+  const { plan, problem } = useMemo(() => previewOf(table, into), [table, into]);
   const [view, setView] = useState<'teams' | 'columns'>(plan ? 'teams' : 'columns');
   return (
     <Screen
@@ -91,11 +99,7 @@ export function ImportPreview({ into, table, onChange, onDone }: ImportPreviewPr
     >
       <View className="gap-2 px-4 py-2">
         <Segmented label="Preview" options={VIEWS} value={view} onChange={setView} />
-        {!plan && (
-          <Note tone="error">
-            This list has no team column. Tap the column that holds the team names, and choose Team name.
-          </Note>
-        )}
+        {problem && <Note tone="error">{problem}</Note>}
       </View>
       {plan && view === 'teams' ? <PlanList plan={plan} /> : <ColumnMapping table={table} onChange={onChange} />}
     </Screen>
