@@ -12,7 +12,16 @@ import { pixelsOf } from '../src/reports/paper';
 import { teamReport } from '../src/reports/team/teamReport';
 import { announcerReport, winnersReport } from '../src/reports/winners/winnersReport';
 import { rulesWith, scoredContest } from '../testing/contests';
-import { A4, contestJudgedOn, criteriaNamed, LETTER, LONGEST_NAMES, withTeamNames } from '../testing/reports';
+import {
+  A4,
+  contestJudgedOn,
+  criteriaNamed,
+  LETTER,
+  LONGEST_NAMES,
+  withNoOverall,
+  withPenalty,
+  withTeamNames,
+} from '../testing/reports';
 
 // Pages are broken from estimates of text, so each is laid out here with the real font and then measured.
 
@@ -20,11 +29,21 @@ const longNames = (contest: Contest) => ({ ...withTeamNames(contest, LONGEST_NAM
 const longRules = rulesWith({ criteria: criteriaNamed(LONGEST_NAMES), tieBreakOrder: ['c0'] }, LONGEST_NAMES);
 const twentyCategories = Array.from({ length: 20 }, (_, index) => `Category ${index + 1}`);
 
+const longNumbers = (contest: Contest) => ({
+  ...contest,
+  teams: contest.teams.map((team, index) => ({ ...team, turnInNumber: Number('8'.repeat(index + 3)) })),
+});
+const penalised = (contest: Contest) =>
+  contest.categories.reduce((each, { name }) => withPenalty(each, name, 101, ['appearance', 'taste']), contest);
+
 const CASES = [
   { name: '1 team on 1 criterion', contest: contestJudgedOn(1, 1), pagesEach: 1 },
   { name: '30 teams', contest: contestJudgedOn(30, 3), pagesEach: 1 },
   { name: '8 criteria, 12 judges and the longest names', contest: longNames(contestJudgedOn(7, 8, 12)), pagesEach: 1 },
   { name: 'the longest categories and criteria', contest: longNames(scoredContest(5, { rules: longRules })) },
+  { name: 'numbers of 3 to 15 digits', contest: longNumbers(scoredContest(13)), pagesEach: 1 },
+  { name: 'a penalty in every category', contest: penalised(scoredContest(12)), pagesEach: 1 },
+  { name: 'nothing counting overall', contest: withNoOverall(longNames(scoredContest(5))), pagesEach: 1 },
   { name: '20 categories', contest: scoredContest(2, { rules: rulesWith({}, twentyCategories) }) },
 ];
 
@@ -36,7 +55,7 @@ async function overflowing(page: Page, report: Report): Promise<string[]> {
     async (height) => {
       await document.fonts.ready;
       const tooTall = [...document.querySelectorAll('.page')].filter((sheet) => sheet.offsetHeight > height);
-      const spilling = [...document.querySelectorAll('section, section div, td, th')].filter(
+      const spilling = [...document.querySelectorAll('section, section div, td, th, .legend')].filter(
         (box) => box.scrollWidth > box.clientWidth + 1 || box.scrollHeight > box.clientHeight + 2,
       );
       return [...tooTall, ...spilling].map((box) => `${box.tagName} ${box.textContent.slice(0, 200)}`);

@@ -1,5 +1,5 @@
 import { contestOf, scoredContest, times } from '../testing/contests';
-import { withTeamNames } from '../testing/reports';
+import { withNoOverall, withNoTurnIn, withPenalty, withTeamNames } from '../testing/reports';
 import { button, dialog, download, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { tapCards } from './support/entry';
 import { champions, changeLock, gaps, openPlacing, readStandings, reportPdf } from './support/reports';
@@ -110,4 +110,37 @@ test('the standings and the cards export as CSV', async ({ page }) => {
     expect(file.name).toBe(name);
     expect(file.bytes.toString()).toContain(line);
   }
+});
+
+test('the draw is explained in words', async ({ page }) => {
+  await importContest(page, contestOf({ Ribs: [times(6, '999'), times(6, '999')] }));
+  const [first, second] = await readStandings(page, 'Ribs');
+  expect([first.note, second.note]).toEqual([
+    'Tie broken by random draw · drawn ahead',
+    'Tie broken by random draw · drawn behind',
+  ]);
+  await openPlacing(page, second.team);
+  await expect(text(page, /names from a hat/)).toBeVisible();
+  await expect(text(page, /\d{6} to \d/)).toHaveCount(0);
+});
+
+test('Why this place? gives a ruling’s cost apart from the judges’ cards', async ({ page }) => {
+  const scored = withTeamNames(contestOf({ Ribs: [times(6, '999'), times(6, '888')] }), NAMES);
+  const penalised = withPenalty(withPenalty(scored, 'Ribs', 101, ['taste']), 'Ribs', 102, ['taste']);
+  await importContest(page, withNoTurnIn(penalised, 'Ribs', 102));
+  await readStandings(page, 'Ribs');
+  await openPlacing(page, 'Ash');
+  await expect(text(page, 'The judges’ cards came to 180.0000, so the penalty cost 91.8880.')).toBeVisible();
+  await expect(text(page, '5 × 2.2972 = 11.4860')).toBeVisible();
+  await button(page, 'Back').click();
+  await openPlacing(page, 'Birch');
+  await expect(text(page, 'Penalty on taste, overridden by No turn-in.')).toBeVisible();
+});
+
+test('with nothing counting overall, Results opens on the first category and names no champion', async ({ page }) => {
+  await importContest(page, withNoOverall(contestOf({ Ribs: [times(6, '999')] })));
+  await openTab(page, 'results');
+  await expect(page.getByRole('radio', { name: 'Ribs' })).toBeChecked();
+  await expect(page.getByTestId('placing-total')).toHaveText('180.0000');
+  await expect(text(page, /overall|champion|No turn-in/i)).toHaveCount(0);
 });

@@ -8,6 +8,7 @@ import { after, test } from 'node:test';
 import { setRuling } from '../src/contest/rulings';
 import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
+import { withEveryName, withNoOverall } from '../testing/reports';
 
 const folder = mkdtempSync(join(tmpdir(), 'bbq-'));
 after(() => rmSync(folder, { recursive: true }));
@@ -40,6 +41,13 @@ test('tally prints readable standings with the reason for a tie', () => {
     npmRun('tally', writeContestFile(finished)).stdout,
     /1 +180\.0000 +#102 Hickory Hogs.*dropped score.*32\.0000 to 28\.0000/,
   );
+});
+
+test('tally’s table has no direction controls, no lot numbers, and no Overall where nothing counts', () => {
+  const level = withNoOverall(contestOf({ Ribs: [times(6, '999'), times(6, '999')] }));
+  const { stdout } = npmRun('tally', writeContestFile(withEveryName(level, 'Ash\u202e')));
+  assert.match(stdout, /1 +180\.0000 +#10\d Ashx? +\(Tie broken by random draw, drawn ahead\)/);
+  assert.doesNotMatch(stdout, /\p{Bidi_Control}|\d{5}|Overall|No place/u);
 });
 
 test('with a score missing, tally lists the gap and writes no report', () => {

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { withoutDirectionControls } from '../src/contest/direction';
 import { TEAM_LIST_LIMIT } from '../src/contest/limits';
 import { detailsOf } from '../src/contest/teamDetails';
 import { textOfList } from '../src/directory/teamList/decode';
@@ -10,6 +11,7 @@ import { type Command, printJson, readInput } from './command';
 export const readTeams: Command = (args) => {
   const { positionals } = parseArgs({ args, allowPositionals: true });
   const { teams, skipped } = teamsIn(readTable(textOfList(readInput(positionals, TEAM_LIST_LIMIT))), 'US');
-  for (const { row, reason, text } of skipped) console.error(`Skipped row ${row}. ${reason}: ${JSON.stringify(text)}`);
+  for (const { row, reason, text } of skipped)
+    console.error(`Skipped row ${row}. ${reason}: ${JSON.stringify(withoutDirectionControls(text))}`);
   printJson(teams.map(detailsOf));
 };

@@ -1,7 +1,9 @@
+import { withoutDirectionControls } from '../src/contest/direction';
 import { categoryOf, teamOf } from '../src/contest/lookup';
 import { formatPoints } from '../src/contest/points';
 import type { Contest } from '../src/contest/types';
 import { countOf } from '../src/contest/wording';
+import { nameInResults, rankingsOf } from '../src/scoring/placingWording';
 import type { Placing } from '../src/scoring/ranking';
 import { standingsOf } from '../src/scoring/standings';
 import { tieFigures, tieMethod } from '../src/scoring/tieWording';
@@ -27,35 +29,37 @@ export function standingsAsData(contest: Contest) {
 }
 
 function placingLine(contest: Contest, { teamId, total, place, shared, tie }: Placing): string {
-  const { turnInNumber, name } = teamOf(contest, teamId);
+  const team = `#${teamOf(contest, teamId).turnInNumber} ${nameInResults(contest, teamId)}`;
   const notes = [
     place === null && 'No place',
     shared && 'Shared place',
     tie && `${tieMethod(contest.rules, tie)}, ${tieFigures(tie)}`,
   ].filter(Boolean);
   const figures = `${String(place ?? '-').padStart(4)} ${formatPoints(total).padStart(11)}`;
-  return `${figures}  #${turnInNumber} ${name}${notes.length > 0 ? `  (${notes.join('. ')})` : ''}`;
+  return `${figures}  ${team}${notes.length > 0 ? `  (${notes.join('. ')})` : ''}`;
 }
 
 function bodyLines(contest: Contest): string[] {
-  const { gaps, categories, overall } = standingsOf(contest);
-  if (gaps.length > 0) {
+  const standings = standingsOf(contest);
+  if (standings.gaps.length > 0) {
     const needed = countOf(contest.rules.judgesPerEntry, 'card');
     const missing = standingsAsData(contest).gaps.map(
       (gap) => `  ${gap.category}, box ${gap.turnInNumber}: ${gap.cards} of ${needed}`,
     );
     return ['', 'No results yet. Scores are missing:', ...missing];
   }
-  if (categories.length === 0) return ['', 'No results yet. The contest needs teams and categories.'];
-  return [{ category: { name: 'Overall' }, placings: overall }, ...categories].flatMap(({ category, placings }) => [
+  if (standings.categories.length === 0) return ['', 'No results yet. The contest needs teams and categories.'];
+  return rankingsOf(standings).flatMap(({ name, placings }) => [
     '',
-    category.name,
+    name,
     ...placings.map((placing) => placingLine(contest, placing)),
   ]);
 }
 
 export function standingsAsText(contest: Contest): string {
   const title = `${contest.name}, ${contest.date}${contest.finalized ? '' : ' (Provisional)'}`;
-  // A control character in a name could forge a line, or be obeyed by the terminal.
-  return [title, ...bodyLines(contest)].map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n');
+  // A control character in a name could forge a line, turn it round, or be obeyed by the terminal.
+  return [title, ...bodyLines(contest)]
+    .map((line) => withoutDirectionControls(line).replace(/\p{Cc}/gu, ' '))
+    .join('\n');
 }

@@ -1,5 +1,7 @@
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { withFiguresInOrder } from '../contest/direction';
 import type { ColorName } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 
@@ -15,12 +17,17 @@ const VARIANTS = {
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
+function inOrder(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return Children.map(children, inOrder);
+  return typeof children === 'string' ? withFiguresInOrder(children) : children;
+}
+
 export interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;
   readonly color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'ink', className = '', style, ...props }: TextProps) {
+export function Text({ variant = 'body', color = 'ink', className = '', style, children, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -28,6 +35,8 @@ export function Text({ variant = 'body', color = 'ink', className = '', style, .
       className={`${VARIANTS[variant]} ${className}`}
       style={[TABULAR, { color: colors[color] }, style]}
       {...props}
-    />
+    >
+      {inOrder(children)}
+    </NativeText>
   );
 }

@@ -1,23 +1,35 @@
+import { withoutDirectionControls } from '../contest/direction';
 import { entryOf, isNoTurnIn } from '../contest/entries';
 import { judgeOf, teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
 import type { Category, Contest, ContestTeam, Verification } from '../contest/types';
 import { writeCsv } from '../directory/csv';
 import { describePenalty } from '../scoring/analysis/wording';
-import { scoreEntry } from '../scoring/entryScore';
-import { rankingsOf, unplacedReason } from '../scoring/placingWording';
+import { scoredCards, scoreEntry } from '../scoring/entryScore';
+import { nameInResults, rankingsOf, unplacedReason } from '../scoring/placingWording';
 import { standingsOf } from '../scoring/standings';
 import { tieNote } from './tieNote';
+
+// Before the cells are guarded, so that no formula can hide behind a direction control.
+const csvOf = (rows: readonly (readonly (string | number)[])[]): string =>
+  writeCsv(rows.map((row) => row.map((cell) => (typeof cell === 'string' ? withoutDirectionControls(cell) : cell))));
 
 export function standingsCsv(contest: Contest): string {
   const rows = rankingsOf(standingsOf(contest)).flatMap(({ categoryId, name, placings }) =>
     placings.map((placing) => {
-      const team = teamOf(contest, placing.teamId);
-      const note = placing.place === null ? unplacedReason(categoryId) : tieNote(contest.rules, placing);
-      return [name, placing.place ?? '', team.name, team.turnInNumber, formatPoints(placing.total), note];
+      const { teamId, place, total } = placing;
+      const note = place === null ? unplacedReason(categoryId) : tieNote(contest.rules, placing);
+      return [
+        name,
+        place ?? '',
+        nameInResults(contest, teamId),
+        teamOf(contest, teamId).turnInNumber,
+        formatPoints(total),
+        note,
+      ];
     }),
   );
-  return writeCsv([['Category', 'Place', 'Team', 'Turn-in number', 'Total', 'Note'], ...rows]);
+  return csvOf([['Category', 'Place', 'Team', 'Turn-in number', 'Total', 'Note'], ...rows]);
 }
 
 const VERIFIED: Record<Verification, string> = { no: 'No', ok: 'Yes', corrected: 'Corrected' };
@@ -25,19 +37,20 @@ const VERIFIED: Record<Verification, string> = { no: 'No', ok: 'Yes', corrected:
 function cardRows(contest: Contest, category: Category, team: ContestTeam) {
   const { rules } = contest;
   const entry = entryOf(contest, { categoryId: category.id, teamId: team.id });
-  const score = scoreEntry(entry, rules);
-  const ruling = isNoTurnIn(entry) ? unplacedReason(category.id) : (describePenalty(entry, rules) ?? '');
+  const counting = scoredCards(entry, rules);
+  const dropped = scoreEntry(entry, rules)?.dropped?.card;
+  const rulings = [isNoTurnIn(entry) && unplacedReason(category.id), describePenalty(entry, rules)].filter(Boolean);
   return entry.cards
     .map((card) => ({ card, judge: judgeOf(contest, card.judgeId) }))
     .sort((a, b) => a.judge.table - b.judge.table || a.judge.seat - b.judge.seat)
     .map(({ card, judge }) => {
-      const scored = score?.cards.find((each) => each.card === card);
+      const scored = counting.find((each) => each.card === card);
       return [
-        ...[category.name, team.turnInNumber, team.name, judge.table, judge.seat, judge.name],
+        ...[category.name, team.turnInNumber, nameInResults(contest, team.id), judge.table, judge.seat, judge.name],
         ...rules.criteria.map(({ key }) => card.values[key] ?? ''),
         scored ? formatPoints(scored.total) : '',
-        !scored ? 'No' : scored === score?.dropped ? 'Dropped' : 'Yes',
-        ruling,
+        !scored ? 'No' : card === dropped ? 'Dropped' : 'Yes',
+        rulings.join('. '),
         card.averaged ? 'Averaged' : VERIFIED[card.verified],
         card.enteredAt,
       ];
@@ -54,5 +67,5 @@ export function cardsCsv(contest: Contest): string {
   const rows = contest.categories.flatMap((category) =>
     contest.teams.flatMap((team) => cardRows(contest, category, team)),
   );
-  return writeCsv([header, ...rows]);
+  return csvOf([header, ...rows]);
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, contestOf, rulesWith, scoredContest, times, unscoredContest } from '../../testing/contests';
-import { LETTER, withNoTurnIn, withTeamNames } from '../../testing/reports';
+import { LETTER, withEveryName, withNoOverall, withNoTurnIn, withPenalty, withTeamNames } from '../../testing/reports';
 import { setRuling } from '../contest/rulings';
 import { updateEntry } from '../contest/entries';
 import type { Contest } from '../contest/types';
@@ -97,8 +97,11 @@ test('a team’s report marks a penalty and an averaged card', () => {
     cards: entry.cards.map((card, index) => ({ ...card, averaged: index === 2 })),
   }));
   const text = textOf(teamReport(contest, LETTER));
-  assert.match(text, /Penalty: every card counts as 1 on taste · \* Lost card, averaged/);
-  assert.match(text, /Card \d\* .* Taste 1 1 1 1 1 1/);
+  assert.match(
+    text,
+    /Ribs 1st of 1 88\.1120 .*Penalty: every card counts as 1 on taste · The judges’ cards came to 180\.0000, so the penalty cost 91\.8880 · \* Lost card, averaged/,
+  );
+  assert.match(text, /Card \d\* .* Taste 9 9 9 9 9 9 9\.00 9\.00 9\.00/);
 });
 
 test('slips run by category, table and seat, and only the key ties numbers to teams', () => {
@@ -122,4 +125,51 @@ test('the paper follows the region', () => {
     ['US', 'CA', 'GB', 'AU'].map((region) => paperFor(region).name),
     ['letter', 'letter', 'A4', 'A4'],
   );
+});
+
+test('no direction control that a user typed reaches a report', () => {
+  const contest = withEveryName(scoredContest(3), 'Ash \u202e\u202d\u202b\u2067\u2069\u200f');
+  for (const make of [...RESULTS, ...KIT]) {
+    assert.doesNotMatch(documentOf(make(contest, LETTER), []), /\p{Bidi_Control}/u, make.name);
+  }
+});
+
+test('the announcer’s champions start a page headed Overall, however few places are printed', () => {
+  for (const cut of [1, 2, 3]) {
+    const pages = announcerReport(named(['999', '888', '777']), LETTER, cut).pages.map((draw) => draw());
+    assert.deepEqual(
+      pages.map((page) => page.match(/Ribs|Overall|\w+ Champion/g)),
+      [['Ribs'], ['Overall', 'Reserve Champion', 'Grand Champion']],
+    );
+  }
+});
+
+test('with nothing counting overall, no report speaks of overall', () => {
+  const contest = withNoOverall(withNoTurnIn(named(['999', '888', '777']), 'Ribs', 103));
+  for (const make of RESULTS)
+    assert.doesNotMatch(textOf(make(contest, LETTER)), /overall|champion|\b0\.0000/i, make.name);
+});
+
+test('a team with no entry that counts is told so, with no total', () => {
+  const contest = withNoTurnIn(named(['999', '888']), 'Ribs', 102);
+  assert.match(
+    textOf(teamReport(contest, LETTER, contest.teams[1].id)),
+    /Birch No overall place · No entry that counts/,
+  );
+});
+
+test('a box with both rulings is reported as No turn-in, with its penalty overridden', () => {
+  const contest = withNoTurnIn(withPenalty(named(['999', '888']), 'Ribs', 101, ['taste']), 'Ribs', 101);
+  const text = textOf(teamReport(contest, LETTER, contest.teams[0].id));
+  assert.match(text, /Ribs No turn-in 0\.0000 Penalty on taste, overridden by No turn-in/);
+  assert.doesNotMatch(text, /counts as 1|Card 1/);
+});
+
+test('two teams of one name and no captain are told apart, and not by their turn-in numbers', () => {
+  const twins = withTeamNames(scoredContest(2), ['Ash', 'Ash']);
+  const contest = { ...twins, teams: twins.teams.map((team) => ({ ...team, captainName: '' })) };
+  for (const make of [...RESULTS, organizersKey]) {
+    assert.equal(new Set(textOf(make(contest, LETTER)).match(/Ash \(no\. [12]\)/g)).size, 2, make.name);
+  }
+  assert.doesNotMatch(textOf(winnersReport(contest, LETTER)), /\b10[12]\b(?!\.)/);
 });

@@ -117,6 +117,13 @@ export function scoreEntry(entry: Entry, rules: RuleSet): EntryScore | null {
   return score && { ...score, ...workings };
 }
 
+/** The cards that count so far, even where the entry has a gap and so no dropped card or total yet. */
+export function scoredCards(entry: Entry, rules: RuleSet): readonly ScoredCard[] {
+  const workings: Workings = { cards: [], dropped: null };
+  sumEntry(entry, rules, workings);
+  return workings.cards;
+}
+
 const addEach = (a: readonly number[], b: readonly number[]) => a.map((value, index) => value + (b[index] ?? 0));
 
 export const addScores = (a: Score, b: Score): Score => ({

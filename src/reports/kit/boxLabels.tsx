@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { entryOf, isNoTurnIn } from '../../contest/entries';
 import type { Category, Contest } from '../../contest/types';
-import { heightOf } from '../layout/measure';
+import { heightOf, widthOf } from '../layout/measure';
 import { CUT_LINE } from '../layout/pageStyle';
 import type { Section } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
@@ -12,11 +12,13 @@ const LABEL_STYLE = `
 .labels { display: flex }
 .labels div { display: flex; flex-direction: column; justify-content: center; width: ${100 / LABEL.across}%;
   padding: 0 ${LABEL.padding}px; outline: ${CUT_LINE}; font-size: ${LABEL.nameSize}px; text-align: center }
-.labels b { font-size: ${LABEL.numberSize}px; line-height: 1.1; white-space: nowrap }`;
+.labels b { line-height: 1.1; white-space: nowrap }`;
 
 function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Area): Section {
   const teams = contest.teams.filter(({ id: teamId }) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
-  const nameHeight = heightOf(name, LABEL.nameSize, area.width / LABEL.across - 2 * LABEL.padding);
+  const width = area.width / LABEL.across - 2 * LABEL.padding;
+  const sizeOf = (number: number) => Math.min(LABEL.numberSize, Math.floor(width / widthOf(String(number), 1)));
+  const nameHeight = heightOf(name, LABEL.nameSize, width);
   const height = LABEL.numberSize + nameHeight + 2 * LABEL.padding;
   const rows = Array.from({ length: Math.ceil(teams.length / LABEL.across) }, (_, row) =>
     teams.slice(row * LABEL.across, (row + 1) * LABEL.across),
@@ -29,7 +31,7 @@ function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Ar
         <div key={index} className="labels" style={{ height }}>
           {row.map(({ turnInNumber }) => (
             <div key={turnInNumber}>
-              <b>{turnInNumber}</b> {name}
+              <b style={{ fontSize: sizeOf(turnInNumber) }}>{turnInNumber}</b> {name}
             </div>
           ))}
         </div>

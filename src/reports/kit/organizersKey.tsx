@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import type { Contest } from '../../contest/types';
 import { nameInResults } from '../../scoring/placingWording';
-import { heightOf } from '../layout/measure';
+import { heightOf, widthOf } from '../layout/measure';
 import { layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, tableSection } from '../layout/table';
 
@@ -13,6 +13,8 @@ export const organizersKey = (contest: Contest, setting: ReportSetting): Report 
     showsResults: false,
     style: `${TABLE_STYLE}\n.list td { font-size: ${KEY.size}px }`,
     sections: (area) => {
+      const highest = String(contest.teams.at(-1)?.turnInNumber ?? '');
+      const numberWidth = Math.max(KEY.numberWidth, Math.ceil(widthOf(highest, KEY.size)) + KEY.size);
       const rows = contest.teams.map(({ id, turnInNumber }) => {
         const name = nameInResults(contest, id);
         const draw = () => (
@@ -23,9 +25,9 @@ export const organizersKey = (contest: Contest, setting: ReportSetting): Report 
             <td>{name}</td>
           </>
         );
-        return { height: heightOf(name, KEY.size, area.width - KEY.numberWidth) + 9, draw };
+        return { height: heightOf(name, KEY.size, area.width - numberWidth) + 9, draw };
       });
-      const columns = [{ label: 'Number', width: KEY.numberWidth }, { label: 'Team' }];
+      const columns = [{ label: 'Number', width: numberWidth }, { label: 'Team' }];
       const subtitle = 'Private. Keep this page from the judges and the teams.';
       return [tableSection({ title: 'Turn-in numbers', subtitle, columns, rows }, area)];
     },

@@ -1,7 +1,9 @@
 /** @jsxImportSource preact */
+import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 
 import { formatCalendarDate, formatInstant } from '../../contest/calendarDate';
+import { withFiguresInOrder, withoutDirectionControls } from '../../contest/direction';
 import type { Contest } from '../../contest/types';
 import { type Paper, pixelsOf } from '../paper';
 import { heightOf } from './measure';
@@ -45,7 +47,10 @@ const LONGEST_TITLE_PREFIX = 40;
 
 /** The contest's name is cut short, so that a file name always has room for the subject. */
 export const titleOf = (contest: Contest, subject: string): string =>
-  `${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`;
+  withoutDirectionControls(`${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`);
+
+/** Every page passes through here, so nothing that a user typed can become markup or reorder a figure. */
+const htmlOf = (page: VNode): string => withFiguresInOrder(renderToString(page));
 
 function areaOf(contest: Contest, paper: Paper): Area {
   const width = pixelsOf(paper.width) - 2 * PAGE.side;
@@ -66,7 +71,7 @@ export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, 
     style,
     pages: pages.map(
       (parts, index) => () =>
-        renderToString(
+        htmlOf(
           <article className="page">
             <header>
               <div className="grow">

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { heightOf } from './measure';
 import { INK } from './pageStyle';
-import { type Piece, type Section, sumOf } from './paginate';
+import { block, type Piece, type Section, sumOf } from './paginate';
 import type { Area } from './report';
 
 interface Column {
@@ -35,6 +35,10 @@ function headRowHeight(columns: readonly Column[], area: Area): number {
   const labels = columns.map(({ label, width = share }) => heightOf(label, HEAD.size, width));
   return Math.max(...labels) + 2 * HEAD.padding + 1;
 }
+
+/** A title that starts a page, where there is no table under it. */
+export const titleSection = (title: string, size: number, area: Area): Section =>
+  block(heightOf(title, size, area.width), () => <h2 style={{ fontSize: size }}>{title}</h2>, true);
 
 /** A titled table, of which each page gets its own piece with the title and the column heads. */
 export function tableSection(table: Table, area: Area): Section {

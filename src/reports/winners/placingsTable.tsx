@@ -24,6 +24,8 @@ export const PLACINGS_STYLE = `
   white-space: nowrap }
 .note { font-size: 0.8em }`;
 
+export const TITLE_SCALE = 1.4;
+
 interface Look {
   /** Of a team's name. Everything else in the table is in proportion to it. */
   readonly size: number;
@@ -69,5 +71,5 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
     { label: 'Total', width: totalWidth, isFigure: true },
   ];
   const rows = ranking.placings.map(rowOf);
-  return tableSection({ title: ranking.name, titleSize: size * 1.4, columns, rows, startsPage }, area);
+  return tableSection({ title: ranking.name, titleSize: size * TITLE_SCALE, columns, rows, startsPage }, area);
 }

@@ -1,14 +1,15 @@
 /** @jsxImportSource preact */
 import type { Contest } from '../../contest/types';
-import { championPlacings, championTitle, rankingsOf } from '../../scoring/placingWording';
+import { championPlacings, type Ranking, rankingsOf } from '../../scoring/placingWording';
 import { standingsOf } from '../../scoring/standings';
 import { block, type Section } from '../layout/paginate';
-import { layOut, type Report, type ReportSetting } from '../layout/report';
-import { TABLE_STYLE } from '../layout/table';
+import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
+import { TABLE_STYLE, titleSection } from '../layout/table';
 import { BANNER_STYLE, championBanner } from './championBanner';
-import { type Cut, DEFAULT_CUT, PLACINGS_STYLE, placingsTable, withinCut } from './placingsTable';
+import { type Cut, DEFAULT_CUT, PLACINGS_STYLE, placingsTable, TITLE_SCALE, withinCut } from './placingsTable';
 
 const STYLE = TABLE_STYLE + PLACINGS_STYLE + BANNER_STYLE;
+const READ_ALOUD = 28;
 
 const rankingsWithin = (contest: Contest, cut: Cut) =>
   rankingsOf(standingsOf(contest)).map((ranking) => ({ ...ranking, placings: withinCut(ranking.placings, cut) }));
@@ -35,26 +36,23 @@ export function winnersReport(contest: Contest, setting: ReportSetting, cut: Cut
 
 /** For reading aloud: each category counts down on a page of its own, and overall ends on Reserve and Grand. */
 export function announcerReport(contest: Contest, setting: ReportSetting, cut: Cut = DEFAULT_CUT): Report {
-  const countdowns = rankingsWithin(contest, cut).map((ranking) => ({
-    ...ranking,
-    placings: ranking.placings
-      .filter((placing) => placing.place !== null && !(ranking.categoryId === null && championTitle(placing)))
-      .reverse(),
-  }));
-  const categories = countdowns.filter(({ categoryId }) => categoryId !== null);
-  const overall = countdowns.filter(({ categoryId }) => categoryId === null);
+  const champions = championPlacings(standingsOf(contest)).reverse();
+  const rankings = rankingsWithin(contest, cut);
+  const countdownOf = (ranking: Ranking, area: Area): Section[] => {
+    const last = ranking.categoryId === null ? champions : [];
+    const placings = ranking.placings.filter((placing) => placing.place !== null && !last.includes(placing)).reverse();
+    const opening =
+      placings.length === 0 && last.length > 0
+        ? titleSection(ranking.name, READ_ALOUD * TITLE_SCALE, area)
+        : placingsTable(contest, { ...ranking, placings }, { size: READ_ALOUD, startsPage: true }, area);
+    return [opening, ...last.map((placing) => championBanner(contest, placing, 36, area))];
+  };
+  const categories = rankings.filter(({ categoryId }) => categoryId !== null);
+  const overall = rankings.filter(({ categoryId }) => categoryId === null);
   return layOut(contest, setting, {
     kind: 'Announcer’s copy',
     showsResults: true,
     style: STYLE,
-    sections: (area) =>
-      orNobody([
-        ...[...categories, ...overall].map((ranking) =>
-          placingsTable(contest, ranking, { size: 28, startsPage: true }, area),
-        ),
-        ...championPlacings(standingsOf(contest))
-          .reverse()
-          .map((placing) => championBanner(contest, placing, 36, area)),
-      ]),
+    sections: (area) => orNobody([...categories, ...overall].flatMap((ranking) => countdownOf(ranking, area))),
   });
 }

@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { tieStepName } from '../../contest/rules';
+import { DRAW_STEP, tieStepName } from '../../contest/rules';
 import type { Contest } from '../../contest/types';
 import { nameInResults } from '../../scoring/placingWording';
 import { type Placing, tieTrail } from '../../scoring/ranking';
@@ -31,6 +31,7 @@ export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
   const { rules } = contest;
   const rivals = placing.place === null ? [] : rivalsOf(placings, placing);
   if (rivals.length === 0) return null;
+  const isDrawn = rivals.some((rival) => tieTrail(placing, rival, rules).at(-1)?.step === DRAW_STEP);
   const sums = rules.tieSumsIncludeDropped ? 'every card, including the dropped one' : 'the counted cards';
   return (
     <Section title="Level on points">
@@ -57,6 +58,12 @@ export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
         );
       })}
       {rules.tieBreakOn && <Note>{`The higher figure wins. A criterion’s sum is over ${sums}.`}</Note>}
+      {isDrawn && (
+        <Note>
+          The draw is like names from a hat. Each category, and overall, has its own random order of the teams, and no
+          restart, correction or import changes it.
+        </Note>
+      )}
     </Section>
   );
 }
