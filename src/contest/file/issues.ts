@@ -11,6 +11,9 @@ const RECORDS = new Map<PropertyKey | undefined, string>([
   ['rulings', 'Ruling'],
   ['checkedWarnings', 'Checked warning'],
   ['history', 'History line'],
+  ['contests', 'Contest'],
+  ['directory', 'Directory team'],
+  ['ruleSets', 'Rule set'],
 ]);
 
 const KINDS: Partial<Record<string, string>> = {

@@ -26,3 +26,7 @@ export function readJson(bytes: Uint8Array, limit: FileLimit = CONTEST_FILE_LIMI
     throw unreadableFile(whyNotJson(text));
   }
 }
+
+/** Back up everything writes JSON too, and holds its contests within. */
+export const isBackup = (json: unknown): boolean =>
+  typeof json === 'object' && json !== null && 'backupVersion' in json;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { limitMessage, LIMITS } from '../limits';
+import { unreadableFile } from '../refusal';
 import type { Contest } from '../types';
 import { validate } from './firstFault';
 import { contestFromFile } from './fromFile';
-import { readJson } from './json';
+import { isBackup, readJson } from './json';
 import { checkReferences } from './references';
 import { contestFileSchema, SCHEMA_VERSION } from './schema';
 
@@ -37,6 +38,11 @@ const envelopeSchema = z.object(
 
 /** The contest in a contest file's parsed JSON. Throws a refusal that names the cause. */
 export function contestFromJson(json: unknown): Contest {
+  if (isBackup(json)) {
+    throw unreadableFile(
+      'It is a backup of everything, not one contest. Import it in the app, then use Share contest.',
+    );
+  }
   validate(envelopeSchema, json, ({ message }) => message);
   const file = validate(contestFileSchema, json);
   checkReferences(file);
