@@ -34,8 +34,13 @@ test('names print as typed, a long one wraps beside its total, and the date is t
   const names = ['Müller & Sons <BBQ> 🔥', 'Smokestack'.repeat(8)];
   await importContest(page, withTeamNames(contestOf({ Ribs: [times(6, '999'), times(6, '888')] }), names));
   for (const report of ['Winners PDF', 'Team PDFs'] as const) {
-    const pdf = await reportPdf(page, report);
-    expect(pdf.text).toContain(names[0]);
+    await openReport(page, report);
+    const html = await capturePrint(page);
+    await button(page, 'Back').click();
+    // An emoji comes from the system's fonts, which a test machine may lack, so it is looked for in what is printed.
+    expect(html).toContain('Müller &amp; Sons &lt;BBQ> 🔥');
+    const pdf = await pdfOf(page, html);
+    expect(pdf.text).toContain('Müller & Sons <BBQ>');
     expect(pdf.text.replaceAll(' ', '')).toMatch(new RegExp(`${names[1]}(2ndof2overall)?160.0000`));
     expect(pdf.text).toContain('Spring Smoke May 15, 2027');
   }
