@@ -44,6 +44,7 @@ export const boxLabels = (contest: Contest, setting: ReportSetting): Report =>
   layOut(contest, setting, {
     kind: 'Box labels',
     showsResults: false,
+    oneSided: true,
     style: LABEL_STYLE,
     sections: (area) => contest.categories.map((category) => labelsOf(contest, category, area)),
   });

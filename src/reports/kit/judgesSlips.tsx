@@ -55,6 +55,7 @@ export function judgesSlips(contest: Contest, setting: ReportSetting): Report {
   return layOut(contest, setting, {
     kind: 'Judges’ slips',
     showsResults: false,
+    oneSided: true,
     style: SLIP_STYLE,
     sections: (area) => categories.flatMap((category) => slipsOf(category, area)),
   });

@@ -28,18 +28,19 @@ export interface Report {
   readonly title: string;
   readonly paper: Paper;
   readonly style: string;
+  /** Its pages are cut up or handed to different people, so both sides of a sheet must not be used. */
+  readonly oneSided?: boolean;
   /** Each gives one page's HTML. */
   readonly pages: readonly (() => string)[];
 }
 
-interface Contents {
+interface Contents extends Pick<Report, 'style' | 'oneSided'> {
   /** "Winners", at the head of each page. */
   readonly kind: string;
   /** Follows the contest's name in the title, in place of the kind. */
   readonly subject?: string;
   /** Results are provisional until the contest is final. */
   readonly showsResults: boolean;
-  readonly style: string;
   readonly sections: (area: Area) => Section[];
 }
 
@@ -60,7 +61,7 @@ function areaOf(contest: Contest, paper: Paper): Area {
 
 /** Breaks the sections into pages, each with the contest, its date, a page number and when it was made. */
 export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, contents: Contents): Report {
-  const { kind, subject = kind, showsResults, style, sections } = contents;
+  const { kind, subject = kind, showsResults, style, oneSided, sections } = contents;
   const area = areaOf(contest, paper);
   const pages = paginate(sections(area), area.height);
   const date = formatCalendarDate(contest.date, locale);
@@ -69,6 +70,7 @@ export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, 
     title: titleOf(contest, subject),
     paper,
     style,
+    oneSided,
     pages: pages.map(
       (parts, index) => () =>
         htmlOf(

@@ -71,6 +71,7 @@ export function teamReport(contest: Contest, setting: ReportSetting, teamId: str
     kind: 'Team report',
     subject: teamId === null ? 'Team reports' : nameInResults(contest, teamId),
     showsResults: true,
+    oneSided: teamIds.length > 1,
     style: HEADINGS_STYLE + INSIGHTS_STYLE + CARDS_STYLE,
     sections: (area) => {
       const gridFor = gridChooser(contest.rules, area.width);

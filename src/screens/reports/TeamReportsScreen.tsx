@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
@@ -34,7 +33,6 @@ export function TeamReportsScreen({ route }: RouteProps<'TeamReports'>) {
           <Chip label="Share as zip" onPress={() => attempt(() => shareTeamZip?.(contest))} />
         )}
       </View>
-      {teamId === null && Platform.OS === 'ios' && <Note>Turn off double-sided, or two teams will share a sheet.</Note>}
       {choosing && (
         <PickerSheet<string | null>
           title="Whose report?"
