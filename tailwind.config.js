@@ -21,6 +21,10 @@ module.exports = {
       body: ['14px', '20px'],
       caption: ['12px', '16px'],
     },
-    extend: { borderRadius: { input: '12px', row: '16px', card: '24px' } },
+    extend: {
+      borderRadius: { input: '12px', row: '16px', card: '24px' },
+      // On phones the preset has a width of this name, which would give `border-hairline` four sides as well as its colour.
+      borderWidth: { hairline: undefined },
+    },
   },
 };
