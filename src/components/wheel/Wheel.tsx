@@ -58,7 +58,8 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
           <View testID="wheel" collapsable={false} className="flex-1">
             <View
               accessible
-              role="slider"
+              // VoiceOver steps only this role, which a browser reads as a slider. `role` would override it.
+              accessibilityRole="adjustable"
               tabIndex={0}
               aria-label={prompt?.label ?? 'Score'}
               aria-valuemin={values[0]}
@@ -66,6 +67,7 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
               aria-valuenow={marker.value}
               aria-valuetext={String(marker.value ?? 'Blank')}
               accessibilityActions={ACTIONS}
+              onAccessibilityTap={confirmMarked}
               onAccessibilityAction={({ nativeEvent: { actionName } }) =>
                 actionName === 'activate' ? confirmMarked() : marker.step(actionName === 'increment' ? 1 : -1)
               }
