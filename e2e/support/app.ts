@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Locator, type Page } from '@playwright/test';
 
 import { DOUBLE_TAP_MS } from '../../src/components/doubleTap';
 import { writeContestFile } from '../../src/contest/file/write';
@@ -29,10 +29,13 @@ function pauseBeforeClicks({ pause, timed }: { pause: number; timed: number }) {
   addEventListener('click', restamp, true);
 }
 
+export const paceLikeAPerson = (context: BrowserContext) =>
+  context.addInitScript(pauseBeforeClicks, { pause: 2 * DOUBLE_TAP_MS, timed: TIMED_PRESSURE });
+
 /** Starts on the home screen of an empty app, and fails on any uncaught error. */
 export const test = base.extend({
   context: async ({ context }, run) => {
-    await context.addInitScript(pauseBeforeClicks, { pause: 2 * DOUBLE_TAP_MS, timed: TIMED_PRESSURE });
+    await paceLikeAPerson(context);
     await run(context);
   },
   page: async ({ page }, run) => {
