@@ -99,7 +99,7 @@ test('a team’s report marks a penalty and an averaged card', () => {
   const text = textOf(teamReport(contest, LETTER));
   assert.match(
     text,
-    /Ribs 1st of 1 88\.1120 .*Penalty: every card counts as 1 on taste · The judges’ cards came to 180\.0000, so the penalty cost 91\.8880 · \* Lost card, averaged/,
+    /Ribs 1st of 1 88\.1120 .*\* Lost card, averaged from the others Penalty: every card counts as 1 on taste · The judges’ cards came to 180\.0000, so the penalty cost 91\.8880/,
   );
   assert.match(text, /Card \d\* .* Taste 9 9 9 9 9 9 9\.00 9\.00 9\.00/);
 });

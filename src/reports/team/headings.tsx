@@ -84,14 +84,14 @@ export function categoryHeading(contest: Contest, result: CategoryResult, width:
     ...describeGaps(position),
     methodNote(contest, position.placing),
     table && describeTable(table),
-    describePenalty(entry, contest.rules),
-    describeRulingCost(result),
     !category.countsForOverall && hasOverall(standingsOf(contest)) && 'Does not count overall',
     score && written?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
   ]);
+  const rulings = joined([describePenalty(entry, contest.rules), describeRulingCost(result)]);
+  const factsHeight = heightOf(facts, TEXT.facts, width) + (rulings ? heightOf(rulings, TEXT.facts, width) : 0);
   const nameWidth = width - rankWidth(label, position.placing, TEXT.category);
   return {
-    height: 7 + heightOf(category.name, TEXT.category, nameWidth) + heightOf(facts, TEXT.facts, width),
+    height: 7 + heightOf(category.name, TEXT.category, nameWidth) + factsHeight,
     draw: () => (
       <>
         <div className="line category" style={{ fontSize: TEXT.category }}>
@@ -103,6 +103,7 @@ export function categoryHeading(contest: Contest, result: CategoryResult, width:
         <p className="facts" style={{ fontSize: TEXT.facts }}>
           {facts}
         </p>
+        {rulings && <p style={{ fontSize: TEXT.facts, color: INK.error }}>{rulings}</p>}
       </>
     ),
   };
