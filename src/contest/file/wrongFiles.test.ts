@@ -87,3 +87,8 @@ test('a huge list inside a record is refused unread', () => {
   for (const change of changes) refuseWith(/far more values/, change);
   assert.equal(watch.reads, 0);
 });
+
+test('millions of empty records are refused before they are parsed', () => {
+  const unclosed = `{"schemaVersion":1,"history":[${'{},'.repeat(4_000_000)}`;
+  assert.throws(() => readContestFile(Buffer.from(unclosed)), refusal(/far more records/));
+});
