@@ -19,7 +19,7 @@ function hasTooManyRecords(text: string): boolean {
 
 function whyNotJson(text: string): string {
   if (text.trim() === '') return 'It is empty.';
-  if (/^\s*\{/.test(text)) return 'It is damaged or cut short. Ask for it to be shared again.';
+  if (/^\s*\{|"schemaVersion"/.test(text)) return 'It is damaged or cut short. Ask for it to be shared again.';
   if (!isPlainText(text) || /^\s*</.test(text)) return `It is not a contest file. ${WHICH_FILE}`;
   return 'It is plain text or a team list, not a contest file. For a team list, use Import a list in the Team directory.';
 }

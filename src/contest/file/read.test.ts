@@ -23,6 +23,7 @@ const REFUSALS: [RegExp, (file) => unknown][] = [
   [/^It is from a newer version/, (file) => (file.schemaVersion = 2)],
   [/^It is not a contest file/, (file) => delete file.schemaVersion],
   [/^It is a backup of everything/, (file) => (file.backupVersion = 1)],
+  [/^Its schemaVersion must be a number/, (file) => (file.schemaVersion = '1')],
   [/^judges: It is missing\.$/, (file) => delete file.judges],
   [/^Score card 3, values.taste: It must be a number\.$/, (file) => (file.scoreCards[2].values.taste = '9')],
   [/^Score card 1, verified: It must be no or ok or corrected/, (file) => (file.scoreCards[0].verified = 'yes')],

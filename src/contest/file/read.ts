@@ -23,7 +23,7 @@ const NOT_A_CONTEST = 'It is not a contest file from this app: it has no schemaV
 const envelopeSchema = z.object(
   {
     schemaVersion: z
-      .number(NOT_A_CONTEST)
+      .number({ error: ({ input }) => (input === undefined ? NOT_A_CONTEST : 'Its schemaVersion must be a number.') })
       .max(SCHEMA_VERSION, 'It is from a newer version of the app. Update the app to open it.'),
     contestTeams: atMost('teams'),
     categories: atMost('categories'),

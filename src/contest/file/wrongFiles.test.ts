@@ -37,9 +37,11 @@ test('a team list given as a contest, and a contest given as a team list, each s
 });
 
 test('a damaged file is refused without the words of the JSON parser', () => {
-  const damaged = Buffer.from(writeContestFile(contest).replace('"teams":', '"teams"'));
+  const text = writeContestFile(contest);
   const reason = /^It is damaged or cut short\. Ask for it to be shared again\.$/;
-  assert.throws(() => readContestFile(damaged), refusal(reason));
+  for (const damaged of [text.replace('"teams":', '"teams"'), text.slice(0, 9), `Sent from my phone\n${text}`]) {
+    assert.throws(() => readContestFile(Buffer.from(damaged)), refusal(reason));
+  }
 });
 
 /** A long list of one faulty record, which counts how many of them are looked at. */
