@@ -1,5 +1,4 @@
 import type { IconName } from '../../components/Icon';
-import type { HelpTopic } from '../../navigation/routes';
 
 export interface Passage {
   readonly heading: string;
@@ -14,4 +13,4 @@ export interface Article {
   readonly passages: readonly Passage[];
 }
 
-export type Articles = Partial<Record<HelpTopic, Article>>;
+export type Articles = Record<string, Article>;
