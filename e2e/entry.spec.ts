@@ -89,6 +89,10 @@ test('by judge, Save opens the next slip and the tray is remembered', async ({ p
 
   await reopen(page);
   await entry.openEntry(page);
+  await entry.expectCursor(page, 'Chicken, box 107, table 2, seat 2, Appearance');
+
+  await button(page, 'Back').click();
+  await entry.openEntry(page);
   await entry.chooseTray(page, 2, []);
   await entry.expectCursor(page, 'Chicken, box 107, table 2, seat 2, Appearance');
 });
@@ -122,7 +126,7 @@ test('a card can be edited by way of the menu, and entry then carries on', async
   await expect(entry.cursor(page)).toHaveCount(0);
   await expectCard(page, 1, '878');
   await button(page, 'Back').click();
-  await expect(entry.box(page, 101)).toHaveAccessibleName('Box 101, 1 of 6 cards');
+  await entry.expectCursor(page, 'Chicken, box 101, table 1, seat 2, Appearance');
 });
 
 test('the chooser and the sheet have no serious accessibility fault', async ({ page }) => {

@@ -106,3 +106,8 @@ export async function scoreBox(page: Page, number: number, cards: string, table?
   await tapCards(page, cards);
   await save(page);
 }
+
+export async function runMenuItem(page: Page, title: string) {
+  await button(page, 'Score entry menu').click();
+  await button(dialog(page), new RegExp(`^${title}`)).click();
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { boxRef, scoredContest } from '../../testing/contests';
+import { boxRef, scoredContest, unscoredContest } from '../../testing/contests';
 import { checkChange } from './access';
 import { finalize, reopen } from './finalize';
 import { NO_TURN_IN, setRuling } from './rulings';
@@ -29,4 +29,18 @@ test('a Final contest can show its tie method, and be reopened', () => {
   for (const after of [{ ...final, rules: retyped }, reopen(final)]) {
     assert.doesNotThrow(() => checkChange(final, after, FREE));
   }
+});
+
+test('a setup that would need more than 100,000 cards is refused before any is keyed', () => {
+  const before = unscoredContest(1000);
+  const withCategories = (count) => ({
+    ...before,
+    categories: Array.from({ length: count }, (_, id) => ({
+      id: String(id),
+      name: String(id),
+      countsForOverall: true,
+    })),
+  });
+  assert.doesNotThrow(() => checkChange(before, withCategories(16), FREE));
+  assert.throws(() => checkChange(before, withCategories(17), FREE), /would need 102,000 cards/);
 });

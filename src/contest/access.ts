@@ -1,5 +1,5 @@
 import { changedBeyond, rulesChanged, setupChanged } from './changes';
-import { checkLimit, LIMITS } from './limits';
+import { checkCardsNeeded, checkLimit, LIMITS } from './limits';
 import { contestProgress } from './progress';
 import { Refusal, SubscriptionNeeded } from './refusal';
 import type { Contest } from './types';
@@ -26,6 +26,7 @@ export function checkChange(before: Contest | null, after: Contest, access: Acce
   if (before) checkFinalLock(before, after);
   checkLimit('teams', after.teams.length);
   checkLimit('categories', after.categories.length);
+  checkCardsNeeded(after, before);
   checkLimit('cards', contestProgress(after).stored);
 
   const addsTeams = after.teams.length > (before?.teams.length ?? 0);

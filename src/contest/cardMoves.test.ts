@@ -25,8 +25,10 @@ import { verifyCard } from './verification';
 
 type Place = [category: string, box: number, seat: number, table?: number];
 
+const everyBox = ({ teams }: Contest) => teams.map(({ id }) => id);
+
 const plan = (contest: Contest, scope: MoveScope, from: Place, to: Place) =>
-  planMove(contest, scope, cardRef(contest, ...from), cardRef(contest, ...to));
+  planMove(contest, { scope, from: cardRef(contest, ...from), to: cardRef(contest, ...to), tray: everyBox(contest) });
 
 const move = (...args: Parameters<typeof plan>) => moveCards(args[0], plan(...args));
 
@@ -118,7 +120,8 @@ test('no series of moves loses, copies or alters a card, or overfills a box', ()
         entry.cards.map(({ judgeId }) => ({ ...box, judgeId })),
       );
       try {
-        contest = moveCards(contest, planMove(contest, scope, places[index], cardRef(contest, ...to)));
+        const asked = { scope, from: places[index], to: cardRef(contest, ...to), tray: everyBox(contest) };
+        contest = moveCards(contest, planMove(contest, asked));
       } catch (error) {
         assert.ok(error instanceof Refusal);
       }

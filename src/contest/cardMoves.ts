@@ -4,15 +4,21 @@ import { judgeOf } from './lookup';
 import { refreshAverages } from './lostCard';
 import { Refusal } from './refusal';
 import { judgeAt } from './seating';
-import { slipTeams } from './slips';
 import type { CardRef, Contest, EntryRef } from './types';
 
-/** What was keyed in the wrong place: one card, its whole box, or its judge's whole slip for the category. */
+/** What was keyed in the wrong place: one card, its whole box, or its judge's whole slip. */
 export type MoveScope = 'card' | 'box' | 'slip';
 
-interface Step {
-  readonly from: CardRef;
-  readonly to: CardRef;
+export interface Step<Ref = CardRef> {
+  readonly from: Ref;
+  readonly to: Ref;
+}
+
+/** Takes the card at `from` to `to`, and the rest of its box or slip along with it. */
+export interface Move extends Step {
+  readonly scope: MoveScope;
+  /** The boxes on the slip. Only a slip's move reads it. */
+  readonly tray: readonly string[];
 }
 
 export interface MovePlan {
@@ -24,30 +30,31 @@ export interface MovePlan {
 const boxCards = (contest: Contest, { categoryId, teamId }: EntryRef): CardRef[] =>
   entryOf(contest, { categoryId, teamId }).cards.map(({ judgeId }) => ({ categoryId, teamId, judgeId }));
 
-export function cardsInScope(contest: Contest, scope: MoveScope, ref: CardRef): CardRef[] {
-  if (scope === 'slip') return slipTeams(contest, ref.categoryId, ref.judgeId).map((teamId) => ({ ...ref, teamId }));
+/** The saved cards on one side of a move. */
+export function cardsInScope(contest: Contest, { scope, tray }: Move, ref: CardRef): CardRef[] {
+  if (scope === 'slip') return tray.map((teamId) => ({ ...ref, teamId })).filter((card) => cardAt(contest, card));
   return scope === 'box' ? boxCards(contest, ref) : [ref];
 }
 
-function planCard(contest: Contest, from: CardRef, to: CardRef): MovePlan {
+function planCard(contest: Contest, { from, to }: Move): MovePlan {
   // An averaged card only stood in for the real one, so it gives way and does not swap.
   const swaps = cardAt(contest, to)?.averaged === false;
   return { going: [{ from, to }], returning: swaps ? [{ from: to, to: from }] : [] };
 }
 
-function sameSeatAt(contest: Contest, judgeId: string, table: number): string {
-  const { seat } = judgeOf(contest, judgeId);
-  const judge = judgeAt(contest, { table, seat });
-  if (!judge) throw new Refusal('No such seat', `Table ${table} has no judge in seat ${seat}.`);
-  return judge.id;
+/** Where a card goes when its box moves: to the same seat, if the box changes table. */
+export function boxMate(contest: Contest, { from, to }: Step, card: CardRef): CardRef {
+  const tableOf = ({ judgeId }: CardRef) => judgeOf(contest, judgeId).table;
+  const own = judgeOf(contest, card.judgeId);
+  const judge = tableOf(from) === tableOf(to) ? own : judgeAt(contest, { table: tableOf(to), seat: own.seat });
+  if (!judge) throw new Refusal('No such seat', `Table ${tableOf(to)} has no judge in seat ${own.seat}.`);
+  return { categoryId: to.categoryId, teamId: to.teamId, judgeId: judge.id };
 }
 
-function planBox(contest: Contest, from: CardRef, to: CardRef): MovePlan {
+function planBox(contest: Contest, move: Move): MovePlan {
+  const { from, to } = move;
   const tableOf = ({ judgeId }: CardRef) => judgeOf(contest, judgeId).table;
-  const going = boxCards(contest, from).map((card) => {
-    const judgeId = tableOf(from) === tableOf(to) ? card.judgeId : sameSeatAt(contest, card.judgeId, tableOf(to));
-    return { from: card, to: { ...to, judgeId } };
-  });
+  const going = boxCards(contest, from).map((card) => ({ from: card, to: boxMate(contest, move, card) }));
   const standing = isSameBox(from, to) ? [] : boxCards(contest, to);
   // One table's cards that were split over two boxes join up.
   const joins = standing.every(
@@ -59,22 +66,21 @@ function planBox(contest: Contest, from: CardRef, to: CardRef): MovePlan {
   };
 }
 
-function planSlip(contest: Contest, from: CardRef, to: CardRef): MovePlan {
+function planSlip(contest: Contest, move: Move): MovePlan {
   const steps = (source: CardRef, target: CardRef) =>
-    cardsInScope(contest, 'slip', source).map((card) => ({ from: card, to: { ...target, teamId: card.teamId } }));
-  return { going: steps(from, to), returning: steps(to, from) };
+    cardsInScope(contest, move, source).map((card) => ({ from: card, to: { ...target, teamId: card.teamId } }));
+  return { going: steps(move.from, move.to), returning: steps(move.to, move.from) };
 }
 
 const PLANNERS = { card: planCard, box: planBox, slip: planSlip };
 
-/** Takes the card at `from` to `to`, and the rest of its box or slip along with it. */
-export const planMove = (contest: Contest, scope: MoveScope, from: CardRef, to: CardRef): MovePlan =>
-  PLANNERS[scope](contest, from, to);
+export const planMove = (contest: Contest, move: Move): MovePlan => PLANNERS[move.scope](contest, move);
 
 /** Cards keep their ids, so the history shows a move. They need verifying again in their new places. */
 export function moveCards(contest: Contest, { going, returning }: MovePlan): Contest {
   const steps = [...going, ...returning];
   const places = steps.flatMap(({ from, to }) => [from, to]);
+  const lifted = steps.flatMap(({ from, to }) => (cardAt(contest, to)?.averaged ? [from, to] : from));
   const moved = steps.reduce(
     (next, { from, to }) => {
       const was = cardAt(contest, from);
@@ -84,7 +90,7 @@ export function moveCards(contest: Contest, { going, returning }: MovePlan): Con
       if (cardFits(card, contest.rules) || cardAt(next, to)) return placeCard(next, to, card);
       return updateEntry(next, to, (entry) => ({ ...entry, cards: [...entry.cards, card] }));
     },
-    places.reduce(liftCard, contest),
+    lifted.reduce(liftCard, contest),
   );
   return places.reduce(refreshAverages, moved);
 }
@@ -93,4 +99,20 @@ export function moveCards(contest: Contest, { going, returning }: MovePlan): Con
 export function boxWithTwoTables(moved: Contest, { going, returning }: MovePlan): EntryRef | undefined {
   const tablesOn = (ref: EntryRef) => new Set(boxCards(moved, ref).map(({ judgeId }) => judgeOf(moved, judgeId).table));
   return [...going, ...returning].find(({ to }) => tablesOn(to).size > 1)?.to;
+}
+
+/** Where each box's cards go when a move takes them all. */
+export function boxSteps({ scope, from, to }: Move, { returning }: MovePlan): Step<EntryRef>[] {
+  if (scope !== 'box' || isSameBox(from, to)) return [];
+  return [{ from, to }, ...(returning.length > 0 ? [{ from: to, to: from }] : [])];
+}
+
+/** Tries a move without storing it, so that a refusal can be shown before anyone is asked to agree. */
+export function rehearse<Outcome>(move: () => Outcome): Outcome | Refusal {
+  try {
+    return move();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
 }

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, cardsOn, context, times, unscoredContest, withCards } from '../../testing/contests';
-import { setRuling } from './rulings';
+import { fillLostCard } from './cardEdits';
 import { entryOf } from './entries';
-import { fillLostSlip } from './lostSlip';
+import { awaitedFromSlip } from './lostSlip';
+import { setRuling } from './rulings';
 
 test('a lost slip is averaged box by box, and only where its table still waits for that judge', () => {
   const boxes = [
@@ -17,7 +18,10 @@ test('a lost slip is averaged box by box, and only where its table still waits f
   ] as const;
   const keyed = boxes.reduce((contest, box) => withCards(contest, ...box), unscoredContest(7));
   const before = setRuling(keyed, boxRef(keyed, 'Ribs', 104), { kind: 'noTurnIn' });
-  const after = fillLostSlip(before, cardRef(before, 'Ribs', 101, 6), context);
+  const after = awaitedFromSlip(before, cardRef(before, 'Ribs', 101, 6)).reduce(
+    (filled, ref) => fillLostCard(filled, ref, context),
+    before,
+  );
 
   assert.equal(cardsOn(after, 'Ribs', 101), times(6, '987'));
   assert.equal(cardsOn(after, 'Ribs', 102), times(6, '789'));

@@ -1,12 +1,12 @@
-import { fillLostCard, obstacleTo } from './cardEdits';
+import { obstacleTo } from './cardEdits';
 import { entryOf, needsCards, tableOfEntry } from './entries';
 import { judgeOf } from './lookup';
 import { averageOf } from './lostCard';
-import type { CardRef, Contest, EditContext } from './types';
+import type { CardRef, Contest } from './types';
 
 type Slip = Pick<CardRef, 'categoryId' | 'judgeId'>;
 
-/** The cards that a judge's slip would have held: one for each box at the table that still waits for this judge. */
+/** The cards that a judge's slips would have held: one for each box at the table that still waits for this judge. */
 export function awaitedFromSlip(contest: Contest, { categoryId, judgeId }: Slip): CardRef[] {
   const { rules } = contest;
   const { table } = judgeOf(contest, judgeId);
@@ -18,6 +18,3 @@ export function awaitedFromSlip(contest: Contest, { categoryId, judgeId }: Slip)
       return isAwaited && averageOf(entry, rules) !== null;
     });
 }
-
-export const fillLostSlip = (contest: Contest, slip: Slip, context: EditContext): Contest =>
-  awaitedFromSlip(contest, slip).reduce((filled, ref) => fillLostCard(filled, ref, context), contest);

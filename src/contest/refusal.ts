@@ -11,6 +11,13 @@ export class Refusal extends Error {
 /** A refusal that a subscription would lift. */
 export class SubscriptionNeeded extends Refusal {}
 
+/** A refusal that saving or discarding the cards in score entry would lift. */
+export class UnsavedInTheWay extends Refusal {
+  constructor(cards: string) {
+    super('Unsaved scores would be lost', `${cards} Save or discard them first.`);
+  }
+}
+
 export const unreadableFile = (reason: string) => new Refusal("This file can't be read", reason);
 
 export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));

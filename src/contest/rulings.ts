@@ -1,4 +1,5 @@
-import { updateEntry } from './entries';
+import type { Step } from './cardMoves';
+import { entryOf, penaltyOn, updateEntry } from './entries';
 import type { Contest, Entry, EntryRef, Ruling } from './types';
 
 export const NO_TURN_IN: Ruling = { kind: 'noTurnIn' };
@@ -20,3 +21,21 @@ export const setRuling = (contest: Contest, ref: EntryRef, ruling: Ruling): Cont
 
 export const liftRuling = (contest: Contest, ref: EntryRef, kind: Ruling['kind']): Contest =>
   updateEntry(contest, ref, (entry) => withoutRuling(entry, kind));
+
+/** Like `withRuling`, but a penalty joins the one that is there. */
+export function withRulingAdded(entry: Entry, added: Ruling): Entry {
+  if (added.kind !== 'penalty') return withRuling(entry, NO_TURN_IN);
+  const criteria = [...new Set([...(penaltyOn(entry)?.criteria ?? []), ...added.criteria])];
+  return withRuling(entry, { kind: 'penalty', criteria });
+}
+
+/** Takes each box's penalty to where its cards have gone. */
+export function carryPenalties(contest: Contest, steps: readonly Step<EntryRef>[]): Contest {
+  return steps.reduce(
+    (next, { from, to }) => {
+      const penalty = penaltyOn(entryOf(contest, from));
+      return penalty ? updateEntry(next, to, (entry) => withRulingAdded(entry, penalty)) : next;
+    },
+    steps.reduce((next, { from }) => liftRuling(next, from, 'penalty'), contest),
+  );
+}

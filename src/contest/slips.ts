@@ -13,7 +13,7 @@ const teamsByJudge = remember((byTeam: ReadonlyMap<string, Entry>) => {
   return slips;
 });
 
-/** The teams whose boxes have a card from this judge in this category: the judge's slip. */
+/** The teams whose boxes have a card from this judge in this category, on however many slips. */
 export function slipTeams(contest: Contest, categoryId: string, judgeId: string): readonly string[] {
   const byTeam = contest.entries.get(categoryId);
   return (byTeam && teamsByJudge(byTeam).get(judgeId)) ?? [];

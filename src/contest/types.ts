@@ -50,6 +50,8 @@ export interface ContestTeam extends TeamDetails {
   readonly directoryId: string;
   /** The revision of the directory's record that this copy has caught up with. */
   readonly revision: number;
+  /** The directory's edits up to this revision were turned down on reopening, so they do not arrive by themselves. */
+  readonly declinedRevision?: number;
   readonly turnInNumber: number;
 }
 

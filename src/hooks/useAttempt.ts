@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { SubscriptionNeeded } from '../contest/refusal';
+import { SubscriptionNeeded, UnsavedInTheWay } from '../contest/refusal';
 import { reportFailure } from '../stores/failures';
+import { confirm } from '../stores/prompts';
 
 /** Runs an action, and says whether it went through. An async action's failure is shown when it comes. */
 export type Attempt = (action: () => unknown) => boolean;
@@ -12,8 +13,13 @@ export function useAttempt(): Attempt {
   const navigation = useNavigation();
   return useCallback(
     (action) => {
+      const offerUnsaved = async ({ title, reason: message }: UnsavedInTheWay) => {
+        if (await confirm({ title, message, confirmLabel: 'Go to them' }))
+          navigation.navigate('ScoreEntry', undefined, { pop: true });
+      };
       const show = (error: unknown) => {
         if (error instanceof SubscriptionNeeded) navigation.navigate('Paywall', { reason: error.message });
+        else if (error instanceof UnsavedInTheWay) void offerUnsaved(error);
         else void reportFailure(error);
       };
       try {

@@ -1,6 +1,9 @@
 import { checkChange } from '../contest/access';
+import { setupChanged } from '../contest/changes';
+import { losesValues } from '../contest/entry/keying';
+import { describeUnsaved } from '../contest/entry/wording';
 import { withHistory } from '../contest/history';
-import { Refusal } from '../contest/refusal';
+import { Refusal, UnsavedInTheWay } from '../contest/refusal';
 import { withFreedNumbersRetired } from '../contest/turnInNumbers';
 import type { Contest, Edit, EditContext } from '../contest/types';
 import type { DirectoryTeam } from '../directory/types';
@@ -10,6 +13,7 @@ import { accessTo, earnAllowance } from './access';
 import { caughtUp, withLatestDetails } from './catchUp';
 import { commit, useOpenContest } from './commit';
 import { directoryTeams } from './directory';
+import { readDraft } from './entry/drafts';
 import { notify } from './prompts';
 
 export function openContest(id: string): Contest {
@@ -38,22 +42,36 @@ function store(before: Contest, edited: Contest, directory?: readonly DirectoryT
   commit({ contest: { before, after: withHistory(before, edited, editContext().now) }, directory });
 }
 
+/** No change to the setup may take away the box, the seat or the criterion that a keyed value is waiting under. */
+function checkUnsaved(before: Contest, after: Contest): void {
+  const draft = setupChanged(before, after) && readDraft(before);
+  if (draft && losesValues(after, draft)) throw new UnsavedInTheWay(describeUnsaved(before, draft));
+}
+
 /** Checks, logs, stores and publishes an edit to the open contest, or throws with nothing changed. */
 export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
   const before = currentContest();
   const edited = withFreedNumbersRetired(before, edit(before, editContext()));
   const access = accessTo(before.id);
   checkChange(before, edited, access);
+  checkUnsaved(before, edited);
   earnAllowance(edited, access);
   store(before, edited, directory);
 }
 
-/** The same, with an Undo snackbar that lasts until the next change. */
-export function editContestWithUndo(message: string, edit: Edit, directory?: readonly DirectoryTeam[]): void {
-  const before = currentContest();
-  const directoryBefore = directory && directoryTeams();
-  editContest(edit, directory);
+/** Makes a change to the open contest, with an Undo snackbar that lasts until the next. */
+export function withUndo(message: string, makeChange: () => void, afterUndo?: () => void): void {
+  const [before, directoryBefore] = [currentContest(), directoryTeams()];
+  makeChange();
   const after = currentContest();
-  // Undo skips the gate: a lapsed subscription must not keep a removed team's cards away.
-  notify({ message, action: { label: 'Undo', run: () => store(after, before, directoryBefore) } });
+  const directory = directoryTeams() === directoryBefore ? undefined : directoryBefore;
+  const undo = () => {
+    // Undo skips the gate: a lapsed subscription must not keep a removed team's cards away.
+    store(after, before, directory);
+    afterUndo?.();
+  };
+  notify({ message, action: { label: 'Undo', run: undo } });
 }
+
+export const editContestWithUndo = (message: string, edit: Edit, directory?: readonly DirectoryTeam[]): void =>
+  withUndo(message, () => editContest(edit, directory));

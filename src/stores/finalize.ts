@@ -1,13 +1,32 @@
+import { thingsToCheck } from '../contest/checks/thingsToCheck';
+import { describeUnsaved } from '../contest/entry/wording';
 import { finalize } from '../contest/finalize';
 import { contestProgress } from '../contest/progress';
+import type { Contest } from '../contest/types';
 import { countOf } from '../contest/wording';
 import { currentContest, editContest } from './contests';
+import { discardUnsaved, readDraft } from './entry/drafts';
 import { confirm } from './prompts';
 
+function stillOpen(contest: Contest): string[] {
+  const draft = readDraft(contest);
+  const toCheck = thingsToCheck(contest).length;
+  const { keyed, verified } = contestProgress(contest);
+  return [
+    draft && `${describeUnsaved(contest, draft)} Finalizing discards that keying.`,
+    toCheck > 0 && `${countOf(toCheck, 'thing')} to check, on the Scoring tab.`,
+    keyed > verified && `${countOf(keyed - verified, 'card has', 'cards have')} not been verified.`,
+  ].filter((line) => typeof line === 'string');
+}
+
+const LOCKS =
+  'Finalizing takes “Provisional” off the reports, and locks everything but showing the tie method and the choice of report.';
+
 export async function askToFinalize(): Promise<void> {
-  const { keyed, verified } = contestProgress(currentContest());
-  const unverified =
-    keyed > verified ? `${countOf(keyed - verified, 'card has', 'cards have')} not been verified. ` : '';
-  const message = `${unverified}Finalizing locks the scores, teams and rules, and takes “Provisional” off the reports.`;
-  if (await confirm({ title: 'Finalize results?', message, confirmLabel: 'Finalize' })) editContest(finalize);
+  const contest = currentContest();
+  const message = [...stillOpen(contest), LOCKS].join('\n\n');
+  const tone = readDraft(contest) ? 'danger' : 'primary';
+  if (!(await confirm({ title: 'Finalize results?', message, confirmLabel: 'Finalize', tone }))) return;
+  editContest(finalize);
+  discardUnsaved(contest);
 }

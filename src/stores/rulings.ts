@@ -1,10 +1,12 @@
-import { setRuling } from '../contest/rulings';
-import { describeBox, entryOf } from '../contest/entries';
+import type { Step } from '../contest/cardMoves';
+import { describeBox, entryOf, isNoTurnIn, isSameBox, penaltyOn } from '../contest/entries';
 import { describeRuling } from '../contest/historyWording';
-import type { EntryRef, Ruling } from '../contest/types';
+import { carryPenalties, liftRuling, NO_TURN_IN, setRuling } from '../contest/rulings';
+import type { Contest, EntryRef, Ruling } from '../contest/types';
 import { countOf } from '../contest/wording';
 import { currentContest, editContestWithUndo } from './contests';
-import { confirm } from './prompts';
+import { feel } from './haptics';
+import { ask, confirm } from './prompts';
 
 export function makeRuling(box: EntryRef, ruling: Ruling): void {
   const contest = currentContest();
@@ -24,5 +26,64 @@ export async function ruleNoTurnIn(box: EntryRef): Promise<void> {
       confirmLabel: 'No turn-in',
       tone: 'danger',
     }));
-  if (isSure) makeRuling(box, { kind: 'noTurnIn' });
+  if (isSure) makeRuling(box, NO_TURN_IN);
+}
+
+/** What was decided about rulings, to be applied in the same edit as the cards. */
+export type Settlement = (contest: Contest) => Contest;
+
+export const NO_CHANGE: Settlement = (contest) => contest;
+
+function askToLift(contest: Contest, box: EntryRef) {
+  feel('warning');
+  return ask({
+    title: 'Lift the No turn-in?',
+    message: `${describeBox(contest, box)} is ruled No turn-in. While that stands, it scores 0 whatever its cards say.`,
+    choices: [
+      { label: 'Lift the ruling', answer: 'lift' },
+      { label: 'Keep the ruling', answer: 'keep' },
+    ],
+  });
+}
+
+function askToCarry(contest: Contest, steps: readonly Step<EntryRef>[]) {
+  const lines = steps.map(
+    ({ from, to }) => `${describeBox(contest, from)} has a penalty, and its cards go to ${describeBox(contest, to)}.`,
+  );
+  return ask({
+    title: 'Does the penalty go with the cards?',
+    message: lines.join('\n'),
+    choices: [
+      { label: 'Move the penalty too', answer: 'carry' },
+      { label: 'Leave the penalty', answer: 'leave' },
+    ],
+  });
+}
+
+/**
+ * Asks about the rulings that cards run into: a No turn-in on a box that they arrive at, and a penalty on a box that
+ * they all leave. Undefined where the user cancels.
+ */
+export async function settleRulings(
+  arrivals: readonly EntryRef[],
+  boxSteps: readonly Step<EntryRef>[] = [],
+): Promise<Settlement | undefined> {
+  const contest = currentContest();
+  const ruled = arrivals.filter(
+    (box, index) => isNoTurnIn(entryOf(contest, box)) && arrivals.findIndex((each) => isSameBox(each, box)) === index,
+  );
+  const lifted: EntryRef[] = [];
+  for (const box of ruled) {
+    const answer = await askToLift(contest, box);
+    if (!answer) return undefined;
+    if (answer === 'lift') lifted.push(box);
+  }
+  const penalised = boxSteps.filter(({ from }) => penaltyOn(entryOf(contest, from)));
+  const answer = penalised.length > 0 ? await askToCarry(contest, penalised) : 'leave';
+  if (!answer) return undefined;
+  return (edited) =>
+    lifted.reduce(
+      (next, box) => liftRuling(next, box, 'noTurnIn'),
+      answer === 'carry' ? carryPenalties(edited, penalised) : edited,
+    );
 }

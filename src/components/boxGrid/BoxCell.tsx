@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { needsCards } from '../../contest/entries';
+import { fittingCards, isNoTurnIn, penaltyOn } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
 import type { ContestTeam, Entry, RuleSet } from '../../contest/types';
 import { ordinal } from '../../contest/wording';
@@ -21,10 +21,23 @@ interface BoxCellProps {
 function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
   const { counted, expected } = entryProgress(entry, rules);
   if (placeInTray > 0) return { spoken: `${ordinal(placeInTray)} in the tray`, caption: ordinal(placeInTray) };
-  if (!needsCards(entry, rules)) return { spoken: 'ruled on', icon: 'block', color: 'faint' } as const;
-  if (counted === expected) return { spoken: 'complete', icon: 'check', color: 'success' } as const;
-  if (counted === 0) return { spoken: 'no cards' };
-  return { spoken: `${counted} of ${expected} cards`, caption: `${counted}/${expected}` };
+  const penalised = penaltyOn(entry) ? ', penalty' : '';
+  if (isNoTurnIn(entry)) {
+    const hasCards = entry.cards.length > 0;
+    return {
+      spoken: hasCards ? 'no turn-in, with cards' : 'no turn-in',
+      icon: 'block',
+      color: hasCards ? 'warning' : 'faint',
+    } as const;
+  }
+  if (counted < expected) {
+    if (counted === 0 && !penalised) return { spoken: 'no cards' };
+    return { spoken: `${counted} of ${expected} cards${penalised}`, caption: `${counted}/${expected}` };
+  }
+  const averaged = fittingCards(entry, rules).some((card) => card.averaged) ? ', averaged' : '';
+  const spoken = `complete${penalised}${averaged}`;
+  if (!penalised && !averaged) return { spoken, icon: 'check', color: 'success' } as const;
+  return { spoken, icon: penalised ? 'gavel' : 'functions', color: 'warning' } as const;
 }
 
 /** Boxes that still need cards stand out, and finished ones fall back. */

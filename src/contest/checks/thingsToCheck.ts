@@ -64,7 +64,12 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   if (isBlank(entry) && categoriesLeftBehind(contest).includes(ref.categoryId)) {
     return [finding('skippedBox', ref, 'No cards. Was it turned in?')];
   }
-  if (entry.cards.length === 0 || isNoTurnIn(entry)) return [];
+  const { length } = entry.cards;
+  if (length === 0) return [];
+  if (isNoTurnIn(entry)) {
+    const message = `Ruled No turn-in, so it scores 0, but it has ${countOf(length, 'card')}.`;
+    return [finding('noTurnIn', ref, message, String(length))];
+  }
   const box = savedPapers(contest, ref);
   const firstOfSlips = box.filter(({ judgeId }) => slipTeams(contest, ref.categoryId, judgeId)[0] === ref.teamId);
   return [

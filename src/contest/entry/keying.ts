@@ -13,21 +13,29 @@ import {
   type Sheet,
   type SheetCard,
   takesValues,
+  unsavedCards,
 } from './sheet';
 
 /** Puts the cursor on a card, in place of the one for the same box and judge or else at the end. */
 export function withCursorOn(sheet: Sheet, card: SheetCard): Sheet {
   const found = sheet.cards.findIndex((each) => isSameCard(each, card));
   const cursor = found < 0 ? sheet.cards.length : found;
-  const cards = [...sheet.cards.slice(0, cursor), card, ...sheet.cards.slice(cursor + 1)];
+  const others = sheet.cards.map((each) => (each.keyingOver === undefined ? each : { ...each, keyingOver: undefined }));
+  const cards = [...others.slice(0, cursor), card, ...others.slice(cursor + 1)];
   return { ...sheet, cards, cursor, surplusTap: false };
 }
+
+/** Goes to a card's first value. What it holds stays, until each value is keyed over. */
+export const goOver = (sheet: Sheet, card: SheetCard): Sheet =>
+  withCursorOn(sheet, isBegun(card) ? { ...card, keyingOver: 0 } : card);
 
 export function keyValue(contest: Contest, sheet: Sheet, value: number): Sheet {
   const card = cursorCard(sheet);
   const criterion = card && awaitedCriterion(contest, card);
   if (!criterion) return { ...sheet, surplusTap: true };
-  const keyed = withCursorOn(sheet, { ...card, values: { ...card.values, [criterion.key]: value } });
+  const values = { ...card.values, [criterion.key]: value };
+  const next = card.keyingOver === undefined ? undefined : card.keyingOver + 1;
+  const keyed = withCursorOn(sheet, { ...card, values, keyingOver: next });
   return cursorFrom(contest, keyed, sheet.cards.indexOf(card));
 }
 
@@ -36,7 +44,7 @@ export function stepBack(contest: Contest, sheet: Sheet): Sheet {
   const card = sheet.cards.filter(isBegun).at(-1);
   if (!card) return sheet;
   const kept = usableValues(contest, card.values).slice(0, -1);
-  return withCursorOn(sheet, { ...card, values: Object.fromEntries(kept) });
+  return withCursorOn(sheet, { ...card, values: Object.fromEntries(kept), keyingOver: undefined });
 }
 
 /** In the order that they are keyed. */
@@ -79,3 +87,9 @@ export function findingsOn(
     level === 'ask' && cards.some((card) => card.agreed && card.teamId === teamId && card.judgeId === judgeId);
   return checkCards(contest, cards, { revising, surplusTap: sheet.surplusTap }).filter((found) => !agreed(found));
 }
+
+const valueCount = (sheet: Sheet | null) => unsavedCards(sheet).flatMap(({ values }) => Object.keys(values)).length;
+
+/** Whether some of a sheet's unsaved values would have no place in the contest. */
+export const losesValues = (contest: Contest, sheet: Sheet): boolean =>
+  valueCount(refit(contest, sheet)) < valueCount(sheet);

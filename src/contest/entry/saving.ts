@@ -1,5 +1,6 @@
 import { reviseCard, saveCards } from '../cardEdits';
 import { categoryProgress, hasGap } from '../progress';
+import type { Tray } from '../trays';
 import type { Contest, EditContext } from '../types';
 import {
   blankCard,
@@ -12,7 +13,6 @@ import {
   type Sheet,
   type SheetCard,
   slipSheet,
-  type Tray,
 } from './sheet';
 
 export const filledCards = (contest: Contest, sheet: Sheet): SheetCard[] =>

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type KeyedCard, type Obstacle, obstacleTo, oneTooMany } from '../cardEdits';
 import { cardAt, cardFits, entryOf, fittingCards, isSameBox, valuesFit } from '../entries';
 import { judgeOf, tablesOf } from '../lookup';
+import type { Tray } from '../trays';
 import type { CardRef, Contest, Criterion, EntryRef, Judge } from '../types';
 
 export const orderSchema = z.enum(['box', 'judge']);
@@ -13,6 +14,8 @@ const sheetCardSchema = z.object({
   judgeId: z.string(),
   /** Keyed and not yet saved. */
   values: z.record(z.string(), z.number()),
+  /** The position of the value that the next one is keyed over, while a begun card is being gone through again. */
+  keyingOver: z.number().optional(),
   /** The id of the saved card that was opened here on purpose. */
   revising: z.string().optional(),
   /** Taking this card from another table has been agreed to. */
@@ -28,18 +31,13 @@ export const sheetSchema = z.object({
   /** The card being keyed, or null once the end has been reached. */
   cursor: z.number().nullable(),
   surplusTap: z.boolean(),
+  /** Its saved cards were opened on purpose, so going to one is no duplicate. */
+  opened: z.boolean().optional(),
 });
 
 export type Order = z.output<typeof orderSchema>;
 export type SheetCard = Readonly<z.output<typeof sheetCardSchema>>;
 export type Sheet = Readonly<z.output<typeof sheetSchema>>;
-
-/** A table's boxes in the order that its judges were served them. */
-export interface Tray {
-  readonly categoryId: string;
-  readonly table: number;
-  readonly teamIds: readonly string[];
-}
 
 export const isBegun = ({ values }: KeyedCard): boolean => Object.keys(values).length > 0;
 
@@ -50,8 +48,8 @@ export const unsavedCards = (sheet: Sheet | null): SheetCard[] => sheet?.cards.f
 export const cursorCard = ({ cards, cursor }: Sheet): SheetCard | undefined =>
   cursor === null ? undefined : cards[cursor];
 
-export const awaitedCriterion = ({ rules }: Contest, { values }: KeyedCard): Criterion | undefined =>
-  rules.criteria.find(({ key }) => values[key] === undefined);
+export const awaitedCriterion = ({ rules }: Contest, { values, keyingOver }: SheetCard): Criterion | undefined =>
+  rules.criteria.find(({ key }, position) => position === keyingOver || values[key] === undefined);
 
 export function isCounted(contest: Contest, ref: CardRef): boolean {
   const saved = cardAt(contest, ref);
@@ -76,7 +74,7 @@ export function obstacleOn(contest: Contest, sheet: Sheet, card: SheetCard): Obs
 }
 
 export const takesValues = (contest: Contest, sheet: Sheet, card: SheetCard): boolean =>
-  isBegun(card) ? !isFilled(contest, card) : obstacleOn(contest, sheet, card) === null;
+  isBegun(card) ? awaitedCriterion(contest, card) !== undefined : obstacleOn(contest, sheet, card) === null;
 
 /** Moves the cursor to the first card from `start` on that takes values. It never wraps round. */
 export function cursorFrom(contest: Contest, sheet: Sheet, start: number): Sheet {
@@ -114,4 +112,12 @@ export const trayOf = ({ categoryId, table, cards }: Sheet): Tray => ({
   categoryId,
   table,
   teamIds: cards.map(({ teamId }) => teamId),
+});
+
+/** The same sheet, with nothing keyed on it. */
+export const blanked = (sheet: Sheet): Sheet => ({
+  ...sheet,
+  cards: sheet.cards.map((card) => blankCard(card, card.judgeId)),
+  cursor: 0,
+  surplusTap: false,
 });

@@ -1,8 +1,10 @@
+import { describeCard } from '../entries';
 import { categoryOf, judgeOf, teamOf } from '../lookup';
+import { UnsavedInTheWay } from '../refusal';
 import type { CardRef, Contest } from '../types';
 import { countOf } from '../wording';
 import { filledCards } from './saving';
-import type { Sheet } from './sheet';
+import { type Sheet, unsavedCards } from './sheet';
 
 /** What tells a card from the others on its sheet: "Seat 3", or "Box 101" on a slip. */
 export function cardTitle(contest: Contest, sheet: Sheet, card: CardRef): string {
@@ -23,3 +25,12 @@ function describeSheet(contest: Contest, { order, categoryId, table, cards: [fir
 /** "6 cards of Brisket, box 101". */
 export const describeSaving = (contest: Contest, sheet: Sheet): string =>
   `${countOf(filledCards(contest, sheet).length, 'card')} of ${describeSheet(contest, sheet)}`;
+
+/** "2 cards of Brisket, box 101 are not saved." */
+export function describeUnsaved(contest: Contest, sheet: Sheet): string {
+  const { length } = unsavedCards(sheet);
+  return `${countOf(length, 'card')} of ${describeSheet(contest, sheet)} ${length === 1 ? 'is' : 'are'} not saved.`;
+}
+
+export const unsavedOn = (contest: Contest, card: CardRef): UnsavedInTheWay =>
+  new UnsavedInTheWay(`${describeCard(contest, card)} has scores that are not saved.`);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
+import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
+import { finalLock } from '../../contest/access';
 import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
 import { describeBox, entryOf, missingCards, tableOfEntry } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
@@ -27,7 +29,7 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
   const contest = useContest();
   const box = { categoryId: route.params.categoryId, teamId: route.params.teamId };
   const entry = entryOf(contest, box);
-  const warnings = thingsToCheckOn(contest, box);
+  const warnings = contest.finalized ? [] : thingsToCheckOn(contest, box);
   const missing = missingCards(entry, contest.rules);
   return (
     <Screen
@@ -43,14 +45,15 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
         )
       }
     >
+      {contest.finalized && <Note>{finalLock().message}</Note>}
       {entry.rulings.map((ruling) => (
-        <RulingBanner key={ruling.kind} box={box} ruling={ruling} rules={contest.rules} />
+        <RulingBanner key={ruling.kind} box={box} ruling={ruling} contest={contest} />
       ))}
       <BoxCards contest={contest} box={box} warnings={warnings} />
       {warnings.map((warning) => (
         <WarningRow key={warning.key} warning={warning} title={warning.message} />
       ))}
-      <BoxActions contest={contest} box={box} />
+      {!contest.finalized && <BoxActions contest={contest} box={box} />}
     </Screen>
   );
 }

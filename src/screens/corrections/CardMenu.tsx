@@ -1,31 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { deleteCard, fillLostCard } from '../../contest/cardEdits';
+import { deleteCard } from '../../contest/cardEdits';
 import { cardAt, describeCard, entryOf } from '../../contest/entries';
-import { categoryOf, teamOf } from '../../contest/lookup';
 import { averageOf } from '../../contest/lostCard';
-import { awaitedFromSlip, fillLostSlip } from '../../contest/lostSlip';
+import { awaitedFromSlip } from '../../contest/lostSlip';
+import { BOXES_PER_TABLE } from '../../contest/seating';
 import { slipTeams } from '../../contest/slips';
 import type { CardRef, Contest } from '../../contest/types';
-import { listOf } from '../../contest/wording';
+import { useAttempt } from '../../hooks/useAttempt';
+import { slipHolding } from '../../stores/entry/trays';
+import { averageLostCards } from '../../stores/lostCards';
+import { boxNumbers } from './TraySheet';
 import { useCorrect } from './useCorrect';
 
 interface CardMenuProps {
   readonly contest: Contest;
   readonly place: CardRef;
+  /** Asks which boxes a lost slip held. */
+  readonly onPickLostBoxes: () => void;
   readonly onClose: () => void;
 }
 
 /** What can be done with a saved card, or about a missing one. */
-export function CardMenu({ contest, place, onClose }: CardMenuProps) {
+export function CardMenu({ contest, place, onPickLostBoxes, onClose }: CardMenuProps) {
   const navigation = useNavigation();
+  const attempt = useAttempt();
   const correct = useCorrect();
   const card = cardAt(contest, place);
   const isKeyed = card?.averaged === false;
   const average = averageOf(entryOf(contest, place), contest.rules);
-  const slipLength = slipTeams(contest, place.categoryId, place.judgeId).length;
-  const awaited = awaitedFromSlip(contest, place).map(({ teamId }) => teamOf(contest, teamId).turnInNumber);
+  const tray = slipHolding(contest, place).teamIds;
+  const awaited = card ? [] : awaitedFromSlip(contest, place).map(({ teamId }) => teamId);
+  const lost = tray.filter((teamId) => awaited.includes(teamId));
 
   const items: (MenuItem | false)[] = [
     {
@@ -38,15 +45,20 @@ export function CardMenu({ contest, place, onClose }: CardMenuProps) {
         icon: 'functions',
         title: 'Lost card',
         detail: `Fill it with the other cards' average: ${Object.values(average).join(', ')}`,
-        onPress: () => correct('Lost card averaged', (current, context) => fillLostCard(current, place, context)),
+        onPress: () => attempt(() => averageLostCards(place, [place.teamId])),
       },
-    !card &&
-      awaited.length > 1 && {
-        icon: 'receipt-long',
-        title: 'Lost slip',
-        detail: `Fill this seat with averages on boxes ${listOf(awaited)}`,
-        onPress: () => correct('Lost slip averaged', (current, context) => fillLostSlip(current, place, context)),
-      },
+    lost.length > 1 && {
+      icon: 'receipt-long',
+      title: 'Lost slip',
+      detail: `Fill this seat with averages on boxes ${boxNumbers(contest, lost)}`,
+      onPress: () => attempt(() => averageLostCards(place, lost)),
+    },
+    awaited.length > Math.min(Math.max(lost.length, 1), BOXES_PER_TABLE) && {
+      icon: 'checklist',
+      title: 'Choose the lost slip’s boxes',
+      detail: 'Where this table took more than one tray',
+      onPress: onPickLostBoxes,
+    },
     isKeyed && {
       icon: 'swap-horiz',
       title: 'Move or swap card',
@@ -54,10 +66,10 @@ export function CardMenu({ contest, place, onClose }: CardMenuProps) {
       onPress: () => navigation.navigate('Move', { scope: 'card', from: place }),
     },
     isKeyed &&
-      slipLength > 1 && {
+      slipTeams(contest, place.categoryId, place.judgeId).length > 1 && {
         icon: 'receipt-long',
         title: 'Move or swap slip',
-        detail: `All ${slipLength} of this judge's cards in ${categoryOf(contest, place.categoryId).name}`,
+        detail: `This judge's cards on ${tray.length === 1 ? 'box' : 'boxes'} ${boxNumbers(contest, tray)}`,
         onPress: () => navigation.navigate('Move', { scope: 'slip', from: place }),
       },
     card !== undefined && {

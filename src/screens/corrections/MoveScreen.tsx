@@ -3,49 +3,45 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Note } from '../../components/Note';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { boxWithTwoTables, moveCards, type MovePlan, type MoveScope, planMove } from '../../contest/cardMoves';
-import { describeBox, isSameCard } from '../../contest/entries';
+import { type Move, moveCards, planMove, rehearse } from '../../contest/cardMoves';
+import { isSameCard } from '../../contest/entries';
 import { Refusal } from '../../contest/refusal';
-import type { CardRef, Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
+import { slipTeams } from '../../contest/slips';
+import type { Contest } from '../../contest/types';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
-import { confirm } from '../../stores/prompts';
+import { makeMove, MOVED_PLURALS } from '../../stores/entry/moves';
+import { slipHolding } from '../../stores/entry/trays';
 import { DestinationRows } from './DestinationRows';
 import { MovingCards } from './MovingCards';
-import { useCorrect } from './useCorrect';
+import { boxNumbers, TraySheet } from './TraySheet';
 
-const PLURALS = { card: 'cards', box: 'boxes', slip: 'slips' };
-
-/** Tries the move without storing it, so that a refusal shows before the button is pressed. */
-function rehearse(contest: Contest, scope: MoveScope, from: CardRef, to: CardRef) {
-  if (isSameCard(from, to)) return {};
-  try {
-    const plan = planMove(contest, scope, from, to);
-    return { plan, mixedBox: boxWithTwoTables(moveCards(contest, plan), plan) };
-  } catch (error) {
-    if (error instanceof Refusal) return { refusal: error };
-    throw error;
-  }
+function preview(contest: Contest, move: Move): { canMove?: boolean; swaps?: boolean; refusal?: Refusal } {
+  if (isSameCard(move.from, move.to)) return {};
+  const outcome = rehearse(() => {
+    const plan = planMove(contest, move);
+    return { canMove: moveCards(contest, plan) !== contest, swaps: plan.returning.length > 0 };
+  });
+  return outcome instanceof Refusal ? { refusal: outcome } : outcome;
 }
 
 export function MoveScreen({ route }: RouteProps<'Move'>) {
   const { scope, from } = route.params;
   const navigation = useNavigation();
-  const correct = useCorrect();
+  const attempt = useAttempt();
   // Held as it was on opening, so that the preview stays put while the screen closes over the finished move.
   const [contest] = useState(useContest());
-  const [to, setTo] = useState(from);
-  const { plan, mixedBox, refusal } = rehearse(contest, scope, from, to);
-  const swaps = plan !== undefined && plan.returning.length > 0;
-
-  async function move(agreed: MovePlan) {
-    const message = mixedBox && `${describeBox(contest, mixedBox)} would have cards from two tables.`;
-    if (message && !(await confirm({ title: 'Card from another table', message, confirmLabel: 'Move anyway' }))) return;
-    const done = swaps ? `Swapped the ${PLURALS[scope]}` : `Moved ${countOf(agreed.going.length, 'card')}`;
-    if (navigation.isFocused() && correct(done, (current) => moveCards(current, agreed))) navigation.goBack();
-  }
+  const [move, setMove] = useState<Move>(() => ({ scope, from, to: from, tray: slipHolding(contest, from).teamIds }));
+  const [ticking, setTicking] = useState(false);
+  const { canMove, swaps, refusal } = preview(contest, move);
+  const make = async () => navigation.isFocused() && (await makeMove(move)) && navigation.goBack();
+  const offered = [
+    ...move.tray,
+    ...[from, move.to].flatMap((side) => slipTeams(contest, side.categoryId, side.judgeId)),
+  ];
 
   return (
     <Screen
@@ -53,16 +49,29 @@ export function MoveScreen({ route }: RouteProps<'Move'>) {
       help="corrections"
       footer={
         <Button
-          label={swaps ? `Swap ${PLURALS[scope]}` : `Move ${scope}`}
-          disabled={!plan}
-          onPress={() => plan && void move(plan)}
+          label={swaps ? `Swap ${MOVED_PLURALS[scope]}` : `Move ${scope}`}
+          disabled={!canMove}
+          onPress={() => attempt(make)}
         />
       }
     >
-      <DestinationRows contest={contest} scope={scope} to={to} onChange={setTo} />
+      <DestinationRows contest={contest} scope={scope} to={move.to} onChange={(to) => setMove({ ...move, to })} />
+      {scope === 'slip' && (
+        <Row title="Boxes on the slip" detail={boxNumbers(contest, move.tray)} onPress={() => setTicking(true)} />
+      )}
       {refusal && <Note tone="error">{refusal.message}</Note>}
-      <MovingCards contest={contest} scope={scope} from={from} verb="Moving" />
-      {swaps && <MovingCards contest={contest} scope={scope} from={to} verb="In exchange for" />}
+      <MovingCards contest={contest} move={move} side={from} verb="Moving" />
+      {swaps && <MovingCards contest={contest} move={move} side={move.to} verb="In exchange for" />}
+      {ticking && (
+        <TraySheet
+          contest={contest}
+          offered={offered}
+          tray={move.tray}
+          confirmLabel="Done"
+          onConfirm={(tray) => setMove({ ...move, tray })}
+          onClose={() => setTicking(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { Section } from '../../components/Section';
-import { cardsInScope, type MoveScope } from '../../contest/cardMoves';
+import { cardsInScope, type Move } from '../../contest/cardMoves';
 import { cardAt, describeBox } from '../../contest/entries';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import { describeSeat } from '../../contest/seating';
@@ -8,19 +8,19 @@ import { TileGrid } from './TileGrid';
 
 interface MovingCardsProps {
   readonly contest: Contest;
-  readonly scope: MoveScope;
-  readonly from: CardRef;
+  readonly move: Move;
+  readonly side: CardRef;
   readonly verb: string;
 }
 
 /** One side of a move, to read against the paper before anything changes. */
-export function MovingCards({ contest, scope, from, verb }: MovingCardsProps) {
+export function MovingCards({ contest, move, side, verb }: MovingCardsProps) {
   const seatOf = ({ judgeId }: CardRef) => describeSeat(judgeOf(contest, judgeId));
-  const isSlip = scope === 'slip';
+  const isSlip = move.scope === 'slip';
   const source = isSlip
-    ? `${categoryOf(contest, from.categoryId).name}, ${seatOf(from).toLowerCase()}`
-    : describeBox(contest, from);
-  const tiles = cardsInScope(contest, scope, from).map((card) => ({
+    ? `${categoryOf(contest, side.categoryId).name}, ${seatOf(side).toLowerCase()}`
+    : describeBox(contest, side);
+  const tiles = cardsInScope(contest, move, side).map((card) => ({
     title: isSlip ? `Box ${teamOf(contest, card.teamId).turnInNumber}` : seatOf(card),
     values: cardAt(contest, card)?.values ?? {},
   }));

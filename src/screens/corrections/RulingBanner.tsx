@@ -1,10 +1,10 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { liftRuling } from '../../contest/rulings';
 import { describeRuling } from '../../contest/historyWording';
 import { lowestValue } from '../../contest/rules';
-import type { EntryRef, RuleSet, Ruling } from '../../contest/types';
+import { liftRuling } from '../../contest/rulings';
+import type { Contest, EntryRef, RuleSet, Ruling } from '../../contest/types';
 import { useCorrect } from './useCorrect';
 
 const NO_TURN_IN_EFFECT = 'Scores 0 and takes no place. Any cards are kept, but do not count.';
@@ -15,10 +15,10 @@ export const penaltyEffect = (rules: RuleSet): string =>
 interface RulingBannerProps {
   readonly box: EntryRef;
   readonly ruling: Ruling;
-  readonly rules: RuleSet;
+  readonly contest: Contest;
 }
 
-export function RulingBanner({ box, ruling, rules }: RulingBannerProps) {
+export function RulingBanner({ box, ruling, contest: { rules, finalized } }: RulingBannerProps) {
   const correct = useCorrect();
   return (
     <Card className="gap-2">
@@ -26,11 +26,13 @@ export function RulingBanner({ box, ruling, rules }: RulingBannerProps) {
         {describeRuling(ruling, rules)}
       </Text>
       <Text color="muted">{ruling.kind === 'noTurnIn' ? NO_TURN_IN_EFFECT : penaltyEffect(rules)}</Text>
-      <Button
-        tone="tonal"
-        label="Undo ruling"
-        onPress={() => correct('Ruling undone', (contest) => liftRuling(contest, box, ruling.kind))}
-      />
+      {!finalized && (
+        <Button
+          tone="tonal"
+          label="Undo ruling"
+          onPress={() => correct('Ruling undone', (contest) => liftRuling(contest, box, ruling.kind))}
+        />
+      )}
     </Card>
   );
 }

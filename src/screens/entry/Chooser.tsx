@@ -2,15 +2,16 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { useAttempt } from '../../hooks/useAttempt';
-import { chooseBox, startTray } from '../../stores/entry/choosing';
+import { chooseBox } from '../../stores/entry/choosing';
 import type { EntryState } from '../../stores/entry/state';
+import { startTray } from '../../stores/entry/trays';
 import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { TableChips } from './TableChips';
 
 export function Chooser({ entry: { contest, categoryId, step } }: { readonly entry: EntryState }) {
   const attempt = useAttempt();
   const pick = useCallback((teamId: string) => attempt(() => chooseBox(teamId)), [attempt]);
-  const tray = step.kind === 'fillTray' ? step.tray : undefined;
+  const filling = step.kind === 'fillTray' ? step : undefined;
   // The grid stays laid out behind a sheet, so that a Save need not build it again and it keeps its scroll.
   const isHidden = step.kind === 'key' || step.kind === 'chooseTrayTable';
   return (
@@ -25,10 +26,10 @@ export function Chooser({ entry: { contest, categoryId, step } }: { readonly ent
           contest={contest}
           categoryId={categoryId}
           chosen={step.kind === 'chooseBoxTable' ? step.teamId : undefined}
-          tray={tray?.teamIds}
+          tray={filling?.tray.teamIds}
           takesKeys={step.kind === 'chooseBox' || step.kind === 'fillTray'}
           onPick={pick}
-          onEnter={tray?.teamIds.length ? () => attempt(() => startTray(tray)) : undefined}
+          onEnter={filling?.tray.teamIds.length ? () => attempt(() => startTray(filling)) : undefined}
         />
       </View>
     </>

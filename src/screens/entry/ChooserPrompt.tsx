@@ -8,8 +8,9 @@ import { categoryOf, teamOf } from '../../contest/lookup';
 import { isComplete } from '../../contest/progress';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { startTray } from '../../stores/entry/choosing';
 import type { EntryState } from '../../stores/entry/state';
+import { showTray, startTray } from '../../stores/entry/trays';
+import { ShortTable } from './ShortTable';
 import { TableChips } from './TableChips';
 
 function Question({ title, detail }: { readonly title: string; readonly detail?: string | null }) {
@@ -21,7 +22,7 @@ function Question({ title, detail }: { readonly title: string; readonly detail?:
   );
 }
 
-/** Asks for the next choice. After a Save it has no control where Save was, so a double tap chooses nothing. */
+/** Asks for the next choice. */
 export function ChooserPrompt({ entry: { contest, categoryId, step, note } }: { readonly entry: EntryState }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
@@ -42,19 +43,31 @@ export function ChooserPrompt({ entry: { contest, categoryId, step, note } }: { 
   }
 
   if (step.kind === 'fillTray') {
-    const { tray } = step;
+    const { tray, was } = step;
     const numbers = tray.teamIds.map((id) => teamOf(contest, id).turnInNumber).join(', ');
     return (
       <View className="gap-2 pt-2">
-        <Question
-          title={`Tap table ${tray.table}'s boxes in tray order`}
-          detail={numbers || 'Tap a box again to take it out.'}
-        />
+        <View className="flex-row items-center">
+          <View className="flex-1">
+            <Question
+              title={`Tap table ${tray.table}'s boxes in tray order`}
+              detail={numbers || 'Tap a box again to take it out.'}
+            />
+          </View>
+          {was && (
+            <Button
+              tone="plain"
+              label="Clear"
+              disabled={!numbers}
+              onPress={() => showTray({ ...tray, teamIds: [] }, was)}
+            />
+          )}
+        </View>
         <Button
           testID="start-tray"
           label={numbers ? `Key slips for ${countOf(tray.teamIds.length, 'box', 'boxes')}` : 'Key slips'}
           disabled={!numbers}
-          onPress={() => attempt(() => startTray(tray))}
+          onPress={() => attempt(() => startTray(step))}
         />
       </View>
     );
@@ -76,6 +89,7 @@ export function ChooserPrompt({ entry: { contest, categoryId, step, note } }: { 
           />
         </ButtonRow>
       )}
+      {!isDone && <ShortTable contest={contest} />}
       <Question title={isDone ? 'Every card is entered' : question} detail={note} />
     </View>
   );

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { MenuSheet } from '../../components/MenuSheet';
+import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { cursorCard, trayOf } from '../../contest/entry/sheet';
 import { teamOf } from '../../contest/lookup';
+import { listOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { chooseOrder, showTray } from '../../stores/entry/choosing';
+import { chooseOrder } from '../../stores/entry/choosing';
+import { tappedTrays } from '../../stores/entry/drafts';
 import { leaveSheet } from '../../stores/entry/questions';
 import { moveOn } from '../../stores/entry/saving';
 import { type EntryState, sheetOf } from '../../stores/entry/state';
+import { changeTray } from '../../stores/entry/trays';
 
 interface EntryMenuProps {
   readonly entry: EntryState;
@@ -25,9 +28,10 @@ function boxInHand({ step }: EntryState): string | undefined {
 export function EntryMenu({ entry, onPickBox, onClose }: EntryMenuProps) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const { contest, categoryId, order } = entry;
+  const { contest, categoryId, order, step } = entry;
   const sheet = sheetOf(entry);
   const teamId = boxInHand(entry);
+  const earlierTrays = step.kind === 'fillTray' ? tappedTrays(contest, step.tray) : [];
   const otherOrder = order === 'box' ? 'judge' : 'box';
   return (
     <MenuSheet
@@ -50,8 +54,14 @@ export function EntryMenu({ entry, onPickBox, onClose }: EntryMenuProps) {
           icon: 'format-list-numbered',
           title: 'Change the tray',
           detail: 'Its boxes, or their order',
-          onPress: () => attempt(() => leaveSheet(() => showTray(trayOf(sheet)))),
+          onPress: () => attempt(() => leaveSheet(() => changeTray(trayOf(sheet)))),
         },
+        ...earlierTrays.map((tray): MenuItem => ({
+          icon: 'format-list-numbered',
+          title: `Change the tray of ${listOf(tray.teamIds.map((id) => teamOf(contest, id).turnInNumber))}`,
+          detail: 'Its boxes, their order, or a late slip',
+          onPress: () => changeTray(tray),
+        })),
         {
           icon: 'swap-horiz',
           title: `Key by ${otherOrder}`,

@@ -1,11 +1,11 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
-import { claimEntry, closeEntry, followContest, openEntry } from '../../stores/entry/opening';
+import { closeEntry, showEntry } from '../../stores/entry/opening';
 import { useEntryStore } from '../../stores/entry/state';
 import { CannotScore, useScoringBar } from '../../components/CannotScore';
 import { Desk } from './Desk';
@@ -19,12 +19,7 @@ export function ScoreEntryScreen({ route: { params } }: RouteProps<'ScoreEntry'>
   const entry = useEntryStore((store) => (store.owner === key ? store.entry : null));
   const isActive = useIsFocused() && !bar;
 
-  const unvisited = useRef(params);
-  const resume = useEffectEvent(() => {
-    if (claimEntry(key)) attempt(() => openEntry(contest, unvisited.current));
-    else followContest(contest);
-    unvisited.current = undefined;
-  });
+  const resume = useEffectEvent(() => attempt(() => showEntry(key, contest, params)));
   useLayoutEffect(() => {
     if (isActive) resume();
   }, [isActive, contest]);

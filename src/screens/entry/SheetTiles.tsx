@@ -15,8 +15,9 @@ import {
 import { cardTitle } from '../../contest/entry/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { goToCard } from '../../stores/entry/keying';
-import type { EntryState } from '../../stores/entry/state';
+import { type EntryState, hasUnsaved } from '../../stores/entry/state';
 import { useSheetTileFit } from './layout';
+import { ShortTable } from './ShortTable';
 
 type Face = Pick<CardTileProps, 'values' | 'replacing' | 'awaited' | 'mark'>;
 
@@ -80,6 +81,11 @@ export function SheetTiles({ entry, sheet }: { readonly entry: EntryState; reado
           {...faceOf(entry, sheet, card)}
         />
       ))}
+      {sheet.cursor === null && !hasUnsaved(entry) && (
+        <View className="w-full">
+          <ShortTable contest={contest} table={sheet.table} />
+        </View>
+      )}
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -8,59 +7,56 @@ import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { describeBox, entryOf, isNoTurnIn, isSameBox } from '../../contest/entries';
-import { categoryOf, teamOf } from '../../contest/lookup';
+import { emptySeats } from '../../contest/emptySeats';
+import { describeBox } from '../../contest/entries';
 import type { Gap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { standingsOf } from '../../scoring/standings';
+import { averageLostCards } from '../../stores/lostCards';
 import { ruleNoTurnIn } from '../../stores/rulings';
 import { ResultsActions } from './ResultsActions';
 
-interface GapRowProps {
-  readonly contest: Contest;
-  readonly gap: Gap;
-  readonly onRule: () => void;
-}
-
-function GapRow({ contest, gap, onRule }: GapRowProps) {
+function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap }) {
   const navigation = useNavigation();
+  const attempt = useAttempt();
+  const ref = { categoryId: gap.categoryId, teamId: gap.teamId };
   const box = describeBox(contest, gap);
-  if (isNoTurnIn(entryOf(contest, gap)))
-    return <Row title={box} detail="Ruled No turn-in" trailing={<Icon name="block" color="muted" />} />;
+  const [empty, ...others] = gap.cards > 0 ? emptySeats(contest, ref) : [];
+  const chip = (label: string, onPress: () => unknown) => (
+    <Chip label={label} aria-label={`${label}: ${box}`} onPress={() => attempt(onPress)} />
+  );
+  const noTurnIn = chip('No turn-in', () => ruleNoTurnIn(ref));
+  const row = {
+    testID: 'gap',
+    title: box,
+    detail: `${gap.cards} of ${countOf(contest.rules.judgesPerEntry, 'card')}`,
+    onPress: () => navigation.navigate('ScoreEntry', ref),
+  };
+  if (!empty) return <Row {...row} action={<View className="mr-1">{noTurnIn}</View>} />;
+
+  // A box with cards did reach the judges. Which seat's card is lost is asked on the box, unless only one is missing.
+  const averageLost = () =>
+    others.length > 0 ? navigation.navigate('Box', ref) : averageLostCards({ ...ref, judgeId: empty.id }, [gap.teamId]);
   return (
-    <Row
-      testID="gap"
-      title={box}
-      detail={`${gap.cards} of ${countOf(contest.rules.judgesPerEntry, 'card')}`}
-      onPress={() => navigation.navigate('ScoreEntry', { categoryId: gap.categoryId, teamId: gap.teamId })}
-      action={<Chip label="No turn-in" aria-label={`No turn-in: ${box}`} className="mr-1" onPress={onRule} />}
-    />
+    <View className="rounded-row border border-hairline bg-card pt-1">
+      <Row flat {...row} trailing={<Icon name="chevron-right" color="muted" />} />
+      <View className="flex-row flex-wrap gap-2 px-3 pb-3">
+        {chip('Lost card', averageLost)}
+        {noTurnIn}
+      </View>
+    </View>
   );
 }
 
 export function GapList({ contest }: { readonly contest: Contest }) {
-  const attempt = useAttempt();
   const { gaps } = standingsOf(contest);
-  // A box that is ruled here keeps its row. Otherwise the next would slide up under a double tap, and be ruled too.
-  const [ruled, setRuled] = useState<readonly Gap[]>([]);
-  const roundOf = ({ categoryId }: Gap) => contest.categories.indexOf(categoryOf(contest, categoryId));
-  const numberOf = ({ teamId }: Gap) => teamOf(contest, teamId).turnInNumber;
-  const rows = [...gaps, ...ruled.filter((box) => isNoTurnIn(entryOf(contest, box)))].sort(
-    (a, b) => roundOf(a) - roundOf(b) || numberOf(a) - numberOf(b),
-  );
-
-  function rule(gap: Gap) {
-    setRuled([...ruled.filter((box) => !isSameBox(box, gap)), gap]);
-    attempt(() => ruleNoTurnIn(gap));
-  }
-
   return (
     <List
-      data={rows}
+      data={gaps}
       keyExtractor={({ categoryId, teamId }) => categoryId + teamId}
-      renderItem={({ item }) => <GapRow contest={contest} gap={item} onRule={() => rule(item)} />}
+      renderItem={({ item }) => <GapRow contest={contest} gap={item} />}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
           <Card className="flex-row items-center gap-4">

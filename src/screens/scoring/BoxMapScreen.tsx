@@ -14,7 +14,12 @@ export function BoxMapScreen({ route }: RouteProps<'BoxMap'>) {
   const [categoryId, setCategoryId] = useState(route.params.categoryId);
   const categories = contest.categories.map(({ id, name }) => ({ value: id, label: name }));
   return (
-    <Screen title="Boxes" subtitle="Tap a box to see or correct its cards" help="corrections" scroll={false}>
+    <Screen
+      title="Boxes"
+      subtitle={contest.finalized ? 'Final. Tap a box to see its cards' : 'Tap a box to see or correct its cards'}
+      help="corrections"
+      scroll={false}
+    >
       <View className="gap-2 px-4 pb-2">
         <Segmented label="Category" options={categories} value={categoryId} onChange={setCategoryId} />
       </View>

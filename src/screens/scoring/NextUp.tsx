@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { sheetOf } from '../../contest/entry/place';
 import { cursorCard, unsavedCards } from '../../contest/entry/sheet';
-import { categoryOf, teamOf } from '../../contest/lookup';
-import { categoryProgress, contestProgress, isComplete, scoringHasStarted } from '../../contest/progress';
+import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
+import { categoryProgress, contestProgress, hasGap, isComplete, scoringHasStarted } from '../../contest/progress';
+import { describeSeat } from '../../contest/seating';
 import type { Contest } from '../../contest/types';
 import { countOf, formatCount } from '../../contest/wording';
 import { nextUp } from '../../stores/entry/drafts';
@@ -17,17 +19,20 @@ interface Step {
 }
 
 function scoringStep(contest: Contest): Step | undefined {
-  const { categoryId, draft } = nextUp(contest);
-  if (categoryId === undefined) return undefined;
+  const place = nextUp(contest);
+  const { categoryId } = place;
+  const sheet = sheetOf(place);
+  const unsaved = unsavedCards(sheet);
+  if (unsaved.length === 0 && !hasGap(contestProgress(contest))) return undefined;
   const { name } = categoryOf(contest, categoryId);
-  const unsaved = unsavedCards(draft);
-  const card = draft && (cursorCard(draft) ?? unsaved.at(-1));
-  if (card) {
+  const card = sheet && (cursorCard(sheet) ?? unsaved.at(-1));
+  if (card && unsaved.length > 0) {
     const title = `${name} · box ${teamOf(contest, card.teamId).turnInNumber}`;
     return { title, detail: `${countOf(unsaved.length, 'card')} not saved yet`, leadsTo: 'scoring' };
   }
   const { counted, expected } = categoryProgress(contest, categoryId);
-  return { title: name, detail: `${formatCount(counted)} of ${countOf(expected, 'card')} entered`, leadsTo: 'scoring' };
+  const title = card ? `${name} · ${describeSeat(judgeOf(contest, card.judgeId)).toLowerCase()}` : name;
+  return { title, detail: `${formatCount(counted)} of ${countOf(expected, 'card')} entered`, leadsTo: 'scoring' };
 }
 
 function closingStep(contest: Contest): Step {

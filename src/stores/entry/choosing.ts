@@ -1,85 +1,54 @@
 import { obstacleTo } from '../../contest/cardEdits';
-import { checkCards } from '../../contest/checks/checkCards';
 import { describeBox, entryOf, fittingCards, tableOfEntry } from '../../contest/entries';
 import { withCursorOn } from '../../contest/entry/keying';
-import { nextSlip } from '../../contest/entry/saving';
-import {
-  blankCard,
-  boxSheet,
-  type Order,
-  scoringJudges,
-  type Sheet,
-  slipSheet,
-  type Tray,
-  trayOf,
-} from '../../contest/entry/sheet';
+import { chooserIn, type Place, placeOn } from '../../contest/entry/place';
+import { blankCard, boxSheet, type Order, type Sheet, slipSheet, trayOf } from '../../contest/entry/sheet';
 import { judgeOf, tablesOf } from '../../contest/lookup';
-import { Refusal } from '../../contest/refusal';
 import type { Contest, EntryRef, Judge } from '../../contest/types';
-import { readTray, rememberOrder, rememberTray } from './drafts';
+import { rememberOrder } from './drafts';
 import { goToCard } from './keying';
-import { agreesTo, leaveSheet, wantsExisting } from './questions';
-import { chooserFor, entryState, goTo, openSheet } from './state';
+import { leaveSheet, wantsExisting } from './questions';
+import { entryState, goTo, openSheet } from './state';
+import { isOnTray, judgesWhoScore, openTable, slipHolding, tapOnTray } from './trays';
 
 export const chooseCategory = (categoryId: string): Promise<void> =>
-  leaveSheet(() => goTo(chooserFor(entryState().order), { categoryId }));
+  leaveSheet(() => goTo({ ...chooserIn(categoryId, entryState().order), onErrand: false }));
 
 export const chooseOrder = (order: Order): Promise<void> =>
   leaveSheet(() => {
     rememberOrder(order);
-    goTo(chooserFor(order), { order });
+    goTo({ ...chooserIn(entryState().categoryId, order), onErrand: false });
   });
 
-/** Opens a box's sheet, by way of the question of its table where that is not known. */
-export function openBox(box: EntryRef): void {
-  const { contest } = entryState();
+/** A box's sheet, or the question of its table where that is not known. */
+export function placeForBox(contest: Contest, box: EntryRef): Place {
   const [first, ...others] = tablesOf(contest);
   const table = tableOfEntry(contest, box) ?? (others.length === 0 ? first?.number : undefined);
-  if (table !== undefined) openSheet(boxSheet(contest, box, table));
-  else goTo({ kind: 'chooseBoxTable', teamId: box.teamId }, { order: 'box', categoryId: box.categoryId });
+  if (table !== undefined) return placeOn(boxSheet(contest, box, table));
+  return { order: 'box', categoryId: box.categoryId, step: { kind: 'chooseBoxTable', teamId: box.teamId } };
 }
 
 export async function chooseBox(teamId: string): Promise<void> {
   const { contest, categoryId, step } = entryState();
   const box = { categoryId, teamId };
-  if (step.kind === 'fillTray' && step.tray.teamIds.includes(teamId)) {
-    return showTray({ ...step.tray, teamIds: step.tray.teamIds.filter((id) => id !== teamId) });
-  }
-  if (fittingCards(entryOf(contest, box), contest.rules).length >= contest.rules.judgesPerEntry) {
-    if (!(await wantsExisting(`${describeBox(contest, box)} already has all of its cards.`, 'cards'))) return;
-  } else if (step.kind === 'fillTray') return addToTray(step.tray, box);
-  await leaveSheet(() => openBox(box));
-}
+  const cards = fittingCards(entryOf(contest, box), contest.rules);
+  const first = cards.length >= contest.rules.judgesPerEntry ? cards[0] : undefined;
+  if (step.kind === 'fillTray' && (!first || isOnTray(step, teamId))) return tapOnTray(step, teamId);
+  if (!first) return leaveSheet(() => goTo({ ...placeForBox(contest, box), onErrand: false }));
 
-function judgesWhoScore(contest: Contest, table: number): [Judge, ...Judge[]] {
-  const [first, ...others] = scoringJudges(contest, table);
-  if (first) return [first, ...others];
-  throw new Refusal(`Table ${table} cannot score`, `It has no judge in seats 1 to ${contest.rules.judgesPerEntry}.`);
+  if (!(await wantsExisting(`${describeBox(contest, box)} already has all of its cards.`, 'cards'))) return;
+  const sheet =
+    step.kind === 'fillTray'
+      ? slipSheet(contest, slipHolding(contest, { ...box, judgeId: first.judgeId }), first.judgeId)
+      : boxSheet(contest, box, judgeOf(contest, first.judgeId).table);
+  await leaveSheet(() => openSheet({ ...sheet, opened: true }, { onErrand: false }));
 }
 
 export function chooseTable(table: number): void {
   const { contest, categoryId, step } = entryState();
   judgesWhoScore(contest, table);
-  if (step.kind === 'chooseBoxTable') return openSheet(boxSheet(contest, { categoryId, teamId: step.teamId }, table));
-  const remembered = readTray(contest, categoryId, table);
-  showTray(nextSlip(contest, remembered) ? remembered : { ...remembered, teamIds: [] });
-}
-
-export const showTray = (tray: Tray): void => goTo({ kind: 'fillTray', tray });
-
-async function addToTray(tray: Tray, box: EntryRef): Promise<void> {
-  const { contest } = entryState();
-  const [judge] = judgesWhoScore(contest, tray.table);
-  const doubt = checkCards(contest, [blankCard(box, judge.id)]).find(({ level }) => level === 'ask');
-  if (!doubt || (await agreesTo(doubt))) showTray({ ...tray, teamIds: [...tray.teamIds, box.teamId] });
-}
-
-export function startTray(tray: Tray): void {
-  const { contest } = entryState();
-  const slip = nextSlip(contest, tray);
-  if (!slip) throw new Refusal('Nothing to key', `Every judge at table ${tray.table} has a card on these boxes.`);
-  rememberTray(contest, tray);
-  openSheet(slip);
+  if (step.kind === 'chooseBoxTable') openSheet(boxSheet(contest, { categoryId, teamId: step.teamId }, table));
+  else openTable(table);
 }
 
 async function chooseSlip(sheet: Sheet, judge: Judge): Promise<void> {
@@ -87,10 +56,12 @@ async function chooseSlip(sheet: Sheet, judge: Judge): Promise<void> {
   if (judge.table !== sheet.table) return leaveSheet(() => chooseTable(judge.table));
   if (judge.id === sheet.cards[0]?.judgeId) return;
   const slip = slipSheet(contest, trayOf(sheet), judge.id);
-  const obstacle = slip.cursor === null && slip.cards[0] && obstacleTo(contest, slip.cards[0]);
+  const obstacle = slip.cursor === null && slip.cards[0] ? obstacleTo(contest, slip.cards[0]) : null;
   if (obstacle && obstacle.kind !== 'duplicate') throw obstacle.refusal;
-  if (obstacle && !(await wantsExisting(`The slip of seat ${judge.seat} is already saved.`, 'cards'))) return;
-  await leaveSheet(() => openSheet(slip));
+  const opened = obstacle !== null;
+  const question = `The slip of seat ${judge.seat} is already saved.`;
+  if (opened && !sheet.opened && !(await wantsExisting(question, 'cards'))) return;
+  await leaveSheet(() => openSheet({ ...slip, opened }));
 }
 
 /** By judge, opens that judge's slip. By box, goes to that judge's card; a box with none yet changes table. */

@@ -1,73 +1,95 @@
 import { z } from 'zod';
 
 import { refit } from '../../contest/entry/keying';
-import { unfinishedCategory } from '../../contest/entry/saving';
+import { type Place, placeOn, placeSchema, refitTray, resumedPlace } from '../../contest/entry/place';
 import {
   type Order,
   orderSchema,
   type Sheet,
   type SheetCard,
   sheetSchema,
-  type Tray,
   unsavedCards,
 } from '../../contest/entry/sheet';
-import { findById } from '../../contest/lookup';
+import type { Tray } from '../../contest/trays';
 import type { Contest } from '../../contest/types';
+import type { Slot } from '../../db/repository';
 import { repository } from '../../services/deviceRepository';
 
-const orderSlot = repository.appSlot('entryOrder', orderSchema);
+/** What could not be written, by its slot's name. */
+const unwritten = new Map<string, unknown>();
 
-const draftSlot = (contest: Contest) => repository.contestSlot(contest.id, 'draft', sheetSchema);
+/**
+ * These records are only aids, so a full device must not stop the keying: what it will not take is held until the app
+ * closes. A Save reports its own failure.
+ */
+const aid = <Value>(name: string, slot: Slot<Value>) => ({
+  read: () => (unwritten.has(name) ? (unwritten.get(name) as Value | undefined) : slot.read()),
+  /** Says whether it will survive a restart. */
+  keep(value: Value | undefined): boolean {
+    try {
+      if (value === undefined) slot.clear();
+      else slot.write(value);
+      unwritten.delete(name);
+      return true;
+    } catch {
+      unwritten.set(name, value);
+      return false;
+    }
+  },
+});
 
-const traySlot = (contest: Contest, categoryId: string, table: number) =>
-  repository.contestSlot(contest.id, `tray.${table}.${categoryId}`, z.array(z.string()).readonly());
+const contestAid = <Value>({ id }: Contest, name: string, schema: z.ZodType<Value>) =>
+  aid(`${id}.${name}`, repository.contestSlot(id, name, schema));
 
-/** These records are only aids, so a full device must not stop the keying. A Save reports its own failure. */
-function succeeds(write: () => void): boolean {
-  try {
-    write();
-    return true;
-  } catch {
-    return false;
-  }
-}
+const orderAid = aid('order', repository.appSlot('entryOrder', orderSchema));
 
-export const lastOrder = (): Order => orderSlot.read() ?? 'box';
+export const lastOrder = (): Order => orderAid.read() ?? 'box';
 
-export const rememberOrder = (order: Order): boolean => succeeds(() => orderSlot.write(order));
+export const rememberOrder = orderAid.keep;
 
-/** The sheet that was on screen when the app last closed, if it still has unsaved values. */
-function readDraft(contest: Contest): Sheet | null {
-  const stored = draftSlot(contest).read();
-  const sheet = stored ? refit(contest, stored) : null;
-  return unsavedCards(sheet).length > 0 ? sheet : null;
+const draftAid = (contest: Contest) => contestAid(contest, 'draft', sheetSchema.readonly());
+
+const withUnsaved = (sheet: Sheet | null) => (unsavedCards(sheet).length > 0 ? sheet : null);
+
+/** The sheet whose values are waiting to be saved. */
+export function readDraft(contest: Contest): Sheet | null {
+  const stored = draftAid(contest).read();
+  return stored ? withUnsaved(refit(contest, stored)) : null;
 }
 
 export const keepDraft = (contest: Contest, sheet: Sheet | null): boolean =>
-  succeeds(() =>
-    sheet && unsavedCards(sheet).length > 0 ? draftSlot(contest).write(sheet) : draftSlot(contest).clear(),
-  );
-
-export function readTray(contest: Contest, categoryId: string, table: number): Tray {
-  const stored = traySlot(contest, categoryId, table).read() ?? [];
-  return { categoryId, table, teamIds: stored.filter((id) => findById(contest.teams, id)) };
-}
-
-export const rememberTray = (contest: Contest, { categoryId, table, teamIds }: Tray): boolean =>
-  succeeds(() => traySlot(contest, categoryId, table).write(teamIds));
-
-export interface NextUp {
-  /** Undefined where no card is missing and nothing is unsaved. */
-  readonly categoryId: string | undefined;
-  /** The sheet whose values are waiting to be saved. */
-  readonly draft: Sheet | null;
-}
-
-/** Where score entry opens when it is not told where. */
-export function nextUp(contest: Contest): NextUp {
-  const draft = readDraft(contest);
-  return { categoryId: draft?.categoryId ?? unfinishedCategory(contest), draft };
-}
+  draftAid(contest).keep(withUnsaved(sheet) ?? undefined);
 
 /** The cards that were keyed but not saved. They are in no total, report or file. */
 export const unsavedIn = (contest: Contest): SheetCard[] => unsavedCards(readDraft(contest));
+
+export const discardUnsaved = (contest: Contest): boolean => keepDraft(contest, null);
+
+export const placeAid = (contest: Contest) => contestAid(contest, 'place', placeSchema.readonly());
+
+export const placeToTakeUp = (contest: Contest): Place => resumedPlace(contest, placeAid(contest).read(), lastOrder());
+
+/** Where score entry opens when it is not told where. */
+export function nextUp(contest: Contest): Place {
+  const draft = readDraft(contest);
+  return draft ? placeOn(draft) : placeToTakeUp(contest);
+}
+
+const boxList = z.array(z.string()).readonly();
+
+// The first release kept only a table's latest tray.
+const traysSchema = z.union([z.array(boxList), boxList.transform((teamIds) => [teamIds])]);
+
+type AtTable = Omit<Tray, 'teamIds'>;
+
+const traysAid = (contest: Contest, { categoryId, table }: AtTable) =>
+  contestAid(contest, `tray.${table}.${categoryId}`, traysSchema);
+
+/** The trays that were tapped in on this device for a table and category, the latest last. */
+export const tappedTrays = (contest: Contest, { categoryId, table }: AtTable): Tray[] =>
+  (traysAid(contest, { categoryId, table }).read() ?? [])
+    .map((teamIds) => refitTray(contest, { categoryId, table, teamIds }))
+    .filter(({ teamIds }) => teamIds.length > 0);
+
+export const keepTrays = (contest: Contest, at: AtTable, trays: readonly Tray[]): boolean =>
+  traysAid(contest, at).keep(trays.map(({ teamIds }) => teamIds));

@@ -1,77 +1,80 @@
 import { isSameBox, isSameCard, tableOfEntry } from '../../contest/entries';
-import { refit, withCursorOn } from '../../contest/entry/keying';
-import { blankCard, boxSheet, isBegun, isCounted, type Sheet } from '../../contest/entry/sheet';
-import { findById, judgeOf } from '../../contest/lookup';
+import { chooserIn, type Place, placeOn, refitPlace, withoutValues } from '../../contest/entry/place';
+import { blankCard, boxSheet, type Sheet } from '../../contest/entry/sheet';
+import { judgeOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 import type { StackRoutes } from '../../navigation/routes';
-import { chooseCategory, openBox } from './choosing';
-import { keepDraft, lastOrder, nextUp } from './drafts';
-import { forRevising, goToCard } from './keying';
+import { chooseCategory, placeForBox } from './choosing';
+import { discardUnsaved, nextUp, placeAid, readDraft } from './drafts';
+import { goToCard } from './keying';
 import { leaveSheet } from './questions';
-import { chooserFor, entryState, openSheet, publish, sheetOf, useEntryStore } from './state';
+import { entryState, goTo, openSheet, publish, useEntryStore } from './state';
 
-/** Starts on the draft or on a chooser, with nothing to undo. */
-function start(contest: Contest, sheet: Sheet | null, categoryId = contest.categories[0]?.id ?? ''): void {
-  const order = sheet?.order ?? lastOrder();
-  const step = sheet ? ({ kind: 'key', sheet } as const) : chooserFor(order);
-  publish({
-    contest,
-    order,
-    categoryId: sheet?.categoryId ?? categoryId,
-    step,
-    earlier: [],
-    lastSave: null,
-    note: null,
-  });
+/** Starts with nothing to undo. */
+function start(contest: Contest, place: Place, onErrand: boolean): void {
+  publish({ ...place, contest, onErrand, earlier: [], lastSave: null, note: null });
 }
 
 async function openCard(contest: Contest, ref: CardRef, draft: Sheet | null): Promise<void> {
-  const onDraft = draft?.cards.find((card) => isSameCard(card, ref));
-  if (onDraft && isBegun(onDraft)) return;
-  const card = onDraft ?? blankCard(ref, ref.judgeId);
   const show = (sheet: Sheet) => {
-    if (isCounted(contest, card)) return openSheet(withCursorOn(sheet, forRevising(card)));
-    openSheet(sheet);
-    return goToCard(card);
+    openSheet({ ...sheet, opened: true }, sheet === draft ? {} : { onErrand: true });
+    return goToCard(sheet.cards.find((card) => isSameCard(card, ref)) ?? blankCard(ref, ref.judgeId));
   };
-  if (draft && onDraft) return show(draft);
+  if (draft?.cards.some((card) => isSameCard(card, ref))) return show(draft);
   await leaveSheet(() =>
     show(boxSheet(contest, ref, tableOfEntry(contest, ref) ?? judgeOf(contest, ref.judgeId).table)),
   );
 }
 
+/** Unsaved values that are not at the place to resume were keyed on an errand. */
+function wasErrand(contest: Contest, { categoryId, order }: Sheet): boolean {
+  const place = placeAid(contest).read();
+  return place !== undefined && (place.categoryId !== categoryId || place.order !== order);
+}
+
 /** Opens on the unsaved values if there are any, and asks before leaving them for somewhere else. */
-export async function openEntry(contest: Contest, target: StackRoutes['ScoreEntry']): Promise<void> {
-  const { draft, categoryId } = nextUp(contest);
-  start(contest, draft, categoryId);
+async function open(contest: Contest, target: StackRoutes['ScoreEntry']): Promise<void> {
+  const draft = readDraft(contest);
+  const place = nextUp(contest);
+  start(contest, place, draft ? wasErrand(contest, draft) : target?.teamId !== undefined);
   if (!target) return;
-  const { teamId, judgeId } = target;
-  if (teamId === undefined)
-    return draft?.categoryId === target.categoryId ? undefined : chooseCategory(target.categoryId);
-  const box = { categoryId: target.categoryId, teamId };
+  const { categoryId, teamId, judgeId } = target;
+  if (teamId === undefined) return place.categoryId === categoryId ? undefined : chooseCategory(categoryId);
+  const box = { categoryId, teamId };
   if (judgeId !== undefined) return openCard(contest, { ...box, judgeId }, draft);
-  if (!draft?.cards.some((card) => isSameBox(card, box))) await leaveSheet(() => openBox(box));
+  if (draft?.cards.some((card) => isSameBox(card, box))) return;
+  await leaveSheet(() => goTo({ ...placeForBox(contest, box), onErrand: true }));
 }
 
-/** Catches up with changes that were made on another screen, such as a box's corrections. */
-export function followContest(contest: Contest): void {
-  const { entry } = useEntryStore.getState();
-  if (!entry || entry.contest === contest) return;
-  const sheet = sheetOf(entry);
-  start(contest, sheet && refit(contest, sheet), findById(contest.categories, entry.categoryId)?.id);
+/**
+ * Gives the store to the screen in front, as that screen left it. `target` is read only on the screen's first showing.
+ * Whatever was changed meanwhile, such as a box's corrections, is caught up with.
+ */
+export async function showEntry(owner: string, contest: Contest, target: StackRoutes['ScoreEntry']): Promise<void> {
+  const store = useEntryStore.getState();
+  const { entry } = store;
+  if (store.owner === owner && entry) {
+    if (entry.contest !== contest) start(contest, refitPlace(contest, entry), entry.onErrand);
+    return;
+  }
+  const covered = new Map(store.covered);
+  if (store.owner && entry) covered.set(store.owner, { ...withoutValues(entry), onErrand: entry.onErrand });
+  const left = covered.get(owner);
+  covered.delete(owner);
+  useEntryStore.setState({ owner, entry: null, covered });
+  if (!left) return open(contest, target);
+  const draft = readDraft(contest);
+  start(contest, draft ? placeOn(draft) : refitPlace(contest, left), left.onErrand);
 }
 
-export function discardDraft(): void {
-  keepDraft(entryState().contest, null);
-}
+export const discardDraft = (): boolean => discardUnsaved(entryState().contest);
 
-/** Says whether the store has changed hands, and so is empty and must be opened. */
-export function claimEntry(owner: string): boolean {
-  if (useEntryStore.getState().owner === owner) return false;
-  useEntryStore.setState({ owner, entry: null });
-  return true;
-}
-
+/** Leaving on purpose puts the slip down, so the next visit asks for the table. The category is kept. */
 export function closeEntry(owner: string): void {
-  if (useEntryStore.getState().owner === owner) useEntryStore.setState({ owner: null, entry: null });
+  const store = useEntryStore.getState();
+  const covered = new Map([...store.covered].filter(([key]) => key !== owner));
+  if (store.owner !== owner) return useEntryStore.setState({ covered });
+  const { entry } = store;
+  if (entry && !entry.onErrand) placeAid(entry.contest).keep(chooserIn(entry.categoryId, entry.order));
+  useEntryStore.setState({ owner: null, entry: null, covered });
 }

@@ -1,33 +1,42 @@
-import { entryOf, isSameBox, withEntries } from '../../contest/entries';
+import { cardAt, entryOf, isNoTurnIn, isSameBox, withEntries } from '../../contest/entries';
 import { findingsOn, stepBack } from '../../contest/entry/keying';
-import { afterSave, filledCards, nextSlip, saveSheet, unfinishedCategory } from '../../contest/entry/saving';
-import { type Sheet, trayOf } from '../../contest/entry/sheet';
+import { placeAfter } from '../../contest/entry/place';
+import { afterSave, filledCards, saveSheet } from '../../contest/entry/saving';
+import { type Sheet, unsavedCards } from '../../contest/entry/sheet';
 import { describeSaving } from '../../contest/entry/wording';
-import { currentContest, editContest } from '../contests';
+import type { Edit } from '../../contest/types';
+import { countOf } from '../../contest/wording';
+import { currentContest, editContest, editContestWithUndo } from '../contests';
 import { feel } from '../haptics';
 import { confirm } from '../prompts';
+import { NO_CHANGE, type Settlement, settleRulings } from '../rulings';
+import { lastOrder, placeToTakeUp } from './drafts';
 import { reviseOn } from './keying';
 import { agreesTo, wantsExisting } from './questions';
-import { change, chooserFor, entryState, goTo, hasUnsaved, openSheet, sheetOf, type Standing } from './state';
+import { change, entryState, goTo, hasUnsaved, openSheet, sheetOf, type Standing } from './state';
 
-/** After a finished sheet: the tray's next slip, or else a chooser. A box or a table is never guessed. */
+/** Leaves a finished sheet. An errand is keyed by box, but that is no choice of order. */
 export function moveOn(sheet: Sheet, changed: Partial<Standing> = {}): void {
-  const contest = currentContest();
-  const slip = sheet.order === 'judge' && nextSlip(contest, trayOf(sheet), sheet.cards[0]?.judgeId);
-  if (slip) return openSheet(slip, changed);
-  const categoryId = unfinishedCategory(contest, sheet.categoryId) ?? sheet.categoryId;
-  goTo(chooserFor(sheet.order), { categoryId, ...changed });
+  const order = entryState().onErrand ? lastOrder() : sheet.order;
+  goTo({ ...placeAfter(currentContest(), sheet, order), ...changed });
 }
 
 /** A failed write throws before anything on screen changes. */
-function store(sheet: Sheet): void {
+function store(sheet: Sheet, settle: Settlement): void {
   const before = entryState().contest;
-  editContest((contest, context) => saveSheet(contest, sheet, context));
+  const cards = filledCards(before, sheet);
+  const edit: Edit = (contest, context) => settle(saveSheet(contest, sheet, context));
+  const revised = cards.filter((card) => cardAt(before, card)).length;
+  // Undo takes back the whole Save, so it is not offered where that would also drop new cards.
+  if (revised === cards.length) editContestWithUndo(`${countOf(revised, 'card')} changed`, edit);
+  else editContest(edit);
   const contest = currentContest();
-  const entriesBefore = filledCards(before, sheet).map((card) => ({ ...card, entry: entryOf(before, card) }));
+  const entriesBefore = cards.map((card) => ({ ...card, entry: entryOf(before, card) }));
   const saved = { contest, lastSave: { sheet, entriesBefore }, note: `Saved ${describeSaving(before, sheet)}.` };
   const left = afterSave(contest, sheet);
-  if (left.cursor === null) moveOn(left, saved);
+  const endsErrand = entryState().onErrand && revised === cards.length && unsavedCards(left).length === 0;
+  if (endsErrand) goTo({ ...placeToTakeUp(contest), ...saved, onErrand: false });
+  else if (left.cursor === null) moveOn(left, saved);
   else openSheet(left, saved);
   feel('cardDone');
 }
@@ -39,7 +48,7 @@ export async function save(): Promise<boolean> {
   if (!sheet) return false;
   const cards = filledCards(state.contest, sheet);
   if (cards.length === 0) {
-    // The second tap of a double tap finds the first one's note, and leaves it.
+    // Enter pressed twice finds the first press's note, and leaves it.
     change({ note: state.note ?? 'Nothing to save yet. Finish a card first.' });
     return false;
   }
@@ -53,7 +62,12 @@ export async function save(): Promise<boolean> {
   }
   // Any other stop is refused by the edit itself.
   for (const doubt of findings.filter(({ level }) => level === 'ask')) if (!(await agreesTo(doubt))) return false;
-  store(sheet);
+  // Only a question may come between the touch and the write, so that a second touch finds the cards saved.
+  const settle = cards.some((card) => isNoTurnIn(entryOf(state.contest, card)))
+    ? await settleRulings(cards)
+    : NO_CHANGE;
+  if (!settle) return false;
+  store(sheet, settle);
   return !hasUnsaved(entryState());
 }
 

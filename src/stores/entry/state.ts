@@ -3,29 +3,23 @@ import { create } from 'zustand';
 import type { Finding } from '../../contest/checks/finding';
 import type { PlacedEntry } from '../../contest/entries';
 import { findingsOn } from '../../contest/entry/keying';
-import { type Order, type Sheet, type Tray, unsavedCards } from '../../contest/entry/sheet';
+import { chooserIn, type Place, placeOn, sheetOf, withoutValues } from '../../contest/entry/place';
+import { type Sheet, unsavedCards } from '../../contest/entry/sheet';
 import type { Contest } from '../../contest/types';
-import { keepDraft } from './drafts';
+import { keepDraft, placeAid } from './drafts';
 
-/** Where the scorekeeper is: on a sheet, or at one of the steps that lead to one. */
-export type Step =
-  | { readonly kind: 'chooseBox' }
-  | { readonly kind: 'chooseBoxTable'; readonly teamId: string }
-  | { readonly kind: 'chooseTrayTable' }
-  | { readonly kind: 'fillTray'; readonly tray: Tray }
-  | { readonly kind: 'key'; readonly sheet: Sheet };
+export { sheetOf };
 
 interface LastSave {
   readonly sheet: Sheet;
   readonly entriesBefore: readonly PlacedEntry[];
 }
 
-export interface EntryState {
+export interface EntryState extends Place {
   /** The version that the rest of this state fits, so that no id in it ever dangles. */
   readonly contest: Contest;
-  readonly order: Order;
-  readonly categoryId: string;
-  readonly step: Step;
+  /** Sent here for one box or card. Until the scorekeeper chooses to work on, the place to resume stays as it was. */
+  readonly onErrand: boolean;
   readonly findings: readonly Finding[];
   /** What Undo goes back through, oldest first. */
   readonly earlier: readonly Sheet[];
@@ -40,9 +34,11 @@ interface EntryStore {
   /** The key of the screen that shows it. A box's corrections can open a second entry screen above the first. */
   readonly owner: string | null;
   readonly entry: EntryState | null;
+  /** Where each entry screen beneath was when it was covered, by its key. */
+  readonly covered: ReadonlyMap<string, Place & Pick<EntryState, 'onErrand'>>;
 }
 
-export const useEntryStore = create<EntryStore>(() => ({ owner: null, entry: null }));
+export const useEntryStore = create<EntryStore>(() => ({ owner: null, entry: null, covered: new Map() }));
 
 export function entryState(): EntryState {
   const { entry } = useEntryStore.getState();
@@ -50,26 +46,40 @@ export function entryState(): EntryState {
   return entry;
 }
 
-export const sheetOf = ({ step }: EntryState): Sheet | null => (step.kind === 'key' ? step.sheet : null);
-
 export const hasUnsaved = (state: EntryState): boolean => unsavedCards(sheetOf(state)).length > 0;
-
-export const chooserFor = (order: Order): Step => ({ kind: order === 'box' ? 'chooseBox' : 'chooseTrayTable' });
 
 export type Standing = Omit<EntryState, 'findings' | 'draftKept'>;
 
-/** Every change passes here, so the checks and the draft always follow what is on screen. */
+/** A slip or a tray is worth coming back to. A box is chosen by hand each time. */
+const placeToResume = ({ order, categoryId, step }: Place): Place =>
+  order === 'box' ? chooserIn(categoryId, order) : withoutValues({ order, categoryId, step });
+
+function keepPlace(state: Standing): void {
+  const { entry: before } = useEntryStore.getState();
+  const place = placeToResume(state);
+  const isKept = before?.onErrand === false && JSON.stringify(placeToResume(before)) === JSON.stringify(place);
+  if (!state.onErrand && !isKept) placeAid(state.contest).keep(place);
+}
+
+/** Every change passes here, so the checks, the draft and the place always follow what is on screen. */
 export function publish(state: Standing): void {
-  const sheet = state.step.kind === 'key' ? state.step.sheet : null;
+  const sheet = sheetOf(state);
   const findings = sheet ? findingsOn(state.contest, sheet) : [];
+  keepPlace(state);
   useEntryStore.setState({ entry: { ...state, findings, draftKept: keepDraft(state.contest, sheet) } });
 }
 
 export const change = (changed: Partial<Standing>): void => publish({ ...entryState(), note: null, ...changed });
 
-/** Leaves the current step, and any values on it. */
-export const goTo = (step: Step, changed: Partial<Standing> = {}): void => change({ step, earlier: [], ...changed });
-
-export function openSheet(sheet: Sheet, changed: Partial<Standing> = {}): void {
-  goTo({ kind: 'key', sheet }, { order: sheet.order, categoryId: sheet.categoryId, ...changed });
+/** Leaves the current step, and any values on it. Going anywhere from a chooser ends an errand. */
+export function goTo(changed: Partial<Standing>): void {
+  const { onErrand, step } = entryState();
+  change({
+    earlier: [],
+    onErrand: onErrand && step.kind !== 'chooseBox' && step.kind !== 'chooseTrayTable',
+    ...changed,
+  });
 }
+
+export const openSheet = (sheet: Sheet, changed: Partial<Standing> = {}): void =>
+  goTo({ ...placeOn(sheet), ...changed });

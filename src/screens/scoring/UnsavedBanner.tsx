@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Row } from '../../components/Row';
+import { describeUnsaved } from '../../contest/entry/wording';
+import type { Contest } from '../../contest/types';
+import { readDraft } from '../../stores/entry/drafts';
+
+/** A contest can read Verified and 100% while a correction waits in score entry. */
+export function UnsavedBanner({ contest }: { readonly contest: Contest }) {
+  const navigation = useNavigation();
+  const draft = !contest.finalized && readDraft(contest);
+  if (!draft) return null;
+  return (
+    <View className="w-full max-w-[720px] self-center px-4 pb-2">
+      <Row
+        icon="warning"
+        color="warning"
+        title="Unsaved scores do not count"
+        detail={describeUnsaved(contest, draft)}
+        onPress={() => navigation.navigate('ScoreEntry')}
+      />
+    </View>
+  );
+}

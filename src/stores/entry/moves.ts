@@ -1,0 +1,59 @@
+import { boxSteps, boxWithTwoTables, type Move, moveCards, planMove } from '../../contest/cardMoves';
+import { describeBox, isSameBox } from '../../contest/entries';
+import { type MadeMove, placeAfterMove, sheetAfter, trayAfter } from '../../contest/entry/following';
+import { type Place, refitPlace } from '../../contest/entry/place';
+import { judgeOf } from '../../contest/lookup';
+import type { Contest } from '../../contest/types';
+import { countOf } from '../../contest/wording';
+import { currentContest, editContest, withUndo } from '../contests';
+import { confirm } from '../prompts';
+import { settleRulings } from '../rulings';
+import { keepDraft, keepTrays, placeAid, readDraft, tappedTrays } from './drafts';
+import { useEntryStore } from './state';
+
+export const MOVED_PLURALS = { card: 'cards', box: 'boxes', slip: 'slips' };
+
+/** All that score entry holds about the paper in hand, as it stands or as a move leaves it. Returns a way to set it. */
+function keyingAfter(contest: Contest, { from }: Move, made?: MadeMove): () => void {
+  const followed = <Held extends Place>(place: Held): Held => ({ ...place, ...(made && placeAfterMove(made, place)) });
+  const atTable = { categoryId: from.categoryId, table: judgeOf(contest, from.judgeId).table };
+  const trays = tappedTrays(contest, atTable).map((tray) => (made ? trayAfter(made, tray) : tray));
+  const [draft, place] = [readDraft(contest), placeAid(contest).read()];
+  const sheet = draft && made ? sheetAfter(made, draft) : draft;
+  const resumed = place && followed(refitPlace(contest, place));
+  const store = useEntryStore.getState();
+  const entry = store.entry && followed(store.entry);
+  const covered = new Map([...store.covered].map(([owner, left]) => [owner, followed(left)]));
+  return () => {
+    keepTrays(contest, atTable, trays);
+    keepDraft(contest, sheet);
+    placeAid(contest).keep(resumed);
+    useEntryStore.setState({ entry, covered });
+  };
+}
+
+/** Moves saved cards, and with them whatever is still being keyed from the same paper. False where the user cancels. */
+export async function makeMove(move: Move): Promise<boolean> {
+  const contest = currentContest();
+  const plan = planMove(contest, move);
+  const moved = moveCards(contest, plan);
+  const swaps = plan.returning.length > 0;
+  const [follow, goBack] = [keyingAfter(contest, move, { ...move, contest: moved, swaps }), keyingAfter(contest, move)];
+
+  const mixedBox = boxWithTwoTables(moved, plan);
+  const message = mixedBox && `${describeBox(contest, mixedBox)} would have cards from two tables.`;
+  if (message && !(await confirm({ title: 'Card from another table', message, confirmLabel: 'Move anyway' })))
+    return false;
+  const crossing = [...plan.going, ...plan.returning].filter(({ from, to }) => !isSameBox(from, to));
+  const settle = await settleRulings(
+    crossing.map(({ to }) => to),
+    boxSteps(move, plan),
+  );
+  // A second touch on the button finds the move made.
+  if (!settle || currentContest() !== contest) return false;
+
+  const done = swaps ? `Swapped the ${MOVED_PLURALS[move.scope]}` : `Moved ${countOf(plan.going.length, 'card')}`;
+  withUndo(done, () => editContest(() => settle(moved)), goBack);
+  follow();
+  return true;
+}

@@ -1,0 +1,82 @@
+// Drives the real stores without their screens, over storage that outlives a restart.
+import { jest } from '@jest/globals';
+
+import { memoryStorage } from '../src/db/memoryStorage';
+import { testContext } from './contests';
+
+const STORES = [
+  'contests',
+  'exportContest',
+  'finalize',
+  'lostCards',
+  'prompts',
+  'rulings',
+  ...['choosing', 'drafts', 'keying', 'moves', 'opening', 'questions', 'saving', 'state', 'trays'].map(
+    (name) => `entry/${name}`,
+  ),
+];
+
+/** A device with one contest open. `answer` is given each question, and returns the label to tap, if any. */
+export function deviceWith(contest, answer) {
+  const storage = memoryStorage();
+  const { newId } = testContext(99);
+  let clock = Date.parse(contest.createdAt);
+  const device = {
+    /** Every export of the stores. */
+    app: undefined,
+    asked: [],
+    shared: [],
+    /** The keys of the score entry screens that are open, the one in front last. */
+    screens: [],
+
+    launch() {
+      jest.resetModules();
+      const { createRepository } = jest.requireActual('../src/db/repository');
+      const editContext = () => ({ newId, now: new Date((clock += 1000)).toISOString() });
+      jest.doMock('../src/services/deviceRepository', () => ({ repository: createRepository(storage) }));
+      jest.doMock('../src/services/editContext', () => ({ editContext }));
+      jest.doMock('../src/services/haptics', () => ({ playHaptic() {} }));
+      jest.doMock('../src/services/locale', () => ({ deviceLocale: 'en-US', deviceRegion: 'US' }));
+      jest.doMock('../src/services/shareFile', () => ({ shareFile: async (file) => device.shared.push(file) }));
+      jest.doMock('../src/stores/subscription', () => ({ isSubscribed: () => true }));
+      device.app = Object.assign({}, ...STORES.map((name) => jest.requireActual(`../src/stores/${name}`)));
+      device.screens = [];
+      device.app.usePrompts.subscribe(({ questions: [question] }, before) => {
+        if (!question || question === before.questions[0]) return;
+        const label = answer(question);
+        device.asked.push({ title: question.title, message: question.message, label });
+        queueMicrotask(() => question.settle(question.choices.find((choice) => choice.label === label)?.answer));
+      });
+    },
+
+    restart() {
+      device.launch();
+      device.app.openContest(contest.id);
+    },
+
+    openEntry(target?) {
+      device.screens.push(newId());
+      return device.returnToEntry(target);
+    },
+
+    /** What the entry screen in front does whenever it shows again, or the contest changes. */
+    returnToEntry: (target?) => device.app.showEntry(device.screens.at(-1), device.app.currentContest(), target),
+
+    async leaveEntry() {
+      device.app.closeEntry(device.screens.pop());
+      if (device.screens.length > 0) await device.returnToEntry();
+    },
+
+    key: (cards: string) => [...cards.replaceAll(' ', '')].forEach((digit) => device.app.enterValue(Number(digit))),
+
+    /** Taps the snackbar's Undo. */
+    undo() {
+      const { notice } = device.app.usePrompts.getState();
+      device.app.dismissNotice();
+      notice.action.run();
+    },
+  };
+  device.launch();
+  device.app.createContest(() => contest);
+  return device;
+}
