@@ -4,6 +4,9 @@ import { jest } from '@jest/globals';
 import { memoryStorage } from '../src/db/memoryStorage';
 import { testContext } from './contests';
 
+// Holds no state, and would take most of a restart's time to load again.
+const zod = jest.requireActual('zod');
+
 const STORES = [
   'contests',
   'exportContest',
@@ -31,6 +34,7 @@ export function deviceWith(contest, answer) {
 
     launch() {
       jest.resetModules();
+      jest.doMock('zod', () => zod);
       const { createRepository } = jest.requireActual('../src/db/repository');
       const editContext = () => ({ newId, now: new Date((clock += 1000)).toISOString() });
       jest.doMock('../src/services/deviceRepository', () => ({ repository: createRepository(storage) }));

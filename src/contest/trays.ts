@@ -17,7 +17,7 @@ const MOST_ON_A_TRAY = 8;
 function boxesAt(contest: Contest, categoryId: string, table: number): string[] {
   const begun = contest.teams.flatMap(({ id: teamId }) => {
     const times = entryOf(contest, { categoryId, teamId })
-      .cards.filter(({ judgeId }) => judgeOf(contest, judgeId).table === table)
+      .cards.filter(({ judgeId, averaged }) => !averaged && judgeOf(contest, judgeId).table === table)
       .map(({ enteredAt }) => Date.parse(enteredAt));
     return times.length > 0 ? { teamId, at: Math.min(...times) } : [];
   });

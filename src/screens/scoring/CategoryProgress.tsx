@@ -22,7 +22,7 @@ export function CategoryProgress({ contest, category }: { readonly contest: Cont
       className="gap-2 rounded-row border border-hairline bg-card px-4 pb-4 pt-3"
     >
       <View className="flex-row items-center gap-2">
-        <Text variant="title" className="min-w-0 flex-1">
+        <Text variant="title" className="flex-1">
           {category.name}
         </Text>
         <Text color="muted" className="max-w-[55%] text-right">
