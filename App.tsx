@@ -14,35 +14,45 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from './src/components/DialogHost';
 import { RootStack } from './src/navigation/RootStack';
 import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
-import { useContestsLost } from './src/stores/otherTabs';
+import { WaitingScreen } from './src/screens/recovery/WaitingScreen';
+import { useTurn } from './src/services/tabs/turn';
 import { watchStorage } from './src/stores/storageWatch';
 import { watchSubscription } from './src/stores/subscription';
+import { watchOtherTabs } from './src/stores/tabs';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, ...MaterialIcons.font };
 
 void SplashScreen.preventAutoHideAsync();
 
+/** All that reads or writes stored data. In a browser it runs in one tab at a time. */
+function Workspace() {
+  useEffect(watchStorage, []);
+  useEffect(watchSubscription, []);
+  return (
+    <CrashBoundary>
+      <RootStack />
+    </CrashBoundary>
+  );
+}
+
 export function App() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // The system's font is better than no app on contest day.
   const ready = fontsLoaded || fontError !== null;
-  const contestsLost = useContestsLost();
+  const turn = useTurn();
 
-  useEffect(watchStorage, []);
-  useEffect(watchSubscription, []);
+  useEffect(watchOtherTabs, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  if (!ready) return null;
+  if (!ready || turn === 'starting') return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider>
-          <CrashBoundary key={contestsLost}>
-            <RootStack />
-          </CrashBoundary>
+          {turn === 'writing' ? <Workspace /> : <WaitingScreen />}
           <DialogHost />
         </ThemeProvider>
       </SafeAreaProvider>

@@ -41,3 +41,15 @@ export const dump = (storage: Storage): Record<string, string> =>
 /** For comparing contests: a category with no entries may be present or absent. */
 export const comparable = (contest?: Contest) =>
   contest && { ...contest, entries: new Map([...contest.entries].filter(([, byTeam]) => byTeam.size > 0)) };
+
+/** Holds only so many characters, as a browser does. `fill` leaves it no room. */
+export function withQuota(inner: Storage) {
+  const used = () => Object.entries(dump(inner)).reduce((sum, [place, text]) => sum + place.length + text.length, 0);
+  let quota = Infinity;
+  const storage = watched(inner, ({ name, key, value }) => {
+    const old = inner.open(name).get(key);
+    const growth = (value?.length ?? -Infinity) - (old?.length ?? -`${name}\\${key}`.length);
+    if (growth > 0 && quota < Infinity && used() + growth > quota) throw new Error('Over the quota.');
+  });
+  return { storage, used, fill: (room = 0) => void (quota = used() + room) };
+}

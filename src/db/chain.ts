@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { KeyValueStore } from './keyValue';
 import type { Outcome } from './problems';
 import { isNewer, setAside, unseal, type WholeRecord } from './record';
@@ -13,11 +15,13 @@ export const patchKey = (revision: number): string => `${PATCH_PREFIX}${revision
 export const patchRevisions = (store: KeyValueStore): number[] =>
   store.keys().flatMap((key) => (key.startsWith(PATCH_PREFIX) ? [Number(key.slice(PATCH_PREFIX.length))] : []));
 
-export interface Snapshot {
+const snapshotSchema = z.object({
   /** The last change that it includes. */
-  readonly revision: number;
-  readonly value: unknown;
-}
+  revision: z.int().nonnegative(),
+  value: z.unknown(),
+});
+
+type Snapshot = z.output<typeof snapshotSchema>;
 
 export interface Chain {
   readonly snapshot: WholeRecord<Snapshot> | undefined;
@@ -32,7 +36,9 @@ export interface Chain {
 }
 
 function latestSnapshot(texts: readonly (string | undefined)[]) {
-  const whole = [...new Set(texts)].map(unseal<Snapshot>).filter((record) => record.state === 'whole');
+  const whole = [...new Set(texts)]
+    .map((text) => unseal(text, snapshotSchema))
+    .filter((record) => record.state === 'whole');
   return whole.sort((a, b) => b.data.revision - a.data.revision)[0];
 }
 

@@ -1,8 +1,9 @@
 import { changedEntries, setupChanged } from '../contest/changes';
 import { entryOf, storedEntries, withEntries } from '../contest/entries';
 import type { Contest, Entry, HistoryEvent } from '../contest/types';
-import type { Format } from './log';
 import { type PackedEntries, packEntries, unpackEntries } from './packedEntries';
+import type { Format } from './replay';
+import { checkEntry, checkScores, checkSetup, editionsSchema } from './shapes';
 
 interface Patch {
   readonly updatedAt: string;
@@ -19,6 +20,8 @@ interface PackedContest {
 interface WithReplaced<Current> {
   readonly contest: Current;
   readonly replaced: PackedContest | null;
+  /** Which slots belong to the contest and which to its replaced copy, so that the same write exchanges those too. */
+  readonly editions?: readonly [current: number, replaced: number];
 }
 
 export type StoredContest = WithReplaced<Contest>;
@@ -43,11 +46,14 @@ export function packContest(contest: Contest): PackedContest {
 
 export function unpackContest({ setup, scores }: PackedContest, later: readonly Patch[] = []): Contest {
   const patches = [scores, ...later];
+  checkSetup(setup);
   // Filled in place, since a copy for each patch would make opening quadratic.
   const entries = new Map<string, Map<string, Entry>>();
   const replayed = { ...unscored(setup), entries };
   for (const patch of patches) {
-    for (const { categoryId, teamId, entry } of unpackEntries(patch.entries, (ref) => entryOf(replayed, ref))) {
+    checkScores(patch);
+    for (const placed of unpackEntries(patch.entries, (ref) => entryOf(replayed, ref))) {
+      const { categoryId, teamId, entry } = checkEntry(replayed, placed);
       entries.set(categoryId, (entries.get(categoryId) ?? new Map<string, Entry>()).set(teamId, entry));
     }
   }
@@ -61,10 +67,14 @@ export function unpackContest({ setup, scores }: PackedContest, later: readonly 
 const extendsHistory = ({ history }: Contest, after: Contest) => after.history[history.length - 1] === history.at(-1);
 
 export const contestFormat: Format<StoredContest, WithReplaced<PackedContest>, Patch> = {
-  pack: ({ contest, replaced }) => ({ contest: packContest(contest), replaced }),
+  pack: (stored) => ({ ...stored, contest: packContest(stored.contest) }),
   diff: ({ contest: before, replaced }, { contest: after, replaced: replacedAfter }) =>
     replaced === replacedAfter && !setupChanged(before, after) && extendsHistory(before, after)
       ? patchBetween(before, after)
       : undefined,
-  unpack: ({ contest, replaced }, patches) => ({ contest: unpackContest(contest, patches), replaced }),
+  unpack: (packed, patches) => ({
+    ...packed,
+    contest: unpackContest(packed.contest, patches),
+    editions: editionsSchema.parse(packed.editions),
+  }),
 };

@@ -1,8 +1,11 @@
+import { z } from 'zod';
+
+import { dateField } from '../contest/fields';
 import { statusOf } from '../contest/progress';
 import type { Contest, ContestStatus } from '../contest/types';
 import type { KeyValueStore } from './keyValue';
 import { ifRoom, type Problem } from './problems';
-import { seal, unseal } from './record';
+import { seal, wholeData } from './record';
 
 export interface ContestSummary {
   readonly id: string;
@@ -13,7 +16,21 @@ export interface ContestSummary {
   readonly status: ContestStatus;
   /** Set once the contest is known to be unreadable. The other fields are then as last seen. */
   readonly problem?: Problem;
+  /** Set while it is under Recently deleted. */
+  readonly deletedAt?: string;
 }
+
+const summarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  date: dateField,
+  createdAt: z.string(),
+  teamCount: z.int(),
+  status: z.enum(['setup', 'scoring', 'verified', 'final']),
+  deletedAt: z.iso.datetime().optional(),
+}) satisfies z.ZodType<ContestSummary>;
+
+const rosterSchema = z.array(z.string());
 
 export const summaryOf = (contest: Contest): ContestSummary => ({
   id: contest.id,
@@ -36,11 +53,6 @@ export const outdatesIndex = (before: Contest | undefined, after: Contest): bool
  * write that would outdate it, so it can be missing, and is then rebuilt, but never stale.
  */
 export function contestIndex(store: KeyValueStore) {
-  function read<Data>(key: string): Data | undefined {
-    const record = unseal<Data>(store.get(key));
-    return record.state === 'whole' ? record.data : undefined;
-  }
-
   function update(key: string, data: unknown): void {
     const text = seal(data);
     if (store.get(key) !== text) ifRoom(() => store.set(key, text));
@@ -48,11 +60,11 @@ export function contestIndex(store: KeyValueStore) {
 
   return {
     names: () => store.keys(),
-    summary: (name: string) => read<ContestSummary>(name),
-    roster: (name: string) => read<string[]>(ROSTER_PREFIX + name),
-    put(name: string, contest: Contest): void {
-      update(name, summaryOf(contest));
-      update(ROSTER_PREFIX + name, rosterOf(contest));
+    summary: (name: string) => wholeData(store.get(name), summarySchema),
+    roster: (name: string) => wholeData(store.get(ROSTER_PREFIX + name), rosterSchema),
+    put(name: string, contest: Contest, deletedAt?: string): void {
+      update(name, { ...summaryOf(contest), deletedAt });
+      if (!deletedAt) update(ROSTER_PREFIX + name, rosterOf(contest));
     },
     drop(name: string): void {
       store.remove(ROSTER_PREFIX + name);
@@ -60,3 +72,5 @@ export function contestIndex(store: KeyValueStore) {
     },
   };
 }
+
+export type ContestIndex = ReturnType<typeof contestIndex>;

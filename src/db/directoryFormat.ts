@@ -1,5 +1,6 @@
 import type { DirectoryTeam } from '../directory/types';
-import type { Format } from './log';
+import type { Format } from './replay';
+import { checkDirectoryTeams } from './shapes';
 
 type Teams = readonly DirectoryTeam[];
 
@@ -20,10 +21,10 @@ function diff(before: Teams, after: Teams): Patch {
 }
 
 const applyPatch = (teams: Teams, patch: Patch): Teams =>
-  patch.flatMap((part) => (Array.isArray(part) ? teams.slice(...part) : part));
+  patch.flatMap((part) => (Array.isArray(part) ? teams.slice(...part) : checkDirectoryTeams([part])));
 
 export const directoryFormat: Format<Teams, Teams, Patch> = {
   pack: (teams) => teams,
   diff,
-  unpack: (teams, patches) => patches.reduce(applyPatch, teams),
+  unpack: (teams, patches) => patches.reduce(applyPatch, checkDirectoryTeams(teams)),
 };

@@ -2,39 +2,78 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 
+import { z } from 'zod';
+
 import { rulesWith, seededRandom, testContext, unscoredContest } from '../../testing/contests';
 import { runs } from '../../testing/soak';
 import { comparable, watched } from '../../testing/storage';
 import { deleteCard, saveCards } from '../contest/cardEdits';
 import { liftRuling, setRuling } from '../contest/rulings';
 import { cardAt } from '../contest/entries';
-import { withHistory } from '../contest/history';
+import { withEvent, withHistory } from '../contest/history';
 import { changeRules } from '../contest/ruleEdits';
 import { BLANK_TEAM } from '../contest/teamDetails';
-import type { Contest } from '../contest/types';
+import { ruleSetSchema } from '../contest/rules';
+import type { Contest, RuleSet } from '../contest/types';
 import { summaryOf } from './contestIndex';
 import { memoryStorage } from './memoryStorage';
 import { StorageFull } from './problems';
-import { createRepository, type Repository } from './repository';
+import { type Change, createRepository, type Repository } from './repository';
 
 const RULES = rulesWith({}, ['Ribs', 'Pork']);
 const BLANK = unscoredContest(3, { rules: RULES });
 const STEPS = 150;
 
-/** What the user has been told is stored. */
-interface Model {
+/** A contest with all that goes along with it. */
+interface Kept {
   contest?: Contest;
   replaced?: Contest;
-  directory: readonly unknown[];
+  /** The unsaved values of each of the two. */
+  draft?: string;
+  replacedDraft?: string;
 }
 
-const modelOf = (repository: Repository): Model => ({
+/** What the user has been told is stored. */
+interface Model extends Kept {
+  directory: readonly unknown[];
+  ruleSets: readonly RuleSet[];
+  /** By the time of deletion. */
+  deleted: Readonly<Record<string, Kept>>;
+}
+
+const draftIn = (repository: Repository) => repository.contestSlot(BLANK.id, 'draft', z.string());
+
+const storedIn = (repository: Repository) => ({
   contest: repository.readContest(BLANK.id),
   replaced: repository.readReplaced(BLANK.id),
+  draft: draftIn(repository).read(),
   directory: repository.readDirectory(),
+  ruleSets: repository.ruleSets(ruleSetSchema).read(),
+  deleted: Object.fromEntries(
+    repository.listAll().deleted.map(({ key, deletedAt }) => [deletedAt, { contest: repository.readDeleted(key) }]),
+  ),
 });
 
-const plain = ({ contest, replaced, directory }: Model) => [comparable(contest), comparable(replaced), directory];
+// A restore writes its line in the history first, so one that fails may leave that line behind.
+const withoutRestores = ({ contest }: Kept) =>
+  comparable(contest && { ...contest, history: contest.history.filter(({ kind }) => kind !== 'restored') });
+
+const plain = (model: Omit<Model, 'replacedDraft'>) => [
+  withoutRestores(model),
+  withoutRestores({ contest: model.replaced }),
+  model.draft,
+  model.directory,
+  model.ruleSets.map(({ id }) => id).sort(),
+  Object.fromEntries(Object.entries(model.deleted).map(([at, kept]) => [at, withoutRestores(kept)])),
+];
+
+const NOTHING: Kept = { contest: undefined, replaced: undefined, draft: undefined, replacedDraft: undefined };
+const keptIn = ({ contest, replaced, draft, replacedDraft }: Model): Kept => ({
+  contest,
+  replaced,
+  draft,
+  replacedDraft,
+});
 
 function randomEdit(contest: Contest, random: () => number, context): Contest {
   const pick = (items) => items[Math.floor(random() * items.length)];
@@ -50,22 +89,58 @@ function randomEdit(contest: Contest, random: () => number, context): Contest {
   return saveCards(contest, [{ ...ref, values }], context);
 }
 
-/** One random change: how to make it, and what is stored once it is made. */
-function randomStep(now: Model, random: () => number, context): [(repository: Repository) => void, Model] {
-  const { contest: before } = now;
-  const team = { ...BLANK_TEAM, id: context.newId(), revision: 0, hidden: false, formerIds: [] };
-  const directory = [...now.directory.filter(() => random() < 0.9), team];
-  const commit = (change) => (repository) => repository.commit(change);
+/** How to make a change, what is stored once it is made, and what else an interruption may leave. */
+type Step = [run: (repository: Repository) => void, next: Model, halfway?: Model];
+
+const commit = (change: Change) => (repository: Repository) => repository.commit(change);
+
+function deletionStep(now: Model, roll: number, at: string): Step {
+  const [first] = Object.keys(now.deleted);
+  const gone = now.contest ? { ...now, ...NOTHING, deleted: { ...now.deleted, [at]: keptIn(now) } } : now;
+  if (now.contest && roll < 0.1) return [(repository) => repository.eraseContest(BLANK.id), { ...now, ...NOTHING }];
+  if (!first || (now.contest && roll < 0.5)) return [(repository) => repository.deleteContest(BLANK.id, at), gone];
+
+  const keyIn = (repository: Repository) => repository.listAll().deleted.find((each) => each.deletedAt === first).key;
+  const without = ({ deleted: { [first]: _, ...deleted } }: Model) => deleted;
+  if (roll > 0.85)
+    return [(repository) => repository.eraseDeleted(keyIn(repository)), { ...now, deleted: without(now) }];
+  const restore = (repository: Repository) => {
+    const key = keyIn(repository);
+    repository.restoreDeleted(key, withEvent(repository.readDeleted(key), 'restored', at), at);
+  };
+  // Stopped between the two halves of an exchange, it leaves both copies under Recently deleted.
+  return [restore, { ...now, ...now.deleted[first], deleted: without(gone) }, gone];
+}
+
+function importStep(now: Model, after: Contest, directory): Step {
+  const next = { ...now, ...NOTHING, contest: after, replaced: now.contest, replacedDraft: now.draft, directory };
+  return [commit({ contest: { before: null, after }, directory }), next];
+}
+
+function randomStep(now: Model, random: () => number, context, at: string): Step {
+  const { contest: before, replaced } = now;
+  const id = context.newId();
+  const team = { ...BLANK_TEAM, id, revision: 0, hidden: false, formerIds: [] };
+  const directory = [...now.directory.filter(() => random() < 0.9), team] as Change['directory'];
   const roll = random();
-  if (!before || roll < 0.02) {
-    const after = { ...BLANK, name: team.id };
-    const change = { contest: { before: null, after }, directory, replaced: before };
-    return [commit(change), { contest: after, replaced: before, directory }];
+  if (roll < 0.1) return deletionStep(now, random(), at);
+  if (!before || roll < 0.13) return importStep(now, { ...BLANK, name: id }, directory);
+  if (roll < 0.16 && replaced) {
+    const next = { contest: replaced, replaced: before, draft: now.replacedDraft, replacedDraft: now.draft };
+    return [commit({ contest: { before: null, after: replaced, swapsBack: true } }), { ...now, ...next }];
   }
-  if (roll < 0.03) return [(repository) => repository.deleteContest(BLANK.id), { directory: now.directory }];
-  if (roll < 0.07) return [commit({ directory }), { ...now, directory }];
+  if (roll < 0.24) return [(repository) => draftIn(repository).write(id), { ...now, draft: id }];
+  if (roll < 0.26) {
+    const rules = { ...RULES, id };
+    return [
+      (repository) => repository.ruleSets(ruleSetSchema).put(rules),
+      { ...now, ruleSets: [...now.ruleSets, rules] },
+    ];
+  }
+  if (roll < 0.28) return [commit({ directory }), { ...now, directory }];
+  if (roll < 0.3) return [commit({ directory: directory.slice(1, -1) }), { ...now, directory: directory.slice(1, -1) }];
   const after = withHistory(before, randomEdit(before, random, context), context.now);
-  if (roll < 0.17) return [commit({ contest: { before, after }, directory }), { ...now, contest: after, directory }];
+  if (roll < 0.38) return [commit({ contest: { before, after }, directory }), { ...now, contest: after, directory }];
   return [commit({ contest: { before, after } }), { ...now, contest: after }];
 }
 
@@ -81,13 +156,17 @@ function runSession(seed: number): number {
   };
   const launch = () => createRepository(watched(main, strike), watched(copies, strike));
   let repository = launch();
+  repository.fillReserve();
+  let model: Model = { directory: [], ruleSets: [], deleted: {} };
   let faults = 0;
 
   for (let step = 0; step < STEPS; step += 1) {
     const stepSeed = Math.floor(random() * 2 ** 31);
+    const at = new Date(Date.parse(context.now) + step).toISOString();
     for (let write = 0, done = false; !done; write += 1) {
-      const now = modelOf(repository);
-      const [run, next] = randomStep(now, seededRandom(stepSeed), context);
+      // The stored objects themselves, since a change is found by identity.
+      const now = { ...model, ...storedIn(repository), deleted: model.deleted };
+      const [run, next, halfway] = randomStep(now, seededRandom(stepSeed), context, at);
       fault = { after: write, kill: random() < 0.5 };
       try {
         run(repository);
@@ -104,11 +183,12 @@ function runSession(seed: number): number {
       if (after < 0 && kill) repository = launch();
 
       const where = `seed ${seed}, step ${step}, write ${write}`;
-      const expected = done ? next : now;
+      const stoppedHalfway = halfway && !done && kill && !repository.readIntact(BLANK.id);
+      model = done ? next : stoppedHalfway ? halfway : now;
       for (const reader of [repository, createRepository(main, copies)]) {
-        const found = plain(modelOf(reader));
-        if (!isDeepStrictEqual(found, plain(expected))) assert.deepEqual(found, plain(expected), where);
-        assert.deepEqual(reader.listContests(), expected.contest ? [summaryOf(expected.contest)] : [], where);
+        const found = plain(storedIn(reader));
+        if (!isDeepStrictEqual(found, plain(model))) assert.deepEqual(found, plain(model), where);
+        assert.deepEqual(reader.listContests(), model.contest ? [summaryOf(model.contest)] : [], where);
       }
       const alarms = findings.filter(({ outcome }) => outcome !== 'notCopied');
       assert.deepEqual(alarms, [], where);

@@ -1,9 +1,10 @@
 import type { Storage } from './keyValue';
-import { StorageFull } from './problems';
+import { InUseElsewhere, StorageFull } from './problems';
 
 /** Turns a platform's failed writes, whatever it throws for them, into one error that carries its advice. */
-export function guardedStorage(storage: Storage, advice: string): Storage {
+export function guardedStorage(storage: Storage, advice: string, mayWrite = () => true): Storage {
   function guarded(write: () => void): void {
+    if (!mayWrite()) throw new InUseElsewhere();
     try {
       write();
     } catch {

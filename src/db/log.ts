@@ -1,18 +1,8 @@
-import { type Chain, mend, outcomeOf, patchKey, patchRevisions, readChain, SNAPSHOT_KEY } from './chain';
+import { type Chain, mend, outcomeOf, patchKey, patchRevisions, SNAPSHOT_KEY } from './chain';
 import { ifRoom, type Outcome, type Problem, unreadable } from './problems';
 import { seal } from './record';
+import { type Format, replay } from './replay';
 import type { Shelf } from './shelf';
-
-/** How one kind of value becomes a snapshot and patches. */
-export interface Format<Value, Packed, Patch> {
-  pack(value: Value): Packed;
-  /** Undefined where the change needs a new snapshot. */
-  diff(before: Value, after: Value): Patch | undefined;
-  unpack(packed: Packed, patches: readonly Patch[]): Value;
-}
-
-// Set afresh before each snapshot, so that another tab can notice one without reading it.
-const EPOCH_KEY = 'epoch';
 
 // Folding waits for patches in proportion to the snapshot, so its cost per Save does not grow with the contest.
 const FOLD_AT_SHARE = 0.25;
@@ -22,7 +12,6 @@ interface Loaded<Value> {
   value: Value | undefined;
   problem: Problem | undefined;
   revision: number;
-  epoch: string | undefined;
   /** How much more patch text is allowed before folding. */
   headroom: number;
   unmended: Chain | undefined;
@@ -46,7 +35,7 @@ export class Log<Value> {
     return this.loaded !== undefined;
   }
 
-  /** The value is the same object until it is written, by this tab or another. */
+  /** The value is the same object until it is written. */
   read(): Readonly<Pick<Loaded<Value>, 'value' | 'problem' | 'revision'>> {
     return this.current();
   }
@@ -54,13 +43,24 @@ export class Log<Value> {
   write(value: Value): void {
     const loaded = this.writable();
     const patch = loaded.value && this.format.diff(loaded.value, value);
+    if (!patch) return this.rewrite(value);
+    const text = seal(patch);
     const revision = loaded.revision + 1;
-    if (patch) {
-      const text = seal(patch);
-      this.set(patchKey(revision), text);
-      loaded.headroom -= text.length;
-    } else this.writeSnapshot(loaded, value, revision);
-    Object.assign(loaded, { value, revision, problem: undefined });
+    this.set(patchKey(revision), text);
+    this.loaded = { ...loaded, value, revision, headroom: loaded.headroom - text.length };
+  }
+
+  /** Writes the whole value in place of the snapshot, which needs no more room where it has shrunk. */
+  rewrite(value: Value): void {
+    this.writeSnapshot(value, this.writable().revision + 1);
+  }
+
+  /** Returns a way to forget the next patch, for a caller that removes it again. */
+  bookmark(): () => void {
+    const loaded = this.writable();
+    return () => {
+      this.loaded = loaded;
+    };
   }
 
   forget(): void {
@@ -70,7 +70,6 @@ export class Log<Value> {
   /** The value is gone once this returns. Its patches are left for the caller to clear. */
   erase(): void {
     this.forget();
-    this.shelf.main.remove(EPOCH_KEY);
     this.shelf.main.remove(SNAPSHOT_KEY);
   }
 
@@ -83,32 +82,23 @@ export class Log<Value> {
   }
 
   private current(): Loaded<Value> {
-    return this.loaded && this.isCurrent(this.loaded) ? this.loaded : this.load();
-  }
-
-  private isCurrent({ epoch, revision, problem, unmended }: Loaded<Value>): boolean {
-    const { main } = this.shelf;
-    if (main.get(EPOCH_KEY) !== epoch) return false;
-    // What lies beyond a broken chain is not news.
-    return problem !== undefined || unmended !== undefined || main.get(patchKey(revision + 1)) === undefined;
+    return this.loaded ?? this.load();
   }
 
   private load(): Loaded<Value> {
-    const epoch = this.shelf.main.get(EPOCH_KEY);
-    const chain = readChain(this.shelf);
-    if (chain === 'newer') {
+    const replayed = replay(this.shelf, this.format);
+    if (replayed === 'newer') {
       this.report('newer', undefined);
-      this.loaded = { value: undefined, problem: 'newer', revision: 0, epoch, headroom: 0, unmended: undefined };
+      this.loaded = { value: undefined, problem: 'newer', revision: 0, headroom: 0, unmended: undefined };
       return this.loaded;
     }
+    const { chain, value } = replayed;
     const { snapshot, patches, revision } = chain;
     const outcome = outcomeOf(chain);
-    const changes = patches.map(({ data }) => data);
     const loaded: Loaded<Value> = {
-      value: snapshot && this.format.unpack(snapshot.data.value, changes),
+      value,
       problem: outcome === 'damaged' ? outcome : undefined,
       revision,
-      epoch,
       headroom: patches.reduce((left, { text }) => left - text.length, headroomAfter(snapshot?.text)),
       unmended: chain.borrowed.size + chain.strays.length > 0 ? chain : undefined,
     };
@@ -129,22 +119,14 @@ export class Log<Value> {
 
   private mend(loaded: Loaded<Value>): void {
     if (!loaded.unmended) return;
-    this.newEpoch(loaded);
     mend(this.shelf, loaded.unmended);
     loaded.unmended = undefined;
   }
 
-  private newEpoch(loaded: Loaded<Value>): void {
-    const epoch = Math.random().toString(36);
-    this.shelf.main.set(EPOCH_KEY, epoch);
-    loaded.epoch = epoch;
-  }
-
-  private writeSnapshot(loaded: Loaded<Value>, value: Value, revision: number): void {
+  private writeSnapshot(value: Value, revision: number): void {
     const text = seal({ revision, value: this.format.pack(value) });
-    this.newEpoch(loaded);
     this.set(SNAPSHOT_KEY, text);
-    loaded.headroom = headroomAfter(text);
+    this.loaded = { value, problem: undefined, revision, headroom: headroomAfter(text), unmended: undefined };
     const folded = patchRevisions(this.shelf.main).filter((each) => each <= revision);
     ifRoom(() => {
       for (const key of folded.map(patchKey)) {
@@ -156,10 +138,10 @@ export class Log<Value> {
 
   private fold(): void {
     const { loaded } = this;
-    if (!loaded?.value || loaded.headroom > 0 || loaded.unmended || !this.isCurrent(loaded)) return;
+    if (!loaded?.value || loaded.headroom > 0 || loaded.unmended) return;
     // So that a full store is not asked again after every Save.
     loaded.headroom = FOLD_AT_LEAST;
-    this.writeSnapshot(loaded, loaded.value, loaded.revision);
+    this.writeSnapshot(loaded.value, loaded.revision);
   }
 
   private set(key: string, text: string): void {

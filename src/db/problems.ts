@@ -3,12 +3,12 @@ import { Refusal } from '../contest/refusal';
 /** Why stored data cannot be read. */
 export type Problem = 'damaged' | 'newer';
 
-/** `restored` came back from its second copy. `shortened` lost its latest changes. */
-export type Outcome = Problem | 'restored' | 'shortened' | 'notCopied';
+/** `restored` came back from its second copy. `shortened` lost its latest changes. `lost` left no trace. */
+export type Outcome = Problem | 'restored' | 'shortened' | 'lost' | 'notCopied';
 
 /** Something that the user must be told about their stored data. */
 export interface Finding {
-  readonly subject: 'directory' | 'settings' | { readonly contestName: string };
+  readonly subject: 'directory' | 'settings' | 'ruleSet' | { readonly contestName: string };
   readonly outcome: Outcome;
 }
 
@@ -19,9 +19,10 @@ export class StorageFull extends Refusal {
   }
 }
 
-export class ChangedElsewhere extends Refusal {
+/** A tab that waits for its turn has no room at all. */
+export class InUseElsewhere extends StorageFull {
   constructor() {
-    super('Not saved', 'This was just changed in another tab. The latest version is now shown, so try again.');
+    super('The app is in use in another tab. Choose Use here, then try again.');
   }
 }
 

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import type { KeyValueStore } from './keyValue';
 import type { Problem } from './problems';
 
@@ -27,14 +29,24 @@ export interface WholeRecord<Data = unknown> {
 
 export type StoredRecord<Data = unknown> = WholeRecord<Data> | { readonly state: Problem | 'absent' };
 
-/** The checksum vouches for the shape: a whole record is exactly what this version wrote. */
-export function unseal<Data>(text: string | undefined): StoredRecord<Data> {
+/** A record is whole where its checksum holds and, given a schema, its data has that shape. */
+export function unseal<Data>(text: string | undefined, schema?: z.ZodType<Data>): StoredRecord<Data> {
   if (text === undefined) return { state: 'absent' };
   if (isNewer(text)) return { state: 'newer' };
   const [header = '', , sum] = HEADER.exec(text) ?? [];
   const json = text.slice(header.length, -1);
   if (checksum(json) !== Number(sum)) return { state: 'damaged' };
-  return { state: 'whole', text, data: JSON.parse(json) as Data };
+  try {
+    const data: unknown = JSON.parse(json);
+    return { state: 'whole', text, data: schema ? schema.parse(data) : (data as Data) };
+  } catch {
+    return { state: 'damaged' };
+  }
+}
+
+export function wholeData<Data>(text: string | undefined, schema: z.ZodType<Data>): Data | undefined {
+  const record = unseal(text, schema);
+  return record.state === 'whole' ? record.data : undefined;
 }
 
 /** Keeps unreadable text under a key of its own, so that nothing set aside earlier is overwritten. */

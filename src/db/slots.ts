@@ -6,19 +6,21 @@ import type { Shelf } from './shelf';
 
 /** A small record that is read and written whole. One that is absent or unreadable reads as undefined. */
 export interface Slot<Value> {
+  /** The same for two slots only where they are the same record. */
+  readonly id: string;
   read(): Value | undefined;
   write(value: Value): void;
   clear(): void;
 }
 
 export function slotOn<Value>(
-  { main, copy, aside }: Shelf,
+  { name, main, copy, aside }: Shelf,
   key: string,
   schema: z.ZodType<Value>,
   report?: (outcome: Outcome) => void,
 ): Slot<Value> {
   function recover(text: string | undefined) {
-    const spare = unseal(copy.get(key));
+    const spare = unseal(copy.get(key), schema);
     if (spare.state !== 'whole' && text === undefined) return undefined;
     report?.(spare.state === 'whole' ? 'restored' : 'damaged');
     ifRoom(() => {
@@ -29,21 +31,19 @@ export function slotOn<Value>(
     return spare.state === 'whole' ? spare.data : undefined;
   }
 
-  function readData(): unknown {
-    const text = main.get(key);
-    const record = unseal(text);
-    if (record.state === 'whole') return record.data;
-    return record.state === 'newer' ? report?.('newer') : recover(text);
-  }
-
   function checkVersion(): void {
     if (isNewer(main.get(key))) throw unreadable('newer');
   }
 
   return {
+    id: `${name}/${key}`,
     read() {
-      const data = readData();
-      return data === undefined ? undefined : schema.safeParse(data).data;
+      const text = main.get(key);
+      const record = unseal(text, schema);
+      if (record.state === 'whole') return record.data;
+      if (record.state !== 'newer') return recover(text);
+      report?.('newer');
+      return undefined;
     },
     write(value) {
       checkVersion();

@@ -15,6 +15,7 @@ import { HelpScreen } from '../screens/help/HelpScreen';
 import { ContestDetailsScreen } from '../screens/home/ContestDetailsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewContestScreen } from '../screens/home/NewContestScreen';
+import { RecentlyDeletedScreen } from '../screens/home/RecentlyDeletedScreen';
 import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
@@ -54,6 +55,7 @@ export function RootStack() {
         <Stack.Screen name="NewContest" component={NewContestScreen} />
         <Stack.Screen name="ContestDetails" component={ContestDetailsScreen} />
         <Stack.Screen name="RunAgain" component={RunAgainScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Hub" component={HubTabs} />
         <Stack.Screen name="Judge" component={JudgeScreen} />
         <Stack.Screen name="PasteJudges" component={PasteJudgesScreen} />

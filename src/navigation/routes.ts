@@ -6,10 +6,12 @@ export type HelpTopic =
   | 'rules'
   | 'scoring'
   | 'corrections'
+  | 'checks'
   | 'verifying'
   | 'results'
   | 'reports'
   | 'directory'
+  | 'teamList'
   | 'sharing'
   | 'settings'
   | 'subscription';
@@ -34,6 +36,7 @@ export type StackRoutes = {
   NewContest: undefined;
   ContestDetails: undefined;
   RunAgain: undefined;
+  RecentlyDeleted: undefined;
   Hub: { screen: keyof HubRoutes } | undefined;
   /** A seated judge, or a new one for this seat or the next free one. */
   Judge: { judgeId: string } | { table: number; seat: number } | undefined;

@@ -16,6 +16,9 @@ test('a contest comes back from its files once MMKV is empty, and not once it is
   expect(emptied.readContest(contest.id)).toEqual(contest);
   expect(emptied.upkeep()).toEqual([{ subject: { contestName: contest.name }, outcome: 'restored' }]);
 
-  repository.deleteContest(contest.id);
-  expect(createRepository(memoryStorage(), secondCopies).listContests()).toEqual([]);
+  const key = repository.deleteContest(contest.id, contest.updatedAt);
+  const fromFiles = () => createRepository(memoryStorage(), secondCopies).listAll();
+  expect(fromFiles()).toMatchObject({ contests: [], deleted: [{ key, name: contest.name }] });
+  repository.eraseDeleted(key);
+  expect(fromFiles()).toEqual({ contests: [], deleted: [] });
 });

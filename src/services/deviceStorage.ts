@@ -20,8 +20,8 @@ export const secondCopies = guardedStorage(fileStorage(new Directory(Paths.docum
 
 export const storageIsBlocked: boolean = false;
 
-/** A phone runs one copy of the app, so there is nothing to hear. */
-export const onWriteElsewhere: (listener: () => void) => () => void = () => () => undefined;
+/** A phone's room is freed in its own settings, and the app's data is too small a part to matter. */
+export const storageHasQuota: boolean = false;
 
 /** A phone never evicts an app's documents. */
 export const askToKeepStorage = (): void => undefined;

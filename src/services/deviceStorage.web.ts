@@ -1,6 +1,7 @@
 import { guardedStorage } from '../db/guardedStorage';
 import { NO_STORAGE, type Storage } from '../db/keyValue';
 import { mmkvStorage } from '../db/mmkvStorage';
+import { mayWrite } from './tabs/turn';
 
 function isBlocked(): boolean {
   try {
@@ -24,17 +25,11 @@ const list = () => [...new Set(Object.keys(localStorage).map((key) => key.split(
 
 export const mainStorage = storageIsBlocked
   ? guardedStorage(blocked, 'This browser is blocking storage. Allow site data for this page, then reload it.')
-  : guardedStorage(
-      mmkvStorage({ list }),
-      "This browser's storage is full or blocked. Export and delete a contest that you no longer need, then try again.",
-    );
+  : guardedStorage(mmkvStorage({ list }), "This browser's storage is full.", mayWrite);
+
+export const storageHasQuota = !storageIsBlocked;
 
 export const secondCopies = NO_STORAGE;
-
-export function onWriteElsewhere(listener: () => void): () => void {
-  window.addEventListener('storage', listener);
-  return () => window.removeEventListener('storage', listener);
-}
 
 /** A browser may otherwise evict a site's data when the disk runs low. Only secure pages can ask. */
 export function askToKeepStorage(): void {

@@ -1,13 +1,17 @@
-import { create } from 'zustand';
-
 import type { ContestSummary } from '../db/repository';
-import { repository } from '../services/deviceRepository';
+import { createStored, repository } from '../services/deviceRepository';
 
 const newestFirst = (a: ContestSummary, b: ContestSummary) =>
   b.date.localeCompare(a.date) || b.createdAt.localeCompare(a.createdAt);
 
-const readList = () => ({ contests: repository.listContests().sort(newestFirst) });
+function readList() {
+  const { contests, deleted } = repository.listAll();
+  return {
+    contests: contests.sort(newestFirst),
+    deleted: deleted.sort((a, b) => b.deletedAt.localeCompare(a.deletedAt)),
+  };
+}
 
-export const useContestList = create(readList);
+export const useContestList = createStored(readList);
 
 export const refreshContestList = (): void => useContestList.setState(readList());

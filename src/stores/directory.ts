@@ -1,11 +1,16 @@
 import { create } from 'zustand';
 
 import type { DirectoryTeam } from '../directory/types';
-import { repository } from '../services/deviceRepository';
+import { onTurn, repository } from '../services/deviceRepository';
 
 const useLoadedDirectory = create<{ teams: readonly DirectoryTeam[] | null }>(() => ({ teams: null }));
 
 let firstRead: readonly DirectoryTeam[] | undefined;
+
+onTurn(() => {
+  firstRead = undefined;
+  useLoadedDirectory.setState({ teams: null });
+});
 
 /** Read on first use, so that a large directory never slows the launch. */
 export const directoryTeams = (): readonly DirectoryTeam[] =>

@@ -1,54 +1,35 @@
-import { formatInstant } from '../contest/calendarDate';
-import { LIMITS } from '../contest/limits';
-import { contestProgress } from '../contest/progress';
+import { withEvent } from '../contest/history';
 import { Refusal } from '../contest/refusal';
 import type { Contest } from '../contest/types';
-import { countOf } from '../contest/wording';
 import { linkToDirectory } from '../directory/link';
 import { repository } from '../services/deviceRepository';
 import { editContext } from '../services/editContext';
-import { deviceLocale, deviceRegion } from '../services/locale';
+import { deviceRegion } from '../services/locale';
 import { accessTo, earnAllowance } from './access';
 import { commit } from './commit';
 import { currentContest, openContest } from './contests';
+import { askWhichCopy, cautionsOn, copyOf, describeCopy } from './copies';
 import { directoryTeams } from './directory';
-import { ask, confirm, notify } from './prompts';
+import { confirm, notify } from './prompts';
+import { returnTeams } from './returningTeams';
 
-const COPY_SUFFIX = ' (copy)';
-
-/** "120 cards, changed May 15, 2027, 2:10 PM". */
-const describeCopy = (contest: Contest): string =>
-  `${countOf(contestProgress(contest).stored, 'card')}, changed ${formatInstant(contest.updatedAt, deviceLocale)}`;
-
-/** Every other id and the draw seed stay, so the copy's results are the same. */
-function copyOf(contest: Contest): Contest {
-  const stem = [...contest.name].slice(0, LIMITS.nameLength - COPY_SUFFIX.length).join('');
-  return { ...contest, id: editContext().newId(), name: stem + COPY_SUFFIX };
-}
-
-function storeAndOpen(imported: Contest, replaced?: Contest): void {
+function storeAndOpen(imported: Contest): void {
   const { contest, directory } = linkToDirectory(imported, directoryTeams(), deviceRegion);
-  if (replaced) earnAllowance(contest, accessTo(contest.id));
-  commit({ contest: { before: null, after: contest }, directory, replaced });
+  commit({ contest: { before: null, after: contest }, directory });
   openContest(contest.id);
 }
 
-function askAboutClash(existing: Contest, imported: Contest) {
-  const setAside = repository.readReplaced(existing.id);
-  const lines = [
-    `On this device: ${describeCopy(existing)}.`,
-    `In the file: ${describeCopy(imported)}.`,
-    'Replace sets this device’s copy aside, and the contest menu can restore it.',
-    setAside && `It deletes the copy that was set aside before (${describeCopy(setAside)}).`,
-  ];
-  return ask({
-    title: `${existing.name} is already on this device`,
-    message: lines.filter(Boolean).join('\n\n'),
-    choices: [
-      { label: 'Keep both', answer: 'keepBoth' },
-      { label: 'Replace', answer: 'replace', tone: 'danger' },
-    ],
-  });
+/** The imported copy as it is stored in place of the one on this device. */
+export function asReplacement(imported: Contest): Contest {
+  earnAllowance(imported, accessTo(imported.id));
+  return withEvent(imported, 'replaced', editContext().now);
+}
+
+/** Only one copy is kept aside, so a Replace costs the one that is there. */
+export function costOfReplacing(contestId: string): string[] {
+  const setAside = repository.readReplaced(contestId);
+  if (!setAside) return [];
+  return [`It deletes the copy that was set aside before (${describeCopy(setAside)}), with any unsaved cards on it.`];
 }
 
 /** Stores a contest from a file and opens it. False where the user cancels. */
@@ -58,10 +39,12 @@ export async function importContest(imported: Contest): Promise<boolean> {
     storeAndOpen(imported);
     return true;
   }
-  const answer = await askAboutClash(existing, imported);
-  if (answer === 'keepBoth') storeAndOpen(copyOf(imported));
-  // Read again, so that what is set aside is the latest even after a long wait for the answer.
-  if (answer === 'replace') storeAndOpen(imported, repository.readIntact(imported.id));
+  const answer = await askWhichCopy(existing, [
+    `In the file: ${describeCopy(imported)}.`,
+    'Replace sets this device’s copy aside, and the contest menu can restore it.',
+    ...costOfReplacing(existing.id),
+  ]);
+  if (answer) storeAndOpen(answer === 'keepBoth' ? copyOf(imported) : asReplacement(imported));
   return answer !== undefined;
 }
 
@@ -70,15 +53,18 @@ export const hasReplacedCopy = (contestId: string): boolean => repository.readRe
 /** Swaps the open contest with the copy that an import replaced, so that neither is lost. */
 export async function restoreReplacedCopy(): Promise<void> {
   const current = currentContest();
-  const restored = repository.readReplaced(current.id);
-  if (!restored) throw new Refusal('Nothing to restore', 'No copy of this contest has been replaced.');
+  const replaced = repository.readReplaced(current.id);
+  if (!replaced) throw new Refusal('Nothing to restore', 'No copy of this contest has been replaced.');
   const message = [
-    `Replaced copy: ${describeCopy(restored)}.`,
+    `Replaced copy: ${describeCopy(replaced)}.`,
     `Open now: ${describeCopy(current)}.`,
     'The two swap places, so you can swap back.',
+    ...cautionsOn(current),
   ].join('\n\n');
   if (!(await confirm({ title: 'Restore the replaced copy?', message, confirmLabel: 'Restore' }))) return;
-  commit({ contest: { before: null, after: restored }, replaced: current });
-  openContest(restored.id);
+  const after = withEvent(replaced, 'restored', editContext().now);
+  commit({ contest: { before: null, after, swapsBack: true } });
+  returnTeams(after);
+  openContest(after.id);
   notify({ message: 'Replaced copy restored' });
 }

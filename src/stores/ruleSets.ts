@@ -1,25 +1,22 @@
-import { z } from 'zod';
-import { create } from 'zustand';
-
 import { KANSAS_CITY, PRESETS } from '../contest/presets';
 import { ruleSetSchema } from '../contest/rules';
 import type { RuleSet } from '../contest/types';
-import { repository } from '../services/deviceRepository';
+import { createStored, repository } from '../services/deviceRepository';
 import { notify } from './prompts';
 import { useSettings } from './settings';
 
-const slot = repository.appSlot('ruleSets', z.array(ruleSetSchema) as z.ZodType<readonly RuleSet[]>);
+const stored = repository.ruleSets<RuleSet>(ruleSetSchema);
 
-const withPresets = (saved: readonly RuleSet[]) => ({ saved, all: [...PRESETS, ...saved] });
-
-const useStoredRuleSets = create(() => withPresets(slot.read() ?? []));
-
-function store(saved: readonly RuleSet[]): void {
-  slot.write(saved);
-  useStoredRuleSets.setState(withPresets(saved));
+function withPresets(unsorted: readonly RuleSet[]) {
+  const saved = [...unsorted].sort((a, b) => a.name.localeCompare(b.name));
+  return { saved, all: [...PRESETS, ...saved] };
 }
 
-const savedExcept = (id: string) => useStoredRuleSets.getState().saved.filter((rules) => rules.id !== id);
+const useStoredRuleSets = createStored(() => withPresets(stored.read()));
+
+export const savedRuleSets = (): readonly RuleSet[] => useStoredRuleSets.getState().saved;
+
+const savedExcept = (id: string) => savedRuleSets().filter((rules) => rules.id !== id);
 
 /** The presets, then the saved rule sets by name. */
 export const useRuleSets = (): readonly RuleSet[] => useStoredRuleSets(({ all }) => all);
@@ -31,7 +28,13 @@ export const useDefaultRuleSet = (): RuleSet => useRuleSet(useSettings(({ defaul
 
 /** Adds a rule set, or replaces the one with its id. Contests keep their own copy, so none changes. */
 export function saveRuleSet(rules: RuleSet): void {
-  store([...savedExcept(rules.id), rules].sort((a, b) => a.name.localeCompare(b.name)));
+  stored.put(rules);
+  useStoredRuleSets.setState(withPresets([...savedExcept(rules.id), rules]));
+}
+
+export function removeRuleSet(id: string): void {
+  stored.remove(id);
+  useStoredRuleSets.setState(withPresets(savedExcept(id)));
 }
 
 /** Tells of each rule set that is added. Returns a way to stop. */
@@ -42,6 +45,6 @@ export const watchNewRuleSets = (onAdded: (id: string) => void): (() => void) =>
   });
 
 export function deleteRuleSet(rules: RuleSet): void {
-  store(savedExcept(rules.id));
+  removeRuleSet(rules.id);
   notify({ message: `${rules.name} deleted`, action: { label: 'Undo', run: () => saveRuleSet(rules) } });
 }

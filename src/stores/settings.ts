@@ -1,23 +1,11 @@
-import { z } from 'zod';
-import { create } from 'zustand';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../db/settings';
+import { createStored, repository } from '../services/deviceRepository';
 
-import { KANSAS_CITY } from '../contest/presets';
-import { repository } from '../services/deviceRepository';
-
-const settingsSchema = z.object({
-  /** The way that the wheel's values rise. */
-  wheelDirection: z.enum(['clockwise', 'counterclockwise']).default('clockwise'),
-  haptics: z.boolean().default(true),
-  largeDigits: z.boolean().default(false),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  defaultRuleSetId: z.string().default(KANSAS_CITY.id),
-});
-
-export type Settings = z.output<typeof settingsSchema>;
+export type { Settings };
 
 const slot = repository.appSlot('settings', settingsSchema);
 
-export const useSettings = create<Settings>(() => slot.read() ?? settingsSchema.parse({}));
+export const useSettings = createStored(() => slot.read() ?? DEFAULT_SETTINGS);
 
 export function changeSettings(change: Partial<Settings>): void {
   const settings = { ...useSettings.getState(), ...change };

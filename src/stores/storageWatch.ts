@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 
-import type { Finding, Outcome } from '../db/problems';
+import { type Finding, ifRoom, type Outcome } from '../db/problems';
 import { repository } from '../services/deviceRepository';
-import { askToKeepStorage, onWriteElsewhere, storageIsBlocked } from '../services/deviceStorage';
+import { askToKeepStorage, storageIsBlocked } from '../services/deviceStorage';
 import { refreshContestList, useContestList } from './contestList';
-import { refreshFromStorage } from './otherTabs';
 import { inform } from './prompts';
+import { eraseExpired } from './recentlyDeleted';
 
 const TICK_MS = 200;
 
@@ -13,11 +13,16 @@ const OUTCOMES: Record<Outcome, string> = {
   restored: 'was damaged on this device and has been restored from its second copy. Check your latest changes.',
   shortened: 'was damaged, and its latest changes could not be read. They are set aside. Check for missing work.',
   damaged: 'is damaged and could not be restored. What remains of it is kept, and nothing else is affected.',
+  lost: 'is missing from this device. Every contest keeps its own teams. Import a backup or a team list to bring it back.',
   newer: 'was stored by a newer version of the app and has been left untouched. Update the app to use it.',
   notCopied: "is saved, but its second copy could not be written. Free some of this device's storage.",
 };
 
-const SUBJECTS = { directory: 'The team directory', settings: 'A setting or saved rule set' };
+const SUBJECTS = {
+  directory: 'The team directory',
+  settings: 'A setting or saved rule set',
+  ruleSet: 'A saved rule set',
+};
 
 const describe = ({ subject, outcome }: Finding): string =>
   `${typeof subject === 'string' ? SUBJECTS[subject] : subject.contestName} ${OUTCOMES[outcome]}`;
@@ -33,24 +38,19 @@ function announce(findings: readonly Finding[]): void {
  * damage takes one contest a tick, newest first, so that the launch waits for none of them.
  */
 export function watchStorage(): () => void {
-  const checks = [
-    repository.checkDirectory,
-    ...useContestList.getState().contests.map(
-      ({ id }) =>
-        () =>
-          repository.checkContest(id),
-    ),
+  const chores = [
+    repository.readDirectory,
+    repository.fillReserve,
+    ...useContestList.getState().contests.map(({ id }) => repository.checkContest.bind(null, id)),
   ];
-  let writtenElsewhere = false;
 
   function tick(): void {
-    if (writtenElsewhere) refreshFromStorage();
-    writtenElsewhere = false;
-    checks.shift()?.();
+    chores.shift()?.();
     const findings = repository.upkeep();
     if (findings.length > 0) announce(findings);
   }
 
+  ifRoom(eraseExpired);
   askToKeepStorage();
   if (storageIsBlocked) {
     void inform(
@@ -59,17 +59,13 @@ export function watchStorage(): () => void {
     );
   }
   const timer = setInterval(tick, TICK_MS);
-  const stopListening = onWriteElsewhere(() => {
-    writtenElsewhere = true;
-  });
-  // Timers stop in the background, and a page that was frozen there has missed what other tabs wrote.
+  // Timers stop in the background.
   const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') refreshFromStorage();
+    if (state === 'active') ifRoom(eraseExpired);
     tick();
   });
   return () => {
     clearInterval(timer);
-    stopListening();
     appState.remove();
   };
 }

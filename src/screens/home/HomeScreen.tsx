@@ -10,16 +10,19 @@ import { Screen } from '../../components/Screen';
 import type { ContestSummary } from '../../db/repository';
 import { useImportContest } from '../../hooks/useImportContest';
 import { useIncomingContests } from '../../hooks/useIncomingContests';
+import { useOpenForms } from '../../hooks/useOpenForms';
 import { useContestList } from '../../stores/contestList';
 import { ContestMenu } from './ContestMenu';
 import { ContestRow } from './ContestRow';
 import { NoContests } from './NoContests';
+import { RecentlyDeletedRow } from './RecentlyDeletedRow';
 
 export function HomeScreen() {
   const navigation = useNavigation();
   const importContest = useImportContest();
   const { contests } = useContestList();
   useIncomingContests();
+  useOpenForms();
   const [menuFor, setMenuFor] = useState<ContestSummary | null>(null);
   return (
     <Screen
@@ -51,10 +54,14 @@ export function HomeScreen() {
       }
     >
       {contests.length === 0 ? (
-        <NoContests />
+        <>
+          <NoContests />
+          <RecentlyDeletedRow />
+        </>
       ) : (
         <List
           data={contests}
+          ListFooterComponent={RecentlyDeletedRow}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ContestRow summary={item} onMenu={() => setMenuFor(item)} />}
         />

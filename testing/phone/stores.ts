@@ -1,0 +1,43 @@
+// Drives the stores without their screens.
+import { boxSheet } from '../../src/contest/entry/sheet';
+import { keyValue } from '../../src/contest/entry/keying';
+import type { Contest } from '../../src/contest/types';
+import { DEFAULT_SETTINGS } from '../../src/db/settings';
+import { repository } from '../../src/services/deviceRepository';
+import { commit } from '../../src/stores/commit';
+import { useContestList } from '../../src/stores/contestList';
+import { eraseContest } from '../../src/stores/deleteContest';
+import { keepDraft } from '../../src/stores/entry/drafts';
+import { usePrompts } from '../../src/stores/prompts';
+import { removeRuleSet, savedRuleSets } from '../../src/stores/ruleSets';
+import { changeSettings } from '../../src/stores/settings';
+import { boxRef } from '../contests';
+
+export function clearDevice() {
+  for (const { key } of useContestList.getState().deleted) repository.eraseDeleted(key);
+  useContestList.getState().contests.forEach(eraseContest);
+  useContestList.setState({ deleted: [] });
+  commit({ directory: [] });
+  for (const { id } of savedRuleSets()) removeRuleSet(id);
+  changeSettings(DEFAULT_SETTINGS);
+  usePrompts.setState({ questions: [], notice: null });
+}
+
+export const question = () => usePrompts.getState().questions[0];
+
+/** Presses a button of the open dialog, and waits for the action that asked. */
+export function answer<Result>(label: string, action: Promise<Result>): Promise<Result> {
+  const { choices, dismissLabel = 'Cancel', settle } = question();
+  const choice = choices.find((each) => each.label === label);
+  if (!choice && label !== dismissLabel) throw new Error(`The dialog has no ${label}.`);
+  settle(choice?.answer);
+  return action;
+}
+
+/** Leaves one value unsaved on a box of Chicken. */
+export function keyUnsaved(contest: Contest, box: number) {
+  const sheet = boxSheet({ ...contest, entries: new Map() }, boxRef(contest, 'Chicken', box), 1);
+  keepDraft(contest, keyValue(contest, sheet, 9));
+}
+
+export const milestonesOf = ({ history }: Contest) => history.map(({ kind }) => kind);
