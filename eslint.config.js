@@ -42,7 +42,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['*.js', 'plugins/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}', 'scripts/**/*.ts'],
     ignores: TESTS,

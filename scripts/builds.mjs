@@ -19,7 +19,8 @@ function bundleCommand() {
 }
 
 const BUILDS = {
-  web: { makes: 'web/index.html', make: () => expoExport('-p web --output-dir dist/web') },
+  // The page is no sign of a finished build, since its template is copied first.
+  web: { makes: 'web/sw.js', make: () => expoExport('-p web --output-dir dist/web') },
   phones: {
     makes: 'phones/metadata.json',
     make: () => expoExport(`-p ios -p android ${bytecode} --output-dir dist/phones`),
@@ -32,7 +33,7 @@ function lastSourceChange() {
     readdirSync(join(ROOT, folder), { recursive }).map((name) => statSync(join(ROOT, folder, name)));
   const sources = [
     ...statsIn('.', false).filter((each) => each.isFile()),
-    ...['src', 'scripts', 'assets'].flatMap((folder) => statsIn(folder, true)),
+    ...['src', 'scripts', 'assets', 'plugins', 'public'].flatMap((folder) => statsIn(folder, true)),
   ];
   return Math.max(...sources.map(({ mtimeMs }) => mtimeMs));
 }

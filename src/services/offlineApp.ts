@@ -1,0 +1,2 @@
+/** A phone app carries its own files. */
+export const keepForOffline = (): void => undefined;
