@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { FileLimit } from '../contest/limits';
 import { readBytes } from './pickFile';
@@ -9,6 +9,14 @@ const FILE_URL = /^(file|content):/;
 
 // The system repeats the launch link to anyone who asks, and it must be acted on only once.
 let launchLinkTaken = false;
+
+/**
+ * For the app's root, each time it mounts. JavaScript outlives an Android activity, and the next one has a link of
+ * its own. iOS would repeat the first.
+ */
+export function noteLaunch(): void {
+  if (Platform.OS === 'android') launchLinkTaken = false;
+}
 
 const readUrl = async (url: string, limit: FileLimit) => readBytes(new File(url), limit);
 
@@ -23,15 +31,19 @@ function readShared(value: string, limit: FileLimit): Promise<Uint8Array> {
  * The read starts at once, because the right to the file does not last.
  */
 export function watchIncomingFiles(limit: FileLimit, onFile: (bytes: Promise<Uint8Array>) => void): () => void {
-  function follow(url: string | null): void {
-    if (!url) return;
-    if (FILE_URL.test(url)) return onFile(readUrl(url, limit));
-    // expo-sharing announces a Share with a link of its own.
-    const [shared] = url.endsWith('://expo-sharing') ? getSharedPayloads() : [];
+  function takeShared(): void {
+    const [shared] = getSharedPayloads();
     if (shared) onFile(readShared(shared.value, limit));
   }
 
-  if (!launchLinkTaken) void Linking.getInitialURL().then(follow);
+  function follow(url: string): void {
+    if (FILE_URL.test(url)) onFile(readUrl(url, limit));
+    // expo-sharing announces a Share with a link of its own.
+    else if (url.endsWith('://expo-sharing')) takeShared();
+  }
+
+  // A Share that restarts a stopped Android app waits with no link to announce it.
+  if (!launchLinkTaken) void Linking.getInitialURL().then((url) => (url ? follow(url) : takeShared()));
   launchLinkTaken = true;
   const links = Linking.addEventListener('url', ({ url }) => follow(url));
   return () => links.remove();
