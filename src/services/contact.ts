@@ -1,11 +1,19 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-export const callPhone = (phone: string): Promise<unknown> => Linking.openURL(`tel:${encodeURI(phone)}`);
+import { Refusal } from '../contest/refusal';
+
+/** A tablet often has no dialer, and the system's own error shows only the link. */
+const handOver = (url: string, purpose: string): Promise<unknown> =>
+  Linking.openURL(url).catch(() => {
+    throw new Refusal("That can't be opened here", `This device has no app for ${purpose}.`);
+  });
+
+export const callPhone = (phone: string): Promise<unknown> => handOver(`tel:${encodeURI(phone)}`, 'calls');
 
 // Encoded, so that an imported address cannot add recipients or a body.
 export const writeEmail = (address: string): Promise<unknown> =>
-  Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`);
+  handOver(`mailto:${encodeURIComponent(address).replace('%40', '@')}`, 'e-mail');
 
 export async function copyText(text: string): Promise<void> {
   if (!(await setStringAsync(text))) throw new Error('The clipboard is not available.');

@@ -17,6 +17,8 @@ export interface Printing {
   prepare(job: PrintJob): Promise<Printable>;
   /** Absent in a browser, which makes a PDF only through its print dialog. */
   readonly pdfBytes?: (job: PrintJob) => Promise<Uint8Array>;
+  /** Whether the print dialog opens with double-sided turned on. */
+  readonly startsDoubleSided?: boolean;
   /** What the user has to do to share, where there is no share sheet. */
   readonly shareAdvice?: string;
 }

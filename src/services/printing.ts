@@ -1,8 +1,11 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { fileName } from '../contest/fileName';
 import { Refusal } from '../contest/refusal';
+import { fold } from '../directory/fold';
+import { cachedFile } from './cachedFile';
 import type { Printing, PrintJob } from './printTypes';
 import { shareFile } from './shareFile';
 
@@ -15,7 +18,8 @@ function renderInTime({ html, report }: PrintJob): Promise<File> {
       () => reject(new Refusal('The PDF was not made', 'The phone took too long over it. Try again.')),
       PATIENCE_MS.base + PATIENCE_MS.perPage * report.pages.length,
     );
-    printToFileAsync({ html, width, height })
+    // Android would otherwise scale the text by the system's font size, and overflow our pages.
+    printToFileAsync({ html, width, height, textZoom: 100 })
       .then(({ uri }) => resolve(new File(uri)), reject)
       .finally(() => clearTimeout(timer));
   });
@@ -30,20 +34,32 @@ function renderPdf(job: PrintJob): Promise<File> {
   return render;
 }
 
-async function takeBytes(pdf: File): Promise<Uint8Array<ArrayBuffer>> {
+async function pdfBytes(job: PrintJob): Promise<Uint8Array<ArrayBuffer>> {
+  const pdf = await renderPdf(job);
   const bytes = await pdf.bytes();
   pdf.delete();
   return bytes;
 }
 
+/** A print job is named after its file. iOS shows that name as it is in the address, where a space is "%20". */
+function jobTitle(title: string): string {
+  if (Platform.OS !== 'ios') return title;
+  return fold(title)
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim()
+    .replace(/ /g, '-');
+}
+
 export const printing: Printing = {
   async prepare(job) {
-    const pdf = await renderPdf(job);
+    const { title } = job.report;
+    const contents = await pdfBytes(job);
     return {
-      print: () => printAsync({ uri: pdf.uri }),
-      share: async () =>
-        shareFile({ name: fileName(job.report.title, '.pdf'), type: 'pdf', contents: await takeBytes(pdf) }),
+      print: async () => printAsync({ uri: cachedFile({ name: fileName(jobTitle(title), '.pdf'), contents }).uri }),
+      share: () => shareFile({ name: fileName(title, '.pdf'), type: 'pdf', contents }),
     };
   },
-  pdfBytes: async (job) => takeBytes(await renderPdf(job)),
+  pdfBytes,
+  // expo-print sets this, and has no option for it.
+  startsDoubleSided: Platform.OS === 'ios',
 };

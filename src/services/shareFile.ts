@@ -1,12 +1,9 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { cachedFile } from './cachedFile';
 import { FILE_TYPES, type OutgoingFile } from './fileTypes';
 
 /** Opens the share sheet. A cancel looks like success, so never claim that the file was sent. */
-export async function shareFile({ name, type, contents }: OutgoingFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(contents);
-  await shareAsync(file.uri, { ...FILE_TYPES[type], dialogTitle: name });
+export async function shareFile(file: OutgoingFile): Promise<void> {
+  await shareAsync(cachedFile(file).uri, { ...FILE_TYPES[file.type], dialogTitle: file.name });
 }

@@ -49,9 +49,19 @@ export async function shareReport(report: Report): Promise<void> {
   if (printable) await share(printable);
 }
 
+/** False where the user turns back. */
+async function adviseOneSided({ oneSided, pages }: Report): Promise<boolean> {
+  if (!printing.startsDoubleSided || !oneSided || pages.length === 1) return true;
+  return confirm({
+    title: 'Turn off Double-sided',
+    message: 'The print options open with it on. These pages are cut up or handed out, so each needs its own sheet.',
+    confirmLabel: 'Continue',
+  });
+}
+
 export async function printReport(report: Report): Promise<void> {
   const printable = await prepare(report);
-  if (!printable) return;
+  if (!printable || !(await adviseOneSided(report))) return;
   try {
     await printable.print();
   } catch {
