@@ -10,6 +10,8 @@ export const entitlementSchema = z.object({
   /** Null where there has never been a subscription. */
   expiresAt: z.iso.datetime().nullable(),
   renews: z.boolean(),
+  /** The renewal's payment failed, and the store keeps the subscription going until `expiresAt`. */
+  paymentDue: z.boolean().optional(),
 });
 
 export type Entitlement = z.output<typeof entitlementSchema>;

@@ -1,20 +1,18 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { Platform } from 'react-native';
 
-import { appStore, deliver, purchaseRecord, resetAppStore, YEAR_MS } from '../../testing/phone/iapModule';
+import {
+  appStore,
+  deliver,
+  purchaseRecord,
+  resetAppStore,
+  unpaidRenewal,
+  YEAR_MS,
+} from '../../testing/phone/iapModule';
 import { DAY_MS } from '../contest/entitlement';
 import { fetchOffer, isSubscribed, purchaseSubscription, restoreSubscription, watchSubscription } from './subscription';
 
-jest.mock('expo-iap/build/ExpoIapModule', () => jest.requireActual('../../testing/phone/iapModule'));
-jest.mock('../services/billing/deviceBilling', () => {
-  // As in a release build.
-  jest.requireActual('../services/billing/phoneStore');
-  jest.requireActual('../services/billing/testStore');
-  globalThis.__DEV__ = false;
-  const release = jest.requireActual('../services/billing/deviceBilling');
-  globalThis.__DEV__ = true;
-  return release;
-});
+jest.mock('../services/billing/deviceBilling', () => jest.requireActual('../../testing/phone/releaseBilling'));
 
 const BOUGHT_AT = Date.parse('2029-05-15T12:00:00Z');
 const EXPIRY = BOUGHT_AT + YEAR_MS;
@@ -122,5 +120,20 @@ test('once the store has said that it lapsed, there is no grace, even offline', 
   expect(isSubscribed()).toBe(false);
   appStore.online = false;
   await launchAt(EXPIRY + 2);
+  expect(isSubscribed()).toBe(false);
+});
+
+test("the store's grace for a failed payment is no lapse, online or off, until the store ends it", async () => {
+  appStore.owned = [unpaidRenewal(BOUGHT_AT, 16)];
+  await launchAt(EXPIRY + DAY_MS);
+  expect(isSubscribed()).toBe(true);
+  appStore.online = false;
+  await launchAt(EXPIRY + 15 * DAY_MS);
+  expect(isSubscribed()).toBe(true);
+
+  appStore.online = true;
+  // Google marks the end of its grace, where Apple lets the date pass.
+  if (Platform.OS === 'android') appStore.owned[0].isSuspendedAndroid = true;
+  await launchAt(EXPIRY + 16 * DAY_MS);
   expect(isSubscribed()).toBe(false);
 });

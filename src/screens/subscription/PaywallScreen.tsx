@@ -10,6 +10,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { billing } from '../../services/billing/deviceBilling';
 import { testStore } from '../../services/billing/testStore';
 import { useSubscription } from '../../stores/subscription';
+import { PaywallLinks } from './PaywallLinks';
 import { describeSubscription } from './subscriptionWording';
 import { TestStoreControls } from './TestStoreControls';
 import { useOffer, useStoreRequest } from './usePaywall';
@@ -68,6 +69,7 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
         />
         <Row flat icon="visibility-off" title="No ads" detail="Your lists show only your contests and teams." />
       </Card>
+      <PaywallLinks />
       {IS_TEST_STORE && <TestStoreControls />}
     </Screen>
   );

@@ -1,5 +1,7 @@
 import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
 
+import config from '../../../app.json';
 import { type Entitlement, nextAnniversary, NO_ENTITLEMENT } from '../../contest/entitlement';
 import { messageOf } from '../../contest/refusal';
 import type { Billing, PurchaseOutcome } from './types';
@@ -25,12 +27,14 @@ const isPaid = (purchase: Iap.Purchase): boolean =>
 
 function entitlementOf(purchase: Iap.Purchase): Entitlement {
   const apple = 'expirationDateIOS' in purchase ? purchase : undefined;
-  const expiry = apple?.renewalInfoIOS?.gracePeriodExpirationDate ?? apple?.expirationDateIOS;
+  const paidUntil = apple?.expirationDateIOS ?? 0;
+  const expiry = Math.max(paidUntil, apple?.renewalInfoIOS?.gracePeriodExpirationDate ?? 0);
   return {
     active: true,
     // Google gives only the date of the first purchase.
     expiresAt: expiry ? new Date(expiry).toISOString() : nextAnniversary(purchase.transactionDate, Date.now()),
     renews: apple?.renewalInfoIOS?.willAutoRenew ?? purchase.isAutoRenewing,
+    ...(expiry > paidUntil && { paymentDue: true }),
   };
 }
 
@@ -41,9 +45,17 @@ async function finish(purchase: Iap.Purchase): Promise<void> {
   await Iap.finishTransaction({ purchase }).catch(() => undefined);
 }
 
+async function paidPurchase(): Promise<Iap.Purchase | undefined> {
+  const listed = (await Iap.getAvailablePurchases()).find(isPaid);
+  if (listed || Platform.OS !== 'ios') return listed;
+  // On iOS the list leaves out whatever is past its date, even in Apple's billing grace period.
+  const inGrace = await Iap.currentEntitlementIOS(PRODUCT_ID);
+  return inGrace && isPaid(inGrace) ? inGrace : undefined;
+}
+
 async function currentEntitlement(): Promise<Entitlement> {
   await connect();
-  const paid = (await Iap.getAvailablePurchases()).find(isPaid);
+  const paid = await paidPurchase();
   if (paid) {
     await finish(paid);
     return entitlementOf(paid);
@@ -98,6 +110,8 @@ export const phoneStore: Billing = {
     const entitlement = await currentEntitlement();
     return entitlement.active ? entitlement : null;
   },
+  manage: () =>
+    Iap.deepLinkToSubscriptions({ skuAndroid: PRODUCT_ID, packageNameAndroid: config.expo.android.package }),
   onChange(listener) {
     const updates = Iap.purchaseUpdatedListener((purchase) => {
       if (isPaid(purchase)) void finish(purchase).then(listener);

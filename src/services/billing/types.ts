@@ -17,6 +17,8 @@ export interface Billing {
   purchase(): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement | null>;
   currentEntitlement(): Promise<Entitlement>;
+  /** Opens the store's own page for cancelling or paying. The test store has none. */
+  readonly manage?: () => Promise<void>;
   /** Reports changes that no call asked for, such as a renewal or an approved payment. Returns a way to stop. */
   onChange(listener: () => void): () => void;
 }
