@@ -4,14 +4,19 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const TRANSPILED = ['nativewind', '@exodus', '@gorhom', '@shopify/flash-list', 'preact'];
 
 const phone = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,testing}/**/*.test.tsx'],
-  testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
   setupFiles: ['<rootDir>/testing/phone/setup.ts'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/testing/phone/noStyles.ts' },
+  moduleNameMapper: { '\\.css$': '<rootDir>/testing/phone/styles.ts' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${TRANSPILED.join('|')}|`),
   ),
 });
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 300_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android')],
+  globalSetup: '<rootDir>/testing/phone/compileStyles.js',
+  testTimeout: 300_000,
+};

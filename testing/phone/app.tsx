@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { DeviceEventEmitter, Linking, Modal } from 'react-native';
+import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
 
 import { App } from '../../App';
 import { writeContestFile } from '../../src/contest/file/write';
@@ -15,13 +15,21 @@ import { useContestList } from '../../src/stores/contestList';
 import { deleteContest } from '../../src/stores/deleteContest';
 import { usePrompts } from '../../src/stores/prompts';
 import { unscoredContest } from '../contests';
-import { printedFiles } from './expoPrint';
+import { printedFiles, printJobNames } from './expoPrint';
 import { sharedFiles } from './expoSharing';
 
 // A phone copies a bundled font into its cache.
 jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
   return Object.assign(this, { downloaded: true, localUri: fileHolding('font').uri });
 });
+
+// Android makes a java.net.URI of a file's address, in JavaFile.kt.
+const { create } = File.prototype;
+File.prototype.create = function (options) {
+  const illegal = /[[\]^|{}`"<>\\\s]/.exec(this.uri);
+  if (illegal && Platform.OS === 'android') throw new Error(`Illegal character in path at index ${illegal.index}`);
+  create.call(this, options);
+};
 
 jest
   .mocked(Linking.addEventListener)
@@ -34,7 +42,7 @@ export const shows = (words: string | RegExp) => screen.findByText(words, {}, PA
 export const showsId = (testId: string) => screen.findByTestId(testId, {}, PATIENCE);
 
 // Async, so that what a press sets off has settled when it returns.
-const press = (element) => act(async () => fireEvent.press(element));
+export const press = (element) => act(async () => fireEvent.press(element));
 
 export const tapId = async (testId: string) => press(await showsId(testId));
 
@@ -51,6 +59,7 @@ export async function launch() {
   usePrompts.setState({ questions: [], notice: null });
   sharedFiles.length = 0;
   printedFiles.length = 0;
+  printJobNames.length = 0;
   render(<App />);
   await act(async () => undefined);
 }
@@ -95,4 +104,14 @@ export const pressBack = () =>
     const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
     if (modal) modal.props.onRequestClose();
     else DeviceEventEmitter.emit('hardwareBackPress');
+  });
+
+export const frontScreen = () =>
+  screen.UNSAFE_root.findAll(({ type, props }) => type === 'RNSScreen' && props.onNativeDismissCancelled).at(-1);
+
+/** iOS removes the screen itself and reports it, unless it was told beforehand to hold it. After RNSScreen.mm. */
+export const swipeBack = () =>
+  act(async () => {
+    const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = frontScreen().props;
+    (preventNativeDismiss ? onNativeDismissCancelled : onDismissed)({ nativeEvent: { dismissCount: 1 } });
   });

@@ -93,7 +93,7 @@ test('a screen reader steps the wheel and confirms a value', async () => {
   await showsId('entry-cursor');
   for (const actionName of ['increment', 'increment', 'increment', 'decrement', 'activate']) {
     await act(async () =>
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } }),
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } }),
     );
   }
   expect(screen.getByLabelText(/^Seat 1, Appearance 2, Taste blank/)).toBeTruthy();

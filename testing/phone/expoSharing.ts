@@ -12,7 +12,7 @@ export const inbox: { value: string; shareType: string; mimeType: string }[] = [
 export const shareAsync = jest.fn(async (url: string, { mimeType }: { mimeType: string }) => {
   const file = new File(url);
   if (!url.startsWith('file://') || !file.exists) throw new Error('Not allowed to read file under given URL.');
-  sharedFiles.push({ name: file.name, mimeType, bytes: await file.bytes() });
+  sharedFiles.push({ name: decodeURIComponent(url.split('/').at(-1)), mimeType, bytes: await file.bytes() });
 });
 
 export const getSharedPayloads = () => [...inbox];

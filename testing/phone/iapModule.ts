@@ -2,9 +2,11 @@
 // It follows ExpoIapModule.swift and ExpoIapModule.kt: an outcome is emitted, and also settles the request.
 import { EventEmitter } from 'node:events';
 
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-export const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../src/contest/entitlement';
+
+export const YEAR_MS = 365 * DAY_MS;
 
 const events = new EventEmitter();
 let lastId = 0;
@@ -33,6 +35,17 @@ export function purchaseRecord(change = {}) {
   return { ...common, ...own, purchaseState: 'purchased', isAutoRenewing: true, ...change };
 }
 
+/** A year on, with the payment failing. Apple keeps the old date and adds its grace. Google shows no difference. */
+export function unpaidRenewal(boughtAt: number, graceDays: number) {
+  const expirationDateIOS = boughtAt + YEAR_MS;
+  const gracePeriodExpirationDate = expirationDateIOS + graceDays * DAY_MS;
+  const renewalInfoIOS = { willAutoRenew: true, isInBillingRetry: true, gracePeriodExpirationDate };
+  return purchaseRecord({
+    transactionDate: boughtAt,
+    ...(Platform.OS === 'ios' && { expirationDateIOS, renewalInfoIOS }),
+  });
+}
+
 export function deliver(purchase) {
   appStore.owned = [purchase];
   events.emit('purchase-updated', purchase);
@@ -47,6 +60,8 @@ async function finish(id: string) {
   return true;
 }
 
+const isPast = (date?: number) => date <= Date.now();
+
 const native = {
   addListener(event: string, listener: () => void) {
     events.on(event, listener);
@@ -55,7 +70,16 @@ const native = {
   initConnection: async () => true,
   syncIOS: async () => true,
   // Both stores answer this one from a cache, so it succeeds offline.
-  getAvailableItems: async () => appStore.owned,
+  getAvailableItems: async () => appStore.owned.filter(({ expirationDateIOS }) => !isPast(expirationDateIOS)),
+  async currentEntitlementIOS(sku: string) {
+    if (!appStore.online) throw failure('sku-not-found');
+    const lastDay = (each) => Math.max(each.expirationDateIOS, each.renewalInfoIOS.gracePeriodExpirationDate ?? 0);
+    return appStore.owned.find((each) => each.productId === sku && !isPast(lastDay(each))) ?? null;
+  },
+  deepLinkToSubscriptionsAndroid: ({ skuAndroid, packageNameAndroid }) =>
+    Linking.openURL(
+      `https://play.google.com/store/account/subscriptions?sku=${skuAndroid}&package=${packageNameAndroid}`,
+    ),
   async fetchProducts() {
     if (!appStore.online) throw failure('network-error');
     const subscriptionOffers = Platform.OS === 'android' ? [{ offerTokenAndroid: 'base-plan' }] : [];

@@ -1,8 +1,10 @@
-import { expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 
 import { writeContestFile } from '../../src/contest/file/write';
+import { CONTEST_FILE_LIMIT } from '../../src/contest/limits';
+import { watchIncomingFiles } from '../../src/services/incomingFiles';
 import { useContestList } from '../../src/stores/contestList';
 import { scoredContest } from '../contests';
 import { fileHolding, keyOneValue, launch, launchWith, openUrl, shows, showsId, tap, tapId } from './app';
@@ -19,12 +21,24 @@ async function expectHubOf(name: string) {
   expect(screen.getByRole('heading', { name })).toBeTruthy();
 }
 
-// First, because only a process's first launch reads the launch link.
+const launchLinkIs = (url: string | null) => jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+
+afterEach(() => void launchLinkIs(null));
+
+// First, because on iOS only a process's first launch reads the launch link.
 test('Open with launches the app into the contest, once', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(fileHolding(sent).uri);
+  launchLinkIs(fileHolding(sent).uri);
   await launch();
   await expectHubOf('Fall Fire');
+
+  // As when the home screen is mounted anew after a crash.
+  const onFile = jest.fn();
+  await act(async () => watchIncomingFiles(CONTEST_FILE_LIMIT, onFile)());
+  expect(onFile).not.toHaveBeenCalled();
+
+  // iOS repeats the link to a scene that reconnects. On Android, plugins/launchIntents.js has cleared it.
   screen.unmount();
+  if (Platform.OS === 'android') launchLinkIs(null);
   await launch();
   expect(contestNames()).toEqual([]);
 });
