@@ -27,9 +27,11 @@ interface Prompts {
   /** Shown one at a time, oldest first. */
   readonly questions: readonly OpenQuestion[];
   readonly notice: Notice | null;
+  /** The route key of the notice's screen. Null until the action that gave it has finished navigating. */
+  readonly noticeScreen: string | null;
 }
 
-export const usePrompts = create<Prompts>(() => ({ questions: [], notice: null }));
+export const usePrompts = create<Prompts>(() => ({ questions: [], notice: null, noticeScreen: null }));
 
 /** Shows a dialog. `Alert.alert` does nothing in a browser and holds only three buttons on Android. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
@@ -62,6 +64,8 @@ export async function inform(title: string, message: string): Promise<void> {
 }
 
 /** Shows a snackbar, in place of any that is showing. */
-export const notify = (notice: Notice): void => usePrompts.setState({ notice });
+export const notify = (notice: Notice): void => usePrompts.setState({ notice, noticeScreen: null });
+
+export const keepNoticeOn = (noticeScreen: string): void => usePrompts.setState({ noticeScreen });
 
 export const dismissNotice = (): void => usePrompts.setState({ notice: null });
