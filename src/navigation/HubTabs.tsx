@@ -8,6 +8,7 @@ import { JudgesTab } from '../screens/judges/JudgesTab';
 import { ResultsTab } from '../screens/results/ResultsTab';
 import { ScoringTab } from '../screens/scoring/ScoringTab';
 import { TeamsTab } from '../screens/teams/TeamsTab';
+import { Coverable } from './coveredScreens';
 import { HubTabBar } from './HubTabBar';
 import type { HubRoutes } from './routes';
 
@@ -20,10 +21,10 @@ export function HubTabs() {
       backBehavior="none"
       layout={({ state, children }) => <HubFrame tab={state.routeNames[state.index] ?? 'Teams'}>{children}</HubFrame>}
       screenLayout={({ route, children }) => (
-        <>
+        <Coverable>
           <NextStep tab={route.name} />
           {children}
-        </>
+        </Coverable>
       )}
       tabBar={(props) => <HubTabBar {...props} isRail={hasRail} />}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
