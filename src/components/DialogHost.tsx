@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { useWindowClass } from '../hooks/useWindowClass';
 import { usePrompts } from '../stores/prompts';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -9,13 +10,17 @@ import { Text } from './Text';
 /** Shows the oldest question put by `ask`, `confirm` or `inform`. */
 export function DialogHost() {
   const question = usePrompts(({ questions }) => questions[0]);
+  const { isSideways } = useWindowClass();
   if (!question) return null;
   const { title, message, choices, dismissLabel = 'Cancel', settle } = question;
   const dismiss = () => settle(undefined);
   return (
     <Overlay label={title} onDismiss={dismiss}>
-      <View pointerEvents="box-none" className="flex-1 items-center justify-center px-6 py-12">
-        <Card className="max-h-full w-full max-w-[400px]">
+      <View
+        pointerEvents="box-none"
+        className={`flex-1 items-center justify-center px-6 ${isSideways ? 'py-6' : 'py-12'}`}
+      >
+        <Card className={`max-h-full w-full ${isSideways ? 'max-w-[560px]' : 'max-w-[400px]'}`}>
           <ScrollView contentContainerClassName="gap-2 p-2">
             <Text role="heading" variant="headline">
               {title}

@@ -18,7 +18,7 @@ export function HubTabBar({ state, navigation, insets, isRail }: BottomTabBarPro
   return (
     <View
       role="tablist"
-      className={`border-hairline bg-card ${isRail ? 'w-24 justify-center gap-2 rounded-tr-card border-r border-t' : 'flex-row border-t'}`}
+      className={`border-hairline bg-card ${isRail ? 'w-24 justify-center rounded-tr-card border-r border-t' : 'flex-row border-t'}`}
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map(({ key, name }, index) => {
@@ -32,7 +32,7 @@ export function HubTabBar({ state, navigation, insets, isRail }: BottomTabBarPro
             aria-selected={selected}
             testID={`tab-${name.toLowerCase()}`}
             onPress={() => navigation.navigate(name)}
-            className={`min-h-16 items-center justify-center gap-0.5 py-1 ${isRail ? '' : 'flex-1'}`}
+            className={`flex-1 items-center justify-center gap-0.5 ${isRail ? 'max-h-20 min-h-12' : 'min-h-16 py-1'}`}
           >
             <View
               className={`h-8 w-14 items-center justify-center rounded-full ${selected ? 'bg-selected' : 'bg-card'}`}

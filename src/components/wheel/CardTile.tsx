@@ -37,7 +37,7 @@ export function CardTile({ title, criteria, values, replacing, awaited, mark, di
   });
   const frame = {
     'aria-label': [title, ...spoken, ...(mark ? [MARKS[mark].spoken] : [])].join(', '),
-    className: `min-h-12 rounded-row border px-2 py-1 ${awaited ? 'border-ink bg-selected' : 'border-hairline bg-card'}`,
+    className: `min-h-12 rounded-row border p-1 ${awaited ? 'border-ink bg-selected' : 'border-hairline bg-card'}`,
   };
   const content = (
     <>

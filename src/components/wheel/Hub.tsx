@@ -1,10 +1,11 @@
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../stores/settings';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { fitLabel } from './labelFit';
 import type { Prompt } from './prompt';
 import type { Marker } from './useMarker';
 
@@ -33,7 +34,8 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
   const size = wheelSize * HUB;
   const inset = (wheelSize - size) / 2;
   const color = prompt ? criterionColor(scheme, prompt.position) : colors.outline;
-  const fontSize = size * (largeDigits ? 0.42 : 0.36);
+  const label = fitLabel(prompt?.label ?? '', size, useWindowDimensions().fontScale);
+  const fontSize = size * (largeDigits ? 0.42 : 0.36) * (label.wraps ? 0.75 : 1);
   return (
     <Touchable
       testID="wheel-confirm"
@@ -43,10 +45,16 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
     >
       {prompt ? (
         <>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color, maxWidth: size * 0.72 }}>
+          <Text
+            variant="label"
+            numberOfLines={3}
+            allowFontScaling={false}
+            className="text-center"
+            style={{ color, maxWidth: label.width, fontSize: label.fontSize, lineHeight: label.fontSize * 1.2 }}
+          >
             {prompt.label}
           </Text>
-          <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+          <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.05 }}>
             {marker.value ?? (marker.digits || '–')}
           </Text>
           <Text variant="caption" color={marker.refused ? 'warning' : 'muted'} allowFontScaling={false}>

@@ -1,17 +1,21 @@
 import type { RuleSet } from '../../contest/types';
 
-const PADDING = 18;
+const PADDING = 10;
 const BETWEEN_VALUES = 4;
 /** The width of a tabular digit, as a share of its font size. */
 const DIGIT_WIDTH = 0.68;
-export const TILE_GAP = 8;
+const TITLE = { letter: 6.5, paddingAndMark: 30 };
+/** The height of a tile, less its digits. */
+const FRAME = 32;
+const GAP = 8;
+/** Still legible, and it makes a tile a whole target high. */
+const SMALLEST_DIGITS = 16;
+const COLUMNS = [1, 2, 3, 4, 5, 6];
 
-const fullDigitSize = (largeDigits: boolean): number => (largeDigits ? 36 : 24);
-
-/** The largest digits at which any card under these rules fits on one line of a tile. */
-function digitSizeIn(width: number, { criteria, allowedValues }: RuleSet): number {
-  const perValue = (width - PADDING - BETWEEN_VALUES * (criteria.length - 1)) / criteria.length;
-  return Math.floor(perValue / (String(allowedValues.at(-1)).length * DIGIT_WIDTH));
+export interface TileRoom {
+  readonly across: number;
+  readonly rules: RuleSet;
+  readonly largeDigits: boolean;
 }
 
 export interface TileFit {
@@ -20,11 +24,40 @@ export interface TileFit {
   readonly digitSize: number;
 }
 
+const fullDigitSize = ({ largeDigits }: TileRoom): number => (largeDigits ? 36 : 24);
+
+/** With the largest digits at which any card under the rules fits on one line. */
+function inColumns(room: TileRoom, columns: number): TileFit {
+  const { criteria, allowedValues } = room.rules;
+  const width = Math.floor((room.across - GAP * (columns - 1)) / columns);
+  const perValue = (width - PADDING - BETWEEN_VALUES * (criteria.length - 1)) / criteria.length;
+  const digitSize = Math.floor(perValue / (String(allowedValues.at(-1)).length * DIGIT_WIDTH));
+  return { columns, width, digitSize: Math.min(fullDigitSize(room), digitSize) };
+}
+
 /** As many tiles across as keep their digits near full size. */
-export function fitTiles(across: number, rules: RuleSet, largeDigits: boolean, mostColumns: number): TileFit {
-  const full = fullDigitSize(largeDigits);
-  const width = Math.floor((across - TILE_GAP * (mostColumns - 1)) / mostColumns);
-  const digitSize = Math.min(full, digitSizeIn(width, rules));
-  const fits = mostColumns === 1 || digitSize >= full * 0.75;
-  return fits ? { columns: mostColumns, width, digitSize } : fitTiles(across, rules, largeDigits, mostColumns - 1);
+export function fitTiles(room: TileRoom, mostColumns: number): TileFit {
+  const fit = inColumns(room, mostColumns);
+  return mostColumns === 1 || fit.digitSize >= fullDigitSize(room) * 0.75 ? fit : fitTiles(room, mostColumns - 1);
+}
+
+export const heightOfRows = (rows: number, digitSize = SMALLEST_DIGITS): number =>
+  rows * (digitSize + FRAME + GAP) - GAP;
+
+/** The fewest rows in which so many tiles can be read. */
+export function fewestRows(room: TileRoom, count: number): number {
+  const legible = COLUMNS.filter((columns) => inColumns(room, columns).digitSize >= SMALLEST_DIGITS);
+  return Math.ceil(count / (legible.at(-1) ?? 1));
+}
+
+/** The largest digits at which all these tiles are in sight, with their titles whole. Null where none are legible. */
+export function squeezeTiles(room: TileRoom, titles: readonly string[], height: number): TileFit | null {
+  const narrowest = TITLE.paddingAndMark + TITLE.letter * Math.max(...titles.map(({ length }) => length));
+  const fits = COLUMNS.map((columns) => {
+    const fit = inColumns(room, columns);
+    const tallest = Math.floor((height + GAP) / Math.ceil(titles.length / columns)) - GAP - FRAME;
+    return { ...fit, digitSize: Math.min(fit.digitSize, tallest) };
+  });
+  const legible = fits.filter(({ width, digitSize }) => width >= narrowest && digitSize >= SMALLEST_DIGITS);
+  return legible.sort((a, b) => b.digitSize - a.digitSize)[0] ?? null;
 }

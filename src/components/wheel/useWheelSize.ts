@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { clamp } from './dial';
+import { usePanes } from './usePanes';
 
 const SMALLEST = 232;
 const LARGEST = 440;
@@ -9,7 +7,6 @@ const SIDE_MARGINS = 48;
 
 /** Follows from the window alone, so that nothing shown while keying can resize the wheel. */
 export function useWheelSize(reservedHeight: number): number {
-  const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  return clamp(Math.min(width - SIDE_MARGINS, height - top - bottom - reservedHeight), SMALLEST, LARGEST);
+  const { wheelWidth, height } = usePanes();
+  return clamp(Math.min(wheelWidth - SIDE_MARGINS, height - reservedHeight), SMALLEST, LARGEST);
 }

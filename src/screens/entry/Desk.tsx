@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
+import { Snackbar } from '../../components/Snackbar';
 import { UndoButton } from '../../components/UndoButton';
+import { usePanes } from '../../components/wheel/usePanes';
 import { unsavedCards } from '../../contest/entry/sheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -16,7 +18,7 @@ import { save, undo } from '../../stores/entry/saving';
 import { type EntryState, hasUnsaved, sheetOf } from '../../stores/entry/state';
 import { Chooser } from './Chooser';
 import { ChooserPrompt } from './ChooserPrompt';
-import { KeyingPane } from './KeyingPane';
+import { KeyingPane, SheetButton } from './KeyingPane';
 import { useIsShort } from './layout';
 import { OpenPicker, type Picker } from './OpenPicker';
 import { OrderSwitch } from './OrderSwitch';
@@ -28,11 +30,12 @@ interface DeskProps {
   readonly target: StackRoutes['ScoreEntry'];
 }
 
-/** The cards or a chooser, with the wheel or the chooser's question below them, or beside them on a wide screen. */
+/** The cards or a chooser, with the wheel or the chooser's question below them, or beside them in a wide window. */
 export function Desk({ entry, target }: DeskProps) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const { hasTwoPanes } = useWindowClass();
+  const { hasTwoPanes, isSideways } = useWindowClass();
+  const { cardsWidth, wheelWidth } = usePanes();
   const [picker, setPicker] = useState<Picker | null>(null);
   const release = useDiscardGuard(hasUnsaved(entry), DISCARD_TITLE, discardDraft);
   const sheet = sheetOf(entry);
@@ -50,6 +53,15 @@ export function Desk({ entry, target }: DeskProps) {
     navigation.goBack();
   }
 
+  const keying = sheet && { entry, sheet, onSave: () => attempt(saveAndGoOn) };
+  // While a chooser is up, a notice lies here, where it covers no box and no table.
+  const orders = showsOrders && (
+    <View className="mb-2">
+      <OrderSwitch order={entry.order} />
+      {!sheet && <Snackbar overRow />}
+    </View>
+  );
+
   return (
     <Frame
       title={showsOrders ? 'Score entry' : `By ${entry.order}`}
@@ -61,21 +73,24 @@ export function Desk({ entry, target }: DeskProps) {
         </>
       }
     >
-      <View className={`w-full flex-1 self-center ${hasTwoPanes ? 'max-w-[1440px] flex-row' : 'max-w-[720px]'}`}>
-        <View className={`flex-1 gap-2 px-4 ${hasTwoPanes ? 'max-w-[50%]' : ''}`}>
-          {showsOrders && <OrderSwitch order={entry.order} />}
+      <View className={`flex-1 self-center ${hasTwoPanes ? 'flex-row' : ''}`}>
+        <View className={`px-4 ${hasTwoPanes ? '' : 'flex-1'}`} style={{ width: cardsWidth }}>
+          {!isSideways && orders}
           <PickerChips entry={entry} onOpen={setPicker} />
-          <View className="flex-1">
+          <View className="mt-2 flex-1">
             {sheet && <SheetTiles entry={entry} sheet={sheet} />}
             {picker !== 'box' && <Chooser entry={entry} />}
           </View>
-        </View>
-        <View className={`px-4 pb-3 ${hasTwoPanes ? 'w-1/2 justify-center' : ''}`}>
-          {sheet ? (
-            <KeyingPane entry={entry} sheet={sheet} onSave={() => attempt(saveAndGoOn)} />
-          ) : (
-            <ChooserPrompt entry={entry} />
+          {isSideways && keying && (
+            <View className="pb-2 pt-1">
+              <SheetButton {...keying} />
+            </View>
           )}
+        </View>
+        <View className={isSideways ? 'pr-4' : 'justify-center px-4 pb-3'} style={{ width: wheelWidth }}>
+          {isSideways && orders}
+          {keying ? <KeyingPane {...keying} /> : <ChooserPrompt entry={entry} />}
+          {!isSideways && keying && <SheetButton {...keying} />}
         </View>
       </View>
       {picker && <OpenPicker picker={picker} entry={entry} onOpen={setPicker} />}

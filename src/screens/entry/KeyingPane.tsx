@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Snackbar } from '../../components/Snackbar';
 import { TouchPace } from '../../components/TouchPace';
 import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
@@ -11,54 +12,70 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { enterValue } from '../../stores/entry/keying';
 import { moveOn, undo } from '../../stores/entry/saving';
 import { type EntryState, hasUnsaved } from '../../stores/entry/state';
+import { dismissNotice } from '../../stores/prompts';
 import { CursorReadout } from './CursorReadout';
 import { useReservedHeight } from './layout';
 import { StatusLine } from './StatusLine';
 
-interface KeyingPaneProps {
+interface KeyingProps {
   readonly entry: EntryState;
   readonly sheet: Sheet;
   readonly onSave: () => void;
 }
 
+const isIdle = (entry: EntryState, sheet: Sheet): boolean => !cursorCard(sheet) && !hasUnsaved(entry);
+
+/** A notice lies over the status line, which must be free to warn about this value. */
+function keyValue(value: number): void {
+  dismissNotice();
+  enterValue(value);
+}
+
 /** Everything here has a fixed height, so the wheel never moves under the thumb. */
-export function KeyingPane({ entry, sheet, onSave }: KeyingPaneProps) {
+export function KeyingPane({ entry, sheet, onSave }: KeyingProps) {
   const attempt = useAttempt();
   const { contest } = entry;
   const { rules } = contest;
   const card = cursorCard(sheet);
   const prompt = card ? promptFor(contest, card) : null;
-  const filled = filledCards(contest, sheet).length;
-  const isIdle = !card && !hasUnsaved(entry);
-  const goOn = () => attempt(() => moveOn(sheet));
-
   return (
     <>
-      <StatusLine entry={entry} sheet={sheet} />
+      <View>
+        <StatusLine entry={entry} sheet={sheet} />
+        <Snackbar overRow />
+      </View>
       <View className="mb-2">
         <CursorReadout contest={contest} sheet={sheet} awaited={prompt?.label} />
         <Wheel
           values={rules.allowedValues}
           prompt={prompt}
-          restLabel={isIdle ? 'Tap a card to edit it' : 'Read back, then Save'}
+          restLabel={isIdle(entry, sheet) ? 'Tap a card to edit it' : 'Read back, then Save'}
           reservedHeight={useReservedHeight(rules)}
-          onConfirm={enterValue}
+          onConfirm={keyValue}
           onBackspace={() => attempt(undo)}
-          onEnter={isIdle ? goOn : onSave}
+          onEnter={isIdle(entry, sheet) ? () => attempt(() => moveOn(sheet)) : onSave}
         />
       </View>
-      {isIdle ? (
-        <Button tone="tonal" label={sheet.order === 'box' ? 'Next box' : 'Next slip'} onPress={goOn} />
-      ) : (
-        <TouchPace value="after wheel">
-          <Button
-            testID="save-scores"
-            tone={filled > 0 ? 'primary' : 'tonal'}
-            label={filled > 0 ? `Save ${countOf(filled, 'card')}` : 'Save'}
-            onPress={onSave}
-          />
-        </TouchPace>
-      )}
     </>
+  );
+}
+
+/** Save or, with nothing to key or save, the way on. */
+export function SheetButton({ entry, sheet, onSave }: KeyingProps) {
+  const attempt = useAttempt();
+  if (isIdle(entry, sheet)) {
+    const label = sheet.order === 'box' ? 'Next box' : 'Next slip';
+    return <Button tone="tonal" label={label} onPress={() => attempt(() => moveOn(sheet))} />;
+  }
+  const filled = filledCards(entry.contest, sheet).length;
+  return (
+    <TouchPace value="after wheel">
+      <Button
+        testID="save-scores"
+        tone={filled > 0 ? 'primary' : 'tonal'}
+        label={filled > 0 ? `Save ${countOf(filled, 'card')}` : 'Save'}
+        onPress={onSave}
+      />
+    </TouchPace>
   );
 }

@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { usePaneWidth } from '../../components/wheel/useTileFit';
 import { cursorCard, type Sheet } from '../../contest/entry/sheet';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
@@ -8,7 +9,7 @@ import { countOf } from '../../contest/wording';
 import type { EntryState } from '../../stores/entry/state';
 import type { Picker } from './OpenPicker';
 
-const SPELLS_OUT_TABLE_FROM = 420;
+const SPELLS_OUT_TABLE_FROM = 388;
 
 function boxLabel(contest: Contest, sheet: Sheet): string {
   const card = sheet.order === 'box' ? sheet.cards[0] : cursorCard(sheet);
@@ -27,7 +28,7 @@ interface PickerChipsProps {
 }
 
 export function PickerChips({ entry: { contest, categoryId, step }, onOpen }: PickerChipsProps) {
-  const tableWord = useWindowDimensions().width < SPELLS_OUT_TABLE_FROM ? 'T' : 'Table ';
+  const tableWord = usePaneWidth() < SPELLS_OUT_TABLE_FROM ? 'T' : 'Table ';
   const chip = (picker: Picker, name: string, label: string, className: string) => (
     <Chip
       label={label}

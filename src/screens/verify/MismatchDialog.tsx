@@ -7,10 +7,12 @@ import { Card } from '../../components/Card';
 import { Overlay } from '../../components/Overlay';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePaneWidth } from '../../components/wheel/useTileFit';
 import { cardAt, describeCard } from '../../contest/entries';
 import type { CardValues } from '../../contest/types';
 import { differingCriteria } from '../../contest/verification';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { restartCard, settleCard } from '../../stores/verify';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
@@ -19,13 +21,15 @@ import type { BlindCardProps } from './BlindCard';
 const TITLE = 'Mismatch. Which is correct?';
 
 /**
- * Asks about each differing score in turn, since each keying may have had its own slip. It opens at the top and
- * covers the scrim, so that a tap meant for the next card can neither answer nor dismiss it.
+ * Asks about each differing score in turn, since each keying may have had its own slip. It opens away from the wheel
+ * and covers the scrim, so that a tap meant for the next card can neither answer nor dismiss it.
  */
 export function MismatchDialog({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
   const { scheme } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const { isSideways } = useWindowClass();
+  const width = usePaneWidth();
   const [answers, setAnswers] = useState<CardValues>({});
   const { rules } = contest;
   const saved = cardAt(contest, card)?.values ?? {};
@@ -42,8 +46,11 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
   const count = differing.length > 1 ? ` · ${differing.indexOf(asked) + 1} of ${differing.length}` : '';
   return (
     <Overlay label={TITLE} onDismiss={keyAgain}>
-      <View className="flex-1 items-center px-4 pb-12" style={{ paddingTop: top + 8 }}>
-        <Card className="max-h-full w-full max-w-[400px]">
+      <View
+        className={`flex-1 px-4 ${isSideways ? '' : 'items-center'}`}
+        style={{ paddingTop: top + 8, paddingBottom: bottom + 8, marginLeft: left }}
+      >
+        <Card className="max-h-full max-w-[400px]" style={{ width: width }}>
           <ScrollView contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {TITLE}

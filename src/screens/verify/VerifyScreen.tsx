@@ -3,8 +3,10 @@ import { useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
+import { Frame } from '../../components/Screen';
+import { Snackbar } from '../../components/Snackbar';
 import { UndoButton } from '../../components/UndoButton';
+import { usePanes } from '../../components/wheel/usePanes';
 import { categoryProgress, contestProgress } from '../../contest/progress';
 import { formatCount } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -36,31 +38,34 @@ function Verifying() {
   const attempt = useAttempt();
   const contest = useContest();
   const { hasTwoPanes } = useWindowClass();
+  const { cardsWidth, wheelWidth } = usePanes();
   const { plan, queue, values, last } = useVerifying();
   const [card] = queue;
   const { verified, keyed } = plan.categoryId ? categoryProgress(contest, plan.categoryId) : contestProgress(contest);
   const canUndo = last !== null || Object.keys(values).length > 0;
   return (
-    <Screen
+    <Frame
       {...SCREEN}
       subtitle={`${formatCount(verified)} of ${formatCount(keyed)} verified`}
-      scroll={false}
-      wide={hasTwoPanes}
       actions={<UndoButton disabled={!canUndo} onPress={() => attempt(stepBack)} />}
     >
-      <View className={`flex-1 pb-4 ${hasTwoPanes ? 'w-[1000px] flex-row items-center gap-8 self-center px-4' : ''}`}>
-        <ScrollView
-          className={hasTwoPanes ? 'h-full max-h-[440px] flex-1' : 'flex-1'}
-          contentContainerClassName="grow gap-2 px-4"
-        >
-          <PlanChips contest={contest} plan={plan} canSkip={queue.length > 1} />
-          <ProgressBar label="Cards verified" done={verified} total={keyed} />
-          {card && <BlindCard contest={contest} card={card} values={values} />}
-          {last && <LastVerdict contest={contest} last={last} />}
-          {!card && <NothingToVerify contest={contest} />}
-        </ScrollView>
-        {card && <VerifyWheel contest={contest} card={card} values={values} />}
+      <View className={`flex-1 self-center pb-4 ${hasTwoPanes ? 'flex-row items-center' : ''}`}>
+        <View className={hasTwoPanes ? 'h-full max-h-[440px]' : 'flex-1'} style={{ width: cardsWidth }}>
+          <ScrollView contentContainerClassName="grow gap-2 px-4">
+            <PlanChips contest={contest} plan={plan} canSkip={queue.length > 1} />
+            <ProgressBar label="Cards verified" done={verified} total={keyed} />
+            {card && <BlindCard contest={contest} card={card} values={values} />}
+            {last && <LastVerdict contest={contest} last={last} />}
+            {!card && <NothingToVerify contest={contest} />}
+          </ScrollView>
+          <Snackbar />
+        </View>
+        {card && (
+          <View style={{ width: wheelWidth }}>
+            <VerifyWheel contest={contest} card={card} values={values} />
+          </View>
+        )}
       </View>
-    </Screen>
+    </Frame>
   );
 }

@@ -1,18 +1,20 @@
 import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { feel } from '../../stores/haptics';
 import { keyValue, stepBack } from '../../stores/verify';
 import type { BlindCardProps } from './BlindCard';
 import { MismatchDialog } from './MismatchDialog';
 
-/** The app bar, the chips, the card and two lines of verdict. */
-const ABOVE_THE_WHEEL = 330;
+/** The app bar and the margin, and in one pane also the chips, the card and two lines of verdict. */
+const RESERVED = { twoPanes: 72, onePane: 330 };
 
 const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ignored: 'warning' } as const;
 
 export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
+  const { hasTwoPanes } = useWindowClass();
   const { rules } = contest;
   const prompt = promptFor(contest, { ...card, values });
   return (
@@ -21,7 +23,7 @@ export function VerifyWheel({ contest, card, values }: BlindCardProps) {
         values={rules.allowedValues}
         prompt={prompt}
         restLabel="Mismatch"
-        reservedHeight={ABOVE_THE_WHEEL}
+        reservedHeight={hasTwoPanes ? RESERVED.twoPanes : RESERVED.onePane}
         onConfirm={(value) => attempt(() => feel(HAPTICS[keyValue(value)]))}
         onBackspace={() => attempt(stepBack)}
       />
