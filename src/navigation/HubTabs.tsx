@@ -15,14 +15,15 @@ import type { HubRoutes } from './routes';
 const Tabs = createBottomTabNavigator<HubRoutes>();
 
 export function HubTabs() {
-  const { hasRail } = useWindowClass();
+  const { hasRail, isSideways } = useWindowClass();
   return (
     <Tabs.Navigator
       backBehavior="none"
       layout={({ state, children }) => <HubFrame tab={state.routeNames[state.index] ?? 'Teams'}>{children}</HubFrame>}
       screenLayout={({ route, children }) => (
         <Coverable>
-          <NextStep tab={route.name} />
+          {/* On its side, a phone needs this row's height for the list. */}
+          {!isSideways && <NextStep tab={route.name} />}
           {children}
         </Coverable>
       )}
