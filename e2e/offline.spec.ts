@@ -1,9 +1,9 @@
 import { test as base, type Page } from '@playwright/test';
 
-import { unscoredContest, rulesWith } from '../testing/contests';
-import { button, expect, importContest, openTab, reopen } from './support/app';
-import { chooseBox, expectCursor, openEntry, save, tapCards } from './support/entry';
-import { capturePrint, pdfOf, readStandings } from './support/reports';
+import { rulesWith, unscoredContest } from '../testing/contests';
+import { button, expect, importContest, paceLikeAPerson, reopen } from './support/app';
+import { chooseBox, expectCursor, openEntry, save, scoreBox, tapCards } from './support/entry';
+import { capturePrint, pdfOf, printToPdf, readStandings } from './support/reports';
 import { startHost } from './support/staticHost';
 
 const test = base.extend<{ path: string; host: Awaited<ReturnType<typeof startHost>> }>({
@@ -12,6 +12,7 @@ const test = base.extend<{ path: string; host: Awaited<ReturnType<typeof startHo
   host: async ({ page, path }, run, info) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
+    await paceLikeAPerson(page.context());
     const host = await startHost(info.outputPath('host'), path);
     await run(host);
     await host.stop();
@@ -153,19 +154,22 @@ for (const [part, late] of [
   });
 }
 
-test.describe('on plain HTTP away from localhost', () => {
-  test('it works from its server, without a service worker', async ({ playwright, launchOptions, host }) => {
-    const args = [...launchOptions.args, '--no-proxy-server', '--host-resolver-rules=MAP scores.test 127.0.0.1'];
-    const browser = await playwright.chromium.launch({ ...launchOptions, args });
-    const page = await browser.newPage();
-    const errors: Error[] = [];
-    page.on('pageerror', (error) => errors.push(error));
-    await page.goto(host.url.replace('127.0.0.1', 'scores.test'));
-    expect(await page.evaluate(() => 'serviceWorker' in navigator)).toBe(false);
-    await importContest(page, oneBox);
-    await reopen(page);
-    await openTab(page, 'scoring');
-    await browser.close();
-    expect(errors).toEqual([]);
-  });
+test('on plain HTTP away from localhost, it scores from its server', async ({ playwright, launchOptions, host }) => {
+  const args = [...launchOptions.args, '--no-proxy-server', '--host-resolver-rules=MAP scores.test 127.0.0.1'];
+  const browser = await playwright.chromium.launch({ ...launchOptions, args });
+  const page = await browser.newPage();
+  const errors: Error[] = [];
+  page.on('pageerror', (error) => errors.push(error));
+  await paceLikeAPerson(page.context());
+  await page.goto(host.url.replace('127.0.0.1', 'scores.test'));
+  expect(await page.evaluate(() => 'serviceWorker' in navigator)).toBe(false);
+
+  await importContest(page, oneBox);
+  await openEntry(page);
+  await scoreBox(page, 101, '999 999 999 999 999 555');
+  await reopen(page);
+  expect(await readStandings(page)).toMatchObject([{ total: '180.0000' }]);
+  expect((await printToPdf(page)).text).toContain('180.0000');
+  await browser.close();
+  expect(errors).toEqual([]);
 });

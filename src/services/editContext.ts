@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { EditContext } from '../contest/types';
+import { randomId } from './randomId';
 
-export const editContext = (): EditContext => ({ now: new Date().toISOString(), newId: randomUUID });
+export const editContext = (): EditContext => ({ now: new Date().toISOString(), newId: randomId });
