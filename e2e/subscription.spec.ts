@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import config from '../app.json';
 import { DAY_MS } from '../src/contest/entitlement';
 import { button, expect, test, text } from './support/app';
 import { leavePaywall, openPaywall, setTestAccount, storeAnswers, subscribe } from './support/subscription';
@@ -23,6 +24,8 @@ test('the Paywall states the offer, and says that its store is a test', async ({
   ]) {
     await expect(text(page, words)).toBeVisible();
   }
+  // The test store has no page of its own, and app.json says which of the publisher's pages there are.
+  await expect(page.getByRole('link')).toHaveCount(Object.values(config.expo.extra).filter(Boolean).length);
 });
 
 test('a purchase removes the ads, and survives a restart', async ({ page }) => {

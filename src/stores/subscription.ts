@@ -1,11 +1,10 @@
 import { AppState } from 'react-native';
 import { z } from 'zod';
-import { create } from 'zustand';
 
 import { type Entitlement, entitlementSchema, NO_ENTITLEMENT, trustedOffline } from '../contest/entitlement';
 import { billing } from '../services/billing/deviceBilling';
 import type { Offer, PurchaseOutcome } from '../services/billing/types';
-import { repository } from '../services/deviceRepository';
+import { createStored, repository } from '../services/deviceRepository';
 import { reportFailure } from './failures';
 
 export interface Subscription {
@@ -21,7 +20,7 @@ const fromCache = (entitlement: Entitlement): Subscription => ({
   subscribed: trustedOffline(entitlement, Date.now()),
 });
 
-export const useSubscription = create(() => fromCache(slot.read() ?? NO_ENTITLEMENT));
+export const useSubscription = createStored(() => fromCache(slot.read() ?? NO_ENTITLEMENT));
 
 export const isSubscribed = (): boolean => useSubscription.getState().subscribed;
 
