@@ -7,7 +7,7 @@ import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ import { DialogHost } from './src/components/DialogHost';
 import { RootStack } from './src/navigation/RootStack';
 import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
 import { WaitingScreen } from './src/screens/recovery/WaitingScreen';
+import { noteLaunch } from './src/services/incomingFiles';
 import { useTurn } from './src/services/tabs/turn';
 import { watchStorage } from './src/stores/storageWatch';
 import { watchSubscription } from './src/stores/subscription';
@@ -42,6 +43,8 @@ export function App() {
   const ready = fontsLoaded || fontError !== null;
   const turn = useTurn();
 
+  // A layout effect, so that it comes before any screen asks for the launch link.
+  useLayoutEffect(noteLaunch, []);
   useEffect(watchOtherTabs, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -11,12 +11,10 @@ import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
 import { App } from '../../App';
 import { writeContestFile } from '../../src/contest/file/write';
 import type { Contest } from '../../src/contest/types';
-import { useContestList } from '../../src/stores/contestList';
-import { deleteContest } from '../../src/stores/deleteContest';
-import { usePrompts } from '../../src/stores/prompts';
 import { unscoredContest } from '../contests';
 import { printedFiles, printJobNames } from './expoPrint';
 import { sharedFiles } from './expoSharing';
+import { clearDevice } from './stores';
 
 // A phone copies a bundled font into its cache.
 jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
@@ -53,10 +51,9 @@ export const tap = async (name: string | RegExp) =>
 export const type = (label: string, words: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), words));
 
-/** Starts with no contests. */
+/** Starts with nothing stored. */
 export async function launch() {
-  useContestList.getState().contests.forEach(deleteContest);
-  usePrompts.setState({ questions: [], notice: null });
+  clearDevice();
   sharedFiles.length = 0;
   printedFiles.length = 0;
   printJobNames.length = 0;

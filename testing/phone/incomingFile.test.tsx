@@ -43,6 +43,29 @@ test('Open with launches the app into the contest, once', async () => {
   expect(contestNames()).toEqual([]);
 });
 
+if (Platform.OS === 'android') {
+  test('after backing out of the app, a second Open with and a Share each open their file', async () => {
+    await launch();
+    screen.unmount();
+    launchLinkIs(fileHolding(sent).uri);
+    await launch();
+    await expectHubOf('Fall Fire');
+
+    screen.unmount();
+    inbox.push({ value: fileHolding(writeContestFile(scoredContest(2))).uri, shareType: 'file', mimeType: '*/*' });
+    launchLinkIs(SHARE_LINK);
+    await launch();
+    await expectHubOf('Spring Smoke');
+  });
+
+  test('a Share that restarts the stopped app is taken, though no link announces it', async () => {
+    inbox.push({ value: fileHolding(sent).uri, shareType: 'file', mimeType: 'application/json' });
+    await launch();
+    await expectHubOf('Fall Fire');
+    expect(inbox).toEqual([]);
+  });
+}
+
 test('a shared file is read before its copy is cleared away', async () => {
   await launch();
   const file = fileHolding(sent);
