@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { readContestFile } from '../contest/file/read';
 import { CONTEST_FILE_LIMIT } from '../contest/limits';
 import { pickFile } from '../services/pickFile';
-import { importContest } from '../stores/importContest';
+import { checkFile } from '../stores/importFile';
 import { useAttempt } from './useAttempt';
 
-/** Picks a contest file, imports it and opens its hub. */
+/** Picks a file, and imports a contest or previews a backup. */
 export function useImportContest(): () => void {
   const navigation = useNavigation();
   const attempt = useAttempt();
   return () =>
     attempt(async () => {
       const bytes = await pickFile(CONTEST_FILE_LIMIT);
-      if (bytes && (await importContest(readContestFile(bytes)))) navigation.navigate('Hub');
+      const next = bytes && (await checkFile(bytes).open());
+      if (next) navigation.navigate(next);
     });
 }

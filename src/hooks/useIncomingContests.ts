@@ -1,12 +1,10 @@
 import { type NavigationProp, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { readContestFile } from '../contest/file/read';
 import { CONTEST_FILE_LIMIT } from '../contest/limits';
-import type { Contest } from '../contest/types';
 import type { StackRoutes } from '../navigation/routes';
 import { watchIncomingFiles } from '../services/incomingFiles';
-import { importContest } from '../stores/importContest';
+import { type CheckedFile, checkFile } from '../stores/importFile';
 import { confirm } from '../stores/prompts';
 import { useAttempt } from './useAttempt';
 
@@ -25,15 +23,16 @@ function returnHome(navigation: HomeNavigation): Promise<void> {
 }
 
 /** Importing changes the open contest, so it happens only with no contest's screen left open. */
-async function receive(contest: Contest, navigation: HomeNavigation): Promise<void> {
+async function receive({ name, kind, open }: CheckedFile, navigation: HomeNavigation): Promise<void> {
   const question = {
-    title: `Import ${contest.name}?`,
-    message: 'Another app sent this contest. It is imported once you are back on the contest list.',
+    title: `Import ${name}?`,
+    message: `Another app sent this ${kind}. It is imported once you are back on the contest list.`,
     confirmLabel: 'Import',
   };
   if (!navigation.isFocused() && !(await confirm(question))) return;
   await returnHome(navigation);
-  if (await importContest(contest)) navigation.navigate('Hub');
+  const next = await open();
+  if (next) navigation.navigate(next);
 }
 
 /** Imports the files that other apps share or open. For the home screen, which is always mounted. */
@@ -43,7 +42,7 @@ export function useIncomingContests(): void {
   useEffect(
     () =>
       watchIncomingFiles(CONTEST_FILE_LIMIT, (bytes) =>
-        attempt(async () => receive(readContestFile(await bytes), navigation)),
+        attempt(async () => receive(checkFile(await bytes), navigation)),
       ),
     [attempt, navigation],
   );

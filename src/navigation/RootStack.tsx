@@ -25,6 +25,7 @@ import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { PlacingScreen } from '../screens/results/PlacingScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
 import { BoxMapScreen } from '../screens/scoring/BoxMapScreen';
+import { RestoreBackupScreen } from '../screens/settings/RestoreBackupScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 import { ImportTeamsScreen } from '../screens/teamList/ImportTeamsScreen';
@@ -91,6 +92,7 @@ export function RootStack() {
 
         {/* Settings, subscription and help */}
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
       </Stack.Navigator>

@@ -79,6 +79,8 @@ export type StackRoutes = {
 
   // Settings, subscription and help
   Settings: undefined;
+  /** Previews the backup that Import has just read. */
+  RestoreBackup: undefined;
   Paywall: { reason: string } | undefined;
   Help: { topic: HelpTopic } | undefined;
 };

@@ -6,8 +6,10 @@ import { Section } from '../../components/Section';
 import { type Option, Segmented } from '../../components/Segmented';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useAttempt } from '../../hooks/useAttempt';
+import { backUpEverything } from '../../stores/backup/backUp';
 import { changeSettings, type Settings, useSettings } from '../../stores/settings';
 import { useSubscription } from '../../stores/subscription';
+import { JobDialog } from '../reports/JobDialog';
 import { describeSubscription } from '../subscription/subscriptionWording';
 import { DefaultRuleSetRow } from './DefaultRuleSetRow';
 
@@ -52,6 +54,15 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('Paywall')}
         />
       </Section>
+      <Section title="Backup">
+        <Row
+          icon="save-alt"
+          title="Back up everything"
+          detail="One file with your contests, teams and their contact details, rule sets and settings. Import restores it."
+          onPress={() => attempt(backUpEverything)}
+        />
+      </Section>
+      <JobDialog />
     </Screen>
   );
 }
