@@ -34,6 +34,7 @@ import { NewTeamScreen } from '../screens/teams/NewTeamScreen';
 import { PickTeamsScreen } from '../screens/teams/PickTeamsScreen';
 import { VerifyScreen } from '../screens/verify/VerifyScreen';
 import { useTheme } from '../theme/useTheme';
+import { Coverable, KEEP_LAID_OUT } from './coveredScreens';
 import { HubTabs } from './HubTabs';
 import type { StackRoutes } from './routes';
 
@@ -50,7 +51,10 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, ...KEEP_LAID_OUT }}
+        screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+      >
         {/* Contests and setup */}
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewContest" component={NewContestScreen} />
