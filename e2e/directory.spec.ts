@@ -41,6 +41,7 @@ test('the directory is searched, filtered, copied and exported, and its export m
 });
 
 test('a team’s page shows its places, and an edit reaches a contest that was closed', async ({ page }) => {
+  await page.clock.setSystemTime(new Date('2027-05-14T09:00:00-05:00'));
   await importContest(page, contest);
   await page.reload();
   await button(page, 'Team directory').click();
@@ -48,6 +49,7 @@ test('a team’s page shows its places, and an edit reaches a contest that was c
   await expect(text(page, '1st')).toHaveCount(2);
   await expect(text(page, '180.0000')).toHaveCount(2);
   await button(page, 'Edit').click();
+  await expect(text(page, 'Changes are saved in the directory, and in Spring Smoke.')).toBeVisible();
   await fillTeam(page, { 'Team name': 'Renamed', Phone: '8165550100' });
   await button(page, 'Save').click();
   await expect(button(page, 'Call (816) 555-0100')).toBeVisible();
@@ -115,4 +117,21 @@ test('the team screens have no serious accessibility finding', async ({ page }) 
   await previewList(page, `${LIST}\n${'Hogs\n'.repeat(20)}`);
   await expect(page.getByLabel('19 skipped')).toBeVisible();
   await check();
+});
+
+test('a name that is corrected while the contest is final arrives on Reopen', async ({ page }) => {
+  await importContest(page, { ...contest, finalized: true });
+  await openTab(page, 'teams');
+  await teamRow(page, 101).click();
+  await button(page, 'Edit').click();
+  await expect(text(page, /Past and final contests stay as they are: Spring Smoke/)).toBeVisible();
+  await fillTeam(page, { 'Team name': 'Corrected' });
+  await button(page, 'Save').click();
+  await reopen(page);
+  await button(page, 'Reopen').click();
+  await button(dialog(page), 'Reopen').click();
+  await expect(dialog(page)).toContainText(`Name: “${champion}” to “Corrected”`);
+  await button(dialog(page), 'Update').click();
+  await openTab(page, 'teams');
+  await expect(teamRow(page, 101)).toContainText('Corrected');
 });

@@ -1,9 +1,11 @@
-import { scoredContest } from '../testing/contests';
+import { scoredContest, unscoredContest } from '../testing/contests';
+import { contestWith, team } from '../testing/teams';
 import { button, chooseFile, dialog, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { createContest, field } from './support/setup';
 import {
   addTeam,
   fillTeam,
+  goToDirectory,
   importButton,
   importList,
   menuAction,
@@ -117,4 +119,44 @@ test('a workbook is refused, and pasted rows with no team column can be mapped',
   await page.getByRole('radio', { name: 'Team name' }).click();
   await importButton(page).click();
   await expect(teamRow(page, 101)).toContainText(/Hogs.*Pat Lee/);
+});
+
+test('once the kit is printed, a withdrawn team’s number is not given out, and a renumbering asks', async ({
+  page,
+}) => {
+  await importContest(page, unscoredContest(5));
+  await button(page, 'Contest menu').click();
+  await button(page, 'Contest kit').click();
+  await button(page, 'Print').click();
+  await reopen(page);
+  await openTab(page, 'teams');
+  await teamRow(page, 105).click();
+  await button(page, 'Remove from contest').click();
+  await button(page, 'New team').click();
+  await expect(field(page, 'Turn-in number')).toHaveValue('106');
+  await fillTeam(page, { 'Team name': 'Latecomer', 'Turn-in number': '105' });
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText('Number 105 was used before');
+  await button(dialog(page), 'Cancel').click();
+  await fillTeam(page, { 'Turn-in number': '106' });
+  await button(page, 'Save').click();
+
+  await teamRow(page, 106).click();
+  await fillTeam(page, { 'Turn-in number': '150' });
+  await button(page, 'Save').click();
+  await button(dialog(page), 'Change number').click();
+  await expect(teamRow(page, 150)).toContainText('Latecomer');
+  await button(page, 'Undo').click();
+  await expect(teamRow(page, 106)).toContainText('Latecomer');
+});
+
+test('two teams with one name and no captain read differently in the contest and in the directory', async ({
+  page,
+}) => {
+  await importContest(page, contestWith(team('Hogs'), team('Hogs', { email: 'sam@example.com' })));
+  await openTab(page, 'teams');
+  await expect(teamRow(page, 101)).toContainText('Hogs (no. 1)');
+  await expect(teamRow(page, 102)).toContainText('Hogs (no. 2)');
+  await goToDirectory(page);
+  await expect(button(page, 'Hogs (no. 2) sam@example.com')).toBeVisible();
 });

@@ -10,3 +10,14 @@ export const detailsOf = ({ name, captainName, address, phone, email, notes }: T
   email,
   notes,
 });
+
+export const DETAIL_LABELS: Record<keyof TeamDetails, string> = {
+  name: 'Name',
+  captainName: 'Captain',
+  address: 'Address',
+  phone: 'Phone',
+  email: 'E-mail',
+  notes: 'Notes',
+};
+
+export const DETAIL_FIELDS = Object.keys(DETAIL_LABELS) as (keyof TeamDetails)[];

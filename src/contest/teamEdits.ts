@@ -2,14 +2,14 @@ import { BLANK_ENTRY, entryOf, withEntries } from './entries';
 import { checkLimit } from './limits';
 import { findById, inTurnInOrder, teamOf } from './lookup';
 import { detailsOf } from './teamDetails';
-import { numberAfter } from './turnInNumbers';
+import { isRetired, numberAfter } from './turnInNumbers';
 import type { Contest, ContestTeam, EditContext, TeamDetails } from './types';
 
 /** A directory record on its way into a contest. */
 export interface Entrant extends TeamDetails {
   readonly id: string;
   readonly revision: number;
-  /** Taken where it is free. */
+  /** Taken where no team holds it and no paper carries it. */
   readonly wantedNumber?: number;
 }
 
@@ -20,7 +20,7 @@ export function addTeams(contest: Contest, entrants: readonly Entrant[], { newId
   checkLimit('teams', contest.teams.length + entrants.length);
   const taken = new Set(contest.teams.map(({ turnInNumber }) => turnInNumber));
   const granted = entrants.map(({ wantedNumber }) => {
-    if (wantedNumber === undefined || taken.has(wantedNumber)) return undefined;
+    if (wantedNumber === undefined || taken.has(wantedNumber) || isRetired(contest, wantedNumber)) return undefined;
     taken.add(wantedNumber);
     return wantedNumber;
   });
@@ -36,9 +36,13 @@ export function addTeams(contest: Contest, entrants: readonly Entrant[], { newId
   return { ...contest, teams: inTurnInOrder([...contest.teams, ...added]) };
 }
 
-export const reviseTeam = (contest: Contest, teamId: string, details: TeamDetails, revision: number): Contest => ({
+export const reviseTeam = (
+  contest: Contest,
+  teamId: string,
+  change: Partial<TeamDetails> & { revision: number },
+): Contest => ({
   ...contest,
-  teams: contest.teams.map((team) => (team.id === teamId ? { ...team, ...detailsOf(details), revision } : team)),
+  teams: contest.teams.map((team) => (team.id === teamId ? { ...team, ...change } : team)),
 });
 
 /** A team that holds the number takes this team's old one. Cards follow the team. */

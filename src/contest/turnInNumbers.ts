@@ -6,6 +6,9 @@ const FIRST_NUMBER = 101;
 export const numbersAreOnPaper = (contest: Contest): boolean =>
   contest.kitPrinted === true || contest.retiredNumbers !== undefined || scoringHasStarted(contest);
 
+export const isRetired = ({ retiredNumbers }: Contest, number: number): boolean =>
+  retiredNumbers?.includes(number) ?? false;
+
 /** The first number above `highest` that no paper carries. */
 export function numberAfter({ retiredNumbers }: Contest, highest = FIRST_NUMBER - 1): number {
   const retired = new Set(retiredNumbers);

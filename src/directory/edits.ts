@@ -1,28 +1,31 @@
+import { changedFields } from '../contest/changedFields';
 import { detailsOf } from '../contest/teamDetails';
 import type { EditContext, TeamDetails } from '../contest/types';
 import { createMatcher, fillBlanks } from './matching';
-import { newRecord, revised, withRecords } from './records';
+import { filledFrom, newRecord, revised, stampsOf, withRecords } from './records';
 import type { Directory, DirectoryTeam } from './types';
 import { recordsFor } from './usage';
 
 /** Takes only the fields that the user changed, since a contest's copy may hold less than the record does. */
-export function withChanges(record: DirectoryTeam, before: TeamDetails, after: TeamDetails): DirectoryTeam {
-  const changed = Object.entries(detailsOf(after)).filter(
-    ([field, value]) => before[field as keyof TeamDetails] !== value,
-  );
-  return changed.length > 0 ? revised(record, Object.fromEntries(changed)) : record;
-}
+export const withChanges = (
+  record: DirectoryTeam,
+  before: TeamDetails,
+  after: TeamDetails,
+  at: string,
+): DirectoryTeam => revised(record, changedFields(detailsOf(before), detailsOf(after)), at);
 
 /** The record for a team typed into a contest: a new one, unless the directory already knows its name and phone. */
 export function recordToEnter(
   typed: TeamDetails,
   directory: Directory,
   roster: readonly string[],
-  { newId }: EditContext,
+  { newId, now }: EditContext,
 ): DirectoryTeam {
   const entered = recordsFor(directory, roster);
   const known = createMatcher(directory).find(typed, (record) => !entered.has(record));
-  return known ? { ...withChanges(known, known, fillBlanks(typed, known)), hidden: false } : newRecord(newId(), typed);
+  return known
+    ? { ...withChanges(known, known, fillBlanks(typed, known), now), hidden: false }
+    : newRecord(newId(), typed);
 }
 
 export const setHidden = (directory: Directory, record: DirectoryTeam, hidden: boolean): Directory =>
@@ -32,11 +35,19 @@ export const withoutRecord = (directory: Directory, { id }: DirectoryTeam): Dire
   directory.filter((record) => record.id !== id);
 
 /** `kept` takes the duplicate's history, and its details where it has none of its own. */
-export function mergeRecords(directory: Directory, kept: DirectoryTeam, duplicate: DirectoryTeam): Directory {
+export function mergeRecords(
+  directory: Directory,
+  kept: DirectoryTeam,
+  duplicate: DirectoryTeam,
+  at: string,
+): Directory {
+  // Past both, so that the contests of either one catch up.
+  const latest = Math.max(kept.revision, duplicate.revision);
+  const filled = filledFrom({ ...kept, edits: stampsOf(kept), revision: latest }, duplicate, at);
   const merged = {
-    ...fillBlanks(kept, duplicate),
-    // Past both, so that the contests of either one catch up.
-    revision: Math.max(kept.revision, duplicate.revision) + 1,
+    ...filled,
+    revision: latest + 1,
+    edits: { ...filled.edits, merge: { revision: latest + 1, at } },
     formerIds: [...kept.formerIds, duplicate.id, ...duplicate.formerIds],
   };
   return withRecords(withoutRecord(directory, duplicate), [merged]);

@@ -38,14 +38,3 @@ export function linkToDirectory(
   const records = links.map(({ record }) => record);
   return { contest: { ...contest, teams: links.map(({ team }) => team) }, directory: withRecords(directory, records) };
 }
-
-/** Brings the directory's edits to a contest that is not Final. Returns `contest` itself where there are none. */
-export function catchUp(contest: Contest, directory: Directory): Contest {
-  if (contest.finalized) return contest;
-  const teams = contest.teams.map((team) => {
-    const record = recordFor(directory, team.directoryId);
-    if (!record || record.revision === team.revision) return team;
-    return { ...team, ...detailsOf(record), revision: record.revision };
-  });
-  return teams.every((team, index) => team === contest.teams[index]) ? contest : { ...contest, teams };
-}

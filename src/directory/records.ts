@@ -1,11 +1,12 @@
+import { changedFields } from '../contest/changedFields';
 import { LIMITS } from '../contest/limits';
 import { Refusal } from '../contest/refusal';
 import { remember } from '../contest/remember';
-import { detailsOf } from '../contest/teamDetails';
+import { DETAIL_FIELDS, detailsOf } from '../contest/teamDetails';
 import type { TeamDetails } from '../contest/types';
 import { formatCount } from '../contest/wording';
 import { fillBlanks } from './matching';
-import type { Directory, DirectoryTeam } from './types';
+import type { Directory, DirectoryTeam, EditStamps } from './types';
 
 const indexByAnyId = remember(
   (directory: Directory) =>
@@ -24,17 +25,20 @@ export const newRecord = (id: string, details: TeamDetails): DirectoryTeam => ({
   formerIds: [],
 });
 
-/** An edit, which contests will catch up with. */
-export const revised = (record: DirectoryTeam, change: Partial<TeamDetails>): DirectoryTeam => ({
-  ...record,
-  ...change,
-  revision: record.revision + 1,
-});
+/** A record that does not say which details were edited may have had any of them edited. */
+export const stampsOf = ({ edits, revision }: DirectoryTeam): EditStamps =>
+  edits ?? Object.fromEntries(revision > 0 ? DETAIL_FIELDS.map((field) => [field, { revision }]) : []);
 
-export function filledFrom(record: DirectoryTeam, details: TeamDetails): DirectoryTeam {
-  const filled = fillBlanks(record, details);
-  return filled === record ? record : revised(record, detailsOf(filled));
+/** An edit, which contests will catch up with. Returns `record` itself for an empty one. */
+export function revised(record: DirectoryTeam, change: Partial<TeamDetails>, at?: string): DirectoryTeam {
+  const revision = record.revision + 1;
+  const stamps = Object.keys(change).map((field) => [field, { revision, ...(at && { at }) }] as const);
+  if (stamps.length === 0) return record;
+  return { ...record, ...change, revision, edits: { ...stampsOf(record), ...Object.fromEntries(stamps) } };
 }
+
+export const filledFrom = (record: DirectoryTeam, details: TeamDetails, at?: string): DirectoryTeam =>
+  revised(record, changedFields(record, fillBlanks(record, details)), at);
 
 /** Replaces the records that are there, and adds the others. */
 export function withRecords(directory: Directory, records: readonly DirectoryTeam[]): Directory {

@@ -42,5 +42,3 @@ export function inNameOrder<Team extends TeamDetails>(teams: readonly Team[]): T
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ team }) => team);
 }
-
-export { hasNamesake } from '../contest/namesakes';

@@ -1,17 +1,18 @@
 import type { Contest } from '../contest/types';
-import { catchUp } from '../directory/link';
+import { catchUp, takeNewerDetails } from '../directory/newerDetails';
 import type { Directory } from '../directory/types';
+import { editContext } from '../services/editContext';
 import { commit } from './commit';
 import { directoryTeams } from './directory';
 
 /** A contest that is about to be created, with its teams' latest details. */
 export const withLatestDetails = (contest: Contest, directory: Directory = directoryTeams()): Contest =>
-  catchUp(contest, directory);
+  takeNewerDetails(contest, directory);
 
 /** Takes in what was edited in the directory while the contest was closed. */
 export function caughtUp(before: Contest): Contest {
   try {
-    const after = catchUp(before, directoryTeams());
+    const after = catchUp(before, directoryTeams(), editContext().now);
     if (after !== before) commit({ contest: { before, after } });
     return after;
   } catch {

@@ -1,32 +1,40 @@
 import type { TeamDetails } from '../contest/types';
+import { storedDetails } from '../directory/details';
 import { mergeRecords, setHidden, withChanges, withoutRecord } from '../directory/edits';
-import { catchUp } from '../directory/link';
-import { newRecord, withRecords } from '../directory/records';
+import { catchUp } from '../directory/newerDetails';
+import { newRecord, recordFor, withRecords } from '../directory/records';
 import { applyPlan, type ImportPlan } from '../directory/teamList/plan';
 import type { Directory, DirectoryTeam } from '../directory/types';
 import { editContext } from '../services/editContext';
+import { deviceRegion } from '../services/locale';
 import { commit, useOpenContest } from './commit';
 import { directoryTeams } from './directory';
 import { notify } from './prompts';
 
-/** The open contest catches up in the same step. The others do when they are opened. */
-function storeDirectory(directory: Directory): void {
+/** The open contest catches up in the same step, and the others when they are opened. Returns the way back. */
+function storeDirectory(directory: Directory): () => void {
+  const directoryBefore = directoryTeams();
   const before = useOpenContest.getState().contest;
-  const after = before && catchUp(before, directory);
-  commit({ directory, contest: after && after !== before ? { before, after } : undefined });
+  const after = before && catchUp(before, directory, editContext().now);
+  const contest = after && after !== before ? { before, after } : undefined;
+  commit({ directory, contest });
+  return () =>
+    commit({ directory: directoryBefore, contest: contest && { before: contest.after, after: contest.before } });
 }
 
-function storeWithUndo(message: string, directory: Directory): void {
-  const before = directoryTeams();
-  storeDirectory(directory);
-  notify({ message, action: { label: 'Undo', run: () => storeDirectory(before) } });
-}
+const storeWithUndo = (message: string, directory: Directory): void =>
+  notify({ message, action: { label: 'Undo', run: storeDirectory(directory) } });
 
-export const createRecord = (details: TeamDetails): void =>
+export function createRecord(details: TeamDetails): void {
   storeDirectory(withRecords(directoryTeams(), [newRecord(editContext().newId(), details)]));
+}
 
-export const editRecord = (record: DirectoryTeam, details: TeamDetails): void =>
-  storeDirectory(withRecords(directoryTeams(), [withChanges(record, record, details)]));
+/** `opened` is the record as its form was opened on it. Only what differs from that is written. */
+export function editRecord(opened: DirectoryTeam, details: TeamDetails): void {
+  const record = recordFor(directoryTeams(), opened.id) ?? opened;
+  const edited = withChanges(record, storedDetails(opened, deviceRegion), details, editContext().now);
+  storeDirectory(withRecords(directoryTeams(), [edited]));
+}
 
 export const deleteRecord = (record: DirectoryTeam): void =>
   storeWithUndo(`Deleted ${record.name}`, withoutRecord(directoryTeams(), record));
@@ -34,11 +42,13 @@ export const deleteRecord = (record: DirectoryTeam): void =>
 export const hideRecord = (record: DirectoryTeam): void =>
   storeWithUndo(`Hid ${record.name}. Its contests keep it.`, setHidden(directoryTeams(), record, true));
 
-export const restoreRecord = (record: DirectoryTeam): void =>
+export function restoreRecord(record: DirectoryTeam): void {
   storeDirectory(setHidden(directoryTeams(), record, false));
+}
 
 export const mergeDuplicate = (kept: DirectoryTeam, duplicate: DirectoryTeam): void =>
-  storeWithUndo(`Merged into ${kept.name}`, mergeRecords(directoryTeams(), kept, duplicate));
+  storeWithUndo(`Merged into ${kept.name}`, mergeRecords(directoryTeams(), kept, duplicate, editContext().now));
 
-export const importIntoDirectory = (plan: ImportPlan): void =>
+export function importIntoDirectory(plan: ImportPlan): void {
   storeDirectory(applyPlan(plan, directoryTeams(), editContext()).directory);
+}

@@ -18,6 +18,11 @@ export function useUsage(): Usage {
   );
 }
 
+export function useContestsOf(record: DirectoryTeam): ContestSummary[] {
+  const contestIds = useUsage().get(record) ?? [];
+  return useContestList().contests.filter(({ id }) => contestIds.includes(id));
+}
+
 export function readFinishes({ id }: ContestSummary, team: DirectoryTeam): Finish[] {
   const contest = repository.readIntact(id);
   return contest ? finishesIn(contest, team) : [];

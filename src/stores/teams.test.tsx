@@ -11,7 +11,8 @@ import { directoryTeams } from './directory';
 import { editRecord } from './directoryEdits';
 import { editTeam, enterNewTeam } from './teams';
 
-const mockContext = testContext();
+// Before the contests' day in every time zone.
+const mockContext = { ...testContext(), now: '2027-05-10T12:00:00.000Z' };
 jest.mock('../services/editContext', () => ({ editContext: () => mockContext }));
 
 afterEach(() => void jest.restoreAllMocks());

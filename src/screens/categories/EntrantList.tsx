@@ -7,6 +7,7 @@ import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
 import { entryOf, penaltyOn } from '../../contest/entries';
+import { distinctName } from '../../contest/namesakes';
 import type { Contest } from '../../contest/types';
 
 interface EntrantListProps extends PropsWithChildren {
@@ -56,7 +57,7 @@ export function EntrantList({ contest, categoryId, entrants, onChange, children 
       renderItem={({ item: team }) => (
         <ToggleRow
           kind="checkbox"
-          title={team.name}
+          title={distinctName(teams, team)}
           detail={`Box ${team.turnInNumber}${isSettled(team.id) ? ' · already scored' : ''}`}
           disabled={isSettled(team.id)}
           value={ticked.has(team.id)}

@@ -43,7 +43,12 @@ function DetailLine({ icon, label, value, action }: Detail) {
   );
 }
 
-export function ContactCard({ team: { captainName, phone, email, address, notes } }: { readonly team: TeamDetails }) {
+interface ContactCardProps {
+  readonly team: TeamDetails;
+  readonly whenBlank: string;
+}
+
+export function ContactCard({ team: { captainName, phone, email, address, notes }, whenBlank }: ContactCardProps) {
   const call = /\d/.test(phone) && { verb: 'Call', run: () => callPhone(phone) };
   const write = isEmail(email) && { verb: 'E-mail', run: () => writeEmail(email) };
   const details: Detail[] = [
@@ -54,7 +59,7 @@ export function ContactCard({ team: { captainName, phone, email, address, notes 
     { icon: 'notes', label: 'Notes', value: notes },
   ];
   const filled = details.filter(({ value }) => value !== '');
-  if (filled.length === 0) return <Note>No details yet. Tap Edit to add a captain and how to reach them.</Note>;
+  if (filled.length === 0) return <Note>{whenBlank}</Note>;
   return (
     <View className="rounded-card border border-hairline bg-card py-2">
       {filled.map((detail) => (

@@ -1,27 +1,36 @@
+import { useState } from 'react';
+
 import { Note } from '../../components/Note';
+import { hasNamesake } from '../../contest/namesakes';
 import { BLANK_TEAM } from '../../contest/teamDetails';
 import { recordFor } from '../../directory/records';
-import { hasNamesake } from '../../directory/search';
 import type { RouteProps } from '../../navigation/routes';
 import { useDirectory } from '../../stores/directory';
 import { createRecord, editRecord } from '../../stores/directoryEdits';
+import { ReachNote } from './ReachNote';
 import { TeamForm } from './TeamForm';
 import { formValuesOf } from './teamFormValues';
 
 export function DirectoryFormScreen({ route: { params } }: RouteProps<'DirectoryForm'>) {
   const directory = useDirectory();
   const record = params && recordFor(directory, params.recordId);
+  const [opened] = useState(record);
   return (
     <TeamForm
-      title={record ? 'Edit team' : 'New team'}
-      subtitle={record ? 'Changes reach contests that are not final' : 'Only the name is required'}
+      title={opened ? 'Edit team' : 'New team'}
+      subtitle={opened ? 'Team directory' : 'Only the name is required'}
       help="directory"
-      initial={formValuesOf(record ?? BLANK_TEAM)}
-      nextValues={record ? undefined : () => formValuesOf(BLANK_TEAM)}
-      onSave={({ details }) => (record ? editRecord(record, details) : createRecord(details))}
-      underName={({ name }) =>
-        hasNamesake(directory, name, record) && <Note tone="warning">Another team in the directory has this name.</Note>
-      }
+      initial={formValuesOf(opened ?? BLANK_TEAM)}
+      nextValues={opened ? undefined : () => formValuesOf(BLANK_TEAM)}
+      onSave={({ details }) => (opened ? editRecord(opened, details) : createRecord(details))}
+      underName={({ name }) => (
+        <>
+          {hasNamesake(directory, name, record) && (
+            <Note tone="warning">Another team in the directory has this name.</Note>
+          )}
+          {record && <ReachNote record={record} />}
+        </>
+      )}
     />
   );
 }

@@ -15,7 +15,7 @@ import type { DirectoryTeam } from '../../directory/types';
 import { useDirectory } from '../../stores/directory';
 import { DirectoryFilter } from './DirectoryFilter';
 import { ResultList } from './ResultList';
-import { teamRow } from './teamRow';
+import { recordRow } from './teamRow';
 import { type DirectorySearch, useDirectorySearch } from './useDirectorySearch';
 import { useMailingItems } from './useMailingItems';
 
@@ -41,7 +41,7 @@ export function DirectoryScreen() {
   const [menuOpen, setMenuOpen] = useState(false);
   const renderItem = useCallback(
     ({ item }: { item: DirectoryTeam }) => (
-      <Row {...teamRow(item)} onPress={() => navigation.navigate('DirectoryTeam', { recordId: item.id })} />
+      <Row {...recordRow(item)} onPress={() => navigation.navigate('DirectoryTeam', { recordId: item.id })} />
     ),
     [navigation],
   );

@@ -7,22 +7,22 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { listedName } from '../../contest/namesakes';
 import { recordFor } from '../../directory/records';
 import type { DirectoryTeam } from '../../directory/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { RouteProps } from '../../navigation/routes';
-import { useContestList } from '../../stores/contestList';
 import { useDirectory } from '../../stores/directory';
 import { deleteRecord, hideRecord, restoreRecord } from '../../stores/directoryEdits';
-import { useUsage } from '../../stores/teamUsage';
+import { useContestsOf } from '../../stores/teamUsage';
 import { ContactCard } from './ContactCard';
 import { HistoryCard } from './HistoryCard';
 
 function TeamPage({ team }: { readonly team: DirectoryTeam }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const contestIds = useUsage().get(team) ?? [];
-  const contests = useContestList().contests.filter(({ id }) => contestIds.includes(id));
+  const contests = useContestsOf(team);
+  const name = listedName(useDirectory(), team);
   const remove = () => attempt(() => (contests.length > 0 ? hideRecord : deleteRecord)(team)) && navigation.goBack();
   return (
     <Screen
@@ -49,10 +49,10 @@ function TeamPage({ team }: { readonly team: DirectoryTeam }) {
       }
     >
       <Text role="heading" variant="headline" className="px-1">
-        {team.name}
+        {name}
       </Text>
       {team.hidden && <Note>This team is hidden from search. Its contests keep it.</Note>}
-      <ContactCard team={team} />
+      <ContactCard team={team} whenBlank="No details yet. Tap Edit to add a captain and how to reach them." />
       <Section title="Contest history">
         {contests.map((contest) => (
           <HistoryCard key={contest.id} contest={contest} team={team} />

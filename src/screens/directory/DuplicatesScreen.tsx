@@ -18,10 +18,10 @@ import { useDirectory } from '../../stores/directory';
 import { mergeDuplicate } from '../../stores/directoryEdits';
 import { confirm } from '../../stores/prompts';
 import { useUsage } from '../../stores/teamUsage';
-import { teamRow } from './teamRow';
+import { recordRow, teamRow } from './teamRow';
 
 async function askToMerge(kept: DirectoryTeam, duplicate: DirectoryTeam) {
-  const message = `${kept.name} keeps its details and takes the contest history of ${duplicate.name}. Only its blanks are filled in. No result changes.`;
+  const message = `${recordRow(kept).title} keeps its details and takes the contest history of ${recordRow(duplicate).title}. Only its blanks are filled in. No result changes, and past and final contests stay as they are.`;
   if (await confirm({ title: 'Merge these teams?', message, confirmLabel: 'Merge' })) mergeDuplicate(kept, duplicate);
 }
 
@@ -33,7 +33,7 @@ function PairCard({ pair: { teams, reason }, usage }: { readonly pair: Duplicate
     return (
       <View className="flex-row items-center gap-4">
         <View className="flex-1">
-          <Text variant="title">{team.name}</Text>
+          <Text variant="title">{recordRow(team).title}</Text>
           <Text color="muted">{lines.filter(Boolean).join('\n')}</Text>
         </View>
         <Button tone="tonal" label="Keep" onPress={() => attempt(() => askToMerge(team, other))} />

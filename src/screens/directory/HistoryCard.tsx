@@ -12,20 +12,27 @@ import { countOf, ordinal } from '../../contest/wording';
 import type { ContestSummary } from '../../db/repository';
 import type { Finish } from '../../directory/history';
 import type { DirectoryTeam } from '../../directory/types';
+import { unplacedReason } from '../../scoring/placingWording';
 import { deviceLocale } from '../../services/locale';
 import { readFinishes } from '../../stores/teamUsage';
 
-function FinishLine({ finish: { name, place, total }, strong }: { readonly finish: Finish; readonly strong: boolean }) {
-  const variant = strong ? 'label' : 'body';
+function FinishLine({ finish: { categoryId, name, place, total } }: { readonly finish: Finish }) {
+  const variant = categoryId === null ? 'label' : 'body';
   return (
     <View accessible className="flex-row gap-2">
       <Text variant={variant} className="flex-1">
         {name}
       </Text>
-      <Text variant={variant}>{place === null ? 'No turn-in' : ordinal(place)}</Text>
-      <Text variant={variant} className="min-w-20 text-right">
-        {formatPoints(total)}
-      </Text>
+      {place === null ? (
+        <Text color="muted">{unplacedReason(categoryId)}</Text>
+      ) : (
+        <>
+          <Text variant={variant}>{ordinal(place)}</Text>
+          <Text variant={variant} className="min-w-20 text-right">
+            {formatPoints(total)}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
@@ -50,8 +57,8 @@ export function HistoryCard({ contest, team }: { readonly contest: ContestSummar
         <Text variant="title">{contest.name}</Text>
         <Text color="muted">{facts.join(' · ')}</Text>
       </View>
-      {finishes.map((finish, index) => (
-        <FinishLine key={index} finish={finish} strong={index === 0} />
+      {finishes.map((finish) => (
+        <FinishLine key={finish.categoryId ?? ''} finish={finish} />
       ))}
       {finishes.length === 0 && (
         <Note tone={problem ? 'error' : 'info'}>{problem ?? 'Places show once every score is in.'}</Note>

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import type { TeamDetails } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useGuardedExit } from '../../hooks/useDiscardGuard';
-import { notify } from '../../stores/prompts';
+import { notify, usePrompts } from '../../stores/prompts';
 import type { NumberedTeam } from '../../stores/teams';
 import { ContactFields, NameFields } from './TeamFields';
 import { formValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
@@ -59,7 +59,8 @@ export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar
   const saveAndAddAnother = saveAnd(({ name }) => {
     setFocus('name');
     reset(nextValues?.());
-    notify({ message: `Added ${name}` });
+    // A save that swapped two numbers has already put up its Undo.
+    if (!usePrompts.getState().notice) notify({ message: `Added ${name}` });
   });
 
   return (

@@ -3,11 +3,12 @@ import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { useContest } from '../../hooks/useContest';
+import { useContestOnArrival } from '../../hooks/useContest';
 import { boxLabels } from '../../reports/kit/boxLabels';
 import { judgesSlips } from '../../reports/kit/judgesSlips';
 import { organizersKey } from '../../reports/kit/organizersKey';
 import { reportSetting } from '../../stores/reports';
+import { noteKitPrinted } from '../../stores/turnInNumbers';
 import { ReportScreen } from './ReportScreen';
 
 const PARTS = { slips: judgesSlips, labels: boxLabels, key: organizersKey };
@@ -19,7 +20,7 @@ const OPTIONS = [
 ] as const;
 
 export function ContestKitScreen() {
-  const contest = useContest();
+  const contest = useContestOnArrival();
   const [part, setPart] = useState<keyof typeof PARTS>('slips');
   const report = useMemo(() => PARTS[part](contest, reportSetting()), [contest, part]);
   if (contest.teams.length === 0 || contest.categories.length === 0) {
@@ -34,7 +35,7 @@ export function ContestKitScreen() {
     );
   }
   return (
-    <ReportScreen title="Contest kit" report={report}>
+    <ReportScreen title="Contest kit" report={report} onSend={noteKitPrinted}>
       <Segmented label="Part of the kit" options={OPTIONS} value={part} onChange={setPart} />
     </ReportScreen>
   );

@@ -15,11 +15,17 @@ const PAPER_NAMES = { letter: 'Letter', A4: 'A4' };
 interface ReportScreenProps extends PropsWithChildren {
   readonly title: string;
   readonly report: Report;
+  /** Called as the report is printed or shared. */
+  readonly onSend?: () => void;
 }
 
 /** A report's real pages, under the controls that shape it and over Print and Share. */
-export function ReportScreen({ title, report, children }: ReportScreenProps) {
+export function ReportScreen({ title, report, onSend, children }: ReportScreenProps) {
   const attempt = useAttempt();
+  const send = (deliver: typeof printReport) => () => {
+    onSend?.();
+    attempt(() => deliver(report));
+  };
   return (
     <Screen
       wide
@@ -29,14 +35,8 @@ export function ReportScreen({ title, report, children }: ReportScreenProps) {
       help="reports"
       footer={
         <View className="w-full max-w-[720px] flex-row gap-2 self-center">
-          <Button icon="print" label="Print" className="flex-1" onPress={() => attempt(() => printReport(report))} />
-          <Button
-            icon="share"
-            label="Share"
-            tone="tonal"
-            className="flex-1"
-            onPress={() => attempt(() => shareReport(report))}
-          />
+          <Button icon="print" label="Print" className="flex-1" onPress={send(printReport)} />
+          <Button icon="share" label="Share" tone="tonal" className="flex-1" onPress={send(shareReport)} />
         </View>
       }
     >

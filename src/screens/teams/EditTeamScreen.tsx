@@ -1,18 +1,21 @@
-import { useState } from 'react';
-
 import { Button } from '../../components/Button';
 import { teamOf } from '../../contest/lookup';
 import { cardCountOf, removeTeam } from '../../contest/teamEdits';
 import type { ContestTeam } from '../../contest/types';
 import { countOf } from '../../contest/wording';
+import { recordFor } from '../../directory/records';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useContestOnArrival } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
 import { currentContest, editContestWithUndo } from '../../stores/contests';
+import { useDirectory } from '../../stores/directory';
 import { confirm } from '../../stores/prompts';
 import { editTeam, type NumberedTeam } from '../../stores/teams';
+import { confirmNumber } from '../../stores/turnInNumbers';
+import { ReachNote } from '../directory/ReachNote';
 import { TeamForm } from '../directory/TeamForm';
 import { formValuesOf } from '../directory/teamFormValues';
-import { confirmNumber } from './confirmNumber';
+import { FinalTeam } from './FinalTeam';
 import { NamesakeNote } from './NamesakeNote';
 
 async function confirmRemoval(team: ContestTeam): Promise<boolean> {
@@ -25,11 +28,15 @@ async function confirmRemoval(team: ContestTeam): Promise<boolean> {
 export function EditTeamScreen({ route: { params } }: RouteProps<'EditTeam'>) {
   const attempt = useAttempt();
   // As it stood on opening, since the team may be gone before the screen is.
-  const [contest] = useState(currentContest);
+  const contest = useContestOnArrival();
   const team = teamOf(contest, params.teamId);
+  const record = recordFor(useDirectory(), team.directoryId);
+  if (contest.finalized) return <FinalTeam contest={contest} team={team} />;
 
   async function save(edited: NumberedTeam) {
-    if (!(await confirmNumber(edited.turnInNumber, team.turnInNumber))) return false;
+    const held = teamOf(currentContest(), team.id).turnInNumber;
+    const renumbers = edited.turnInNumber !== team.turnInNumber;
+    if (renumbers && !(await confirmNumber(edited.turnInNumber, held))) return false;
     editTeam(team, edited);
     return true;
   }
@@ -47,7 +54,12 @@ export function EditTeamScreen({ route: { params } }: RouteProps<'EditTeam'>) {
       help="teams"
       initial={formValuesOf(team, team.turnInNumber)}
       onSave={save}
-      underName={({ name }) => <NamesakeNote contest={contest} name={name} self={team} />}
+      underName={({ name }) => (
+        <>
+          <NamesakeNote contest={contest} name={name} self={team} />
+          {record && <ReachNote record={record} madeIn={contest} />}
+        </>
+      )}
       atEnd={({ leave }) => (
         <Button tone="danger" label="Remove from contest" onPress={() => attempt(() => remove(leave))} />
       )}

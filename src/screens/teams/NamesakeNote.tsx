@@ -1,6 +1,6 @@
 import { Note } from '../../components/Note';
+import { hasNamesake } from '../../contest/namesakes';
 import type { Contest, ContestTeam } from '../../contest/types';
-import { hasNamesake } from '../../directory/search';
 
 interface NamesakeNoteProps {
   readonly contest: Contest;
@@ -10,5 +10,9 @@ interface NamesakeNoteProps {
 
 export function NamesakeNote({ contest, name, self }: NamesakeNoteProps) {
   if (!hasNamesake(contest.teams, name, self)) return null;
-  return <Note tone="warning">Another team in this contest has this name. The captain will tell them apart.</Note>;
+  return (
+    <Note tone="warning">
+      Another team in this contest has this name. Results tell them apart by captain, or else by a count.
+    </Note>
+  );
 }

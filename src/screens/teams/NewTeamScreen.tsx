@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { BLANK_TEAM } from '../../contest/teamDetails';
@@ -11,10 +10,11 @@ import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../navigation/routes';
 import { currentContest } from '../../stores/contests';
 import { enterNewTeam, type NumberedTeam } from '../../stores/teams';
+import { confirmNumber } from '../../stores/turnInNumbers';
+import { ReachNote } from '../directory/ReachNote';
 import { TeamForm } from '../directory/TeamForm';
 import { formValuesOf } from '../directory/teamFormValues';
-import { teamRow } from '../directory/teamRow';
-import { confirmNumber } from './confirmNumber';
+import { recordRow } from '../directory/teamRow';
 import { NamesakeNote } from './NamesakeNote';
 import { useAvailableTeams } from './useAvailableTeams';
 
@@ -35,7 +35,7 @@ function Suggestions({ available, name, onPick }: SuggestionsProps) {
   return (
     <Section title="Fill in from the directory">
       {found.map((record) => (
-        <Row key={record.id} icon="history" {...teamRow(record)} onPress={() => onPick(record)} />
+        <Row key={record.id} icon="history" {...recordRow(record)} onPress={() => onPick(record)} />
       ))}
     </Section>
   );
@@ -66,8 +66,8 @@ export function NewTeamScreen({ route: { params } }: RouteProps<'NewTeam'>) {
       underName={({ name, fill }) => (
         <>
           <NamesakeNote contest={contest} name={name} />
-          {pickedFor(name) ? (
-            <Note>Filled in from the directory. Changes are saved there too.</Note>
+          {picked && pickedFor(name) ? (
+            <ReachNote record={picked} madeIn={contest} />
           ) : (
             <Suggestions
               available={available}

@@ -13,7 +13,7 @@ import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import { enterTeams } from '../../stores/teams';
 import { DirectoryFilter } from '../directory/DirectoryFilter';
 import { ResultList } from '../directory/ResultList';
-import { teamRow } from '../directory/teamRow';
+import { recordRow } from '../directory/teamRow';
 import { useDirectorySearch } from '../directory/useDirectorySearch';
 import { useAvailableTeams } from './useAvailableTeams';
 
@@ -60,7 +60,12 @@ export function PickTeamsScreen() {
         query={search.query}
         data={found}
         renderItem={({ item }) => (
-          <ToggleRow kind="checkbox" {...teamRow(item)} value={picked.has(item)} onChange={(on) => mark([item], on)} />
+          <ToggleRow
+            kind="checkbox"
+            {...recordRow(item)}
+            value={picked.has(item)}
+            onChange={(on) => mark([item], on)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState

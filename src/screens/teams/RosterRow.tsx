@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { hasNamesake, listedName } from '../../contest/namesakes';
 import type { Contest, ContestTeam } from '../../contest/types';
-import { hasNamesake } from '../../directory/search';
+import { recordFor } from '../../directory/records';
+import { directoryTeams } from '../../stores/directory';
 import { teamRow } from '../directory/teamRow';
 
 interface RosterRowProps {
@@ -17,7 +19,8 @@ interface RosterRowProps {
 /** Opens the team for editing or, once the contest is final, its page in the directory. */
 export const RosterRow = memo(function RosterRow({ contest, team }: RosterRowProps) {
   const navigation = useNavigation();
-  const { title, detail } = teamRow(team);
+  const title = listedName(contest.teams, team);
+  const { detail } = teamRow(team);
   const sharesName = hasNamesake(contest.teams, team.name, team);
   const lines = [detail, sharesName && 'Another team has this name'].filter(Boolean);
   return (
@@ -32,7 +35,7 @@ export const RosterRow = memo(function RosterRow({ contest, team }: RosterRowPro
       }
       trailing={sharesName && <Icon name="warning" color="warning" />}
       onPress={() =>
-        contest.finalized
+        contest.finalized && recordFor(directoryTeams(), team.directoryId)
           ? navigation.navigate('DirectoryTeam', { recordId: team.directoryId })
           : navigation.navigate('EditTeam', { teamId: team.id })
       }

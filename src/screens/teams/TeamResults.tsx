@@ -12,7 +12,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { notify } from '../../stores/prompts';
 import { enterTeams } from '../../stores/teams';
 import { ResultList } from '../directory/ResultList';
-import { teamRow } from '../directory/teamRow';
+import { recordRow } from '../directory/teamRow';
 import { RosterRow } from './RosterRow';
 
 type Line =
@@ -72,7 +72,7 @@ export function TeamResults({ contest, available, query, onDone }: TeamResultsPr
         return (
           <Row
             icon="history"
-            {...teamRow(line.team)}
+            {...recordRow(line.team)}
             trailing={<Icon name="add-circle-outline" />}
             onPress={() => attempt(() => enter(line.team))}
           />

@@ -1,1 +1,0 @@
-export { fold, matchKey } from '../contest/fold';
