@@ -1,4 +1,4 @@
-import { scoredContest, unscoredContest } from '../testing/contests';
+import { contestOf, scoredContest, unscoredContest } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { readStandings } from './support/reports';
 import { addTables, createContest, field, nextStep, pasteJudges, seat } from './support/setup';
@@ -66,4 +66,36 @@ test('a substitute and a swap leave the cards alone, and a seat with cards canno
   await expect(seat(page, 1, 1)).toContainText('Bo');
   await expect(seat(page, 1, 2)).toContainText('Sub');
   expect(await readStandings(page)).toEqual(standings);
+});
+
+test('when seat 3 leaves, the user picks it, the others close up, and Undo counts it again', async ({ page }) => {
+  await importContest(page, contestOf({ Ribs: ['999 999 888 999 999 777'] }));
+  await pasteJudges(page, ['Ann', 'Bo', 'Cy', 'Dee', 'Eve', 'Flo']);
+  await button(page, 'Rules').click();
+  await field(page, 'Judges per entry').fill('5');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Seat 3 Cy · 1 card' }).click();
+  await button(page, 'Continue').click();
+  await expect(dialog(page)).toContainText('Seat 4 becomes 3, 5 becomes 4 and 6 becomes 5.');
+  await button(dialog(page), 'Change rules').click();
+  await expect(seat(page, 1, 3)).toContainText('Dee');
+  await expect(seat(page, 1, 6)).toContainText(/Cy\s*Does not score/);
+  await button(page, 'Undo').click();
+  await expect(seat(page, 1, 3)).toContainText('Cy');
+  expect((await readStandings(page))[0].total).toBe('176.0000');
+});
+
+test('a seat that is still free after scoring has begun is pointed out on the Judges tab', async ({ page }) => {
+  await importContest(page, scoredContest(3));
+  await button(page, 'Rules').click();
+  await field(page, 'Judges per entry').fill('7');
+  await button(page, 'Save').click();
+  await expect(button(dialog(page), 'Change rules and seat 1 judge')).toBeVisible();
+  await button(dialog(page), 'Change rules').click();
+  await openTab(page, 'judges');
+  await expect(nextStep(page)).toContainText('Table 1 has 6 of 7 judges');
+  await button(page, 'Fill the seats').click();
+  await expect(seat(page, 1, 7)).toContainText('Unnamed');
+  await expect(nextStep(page)).toBeHidden();
 });

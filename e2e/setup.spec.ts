@@ -1,6 +1,6 @@
 import { scoredContest, unscoredContest } from '../testing/contests';
 import { button, expect, importContest, openTab, test, text } from './support/app';
-import { readStandings, reportPdf } from './support/reports';
+import { changeLock, readStandings, reportPdf } from './support/reports';
 import { contestAction, contestRow, createContest, field, nextStep, seat, toggle } from './support/setup';
 import { addTeam, teamRow } from './support/teams';
 
@@ -163,4 +163,34 @@ test('scoring locks the categories, and a scored box cannot be unticked', async 
   await button(page, 'None').click();
   await expect(text(page, '2 of 2 teams enter')).toBeVisible();
   await expect(field(page, 'Category name')).toBeHidden();
+});
+
+test('a final contest’s setup tabs say that it is final, and offer nothing that would be refused', async ({ page }) => {
+  await importContest(page, { ...scoredContest(2), finalized: true });
+  for (const [tab, shown] of [
+    ['teams', '2 teams'],
+    ['judges', '6 judges at 1 table'],
+    ['categories', 'Brisket'],
+  ]) {
+    await openTab(page, tab);
+    await expect(nextStep(page)).toContainText('This contest is final');
+    await expect(text(page, shown)).toBeVisible();
+    await expect(button(page, /^(New team|Add |Paste|Remove|Move|Table \d|Ribs Counts)/)).toHaveCount(0);
+  }
+  await button(page, 'Go to Results').click();
+  await expect(button(page, 'Reopen')).toBeVisible();
+});
+
+test('a team of the finalized sample opens on its own details', async ({ page }) => {
+  await button(page, 'Try a sample contest').click();
+  await openTab(page, 'categories');
+  await button(page, /^Brisket Counts/).click();
+  await button(page, 'None').click();
+  await button(page, 'Save').click();
+  await openTab(page, 'results');
+  await changeLock(page, 'Finalize');
+  await openTab(page, 'teams');
+  await teamRow(page, 101).click();
+  await expect(page.getByRole('heading', { name: 'Ember Crew' })).toBeVisible();
+  await expect(text(page, /This contest is final/)).toBeVisible();
 });

@@ -102,11 +102,3 @@ export function seatNames(contest: Contest, names: readonly string[], context: E
   });
   return seatJudges(withNames(contest, renamed), added, context);
 }
-
-/** Seats every table from 1, with no empty seat between judges. For setup, before any seat has cards. */
-export function closeUpSeats(contest: Contest): Contest {
-  const judges = tablesOf(contest).flatMap((table) =>
-    table.judges.map((judge, index) => ({ ...judge, seat: index + 1 })),
-  );
-  return { ...contest, judges };
-}

@@ -4,11 +4,12 @@ import { optionalNameField, typedNumber, wholeNumber } from './fields';
 import { LIMITS } from './limits';
 import type { RuleSet } from './types';
 
-export const judgeFormSchema = ({ judgesPerEntry }: RuleSet) =>
+/** A judge whose seat has stopped scoring may stay in it. */
+export const judgeFormSchema = ({ judgesPerEntry }: RuleSet, ownSeat = 0) =>
   z.object({
     name: optionalNameField,
     table: typedNumber.pipe(wholeNumber(1, LIMITS.tables, 'The table')),
-    seat: typedNumber.pipe(wholeNumber(1, judgesPerEntry, 'The seat')),
+    seat: typedNumber.pipe(wholeNumber(1, Math.max(judgesPerEntry, ownSeat), 'The seat')),
   });
 
 // A spreadsheet's first and last name columns arrive with a tab between them.

@@ -1,7 +1,8 @@
 import { countAllOverall } from './categoryEdits';
-import { addTables, closeUpSeats, fillSeats, removeJudges } from './judgeEdits';
+import { addTables, fillSeats, removeJudges } from './judgeEdits';
 import { tablesOf } from './lookup';
-import { asModified, changeRules } from './ruleEdits';
+import { scoringHasStarted } from './progress';
+import { asModified, changeRulesAndSeats } from './ruleEdits';
 import { freeSeatsAt, tablesMissing, tablesNeeded } from './seating';
 import type { Contest, Edit } from './types';
 import { countOf } from './wording';
@@ -45,20 +46,20 @@ const tooFewTables: Check = (contest) => {
 const scoreWith = (judgesPerEntry: number): Fix => ({
   label: `Score with ${judgesPerEntry}?`,
   outcome: `The rules now take ${judgesPerEntry} judges per entry`,
-  edit: (contest) =>
-    changeRules(closeUpSeats(contest), asModified(contest.rules, { ...contest.rules, judgesPerEntry })),
+  edit: (contest) => changeRulesAndSeats(contest, asModified(contest.rules, { ...contest.rules, judgesPerEntry })),
 });
 
 const FILL_SEATS: Fix = { label: 'Fill the seats', outcome: 'Every seat is filled', edit: fillSeats };
 
-const shortTable: Check = (contest) => {
+export const shortTable: Check = (contest) => {
   const { rules } = contest;
   const tables = tablesOf(contest);
   const short = tables.filter((table) => freeSeatsAt(table, rules).length > 0);
   const [shortest] = [...short].sort((a, b) => a.judges.length - b.judges.length);
   if (!shortest) return false;
   const seated = rules.judgesPerEntry - freeSeatsAt(shortest, rules).length;
-  const fewer = seated >= 2 ? [scoreWith(seated)] : [];
+  // Once there are cards, only the Rules screen may change the count, since it asks first.
+  const fewer = seated >= 2 && !scoringHasStarted(contest) ? [scoreWith(seated)] : [];
   return {
     step: 'Judges',
     message: `Table ${shortest.number} has ${seated} of ${rules.judgesPerEntry} judges`,

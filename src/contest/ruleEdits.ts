@@ -1,17 +1,27 @@
+import { sameCriteria } from './criterionKeys';
 import { cardFits, storedEntries, withEntries } from './entries';
 import { nameField } from './fields';
 import { judgeOf } from './lookup';
 import { averageOf, refreshAverages } from './lostCard';
 import { scoresAlike } from './rules';
+import { closeUpSeats } from './seatChange';
 import type { Card, Contest, Entry, RuleSet, Ruling } from './types';
 
-/** Where an entry has more cards than the rules take, the highest seats' cards are set aside. */
+/**
+ * A seat's cards are set aside as it stops scoring, and until it scores again.
+ * Where an entry still has more cards than the rules take, so are those of the highest seats.
+ */
 function refitCards(contest: Contest, cards: readonly Card[], rules: RuleSet): Card[] {
   const seatOf = (card: Card) => judgeOf(contest, card.judgeId).seat;
-  const surplus = cards
-    .filter((card) => cardFits({ ...card, surplus: false }, rules))
+  const takesFewer = rules.judgesPerEntry < contest.rules.judgesPerEntry;
+  const stopped = cards.filter(
+    (card) => card.saved && seatOf(card) > rules.judgesPerEntry && (takesFewer || card.surplus),
+  );
+  const tooMany = cards
+    .filter((card) => !stopped.includes(card) && cardFits({ ...card, surplus: false }, rules))
     .sort((a, b) => seatOf(a) - seatOf(b))
     .slice(rules.judgesPerEntry);
+  const surplus = [...stopped, ...tooMany];
   return cards.map((card) => (card.surplus === surplus.includes(card) ? card : { ...card, surplus: !card.surplus }));
 }
 
@@ -40,8 +50,12 @@ export function changeRules(contest: Contest, rules: RuleSet): Contest {
   return toAverage.reduce(refreshAverages, withEntries({ ...contest, rules }, refitted));
 }
 
-/** A preset's name goes on reports, so rules that score differently from it stop passing for it. */
+/** The same, after closing up the seats where the rules take fewer judges. The `stopping` seats are the ones to go. */
+export const changeRulesAndSeats = (contest: Contest, rules: RuleSet, stopping: readonly number[] = []): Contest =>
+  changeRules(closeUpSeats(contest, rules.judgesPerEntry, stopping), rules);
+
+/** A preset's name goes on reports, so rules that score differently, or judge other things, stop passing for it. */
 export function asModified(base: RuleSet, edited: RuleSet): RuleSet {
-  if (base.preset === 'custom' || scoresAlike(base, edited)) return edited;
+  if (base.preset === 'custom' || (scoresAlike(base, edited) && sameCriteria(base, edited))) return edited;
   return { ...edited, preset: 'custom', name: nameField.catch('Custom').parse(`${base.name} (modified)`) };
 }

@@ -11,7 +11,7 @@ export const DROPPED_STEP = 'dropped';
 export const DRAW_STEP = 'random';
 
 // The first two would be taken for tie steps, and the last cannot be an object's key.
-const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
+export const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
 
 const score = wholeNumber(0, LIMITS.value, 'A score');
 
@@ -99,15 +99,4 @@ export function scoresAlike(a: RuleSet, b: RuleSet): boolean {
       rules.tieSumsIncludeDropped,
     ]);
   return a === b || essence(a) === essence(b);
-}
-
-/** Whether two rule sets are the same in everything but `showTieMethod`, the one rule that never locks. */
-export function sameRules(a: RuleSet, b: RuleSet): boolean {
-  const wording = (rules: RuleSet) =>
-    JSON.stringify([
-      [rules.id, rules.name, rules.preset, rules.scaleMin, rules.scaleMax],
-      rules.criteria.map(({ label }) => label),
-      rules.defaultCategories.map(({ name, countsForOverall }) => [name, countsForOverall]),
-    ]);
-  return a === b || (scoresAlike(a, b) && wording(a) === wording(b));
 }

@@ -1,3 +1,4 @@
+import { withKeys } from './criterionKeys';
 import { newContest } from './newContest';
 import type { Contest, EditContext } from './types';
 
@@ -11,11 +12,11 @@ interface Rerun {
 export const nameForYear = ({ name, date }: Contest, newDate: string): string =>
   name.replace(new RegExp(`\\b${date.slice(0, 4)}\\b`), newDate.slice(0, 4));
 
-/** A new contest with the same rules, categories and judges, and no card, ruling or draw of the old one. */
+/** A new contest with the same rules, categories and judges, and no card, ruling, draw or retired number of the old one. */
 export function runAgain(past: Contest, { name, date, withTeams }: Rerun, context: EditContext): Contest {
   const withNewId = <Item>(item: Item) => ({ ...item, id: context.newId() });
   return {
-    ...newContest({ name, date, rules: past.rules }, context),
+    ...newContest({ name, date, rules: withKeys(past.rules) }, context),
     categories: past.categories.map(withNewId),
     judges: past.judges.map(withNewId),
     teams: withTeams ? past.teams : [],

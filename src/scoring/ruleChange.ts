@@ -1,7 +1,6 @@
 import { fittingCards, storedEntries } from '../contest/entries';
 import { gapsOf } from '../contest/progress';
-import { changeRules } from '../contest/ruleEdits';
-import type { Contest, RuleSet } from '../contest/types';
+import type { Contest } from '../contest/types';
 import { countOf } from '../contest/wording';
 import { rankSoFar } from './standings';
 
@@ -9,6 +8,7 @@ export interface RuleChangeEffect {
   /** In the categories and overall, among the entries that are complete so far. */
   readonly placesMoved: number;
   readonly cardsSetAside: number;
+  readonly cardsBack: number;
   readonly gapsOpened: number;
 }
 
@@ -23,22 +23,23 @@ function placesOf(contest: Contest): Map<string, number | null> {
 const countingCardIds = (contest: Contest) =>
   new Set(storedEntries(contest).flatMap(({ entry }) => fittingCards(entry, contest.rules).map(({ id }) => id)));
 
-export function effectOfRules(before: Contest, rules: RuleSet): RuleChangeEffect {
-  const after = changeRules(before, rules);
+export function effectOfChange(before: Contest, after: Contest): RuleChangeEffect {
   const newPlaces = placesOf(after);
-  const stillCounting = countingCardIds(after);
+  const [counted, stillCounting] = [countingCardIds(before), countingCardIds(after)];
   return {
     placesMoved: [...placesOf(before)].filter(([key, place]) => newPlaces.get(key) !== place).length,
-    cardsSetAside: [...countingCardIds(before)].filter((id) => !stillCounting.has(id)).length,
+    cardsSetAside: [...counted].filter((id) => !stillCounting.has(id)).length,
+    cardsBack: [...stillCounting].filter((id) => !counted.has(id)).length,
     gapsOpened: Math.max(0, gapsOf(after).length - gapsOf(before).length),
   };
 }
 
-export function describeEffect({ placesMoved, cardsSetAside, gapsOpened }: RuleChangeEffect): string {
+export function describeEffect({ placesMoved, cardsSetAside, cardsBack, gapsOpened }: RuleChangeEffect): string {
   const sentences = [
     'Scoring has started, so every result is worked out again.',
     placesMoved > 0 ? `${countOf(placesMoved, 'place')} would change.` : 'No place would change.',
     cardsSetAside > 0 && `${countOf(cardsSetAside, 'card')} would stop counting, but be kept.`,
+    cardsBack > 0 && `${countOf(cardsBack, 'card')} would count again.`,
     gapsOpened > 0 && `${countOf(gapsOpened, 'more box', 'more boxes')} would be missing scores.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -26,7 +26,7 @@ export function CategoriesTab() {
   const attempt = useAttempt();
   const contest = useContest();
   const { categories } = contest;
-  const locked = scoringHasStarted(contest);
+  const locked = contest.finalized || scoringHasStarted(contest);
   const add = () => attempt(() => checkLimit('categories', categories.length + 1)) && navigation.navigate('Category');
   return (
     <Page footer={!locked && <Button icon="add" label="Add category" onPress={add} />}>
@@ -39,7 +39,7 @@ export function CategoriesTab() {
             key={category.id}
             title={category.name}
             detail={describeCategory(contest, category)}
-            onPress={() => navigation.navigate('Category', { categoryId: category.id })}
+            onPress={contest.finalized ? undefined : () => navigation.navigate('Category', { categoryId: category.id })}
             action={
               !locked && (
                 <MoveButtons
@@ -53,11 +53,13 @@ export function CategoriesTab() {
           />
         ))}
       </View>
-      <Note>
-        {locked
-          ? 'Scoring has started, so the categories are locked. You can still change which teams enter.'
-          : CATEGORY_LOCK_NOTICE}
-      </Note>
+      {!contest.finalized && (
+        <Note>
+          {locked
+            ? 'Scoring has started, so the categories are locked. You can still change which teams enter.'
+            : CATEGORY_LOCK_NOTICE}
+        </Note>
+      )}
     </Page>
   );
 }

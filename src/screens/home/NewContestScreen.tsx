@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { calendarDateOf } from '../../contest/calendarDate';
+import { withKeys } from '../../contest/criterionKeys';
 import { newContest } from '../../contest/newContest';
 import { createContest } from '../../stores/contests';
 import { useDefaultRuleSet, useRuleSet, watchNewRuleSets } from '../../stores/ruleSets';
@@ -19,7 +20,7 @@ export function NewContestScreen() {
       title="New contest"
       submitLabel="Create contest"
       initial={{ name: '', date: calendarDateOf(new Date()) }}
-      onSubmit={(values) => createContest((context) => newContest({ ...values, rules }, context))}
+      onSubmit={(values) => createContest((context) => newContest({ ...values, rules: withKeys(rules) }, context))}
       onDone={() => navigation.dispatch(StackActions.replace('Hub'))}
     >
       <RuleSetChoice chosen={rules} onChoose={setRuleSetId} />

@@ -1,26 +1,22 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { LIMITS } from '../../contest/limits';
-import { statusOf } from '../../contest/progress';
-import { SETUP_STEPS, setupProblems } from '../../contest/readiness';
+import { scoringHasStarted } from '../../contest/progress';
+import { SETUP_STEPS, setupProblems, shortTable } from '../../contest/readiness';
 import { useContest } from '../../hooks/useContest';
 import type { HubRoutes } from '../../navigation/routes';
 import { useSubscribed } from '../../stores/subscription';
 import { FixChip } from './FixChip';
 
-/** One line above each setup tab: what to do next, and the way to do it. */
-export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const contest = useContest();
-  const subscribed = useSubscribed();
-  if (!isFocused || statusOf(contest) !== 'setup' || !SETUP_STEPS.some((step) => step === tab)) return null;
-  const [problem] = setupProblems(contest);
-  const screen = problem?.step ?? 'Scoring';
-  const fix = problem?.fixes[0];
+function Line({
+  caption,
+  message,
+  children,
+}: PropsWithChildren<{ readonly caption: string; readonly message: string }>) {
   return (
     <View
       testID="next-step"
@@ -28,13 +24,43 @@ export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
     >
       <View className="flex-1">
         <Text variant="caption" color="progress">
-          {problem ? 'Next step' : 'Setup is done'}
+          {caption}
         </Text>
-        <Text variant="label">{problem?.message ?? 'Start scoring'}</Text>
+        <Text variant="label">{message}</Text>
       </View>
-      {screen !== tab && (
-        <Chip label={`Go to ${screen}`} icon="chevron-right" onPress={() => navigation.navigate('Hub', { screen })} />
-      )}
+      {children}
+    </View>
+  );
+}
+
+function GoTo({ screen }: { readonly screen: keyof HubRoutes }) {
+  const navigation = useNavigation();
+  return <Chip label={`Go to ${screen}`} icon="chevron-right" onPress={() => navigation.navigate('Hub', { screen })} />;
+}
+
+/** One line above each setup tab: what to do next, and the way to do it. */
+export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const contest = useContest();
+  const subscribed = useSubscribed();
+  if (!isFocused || !SETUP_STEPS.some((step) => step === tab)) return null;
+  if (contest.finalized) {
+    return (
+      <Line caption="This contest is final" message="Reopen it to make changes">
+        <GoTo screen="Results" />
+      </Line>
+    );
+  }
+  // Once scoring has started, only an empty seat still stands in its way.
+  const isScoring = scoringHasStarted(contest);
+  const problem = isScoring ? (tab === 'Judges' && shortTable(contest)) || undefined : setupProblems(contest)[0];
+  if (isScoring && !problem) return null;
+  const screen = problem?.step ?? 'Scoring';
+  const fix = problem?.fixes[0];
+  return (
+    <Line caption={problem ? 'Next step' : 'Setup is done'} message={problem?.message ?? 'Start scoring'}>
+      {screen !== tab && <GoTo screen={screen} />}
       {screen === tab && fix && <FixChip fix={fix} />}
       {screen === tab && tab === 'Teams' && !subscribed && (
         <Chip
@@ -43,6 +69,6 @@ export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
           onPress={() => navigation.navigate('Paywall')}
         />
       )}
-    </View>
+    </Line>
   );
 }

@@ -30,7 +30,7 @@ export function JudgeScreen({ route: { params } }: RouteProps<'Judge'>) {
   const seat = judge ?? (params && 'seat' in params ? params : nextFreeSeat(contest));
   const form = useForm({
     defaultValues: typedAs(seat, judge?.name),
-    resolver: zodResolver(judgeFormSchema(contest.rules)),
+    resolver: zodResolver(judgeFormSchema(contest.rules, judge?.seat)),
   });
   const leave = useGuardedExit(form.formState.isDirty);
 

@@ -39,13 +39,14 @@ export function JudgesTab() {
         <EmptyState
           icon="gavel"
           title="No judges yet"
-          message="Add tables to fill every seat in one step. Names are optional."
+          message={contest.finalized ? undefined : 'Add tables to fill every seat in one step. Names are optional.'}
         >
           {pasteNames}
         </EmptyState>
       ) : (
         <List
           data={tables}
+          tabIndex={contest.finalized ? 0 : undefined}
           ListHeaderComponent={
             <View className="flex-row items-center gap-2 pb-2 pl-1">
               <Text color="muted" className="flex-1">
@@ -55,7 +56,7 @@ export function JudgesTab() {
             </View>
           }
           keyExtractor={({ number }) => String(number)}
-          renderItem={({ item }) => <TableCard table={item} rules={contest.rules} />}
+          renderItem={({ item }) => <TableCard table={item} rules={contest.rules} locked={contest.finalized} />}
         />
       )}
       {addingTables && <AddTablesSheet contest={contest} onClose={() => setAddingTables(false)} />}

@@ -13,49 +13,83 @@ import type { Judge, RuleSet } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { editContestWithUndo } from '../../stores/contests';
 
-export function TableCard({ table, rules }: { readonly table: Table; readonly rules: RuleSet }) {
+interface TableCardProps {
+  readonly table: Table;
+  readonly rules: RuleSet;
+  readonly locked: boolean;
+}
+
+export function TableCard({ table, rules, locked }: TableCardProps) {
   const attempt = useAttempt();
-  const places = [...table.judges, ...freeSeatsAt(table, rules)].sort((a, b) => a.seat - b.seat);
+  const free = freeSeatsAt(table, rules);
+  const places = [...table.judges, ...(locked ? [] : free)].sort((a, b) => a.seat - b.seat);
   const remove = () =>
     editContestWithUndo(`Table ${table.number} removed`, (contest) => removeJudges(contest, table.judges));
   return (
     <Card>
-      <View className="-mr-3 -mt-3 flex-row items-center gap-2">
+      <View className="-mr-3 -mt-3 min-h-12 flex-row items-center gap-2">
         <Text role="heading" variant="title">
           Table {table.number}
         </Text>
         <Text color="muted" className="flex-1">
-          {table.judges.length} of {rules.judgesPerEntry} seats
+          {rules.judgesPerEntry - free.length} of {rules.judgesPerEntry} seats
         </Text>
-        <IconButton icon="delete-outline" label={`Remove table ${table.number}`} onPress={() => attempt(remove)} />
+        {!locked && (
+          <IconButton icon="delete-outline" label={`Remove table ${table.number}`} onPress={() => attempt(remove)} />
+        )}
       </View>
       <View className="-m-1 flex-row flex-wrap">
         {places.map((place, index) => (
-          <SeatTile key={index} place={place} scores={place.seat <= rules.judgesPerEntry} />
+          <SeatTile key={index} place={place} locked={locked} scores={place.seat <= rules.judgesPerEntry} />
         ))}
       </View>
     </Card>
   );
 }
 
-function SeatTile({ place, scores }: { readonly place: Judge | Seat; readonly scores: boolean }) {
+interface SeatTileProps {
+  readonly place: Judge | Seat;
+  readonly scores: boolean;
+  readonly locked: boolean;
+}
+
+function SeatTile({ place, scores, locked }: SeatTileProps) {
   const navigation = useNavigation();
   const judge = 'id' in place ? place : undefined;
   const name = judge ? judge.name || 'Unnamed' : 'Free seat';
-  return (
-    <View className="w-1/2 p-1">
-      <Touchable
-        aria-label={`${describeSeat(place)}, ${name}${scores ? '' : ', does not score'}`}
-        onPress={() => navigation.navigate('Judge', judge ? { judgeId: judge.id } : place)}
-        className={`min-h-12 grow flex-row items-center gap-2 rounded-input border px-3 py-1 ${judge ? 'border-raised bg-raised' : 'border-dashed border-outline bg-card'}`}
-      >
-        <Text variant="title">{place.seat}</Text>
-        <Text color={judge?.name ? 'ink' : 'faint'} numberOfLines={2} className="flex-1">
+  const label = `${describeSeat(place)}, ${name}${scores ? '' : ', does not score'}`;
+  const look = `min-h-12 grow flex-row items-center gap-2 rounded-input border px-3 py-1 ${judge ? 'border-raised bg-raised' : 'border-dashed border-outline bg-card'}`;
+  const content = (
+    <>
+      <Text variant="title">{place.seat}</Text>
+      <View className="flex-1">
+        <Text color={judge?.name ? 'ink' : 'faint'} numberOfLines={2}>
           {name}
         </Text>
-        {!judge && <Icon name="add" size={20} color="muted" />}
-        {!scores && <Icon name="block" size={20} color="warning" />}
-      </Touchable>
+        {!scores && (
+          <Text variant="caption" color="warning">
+            Does not score
+          </Text>
+        )}
+      </View>
+      {!judge && <Icon name="add" size={20} color="muted" />}
+    </>
+  );
+  return (
+    <View className="w-1/2 p-1">
+      {locked ? (
+        <View accessible role="group" aria-label={label} className={look}>
+          {content}
+        </View>
+      ) : (
+        <Touchable
+          aria-label={label}
+          className={look}
+          onPress={() => navigation.navigate('Judge', judge ? { judgeId: judge.id } : place)}
+        >
+          {content}
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function CriteriaSection({ form: { control, getValues, setValue } }: Rule
   const message = error?.root?.message ?? error?.message;
 
   const add = () => {
-    // Never a key that was used before, or old cards would score the new criterion.
+    // Only for the form. Saving gives it a key that fits its label, or that of the scores which it takes over.
     const key = `criterion-${editContext().newId().slice(0, 8)}`;
     append({ key, label: '', weight: '1' });
     setValue('tieBreakOrder', withCriterionStep(getValues('tieBreakOrder'), key));

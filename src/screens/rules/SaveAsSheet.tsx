@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Sheet } from '../../components/Sheet';
+import { withKeys } from '../../contest/criterionKeys';
 import { ruleSetNameField } from '../../contest/ruleDraft';
 import type { RuleSet } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,7 +25,7 @@ export function SaveAsSheet({ rules, onClose, onSaved }: SaveAsSheetProps) {
   const schema = z.object({ name: ruleSetNameField(useRuleSets()) });
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' }, resolver: zodResolver(schema) });
   const save = handleSubmit(({ name }) => {
-    if (!attempt(() => saveRuleSet({ ...rules, id: editContext().newId(), preset: 'custom', name }))) return;
+    if (!attempt(() => saveRuleSet({ ...withKeys(rules), id: editContext().newId(), preset: 'custom', name }))) return;
     onClose();
     onSaved?.();
     notify({ message: `${name} saved` });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { FormField } from '../../components/FormField';
 import { Note } from '../../components/Note';
+import { withKeys } from '../../contest/criterionKeys';
 import { ruleSetNameField } from '../../contest/ruleDraft';
 import type { RuleSet } from '../../contest/types';
 import { deleteRuleSet, saveRuleSet, useRuleSet, useRuleSets } from '../../stores/ruleSets';
@@ -24,7 +25,7 @@ export function StoredRules({ ruleSetId }: { readonly ruleSetId: string }) {
   const save = (rules: RuleSet) => {
     const [issue] = ruleSetNameField(others).safeParse(rules.name).error?.issues ?? [];
     if (issue) form.setError('name', { message: issue.message }, { shouldFocus: true });
-    else saveRuleSet(rules);
+    else saveRuleSet(withKeys(rules));
     return !issue;
   };
   return (

@@ -11,6 +11,8 @@ import { shifted } from '../../contest/reorder';
 import { DRAW_STEP, DROPPED_STEP } from '../../contest/rules';
 import type { RuleSectionProps } from './useRuleForm';
 
+export const TIE_NOTE_SWITCH = { title: 'Show tie method in report', detail: 'Changes no result' };
+
 export function TieSection({ form }: RuleSectionProps) {
   const { control } = form;
   const tieBreakOn = useWatch({ control, name: 'tieBreakOn' });
@@ -33,7 +35,7 @@ export function TieSection({ form }: RuleSectionProps) {
           />
         </>
       )}
-      <FormToggle control={control} name="showTieMethod" title="Show tie method in report" detail="Changes no result" />
+      <FormToggle control={control} name="showTieMethod" {...TIE_NOTE_SWITCH} />
     </Section>
   );
 }

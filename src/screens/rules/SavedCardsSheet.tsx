@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { likelyMatches, sameCriteria, scoredCriteria } from '../../contest/criterionKeys';
+import { seatChoice } from '../../contest/seatChange';
+import type { Contest, RuleSet } from '../../contest/types';
+import type { CardDecisions } from '../../stores/ruleChange';
+import { CriterionMatching } from './CriterionMatching';
+import { StoppingSeats } from './StoppingSeats';
+
+interface SavedCardsSheetProps {
+  readonly contest: Contest;
+  readonly rules: RuleSet;
+  /** Undefined where the user backs out. */
+  readonly onDone: (decisions: CardDecisions | undefined) => void;
+}
+
+/** Settles what new rules mean for the cards that are already in. */
+export function SavedCardsSheet({ contest, rules, onDone }: SavedCardsSheetProps) {
+  const [scored] = useState(() => scoredCriteria(contest));
+  const [matches, setMatches] = useState(() => likelyMatches(scored, rules.criteria));
+  const [stopping, setStopping] = useState<readonly number[]>([]);
+  const choice = seatChoice(contest, rules.judgesPerEntry);
+  return (
+    <Sheet title="Cards already keyed" onClose={() => onDone(undefined)}>
+      <View className="gap-4 px-4">
+        {!sameCriteria(contest.rules, rules) && (
+          <CriterionMatching scored={scored} criteria={rules.criteria} matches={matches} onChange={setMatches} />
+        )}
+        {choice.count > 0 && <StoppingSeats contest={contest} {...choice} picked={stopping} onChange={setStopping} />}
+        <Button
+          label="Continue"
+          disabled={stopping.length < choice.count}
+          onPress={() => onDone({ matches, stopping })}
+        />
+      </View>
+    </Sheet>
+  );
+}
