@@ -2,6 +2,7 @@ import { scoredContest, unscoredContest } from '../testing/contests';
 import { button, expect, importContest, openTab, test, text } from './support/app';
 import { changeLock, readStandings, reportPdf } from './support/reports';
 import { contestAction, contestRow, createContest, field, nextStep, seat, toggle } from './support/setup';
+import { deleteContest } from './support/storage';
 import { addTeam, teamRow } from './support/teams';
 
 test('the hub leads from a name to a contest that is ready to score', async ({ page }) => {
@@ -72,14 +73,14 @@ test('Undo brings a deleted contest back whole, and its teams stay in the direct
   await importContest(page, scoredContest(3));
   const standings = await readStandings(page);
   await button(page, 'Back').click();
-  await contestAction(page, 'Spring Smoke', 'Delete');
+  await deleteContest(page);
   await button(page, 'Undo').click();
   await page.reload();
   await contestRow(page).click();
   expect(await readStandings(page)).toEqual(standings);
 
   await button(page, 'Back').click();
-  await contestAction(page, 'Spring Smoke', 'Delete');
+  await deleteContest(page);
   await page.reload();
   await expect(text(page, 'No contests yet. Tap + to create one.')).toBeVisible();
   await button(page, 'Team directory').click();

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
 import type { Contest } from '../contest/types';
 import { useOpenContest } from '../stores/commit';
 import { currentContest } from '../stores/contests';
-import { dismissNotice } from '../stores/prompts';
 
 const ignoreChanges = () => () => undefined;
 
@@ -13,9 +12,5 @@ export function useContest(): Contest {
   return useSyncExternalStore(useIsFocused() ? useOpenContest.subscribe : ignoreChanges, currentContest);
 }
 
-/** The contest that a form starts from. An Undo on offer is withdrawn, since it would change it beneath the form. */
-export function useContestOnArrival(): Contest {
-  const [contest] = useState(currentContest);
-  useEffect(() => dismissNotice(), []);
-  return contest;
-}
+/** The contest as it stood when the screen opened, for a form to start from. */
+export const useContestOnArrival = (): Contest => useState(currentContest)[0];

@@ -5,6 +5,7 @@ import { Chip } from '../../components/Chip';
 import { FieldFrame } from '../../components/Field';
 import { FormField } from '../../components/FormField';
 import { Section } from '../../components/Section';
+import { TouchPace } from '../../components/TouchPace';
 import { scaleOf } from '../../contest/ruleDraft';
 import type { RuleSectionProps } from './useRuleForm';
 
@@ -21,15 +22,18 @@ export function ScaleSection({ form: { control } }: RuleSectionProps) {
       <FieldFrame label="Allowed values" error={fieldState.error?.message}>
         <View className="flex-row flex-wrap gap-2">
           {scale.map((value) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              aria-label={`Allow ${value}`}
-              aria-checked={field.value[value]}
-              label={String(value)}
-              selected={field.value[value]}
-              onPress={() => field.onChange(field.value.map((allowed, each) => (each === value ? !allowed : allowed)))}
-            />
+            <TouchPace key={value} value={`repeat Allow ${value}`}>
+              <Chip
+                role="checkbox"
+                aria-label={`Allow ${value}`}
+                aria-checked={field.value[value]}
+                label={String(value)}
+                selected={field.value[value]}
+                onPress={() =>
+                  field.onChange(field.value.map((allowed, each) => (each === value ? !allowed : allowed)))
+                }
+              />
+            </TouchPace>
           ))}
         </View>
       </FieldFrame>
