@@ -177,6 +177,7 @@ test('11. Export and import round trip', async ({ page }) => {
   await button(page, 'Back').click();
   await button(page, 'More for Spring Smoke').click();
   await button(page, /^Delete/).click();
+  await button(dialog(page), 'Delete').click();
   await page.reload();
   await expect(text(page, 'No contests yet. Tap + to create one.')).toBeVisible();
 

@@ -35,9 +35,8 @@ export function deviceWith(contest, answer) {
     launch() {
       jest.resetModules();
       jest.doMock('zod', () => zod);
-      const { createRepository } = jest.requireActual('../src/db/repository');
       const editContext = () => ({ newId, now: new Date((clock += 1000)).toISOString() });
-      jest.doMock('../src/services/deviceRepository', () => ({ repository: createRepository(storage) }));
+      jest.doMock('../src/services/deviceStorage', () => ({ mainStorage: storage }));
       jest.doMock('../src/services/editContext', () => ({ editContext }));
       jest.doMock('../src/services/haptics', () => ({ playHaptic() {} }));
       jest.doMock('../src/services/locale', () => ({ deviceLocale: 'en-US', deviceRegion: 'US' }));

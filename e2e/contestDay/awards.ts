@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { deleteContest } from '../support/storage';
 import { button, dialog, download, expect, openTab, text } from '../support/app';
 import { goBack } from '../support/corrections';
 import { champions, changeLock, openReport, printToPdf, readStandings, reportPdf } from '../support/reports';
@@ -98,7 +99,7 @@ export async function exportAndImport(page: Page) {
   expect(before[1]).toContain('Sam Standby');
   const { bytes } = await exportContest(page);
   await goBack(page);
-  await contestAction(page, CONTEST, 'Delete');
+  await deleteContest(page, CONTEST);
   await expect(contestRow(page, CONTEST)).toBeHidden();
   await page.reload();
 

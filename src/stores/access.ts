@@ -7,7 +7,7 @@ import { repository } from '../services/deviceRepository';
 import { isSubscribed } from './subscription';
 
 /** How many teams the contest had when it was last scored under a subscription. */
-const allowanceOf = (contestId: string) => repository.contestSlot(contestId, 'allowedTeams', z.int());
+const allowanceOf = (contestId: string) => repository.lastingSlot(contestId, 'allowedTeams', z.int());
 
 export const accessTo = (contestId: string): Access => ({
   subscribed: isSubscribed(),

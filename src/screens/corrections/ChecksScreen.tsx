@@ -13,7 +13,7 @@ export function ChecksScreen() {
   const contest = useContest();
   const warnings = thingsToCheck(contest);
   return (
-    <Screen title="Things to check" subtitle="Tick each one that matches the paper" help="corrections" scroll={false}>
+    <Screen title="Things to check" subtitle="Tick each one that matches the paper" help="checks" scroll={false}>
       {warnings.length === 0 ? (
         <EmptyState
           icon="done-all"

@@ -30,7 +30,7 @@ export function ChooserPrompt({ entry: { contest, categoryId, step, note } }: { 
   if (step.kind === 'chooseBoxTable') {
     const { teamId } = step;
     return (
-      <View className="max-h-64 gap-1 pt-2">
+      <View className="max-h-64 shrink gap-1 pt-2">
         <View className="flex-row items-center justify-between">
           <Text variant="title" role="status" className="flex-1 px-1">
             Box {teamOf(contest, teamId).turnInNumber}: which table?

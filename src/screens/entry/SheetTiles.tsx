@@ -65,7 +65,8 @@ const Tile = memo(function Tile({ card, width, ...tile }: TileProps) {
 
 export function SheetTiles({ entry, sheet }: { readonly entry: EntryState; readonly sheet: Sheet }) {
   const { contest } = entry;
-  const { columns, width, digitSize } = useSheetTileFit(contest.rules);
+  const titles = sheet.cards.map((card) => cardTitle(contest, sheet, card));
+  const { columns, width, digitSize } = useSheetTileFit(contest.rules, titles);
   const rows = Math.ceil(sheet.cards.length / columns);
   const scrolling = useCursorInSight(sheet.cursor === null ? rows - 1 : Math.floor(sheet.cursor / columns), rows);
   return (

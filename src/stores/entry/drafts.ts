@@ -13,35 +13,37 @@ import {
 import type { Tray } from '../../contest/trays';
 import type { Contest } from '../../contest/types';
 import type { Slot } from '../../db/repository';
-import { repository } from '../../services/deviceRepository';
+import { onTurn, repository } from '../../services/deviceRepository';
 
-/** What could not be written, by its slot's name. */
+/** What could not be written, by its slot's id. */
 const unwritten = new Map<string, unknown>();
+
+onTurn(() => unwritten.clear());
 
 /**
  * These records are only aids, so a full device must not stop the keying: what it will not take is held until the app
  * closes. A Save reports its own failure.
  */
-const aid = <Value>(name: string, slot: Slot<Value>) => ({
-  read: () => (unwritten.has(name) ? (unwritten.get(name) as Value | undefined) : slot.read()),
+const aid = <Value>(slot: Slot<Value>) => ({
+  read: () => (unwritten.has(slot.id) ? (unwritten.get(slot.id) as Value | undefined) : slot.read()),
   /** Says whether it will survive a restart. */
   keep(value: Value | undefined): boolean {
     try {
       if (value === undefined) slot.clear();
       else slot.write(value);
-      unwritten.delete(name);
+      unwritten.delete(slot.id);
       return true;
     } catch {
-      unwritten.set(name, value);
+      unwritten.set(slot.id, value);
       return false;
     }
   },
 });
 
 const contestAid = <Value>({ id }: Contest, name: string, schema: z.ZodType<Value>) =>
-  aid(`${id}.${name}`, repository.contestSlot(id, name, schema));
+  aid(repository.contestSlot(id, name, schema));
 
-const orderAid = aid('order', repository.appSlot('entryOrder', orderSchema));
+const orderAid = aid(repository.appSlot('entryOrder', orderSchema));
 
 export const lastOrder = (): Order => orderAid.read() ?? 'box';
 
