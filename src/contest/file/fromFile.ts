@@ -1,8 +1,8 @@
-import { describeBox, describeCard, fittingCards, penaltyOn, storedEntries } from '../entries';
+import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
 import { inTurnInOrder } from '../lookup';
 import { isComplete } from '../progress';
 import { unreadableFile } from '../refusal';
-import { withRuling } from '../rulings';
+import { withRulingAdded } from '../rulings';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
 import { countOf } from '../wording';
 import type { ContestFile } from './schema';
@@ -11,13 +11,6 @@ interface GrowingEntry {
   cards: Card[];
   rulings: readonly Ruling[];
   checked: string[];
-}
-
-/** Rulings on one entry add up in any order, so two penalties join. */
-function joinedRulings(entry: GrowingEntry, added: Ruling): readonly Ruling[] {
-  if (added.kind !== 'penalty') return withRuling(entry, { kind: added.kind }).rulings;
-  const criteria = [...new Set([...(penaltyOn(entry)?.criteria ?? []), ...added.criteria])];
-  return withRuling(entry, { kind: 'penalty', criteria }).rulings;
 }
 
 function entriesOf(file: ContestFile): Contest['entries'] {
@@ -41,7 +34,7 @@ function entriesOf(file: ContestFile): Contest['entries'] {
       surplus,
     });
   }
-  for (const ruling of file.rulings) entryAt(ruling).rulings = joinedRulings(entryAt(ruling), ruling);
+  for (const ruling of file.rulings) entryAt(ruling).rulings = withRulingAdded(entryAt(ruling), ruling).rulings;
   for (const checked of file.checkedWarnings) entryAt(checked).checked = checked.keys;
   return entries;
 }
