@@ -9,7 +9,11 @@ export const APP_ARTICLES = {
     passages: [
       {
         heading: 'Every team, kept',
-        text: 'Teams from every contest are kept here. Search by name, captain, phone or address, and tap a team for its details and contest history. Edits reach the contests that are not final.',
+        text: 'Teams from every contest are kept in the Team directory. Search by name, captain, phone or address, and tap a team for its details and contest history. New team adds one, and Import a list adds many.',
+      },
+      {
+        heading: 'Which contests an edit reaches',
+        text: 'Those that are neither final nor dated before today, so past results keep their names. The form names them. Reopening a final contest lists any newer details, and asks.',
       },
       {
         heading: 'Mailing lists',
@@ -17,7 +21,7 @@ export const APP_ARTICLES = {
       },
       {
         heading: 'Tidying up',
-        text: 'Find duplicates merges two records and keeps both histories. Deleting a team that is in a contest only hides it, and Hidden teams in the filter brings it back. Neither changes a result.',
+        text: 'Find duplicates lists possible duplicates, and Keep merges the other record into that one, with both histories. Deleting a team that is in a contest only hides it, and Hidden teams in the filter brings it back. Neither changes a result.',
       },
     ],
   },
@@ -27,7 +31,7 @@ export const APP_ARTICLES = {
     passages: [
       {
         heading: 'Send a contest',
-        text: 'Share contest, in the contest menu, sends one file with every team, judge and card. It also makes a good backup. It holds captains’ contact details, so send teams their PDF instead.',
+        text: 'Share contest, in the contest menu, sends one file with every team, judge and saved card. It holds captains’ contact details, so send teams their PDF instead.',
       },
       {
         heading: 'Receive one',
@@ -36,6 +40,10 @@ export const APP_ARTICLES = {
       {
         heading: 'If you already have it',
         text: 'You see how many cards each copy has. Keep both adds the file as a copy. Replace sets yours aside, and Restore replaced copy in the contest menu swaps it back. Cards from two copies are never merged.',
+      },
+      {
+        heading: 'Restoring a backup',
+        text: 'Import also takes the file that Back up everything in Settings makes. You see what it adds first, and nothing that is already here is replaced unless you tick it.',
       },
     ],
   },
@@ -49,7 +57,15 @@ export const APP_ARTICLES = {
       },
       {
         heading: 'Theme and rules',
-        text: 'Light reads best in direct sun, and System follows your device. Default rule set is the one that a new contest starts with.',
+        text: 'Light reads best in direct sun, and System follows your device. Default rule set is the one that a new contest starts with, and the button beside it edits that set.',
+      },
+      {
+        heading: 'Back up everything',
+        text: 'Makes one file with every contest, the directory, saved rule sets and settings. To move to a new phone, open it there with Import. The subscription, unsaved cards and Recently deleted are not in it.',
+      },
+      {
+        heading: 'In a browser',
+        text: 'After one visit the app starts with no signal, and the browser’s menu can install it. Clearing the site’s data erases the contests, so keep a backup. One tab works at a time: in another, tap Use here.',
       },
     ],
   },

@@ -41,11 +41,15 @@ export const RESULTS_ARTICLES = {
       },
       {
         heading: 'The draw, and shared places',
-        text: 'The random draw is fixed when the contest is created, so no restart, correction or import changes it. With tie-break off, level teams share a place and the next place is skipped. Tap any row of the results to see its arithmetic.',
+        text: 'The random draw is like names from a hat, and no restart, correction or import changes it. With tie-break off, level teams share a place and the next place is skipped. Tap any row of the results for Why this place?, which shows its arithmetic and what a ruling cost.',
       },
       {
         heading: 'Missing scores',
-        text: 'Results wait until every box has its cards. Tap a gap to key the card, or rule No turn-in.',
+        text: 'Results wait until every box has its cards. Tap a gap to key the card, or choose Lost card or No turn-in.',
+      },
+      {
+        heading: 'Handing out results',
+        text: 'Winners PDF and Team PDFs open a preview. Print and Share send the Winners report at once, and Export CSV gives the standings or every card. Finalize takes “Provisional” off the reports and locks the contest until you tap Reopen.',
       },
     ],
   },
@@ -55,11 +59,15 @@ export const RESULTS_ARTICLES = {
     passages: [
       {
         heading: 'The reports',
-        text: 'Winners PDF lists the champions and each category, and has an Announcer version that counts down. Team PDFs show each team its own cards, strengths and weaknesses. Before scoring, Contest kit in the contest menu prints judges’ slips and box labels.',
+        text: 'Winners PDF lists the champions and each category, and has an Announcer version that counts down. Team PDFs show each team its own cards, strengths and weaknesses. Those describe what the judges wrote, and the cost of a ruling is stated apart.',
+      },
+      {
+        heading: 'Contest kit',
+        text: 'In the contest menu, it prints judges’ slips, box labels and a private key to the turn-in numbers. Print these and the team reports on one side only, since they are cut up or handed out.',
       },
       {
         heading: 'Provisional and final',
-        text: 'Reports say “Provisional” until you tap Finalize on Results. That locks the contest until you tap Reopen.',
+        text: 'Reports say “Provisional” until you tap Finalize on Results. That locks everything but Show tie method in report and the choice of report, until you tap Reopen.',
       },
       {
         heading: 'No printer?',

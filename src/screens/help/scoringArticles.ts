@@ -6,8 +6,12 @@ export const SCORING_ARTICLES = {
     icon: 'track-changes',
     passages: [
       {
+        heading: 'The Scoring tab',
+        text: 'It lists what setup still lacks, then each category’s progress. Continue scoring goes back to where you left off. Tap a category for its map of boxes, and History for every change.',
+      },
+      {
         heading: 'The wheel',
-        text: 'Tap a numeral to enter it. Or turn the wheel to a value and tap the middle to confirm. The cursor moves on by itself, and Undo takes back one value. In a browser you can also type the digits.',
+        text: 'Tap a numeral to enter it. Or turn the wheel to a value and tap the middle to confirm. The cursor moves on by itself, and Undo takes back one value. Tap a tile to key over that card. In a browser you can also type the digits.',
       },
       {
         heading: 'By box or by judge',
@@ -15,7 +19,11 @@ export const SCORING_ARTICLES = {
       },
       {
         heading: 'Saving',
-        text: 'Read the tiles back against the paper, then tap Save. It stores the complete cards and leaves a part-filled one on screen. Unsaved values come back if the app is closed.',
+        text: 'Read the tiles back against the paper, then tap Save. It stores the complete cards and leaves a part-filled one on screen. Unsaved values come back if the app is closed, but count for nothing until they are saved.',
+      },
+      {
+        heading: 'A tray in the wrong order',
+        text: 'Choose Change the tray in the menu, and tap its boxes in the right order. If slips are already saved, you are asked whether to move their cards with their rows.',
       },
       {
         heading: 'Warnings',
@@ -42,8 +50,12 @@ export const SCORING_ARTICLES = {
     icon: 'edit',
     passages: [
       {
+        heading: 'The map of boxes',
+        text: 'On the Scoring tab, tap a category to see its boxes. A tick is a complete box, 5/6 is one that lacks a card, and a barred circle is No turn-in. A gavel marks a penalty, and Σ an averaged card.',
+      },
+      {
         heading: 'A wrong card',
-        text: 'On the Scoring tab, tap the category, then the box, then the card to edit or delete it. Cards keyed under the wrong box, seat or category can be moved without retyping. Every change is kept in the history.',
+        text: 'Tap the box, then the card to edit or delete it. Move or swap puts a card, a box or one tray’s slip where it belongs without retyping, and asks whether a penalty goes along. History lists every change to a saved card or ruling.',
       },
       {
         heading: 'No turn-in',
@@ -51,11 +63,15 @@ export const SCORING_ARTICLES = {
       },
       {
         heading: 'Penalty',
-        text: 'For one criterion or all, every card of the box counts as the lowest allowed value. The cards stay as the judges wrote them.',
+        text: 'For one criterion or all, every card of the box counts as the lowest allowed value. The cards stay as the judges wrote them. A box can have both rulings, and No turn-in then overrides the penalty.',
+      },
+      {
+        heading: 'Lifting a ruling',
+        text: 'Open the box and tap Undo ruling. Keying or moving a card onto a No turn-in box asks at once whether to lift the ruling.',
       },
       {
         heading: 'Lost card',
-        text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report. Lost slip does the same for every box that still waits for that judge.',
+        text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report. Lost slip does the same for the boxes of that judge’s tray.',
       },
     ],
   },

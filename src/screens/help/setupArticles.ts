@@ -1,4 +1,5 @@
 import { RULEBOOK_NOTICE } from '../../contest/presets';
+import { DAYS_KEPT } from '../../stores/recentlyDeleted';
 import type { Articles } from './types';
 
 export const SETUP_ARTICLES = {
@@ -11,12 +12,20 @@ export const SETUP_ARTICLES = {
         text: 'Tap New contest and name it. Add the teams, seat the judges, then key the cards from the Scoring tab. Results are ready as the last card is saved. None of it needs a signal.',
       },
       {
+        heading: 'Import',
+        text: 'Import, on the list of contests, opens a contest file that was shared with you, or a backup. If the contest is already here, choose Replace or Keep both. For a list of teams, use Import a list on the Teams tab or in the Team directory.',
+      },
+      {
         heading: 'What the status means',
-        text: 'Setup lasts until the first card is saved. Scoring follows. Verified means that no score is missing and every card has been checked against its paper. Final means that you have locked the results.',
+        text: 'Setup lasts until the first card is saved. Scoring follows. Verified means that no score is missing and every card has been checked against its paper. Final locks everything that a report prints, except Show tie method in report, until you tap Reopen on Results.',
       },
       {
         heading: 'Next year',
-        text: 'In the menu beside a contest, Run again copies its setup into a new one. Delete removes the contest and keeps its teams in the directory.',
+        text: 'In the menu beside a contest, Run again copies its setup into a new one. Name and date, in the contest’s own menu, corrects either.',
+      },
+      {
+        heading: 'Recently deleted',
+        text: `Delete keeps a contest’s teams in the directory, and the contest itself under Recently deleted for ${DAYS_KEPT} days. There, Restore brings it back whole, and Delete for good frees its room.`,
       },
     ],
   },
@@ -26,11 +35,15 @@ export const SETUP_ARTICLES = {
     passages: [
       {
         heading: 'Adding teams',
-        text: 'Type in Find or add a team to search the directory or create a team. Only the name is required. Import a list takes a CSV file or rows pasted from a spreadsheet, and shows a preview before it saves anything.',
+        text: 'Type in Find or add a team to search the directory, or tap New team. Only the name is required. From directory adds many at once. Import a list takes a CSV file or rows pasted from a spreadsheet, and shows a preview before it saves anything.',
       },
       {
         heading: 'Turn-in numbers',
-        text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Score entry shows numbers only, so it stays blind.',
+        text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Once the kit is printed or a card is saved, a change asks first and a freed number is not given out again, since paper may still carry it.',
+      },
+      {
+        heading: 'Editing a team',
+        text: 'An edit is saved here, in the directory, and in other contests that are neither final nor dated before today. The form names them. Two teams of one name are told apart by captain, or else as no. 1 and no. 2.',
       },
       {
         heading: 'Removing a team',
@@ -72,6 +85,10 @@ export const SETUP_ARTICLES = {
         heading: 'Substitutes and moves',
         text: 'For a substitute, tap the seat and change the name. To move a judge, change the table or seat. Saved cards stay with the seat where they were written.',
       },
+      {
+        heading: 'A judge leaves',
+        text: 'With no substitute, lower Judges per entry in Rules and pick the seat that stops scoring. Its cards are set aside, and the other seats close up, so paper that is already written has the old seat numbers.',
+      },
     ],
   },
   categories: {
@@ -98,11 +115,19 @@ export const SETUP_ARTICLES = {
       },
       {
         heading: 'Your own rules',
-        text: 'Every rule can be changed, and a change affects only this contest. Save as rule set keeps them for new contests.',
+        text: 'Opened from a contest, Rules changes that contest only. Save as rule set keeps a copy for new contests.',
+      },
+      {
+        heading: 'Rules from Settings',
+        text: 'Opened from Settings, Rules edits a saved rule set. Contests that already use it keep their own copy and do not change. A preset cannot be edited, so change what you need and tap Save as rule set.',
       },
       {
         heading: 'After the first card',
         text: 'A change asks first, says how many places it moves, and recomputes every result. A card that no longer fits is kept but does not count. Show tie method in report changes no result, so it is never locked.',
+      },
+      {
+        heading: 'Cards already keyed',
+        text: 'If the criteria change, you see which saved scores each one takes, matched by name, and can correct the match. With fewer judges, you pick the seat that stops scoring. No card is erased, so changing back makes it count again.',
       },
     ],
   },

@@ -1,4 +1,5 @@
 import type { IconName } from '../../components/Icon';
+import type { HelpTopic } from '../../navigation/routes';
 
 export interface Passage {
   readonly heading: string;
@@ -13,4 +14,4 @@ export interface Article {
   readonly passages: readonly Passage[];
 }
 
-export type Articles = Record<string, Article>;
+export type Articles = Partial<Record<HelpTopic, Article>>;

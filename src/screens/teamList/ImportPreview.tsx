@@ -93,7 +93,7 @@ export function ImportPreview({ into, table, onChange, onDone }: ImportPreviewPr
       scroll={false}
       title="Preview"
       subtitle="Nothing is saved yet"
-      help="directory"
+      help="teamList"
       actions={<IconButton icon="restart-alt" label="Use another list" onPress={() => onChange(undefined)} />}
       footer={plan && <ImportButtons into={into} plan={plan} onDone={onDone} />}
     >

@@ -36,7 +36,7 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   return (
     <Screen
       title="Import a list"
-      help="directory"
+      help="teamList"
       footer={<Button label="Preview" disabled={!hasPasted} onPress={() => attempt(readPasted)} />}
     >
       <Row
