@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
+import { TouchPace } from '../../components/TouchPace';
 import type { PageViewerProps } from './PageViewer';
 
 const ZOOMS = [1, 1.5, 2.25, 3.5];
@@ -32,13 +33,15 @@ export function PageViewer({ title, html, width }: PageViewerProps) {
         }}
       />
       <View className="absolute bottom-2 right-4 flex-row rounded-full border border-outline bg-card">
-        <IconButton icon="zoom-out" label="Zoom out" disabled={level === 0} onPress={() => setLevel(level - 1)} />
-        <IconButton
-          icon="zoom-in"
-          label="Zoom in"
-          disabled={level === ZOOMS.length - 1}
-          onPress={() => setLevel(level + 1)}
-        />
+        <TouchPace value="repeat Zoom">
+          <IconButton icon="zoom-out" label="Zoom out" disabled={level === 0} onPress={() => setLevel(level - 1)} />
+          <IconButton
+            icon="zoom-in"
+            label="Zoom in"
+            disabled={level === ZOOMS.length - 1}
+            onPress={() => setLevel(level + 1)}
+          />
+        </TouchPace>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { TouchPace } from '../../components/TouchPace';
 import { previewWidthOf } from '../../reports/layout/pageStyle';
 import type { Report } from '../../reports/layout/report';
 import { reportFailure } from '../../stores/failures';
@@ -32,19 +33,21 @@ export function Preview({ report }: { readonly report: Report }) {
       )}
       {count > PAGES_AT_ONCE && (
         <View className="flex-row items-center justify-center">
-          <IconButton
-            icon="chevron-left"
-            label="Earlier pages"
-            disabled={from === 0}
-            onPress={() => setTurned({ report, from: from - PAGES_AT_ONCE })}
-          />
-          <Text color="muted">{`Pages ${from + 1} to ${to} of ${count}`}</Text>
-          <IconButton
-            icon="chevron-right"
-            label="Later pages"
-            disabled={to === count}
-            onPress={() => setTurned({ report, from: to })}
-          />
+          <TouchPace value="repeat Pages">
+            <IconButton
+              icon="chevron-left"
+              label="Earlier pages"
+              disabled={from === 0}
+              onPress={() => setTurned({ report, from: from - PAGES_AT_ONCE })}
+            />
+            <Text color="muted">{`Pages ${from + 1} to ${to} of ${count}`}</Text>
+            <IconButton
+              icon="chevron-right"
+              label="Later pages"
+              disabled={to === count}
+              onPress={() => setTurned({ report, from: to })}
+            />
+          </TouchPace>
         </View>
       )}
     </>
