@@ -4,7 +4,7 @@ import { deleteContest } from '../support/storage';
 import { button, dialog, download, expect, openTab, text } from '../support/app';
 import { goBack } from '../support/corrections';
 import { champions, changeLock, openReport, printToPdf, readStandings, reportPdf } from '../support/reports';
-import { contestAction, contestRow } from '../support/setup';
+import { contestRow } from '../support/setup';
 import { exportContest, importFile } from '../support/sharing';
 import { chooseCorrect, openVerify, verifyCategory, verifyInOrder } from '../support/verify';
 import {
