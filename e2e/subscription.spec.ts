@@ -25,7 +25,9 @@ test('the Paywall states the offer, and says that its store is a test', async ({
     await expect(text(page, words)).toBeVisible();
   }
   // The test store has no page of its own, and app.json says which of the publisher's pages there are.
-  await expect(page.getByRole('link')).toHaveCount(Object.values(config.expo.extra).filter(Boolean).length);
+  await expect(button(page, /^(Manage subscription|Privacy policy|Terms of use)$/)).toHaveCount(
+    Object.values(config.expo.extra).filter(Boolean).length,
+  );
 });
 
 test('a purchase removes the ads, and survives a restart', async ({ page }) => {

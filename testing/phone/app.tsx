@@ -40,7 +40,7 @@ export const shows = (words: string | RegExp) => screen.findByText(words, {}, PA
 export const showsId = (testId: string) => screen.findByTestId(testId, {}, PATIENCE);
 
 // Async, so that what a press sets off has settled when it returns.
-export const press = (element) => act(async () => fireEvent.press(element));
+const press = (element) => act(async () => fireEvent.press(element));
 
 export const tapId = async (testId: string) => press(await showsId(testId));
 

@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 
 import { DAY_MS } from '../../src/contest/entitlement';
 import { unscoredContest } from '../contests';
-import { launch, launchWith, press, shows, showsId, tap, type } from './app';
+import { launch, launchWith, shows, showsId, tap, type } from './app';
 import { appStore, deliver, purchaseRecord, resetAppStore, unpaidRenewal, YEAR_MS } from './iapModule';
 
 jest.mock('../../src/services/billing/deviceBilling', () => jest.requireActual('./releaseBilling'));
@@ -16,8 +16,6 @@ jest.mock('../../app.json', () => {
 const BOUGHT_AT = Date.parse('2029-05-15T12:00:00Z');
 
 const realNow = Date.now;
-
-const link = (name: string) => screen.queryByRole('link', { name });
 
 async function openPaywall() {
   await launch();
@@ -87,7 +85,7 @@ test("Restore brings the account's subscription to a new phone", async () => {
 
 test("Manage subscription opens the store's own page", async () => {
   await openPaywall();
-  await press(link('Manage subscription'));
+  await tap('Manage subscription');
   expect(Linking.openURL).toHaveBeenLastCalledWith(
     Platform.OS === 'ios'
       ? 'https://apps.apple.com/account/subscriptions'
@@ -97,7 +95,7 @@ test("Manage subscription opens the store's own page", async () => {
 
 test('a page that the configuration names is linked, and one that it does not is left out', async () => {
   await openPaywall();
-  await press(link('Privacy policy'));
+  await tap('Privacy policy');
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/privacy');
-  expect(link('Terms of use')).toBeNull();
+  expect(screen.queryByText('Terms of use')).toBeNull();
 });

@@ -22,7 +22,6 @@ export function PaywallLinks() {
         <Row
           key={title}
           flat
-          role="link"
           title={title}
           trailing={<Icon name="north-east" size={20} color="muted" />}
           onPress={() => attempt(open)}
