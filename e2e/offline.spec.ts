@@ -157,7 +157,7 @@ for (const [part, late] of [
 test('on plain HTTP away from localhost, it scores from its server', async ({ playwright, launchOptions, host }) => {
   const args = [...launchOptions.args, '--no-proxy-server', '--host-resolver-rules=MAP scores.test 127.0.0.1'];
   const browser = await playwright.chromium.launch({ ...launchOptions, args });
-  const page = await browser.newPage();
+  const page = await (await browser.newContext()).newPage();
   const errors: Error[] = [];
   page.on('pageerror', (error) => errors.push(error));
   await paceLikeAPerson(page.context());

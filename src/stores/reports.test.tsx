@@ -2,9 +2,14 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { unzipSync } from 'fflate';
+import { Platform } from 'react-native';
 
 import { scoredContest } from '../../testing/contests';
 import { A4, withTeamNames } from '../../testing/reports';
+import { boxLabels } from '../reports/kit/boxLabels';
+import { judgesSlips } from '../reports/kit/judgesSlips';
+import { organizersKey } from '../reports/kit/organizersKey';
+import { teamReport } from '../reports/team/teamReport';
 import { winnersReport } from '../reports/winners/winnersReport';
 import { shareFile } from '../services/shareFile';
 import { shareTeamZip } from './exportResults';
@@ -75,6 +80,25 @@ test.each([
   question.settle(answer);
   await printing;
   expect(sharedFiles()).toHaveLength(shared);
+});
+
+const field = scoredContest(12);
+
+test.each([
+  ['slips', true, judgesSlips(field, A4)],
+  ['labels', true, boxLabels(field, A4)],
+  ["every team's report", true, teamReport(field, A4, null)],
+  ["one team's report", false, teamReport(field, A4, field.teams[0].id)],
+  ['the key', false, organizersKey(field, A4)],
+  ['the winners', false, winnersReport(field, A4, null)],
+])('iOS warns of double-sided printing for %s: %s', async (_, warns, printed) => {
+  const printing = printReport(printed);
+  await pass();
+  const { questions } = usePrompts.getState();
+  expect(questions.map(({ title }) => title)).toEqual(warns && Platform.OS === 'ios' ? ['Turn off Double-sided'] : []);
+  questions[0]?.settle(true);
+  await printing;
+  expect(printAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a failed render is reported, and the next one works', async () => {
