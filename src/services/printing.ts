@@ -3,8 +3,8 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { fileName } from '../contest/fileName';
+import { fold } from '../contest/fold';
 import { Refusal } from '../contest/refusal';
-import { fold } from '../directory/fold';
 import { cachedFile } from './cachedFile';
 import type { Printing, PrintJob } from './printTypes';
 import { shareFile } from './shareFile';
