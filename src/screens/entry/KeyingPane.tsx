@@ -12,7 +12,6 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { enterValue } from '../../stores/entry/keying';
 import { moveOn, undo } from '../../stores/entry/saving';
 import { type EntryState, hasUnsaved } from '../../stores/entry/state';
-import { dismissNotice } from '../../stores/prompts';
 import { CursorReadout } from './CursorReadout';
 import { useReservedHeight } from './layout';
 import { StatusLine } from './StatusLine';
@@ -24,12 +23,6 @@ interface KeyingProps {
 }
 
 const isIdle = (entry: EntryState, sheet: Sheet): boolean => !cursorCard(sheet) && !hasUnsaved(entry);
-
-/** A notice lies over the status line, which must be free to warn about this value. */
-function keyValue(value: number): void {
-  dismissNotice();
-  enterValue(value);
-}
 
 /** Everything here has a fixed height, so the wheel never moves under the thumb. */
 export function KeyingPane({ entry, sheet, onSave }: KeyingProps) {
@@ -51,7 +44,7 @@ export function KeyingPane({ entry, sheet, onSave }: KeyingProps) {
           prompt={prompt}
           restLabel={isIdle(entry, sheet) ? 'Tap a card to edit it' : 'Read back, then Save'}
           reservedHeight={useReservedHeight(rules)}
-          onConfirm={keyValue}
+          onConfirm={enterValue}
           onBackspace={() => attempt(undo)}
           onEnter={isIdle(entry, sheet) ? () => attempt(() => moveOn(sheet)) : onSave}
         />
