@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { contestOf, rulesWith, times, unscoredContest } from '../testing/contests';
+import { FINGER_WIDTH } from '../src/components/doubleTap';
+import { PACIFIC_NORTHWEST } from '../src/contest/presets';
+import { contestOf, times, unscoredContest } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { actOnBox, expectCard, moveTo, openBox } from './support/corrections';
 import * as entry from './support/entry';
@@ -129,7 +131,7 @@ test('a stepper counts each quick touch, and a keyboard is never held back', asy
 test('keying at 150 ms a touch loses none, even where two controls all but meet', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await subscribe(page);
-  await importContest(page, unscoredContest(7, { rules: rulesWith({}, ['Ribs']) }));
+  await importContest(page, unscoredContest(7, { rules: PACIFIC_NORTHWEST }));
   await entry.openEntry(page);
   const touch = await fingerOn(page);
   const tap = async (control: Locator) => touch(await aimAt(control), 150);
@@ -144,16 +146,17 @@ test('keying at 150 ms a touch loses none, even where two controls all but meet'
   await key('9988');
   await tap(button(page, 'Undo'));
   await tap(button(page, 'Undo'));
-  const [nine, bar] = [await entry.numeral(page, 9).boundingBox(), await save.boundingBox()];
-  const x = nine.x + nine.width / 2;
-  await touch({ x, y: nine.y + nine.height - 2 }, 150);
+  const [ten, bar] = [await entry.numeral(page, 10).boundingBox(), await save.boundingBox()];
+  const [x, footOfTen, topOfSave] = [ten.x + ten.width / 2, ten.y + ten.height - 2, bar.y + 2];
+  expect(topOfSave - footOfTen).toBeLessThan(FINGER_WIDTH);
+  await touch({ x, y: footOfTen }, 150);
   await expect(save).toHaveText('Save 1 card');
-  await touch({ x, y: bar.y + 2 }, 150);
-  await expect(entry.tile(page, 'Seat 2')).toHaveAccessibleName(/Appearance 9, Taste 9, Tenderness 9, saved/);
+  await touch({ x, y: topOfSave }, 150);
+  await expect(entry.tile(page, 'Seat 2')).toHaveAccessibleName(/Appearance 9, Taste 9, Texture 10, saved/);
 
   await key('888'.repeat(5));
   await tap(save);
   await tap(entry.box(page, 102));
   await tap(page.getByTestId('table-2'));
-  await entry.expectCursor(page, 'Ribs, box 102, table 2, seat 1, Appearance');
+  await entry.expectCursor(page, 'Chicken, box 102, table 2, seat 1, Appearance');
 });

@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { contestOf, times, unscoredContest } from '../testing/contests';
-import { button, expect, importContest, openTab, test } from './support/app';
+import { button, dialog, expect, importContest, openTab, test } from './support/app';
 import { actOnCard, goBack, openBox } from './support/corrections';
-import { cursor, openEntry } from './support/entry';
+import { chooseTray, cursor, keyByJudge, openEntry, runMenuItem, save, tapCards } from './support/entry';
 import { seat } from './support/setup';
 import { subscribe } from './support/subscription';
 import { openVerify } from './support/verify';
@@ -55,3 +55,45 @@ test("a menu's Undo follows the user neither back nor to Verify's wheel", async 
   await expect(cursor(page)).toBeVisible();
   expect(await undo(page).count()).toBe(0);
 });
+
+async function expectClearOf(notice: Locator, others: Locator) {
+  const a = await notice.boundingBox();
+  for (const other of await others.all()) {
+    const b = await other.boundingBox();
+    const apart = a.x >= b.x + b.width || b.x >= a.x + a.width || a.y >= b.y + b.height || b.y >= a.y + a.height;
+    expect(apart).toBe(true);
+  }
+}
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 863, height: 363 },
+]) {
+  test(`at ${viewport.width} wide, score entry's Undo covers nothing that is keyed, and moves nothing`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await importContest(page, unscoredContest(2));
+    await openEntry(page);
+    await keyByJudge(page);
+    await chooseTray(page, 1, [101, 102]);
+    const wheel = page.getByTestId('wheel');
+    const before = await wheel.boundingBox();
+    await tapCards(page, '999 888');
+    await save(page);
+    await runMenuItem(page, 'Change the tray');
+    await button(page, 'Clear').click();
+    for (const box of [102, 101]) await page.getByTestId(`box-${box}`).tap();
+    await page.getByTestId('start-tray').tap();
+    await button(dialog(page), 'Move 2 cards').click();
+
+    const notice = page.getByRole('status').filter({ has: button(page, 'Undo') });
+    await expect(notice).toBeInViewport({ ratio: 1 });
+    await expectClearOf(notice, wheel.or(page.getByTestId('save-scores')).or(button(page, /^Box \d+, Appearance/)));
+    expect(await wheel.boundingBox()).toEqual(before);
+
+    await runMenuItem(page, 'Key by box');
+    await expect(page.getByTestId('box-101')).toBeVisible();
+    await expectClearOf(notice, page.getByTestId(/^box-/));
+  });
+}
