@@ -22,9 +22,6 @@ function storeDirectory(directory: Directory): () => void {
     commit({ directory: directoryBefore, contest: contest && { before: contest.after, after: contest.before } });
 }
 
-const storeWithUndo = (message: string, directory: Directory): void =>
-  notify({ message, action: { label: 'Undo', run: storeDirectory(directory) } });
-
 export function createRecord(details: TeamDetails): void {
   storeDirectory(withRecords(directoryTeams(), [newRecord(editContext().newId(), details)]));
 }
@@ -36,18 +33,27 @@ export function editRecord(opened: DirectoryTeam, details: TeamDetails): void {
   storeDirectory(withRecords(directoryTeams(), [edited]));
 }
 
+/** Writes to no contest, since deleting a team must work on a device that is full. */
+function removeWithUndo(message: string, directory: Directory): void {
+  const before = directoryTeams();
+  commit({ directory });
+  notify({ message, action: { label: 'Undo', run: () => commit({ directory: before }) } });
+}
+
 export const deleteRecord = (record: DirectoryTeam): void =>
-  storeWithUndo(`Deleted ${record.name}`, withoutRecord(directoryTeams(), record));
+  removeWithUndo(`Deleted ${record.name}`, withoutRecord(directoryTeams(), record));
 
 export const hideRecord = (record: DirectoryTeam): void =>
-  storeWithUndo(`Hid ${record.name}. Its contests keep it.`, setHidden(directoryTeams(), record, true));
+  removeWithUndo(`Hid ${record.name}. Its contests keep it.`, setHidden(directoryTeams(), record, true));
 
 export function restoreRecord(record: DirectoryTeam): void {
   storeDirectory(setHidden(directoryTeams(), record, false));
 }
 
-export const mergeDuplicate = (kept: DirectoryTeam, duplicate: DirectoryTeam): void =>
-  storeWithUndo(`Merged into ${kept.name}`, mergeRecords(directoryTeams(), kept, duplicate, editContext().now));
+export function mergeDuplicate(kept: DirectoryTeam, duplicate: DirectoryTeam): void {
+  const undo = storeDirectory(mergeRecords(directoryTeams(), kept, duplicate, editContext().now));
+  notify({ message: `Merged into ${kept.name}`, action: { label: 'Undo', run: undo } });
+}
 
 export function importIntoDirectory(plan: ImportPlan): void {
   storeDirectory(applyPlan(plan, directoryTeams(), editContext()).directory);

@@ -8,7 +8,7 @@ import { recordFor } from '../directory/records';
 import { repository } from '../services/deviceRepository';
 import { createContest, currentContest, openContest } from './contests';
 import { directoryTeams } from './directory';
-import { editRecord } from './directoryEdits';
+import { editRecord, hideRecord } from './directoryEdits';
 import { editTeam, enterNewTeam } from './teams';
 
 // Before the contests' day in every time zone.
@@ -49,4 +49,17 @@ test('a contest that cannot store its catching up still opens, and catches up th
   expect(openContest(id).teams[0].name).toBe('Ember');
   expect(openContest(id).teams[0].name).toBe('Ember Street');
   expect(repository.readContest(id).teams[0].name).toBe('Ember Street');
+});
+
+test('deleting a team writes to no contest, even one that has yet to catch up', () => {
+  const { id, record } = contestEntering(team('Cinder'));
+  contestEntering(team('Another'));
+  editRecord(record, team('Cinder Crew'));
+  const commit = jest.spyOn(repository, 'commit').mockImplementationOnce(() => {
+    throw new Error('Storage is full');
+  });
+  openContest(id);
+  hideRecord(recordFor(directoryTeams(), record.id));
+  expect(commit).toHaveBeenLastCalledWith({ directory: directoryTeams() });
+  expect(recordFor(directoryTeams(), record.id).hidden).toBe(true);
 });

@@ -17,9 +17,10 @@ function Line({
   message,
   children,
 }: PropsWithChildren<{ readonly caption: string; readonly message: string }>) {
+  const isFocused = useIsFocused();
   return (
     <View
-      testID="next-step"
+      testID={isFocused ? 'next-step' : undefined}
       className="min-h-14 w-full max-w-[720px] flex-row items-center gap-2 self-center pb-1 pl-5 pr-4"
     >
       <View className="flex-1">
@@ -41,10 +42,9 @@ function GoTo({ screen }: { readonly screen: keyof HubRoutes }) {
 /** One line above each setup tab: what to do next, and the way to do it. */
 export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const contest = useContest();
   const subscribed = useSubscribed();
-  if (!isFocused || !SETUP_STEPS.some((step) => step === tab)) return null;
+  if (!SETUP_STEPS.some((step) => step === tab)) return null;
   if (contest.finalized) {
     return (
       <Line caption="This contest is final" message="Reopen it to make changes">
