@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { scoredContest } from '../testing/contests';
-import { button, dialog, expect, importContest, test, text } from './support/app';
+import { button, chooseFile, dialog, download, expect, importContest, test, text } from './support/app';
 import { goBack } from './support/corrections';
 import { tour } from './support/tour';
 
@@ -70,7 +70,7 @@ test('every screen’s info icon opens a topic that speaks of that screen', asyn
   expect(seen).toEqual(expect.arrayContaining(Object.keys(WORDS)));
 });
 
-test('so do Import a list, Rules from Settings and Recently deleted', async ({ page }) => {
+test('so do Import a list, Rules from Settings, Restore a backup and Recently deleted', async ({ page }) => {
   await button(page, 'Team directory').click();
   await button(page, /^Import a list/).click();
   await expectHelpToCover(page, 'Import a list', ['Import a list', 'Choose a file', 'paste rows']);
@@ -85,9 +85,15 @@ test('so do Import a list, Rules from Settings and Recently deleted', async ({ p
 
   await importContest(page, scoredContest(1));
   await goBack(page);
+  await button(page, 'Settings').click();
+  const backup = await download(page, () => button(page, /^Back up everything/).click());
+  await goBack(page);
   await button(page, 'More for Spring Smoke').click();
   await button(dialog(page), /^Delete/).click();
   await button(dialog(page), 'Delete').click();
   await button(page, /^Recently deleted/).click();
   await expectHelpToCover(page, 'Recently deleted', ['Recently deleted', 'Restore', 'Delete for good']);
+  await goBack(page);
+  await chooseFile(page, page.getByTestId('import-contest'), backup.bytes);
+  await expectHelpToCover(page, 'Restore a backup', ['Restore a backup']);
 });

@@ -42,7 +42,7 @@ export const APP_ARTICLES = {
         text: 'You see how many cards each copy has. Keep both adds the file as a copy. Replace sets yours aside, and Restore replaced copy in the contest menu swaps it back. Cards from two copies are never merged.',
       },
       {
-        heading: 'Restoring a backup',
+        heading: 'Restore a backup',
         text: 'Import also takes the file that Back up everything in Settings makes. You see what it adds first, and nothing that is already here is replaced unless you tick it.',
       },
     ],
