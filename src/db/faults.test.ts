@@ -17,7 +17,7 @@ import { ruleSetSchema } from '../contest/rules';
 import type { Contest, RuleSet } from '../contest/types';
 import { summaryOf } from './contestIndex';
 import { memoryStorage } from './memoryStorage';
-import { StorageFull } from './problems';
+import { ifRoom, StorageFull } from './problems';
 import { type Change, createRepository, type Repository } from './repository';
 
 const RULES = rulesWith({}, ['Ribs', 'Pork']);
@@ -117,6 +117,17 @@ function importStep(now: Model, after: Contest, directory): Step {
   return [commit({ contest: { before: null, after }, directory }), next];
 }
 
+/** An import that is taken back, as each is when a backup cannot be restored whole. */
+function rollbackStep(now: Model, after: Contest): Step {
+  const [, imported] = importStep(now, after, now.directory);
+  const run = (repository: Repository) => {
+    const putBack = repository.safetyCopy(BLANK.id);
+    repository.commit({ contest: { before: null, after } });
+    putBack();
+  };
+  return [run, now, imported];
+}
+
 function randomStep(now: Model, random: () => number, context, at: string): Step {
   const { contest: before, replaced } = now;
   const id = context.newId();
@@ -124,6 +135,7 @@ function randomStep(now: Model, random: () => number, context, at: string): Step
   const directory = [...now.directory.filter(() => random() < 0.9), team] as Change['directory'];
   const roll = random();
   if (roll < 0.1) return deletionStep(now, random(), at);
+  if (roll < 0.11) return rollbackStep(now, { ...BLANK, name: id });
   if (!before || roll < 0.13) return importStep(now, { ...BLANK, name: id }, directory);
   if (roll < 0.16 && replaced) {
     const next = { contest: replaced, replaced: before, draft: now.replacedDraft, replacedDraft: now.draft };
@@ -183,7 +195,7 @@ function runSession(seed: number): number {
       if (after < 0 && kill) repository = launch();
 
       const where = `seed ${seed}, step ${step}, write ${write}`;
-      const stoppedHalfway = halfway && !done && kill && !repository.readIntact(BLANK.id);
+      const stoppedHalfway = halfway && !done && isDeepStrictEqual(plain(storedIn(repository)), plain(halfway));
       model = done ? next : stoppedHalfway ? halfway : now;
       for (const reader of [repository, createRepository(main, copies)]) {
         const found = plain(storedIn(reader));
@@ -201,4 +213,43 @@ test('whatever write fails or is killed, an acknowledged change is stored and an
   let faults = 0;
   for (let seed = 1; faults < runs(1000, 10_000); seed += 1) faults += runSession(seed);
   t.diagnostic(`${faults} faults`);
+});
+
+/** Kills `change` at each of its writes in turn, and shows `check` what the next launch finds. */
+function killAtEachWrite(prepare: (repository: Repository) => void, change: typeof prepare, check: typeof prepare) {
+  for (let survived = 0, left = -1; left < 0; survived += 1) {
+    const [main, copies] = [memoryStorage(), memoryStorage()];
+    prepare(createRepository(main, copies));
+    left = survived;
+    const strike = () => assert.ok((left -= 1) >= 0);
+    ifRoom(() => change(createRepository(watched(main, strike), watched(copies, strike))));
+    check(createRepository(main, copies));
+  }
+}
+
+test('killed while a deleted contest is restored as a copy, it is in one list or the other, with its slots', () => {
+  const copy = { ...BLANK, id: 'copy' };
+  const keyIn = (repository: Repository) => repository.listAll().deleted[0].key;
+  killAtEachWrite(
+    (repository) => {
+      repository.commit({ contest: { before: null, after: BLANK } });
+      draftIn(repository).write('98');
+      repository.deleteContest(BLANK.id, BLANK.updatedAt);
+    },
+    (repository) => repository.restoreDeleted(keyIn(repository), copy, BLANK.updatedAt),
+    (repository) => {
+      if (!repository.readContest(copy.id)) repository.restoreDeleted(keyIn(repository), copy, BLANK.updatedAt);
+      assert.deepEqual(comparable(repository.readContest(copy.id)), comparable(copy));
+      assert.equal(repository.contestSlot(copy.id, 'draft', z.string()).read(), '98');
+    },
+  );
+});
+
+test("killed while an earlier version's rule sets are stored one by one, it keeps them all", () => {
+  const saved = ['a', 'b', 'c'].map((id) => ({ ...RULES, id }));
+  killAtEachWrite(
+    (repository) => repository.appSlot('ruleSets', z.unknown()).write(saved),
+    (repository) => assert.equal(repository.ruleSets(ruleSetSchema).read().length, 3),
+    (repository) => assert.deepEqual(new Set(repository.ruleSets(ruleSetSchema).read()), new Set(saved)),
+  );
 });

@@ -21,7 +21,7 @@ export function describeCopy(contest: Contest): string {
 export function cautionsOn(contest: Contest): string[] {
   const unsaved = unsavedIn(contest).length;
   return [
-    contest.finalized && 'The copy in use is Final. Its results may have been announced.',
+    contest.finalized && 'The copy in use is Final.',
     unsaved > 0 && `The copy in use has ${countOf(unsaved, 'unsaved card')}, which will be set aside with it.`,
   ].filter((caution) => caution !== false);
 }
@@ -32,10 +32,15 @@ export function copyOf(contest: Contest): Contest {
   return { ...contest, id: editContext().newId(), name: copyName(contest.name, [...contests, ...deleted]) };
 }
 
-export const askWhichCopy = (existing: Contest, paragraphs: readonly string[]) =>
+export const askWhichCopy = (existing: Contest, otherCopy: string, consequences: readonly string[]) =>
   ask({
     title: `${existing.name} is already on this device`,
-    message: [`On this device: ${describeCopy(existing)}.`, ...paragraphs, ...cautionsOn(existing)].join('\n\n'),
+    message: [
+      `On this device: ${describeCopy(existing)}.`,
+      otherCopy,
+      '',
+      [...cautionsOn(existing), ...consequences].join(' '),
+    ].join('\n'),
     choices: [
       { label: 'Keep both', answer: 'keepBoth' },
       { label: 'Replace', answer: 'replace', tone: 'danger' },

@@ -39,8 +39,7 @@ export async function importContest(imported: Contest): Promise<boolean> {
     storeAndOpen(imported);
     return true;
   }
-  const answer = await askWhichCopy(existing, [
-    `In the file: ${describeCopy(imported)}.`,
+  const answer = await askWhichCopy(existing, `In the file: ${describeCopy(imported)}.`, [
     'Replace sets this device’s copy aside, and the contest menu can restore it.',
     ...costOfReplacing(existing.id),
   ]);

@@ -32,8 +32,7 @@ export async function restoreDeleted(key: string): Promise<void> {
   const contest = repository.readDeleted(key);
   const existing = repository.readIntact(contest.id);
   if (!existing) return restoreAs(key, contest);
-  const answer = await askWhichCopy(existing, [
-    `Deleted copy: ${describeCopy(contest)}.`,
+  const answer = await askWhichCopy(existing, `Deleted copy: ${describeCopy(contest)}.`, [
     'Replace moves this device’s copy to Recently deleted.',
   ]);
   if (answer) restoreAs(key, answer === 'keepBoth' ? copyOf(contest) : contest);

@@ -37,6 +37,7 @@ for (const [fault, spoil, cause] of [
   ['a newer version', (json) => (json.backupVersion = 2), /newer version/],
   ['no directory', (json) => delete json.directory, /directory: It is missing/],
   ['a bad team', (json) => (json.directory[0].name = 7), /Directory team 1, name: It must be text/],
+  ['a nameless team', (json) => (json.directory[0].name = ''), /A name cannot be blank/],
   ['a bad rule set', (json) => (json.ruleSets[0].criteria = []), /Rule set 1, criteria/],
   ['a bad setting', (json) => (json.settings.theme = 'pink'), /settings.theme/],
   ['a bad card', (json) => (json.contests[0].scoreCards[2].values = 9), /Contest 1: Score card 3/],

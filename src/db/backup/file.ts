@@ -28,7 +28,7 @@ const revision = z.int().nonnegative();
 
 const recordSchema = z.object({
   id: idField,
-  name: text,
+  name: text.min(1, 'A name cannot be blank.'),
   captainName: text,
   address: text,
   phone: text,

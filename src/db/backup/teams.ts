@@ -1,8 +1,11 @@
+import { teamOf } from '../../contest/lookup';
 import { detailsOf } from '../../contest/teamDetails';
 import type { Contest, TeamDetails } from '../../contest/types';
 import { createMatcher } from '../../directory/matching';
+import { catchUp } from '../../directory/newerDetails';
 import { recordFor } from '../../directory/records';
 import type { Directory, DirectoryTeam } from '../../directory/types';
+import type { Backup } from './file';
 import { sameData } from './sameness';
 
 /** A team on this device, and the details that the backup has in place of its own. */
@@ -51,18 +54,17 @@ export function compareTeams(backup: Directory, directory: Directory): TeamCompa
   };
 }
 
-/** A link holds where the record is the backup's own. Any other has its own revisions, so the link starts afresh. */
-export function relinked(
-  contest: Contest,
-  backup: Directory,
-  { ownIds }: TeamComparison,
-  directory: Directory,
-): Contest {
+/**
+ * A link holds where the record is the backup's own. Any other record counts its revisions apart, so the team first
+ * takes the edits that were waiting for it in the backup, and its link then starts afresh.
+ */
+export function relinked(contest: Contest, backup: Backup, { ownIds }: TeamComparison, directory: Directory): Contest {
+  const caughtUp = catchUp(contest, backup.directory, backup.createdAt);
   const teams = contest.teams.map((team) => {
-    const theirs = recordFor(backup, team.directoryId);
+    const theirs = recordFor(backup.directory, team.directoryId);
     const own = theirs && recordFor(directory, ownIds.get(theirs) ?? theirs.id);
     if (!own || sameData(own, theirs)) return team;
-    const { declinedRevision, ...copy } = team;
+    const { declinedRevision, ...copy } = teamOf(caughtUp, team.id);
     return { ...copy, directoryId: own.id, revision: own.revision };
   });
   return { ...contest, teams };

@@ -55,8 +55,8 @@ export function HomeScreen() {
     >
       {contests.length === 0 ? (
         <>
-          <NoContests />
           <RecentlyDeletedRow />
+          <NoContests />
         </>
       ) : (
         <List

@@ -14,6 +14,7 @@ import { mainStorage } from '../../services/deviceStorage';
 import { earnAllowance } from '../access';
 import { commit } from '../commit';
 import { useContestList } from '../contestList';
+import { openContest } from '../contests';
 import { directoryTeams } from '../directory';
 import { unsavedIn } from '../entry/drafts';
 import { importContest } from '../importContest';
@@ -29,7 +30,7 @@ const fall = withCards(unscoredContest(3, { seed: 2, name: 'Fall Classic' }), 'R
 const backyard = rulesWith({ id: 'backyard', name: 'Backyard', preset: 'custom' });
 
 /** Two contests, and a directory in which one team is hidden, one edited and one merged away. */
-async function useTheApp() {
+async function fillDevice() {
   await importContest(spring);
   await importContest(fall);
   const [first, second, third] = directoryTeams();
@@ -71,7 +72,7 @@ beforeEach(clearDevice);
 afterEach(() => void jest.restoreAllMocks());
 
 test('restored into an empty app it gives the same contests, links and directory, and twice adds nothing', async () => {
-  await useTheApp();
+  await fillDevice();
   const before = everything();
   const bytes = await backUp();
   clearDevice();
@@ -85,8 +86,19 @@ test('restored into an empty app it gives the same contests, links and directory
   expect(await stepsIn(bytes)).toEqual([]);
 });
 
+test('an edit that a closed contest had not yet taken reaches it after a restore', async () => {
+  await importContest({ ...fall, date: '2999-05-15' });
+  const [record] = directoryTeams();
+  commit({ directory: withRecords(directoryTeams(), [revised(record, { name: 'Renamed' }, context.now)]) });
+  const bytes = await backUp();
+  clearDevice();
+  restore(await stepsIn(bytes));
+  expect(openContest(fall.id).teams[0].name).toBe('Renamed');
+  expect(await stepsIn(bytes)).toEqual([]);
+});
+
 test('it holds no subscription and no allowance, and making it stores nothing', async () => {
-  await useTheApp();
+  await fillDevice();
   earnAllowance(spring, { subscribed: true, allowedTeams: 0 });
   const stored = dump(mainStorage);
   const file = new TextDecoder().decode(await backUp());
@@ -99,7 +111,7 @@ test('it holds no subscription and no allowance, and making it stores nothing', 
 
 /** A backup, and then a device on which everything in it has moved on, or is gone. */
 async function moveOn() {
-  await useTheApp();
+  await fillDevice();
   const bytes = await backUp();
   clearDevice();
   await importContest(fall);
@@ -140,7 +152,7 @@ test('what differs on the device is offered apart, and stays unless it is chosen
   expect(await stepsIn(bytes)).toEqual([]);
 });
 
-test('whichever write fails, everything is put back exactly, and the refusal says so', async () => {
+test('whichever step fails, everything is put back exactly, and the refusal says so', async () => {
   const bytes = await moveOn();
   const before = everything();
   const steps = await stepsIn(bytes);
@@ -161,7 +173,7 @@ test('whichever write fails, everything is put back exactly, and the refusal say
 });
 
 test('where a step cannot be taken back either, it says what was restored, and a second import finishes', async () => {
-  await useTheApp();
+  await fillDevice();
   const bytes = await backUp();
   clearDevice();
   const store = repository.commit;

@@ -8,6 +8,7 @@ import type { Backup } from '../../db/backup/file';
 import { sameContest, sameData } from '../../db/backup/sameness';
 import { compareTeams, type Difference, relinked, type TeamComparison } from '../../db/backup/teams';
 import { DEFAULT_SETTINGS, type Settings } from '../../db/settings';
+import { catchUp } from '../../directory/newerDetails';
 import { revised, withRecords } from '../../directory/records';
 import type { Directory } from '../../directory/types';
 import { repository } from '../../services/deviceRepository';
@@ -55,19 +56,21 @@ function teamSteps({ added, differences }: TeamComparison): RestoreStep[] {
       title: `Details of ${countOf(differences.length, 'team')}`,
       detail: describeDifferences(differences),
       effect: 'replaces',
-      run: () => storeRecords(differences.map(({ record, details }) => revised(record, details))),
+      run: () => storeRecords(differences.map(({ record, details }) => revised(record, details, editContext().now))),
     });
   }
   return steps;
 }
 
-function contestSteps(contest: Contest, linked: (contest: Contest) => Contest): RestoreStep[] {
+function contestSteps(contest: Contest, backup: Backup, teams: TeamComparison): RestoreStep[] {
   const own = repository.readIntact(contest.id);
-  if (own && sameContest(own, contest)) return [];
+  const { now } = editContext();
+  // Merely opening a contest takes in the directory's edits, which makes it no different.
+  if (own && sameContest(catchUp(own, directoryTeams(), now), catchUp(contest, backup.directory, now))) return [];
   const run = () => {
     const putBack = repository.safetyCopy(contest.id);
     const after = own ? asReplacement(contest) : withEvent(contest, 'restored', editContext().now);
-    commit({ contest: { before: null, after: linked(after) } });
+    commit({ contest: { before: null, after: relinked(after, backup, teams, directoryTeams()) } });
     return putBack;
   };
   if (!own) {
@@ -107,10 +110,9 @@ function settingsSteps(settings: Settings): RestoreStep[] {
 /** What restoring would do, in the order in which it must be done. It stores nothing. */
 export function stepsToRestore(backup: Backup): RestoreStep[] {
   const teams = compareTeams(backup.directory, directoryTeams());
-  const linked = (contest: Contest) => relinked(contest, backup.directory, teams, directoryTeams());
   return [
     ...teamSteps(teams),
-    ...backup.contests.flatMap((contest) => contestSteps(contest, linked)),
+    ...backup.contests.flatMap((contest) => contestSteps(contest, backup, teams)),
     ...backup.ruleSets.flatMap(ruleSetSteps),
     ...settingsSteps(backup.settings),
   ];
