@@ -17,9 +17,9 @@ import { CrashBoundary } from './src/screens/recovery/CrashBoundary';
 import { WaitingScreen } from './src/screens/recovery/WaitingScreen';
 import { noteLaunch } from './src/services/incomingFiles';
 import { useTurn } from './src/services/tabs/turn';
-import { watchStorage } from './src/stores/storageWatch';
-import { watchSubscription } from './src/stores/subscription';
-import { watchOtherTabs } from './src/stores/tabs';
+import { watchStorage } from './src/stores/device/storageWatch';
+import { watchSubscription } from './src/stores/device/subscription';
+import { watchOtherTabs } from './src/stores/device/tabs';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
 const FONTS = { Onest_400Regular, Onest_500Medium, Onest_600SemiBold, Onest_700Bold, ...MaterialIcons.font };

@@ -14,9 +14,11 @@ const LEVELS = [
   ['reports'],
   ['directory'],
   ['scoring'],
-  ['contest'],
+  ['contest', 'entitlement'],
+  ['text'],
+  ['base', 'routes'],
 ];
-const IMPORTABLE_FROM_ANYWHERE = { navigation: ['./routes.ts'], theme: ['./palette.ts'] };
+const IMPORTABLE_FROM_ANYWHERE = { theme: ['./palette.ts'] };
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', 'testing/**'];
 
 const zones = LEVELS.flatMap((level, depth) =>
@@ -65,7 +67,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{reports,directory,scoring,contest}/**'],
+    files: ['src/{reports,directory,scoring,contest,entitlement,text,base}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

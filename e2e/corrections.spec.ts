@@ -1,4 +1,4 @@
-import { changeRules } from '../src/contest/ruleEdits';
+import { changeRules } from '../src/contest/rules/ruleEdits';
 import { contestOf, times, unscoredContest, withCards } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { actOnBox, actOnCard, closeBox, expectCard, goBack, moveTo, openBox, seatTile } from './support/corrections';

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { FINGER_WIDTH } from '../src/components/doubleTap';
-import { PACIFIC_NORTHWEST } from '../src/contest/presets';
+import { PACIFIC_NORTHWEST } from '../src/contest/rules/presets';
 import { contestOf, times, unscoredContest } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { actOnBox, expectCard, moveTo, openBox } from './support/corrections';

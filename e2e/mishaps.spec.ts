@@ -1,8 +1,8 @@
-// One step off the plain path, through the screens. src/stores/entry/entry.test.tsx has the variations.
+// One step off the plain path, through the screens. src/stores/keying/keying.test.tsx has the variations.
 import type { Page } from '@playwright/test';
 
-import { finalize } from '../src/contest/finalize';
-import { NO_TURN_IN, setRuling } from '../src/contest/rulings';
+import { NO_TURN_IN, setRuling } from '../src/contest/cards/rulings';
+import { finalize } from '../src/contest/progress';
 import { boxRef, contestOf, times, unscoredContest, withCards } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { actOnBox, actOnCard, expectCard, goBack, moveTo, openBox } from './support/corrections';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import config from '../app.json';
-import { DAY_MS } from '../src/contest/entitlement';
+import { DAY_MS } from '../src/entitlement/entitlement';
 import { button, expect, test, text } from './support/app';
 import { leavePaywall, openPaywall, setTestAccount, storeAnswers, subscribe } from './support/subscription';
 

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../src/contest/presets';
+import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../src/contest/rules/presets';
 import type { RuleSet } from '../src/contest/types';
 import { contestOf, rulesWith, times, unscoredContest } from '../testing/contests';
 import { button, dialog, expect, importContest, test } from './support/app';

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 
-import { setRuling } from '../src/contest/rulings';
+import { setRuling } from '../src/contest/cards/rulings';
 import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
 import { withEveryName, withNoOverall } from '../testing/reports';

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { messageOf } from '../src/contest/refusal';
+import { messageOf } from '../src/base/refusal';
 import type { Command } from './command';
 
 const USAGE = `Usage:

@@ -1,8 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 
-import { checkFileSize } from '../src/contest/fileSize';
+import { messageOf, Refusal, unreadableFile } from '../src/base/refusal';
 import type { FileLimit } from '../src/contest/limits';
-import { messageOf, Refusal, unreadableFile } from '../src/contest/refusal';
+import { checkFileSize } from '../src/contest/limits';
 
 /** Takes the words after the command's name. What it throws goes to standard error, with exit status 1. */
 export type Command = (args: string[]) => void | Promise<void>;

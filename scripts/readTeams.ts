@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import { withoutDirectionControls } from '../src/contest/direction';
 import { TEAM_LIST_LIMIT } from '../src/contest/limits';
-import { detailsOf } from '../src/contest/teamDetails';
+import { detailsOf } from '../src/contest/teams/teamDetails';
 import { textOfList } from '../src/directory/teamList/decode';
 import { readTable } from '../src/directory/teamList/table';
 import { teamsIn } from '../src/directory/teamList/teams';
+import { withoutDirectionControls } from '../src/text/direction';
 import { type Command, printJson, readInput } from './command';
 
 export const readTeams: Command = (args) => {

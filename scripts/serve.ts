@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import sirv from 'sirv';
 
-import { messageOf, Refusal } from '../src/contest/refusal';
+import { messageOf, Refusal } from '../src/base/refusal';
 import type { Command } from './command';
 
 // Fixed, because a browser keeps its data by address: another port would look like an empty app.

@@ -1,12 +1,12 @@
-import { withoutDirectionControls } from '../src/contest/direction';
 import { categoryOf, teamOf } from '../src/contest/lookup';
 import { formatPoints } from '../src/contest/points';
 import type { Contest } from '../src/contest/types';
-import { countOf } from '../src/contest/wording';
-import { nameInResults, rankingsOf } from '../src/scoring/placingWording';
+import { nameInResults } from '../src/scoring/placingWording';
 import type { Placing } from '../src/scoring/ranking';
-import { standingsOf } from '../src/scoring/standings';
+import { rankingsOf, standingsOf } from '../src/scoring/standings';
 import { tieFigures, tieMethod } from '../src/scoring/tieWording';
+import { withoutDirectionControls } from '../src/text/direction';
+import { countOf } from '../src/text/wording';
 
 export function standingsAsData(contest: Contest) {
   const { gaps, categories, overall } = standingsOf(contest);

@@ -1,8 +1,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { messageOf, Refusal } from '../src/base/refusal';
 import { isComplete } from '../src/contest/progress';
-import { messageOf, Refusal } from '../src/contest/refusal';
 import type { Contest } from '../src/contest/types';
 import { documentOf, type ReportFont } from '../src/reports/document';
 import { paperFor } from '../src/reports/paper';

@@ -1,7 +1,7 @@
-import { saveCards } from '../src/contest/cardEdits';
+import { saveCards } from '../src/contest/cards/cardEdits';
 import { cardAt } from '../src/contest/entries';
-import { generateContest } from '../src/contest/generate';
-import { KANSAS_CITY } from '../src/contest/presets';
+import { KANSAS_CITY } from '../src/contest/rules/presets';
+import { generateContest } from '../src/contest/setup/generate';
 import type { Contest, RuleSet } from '../src/contest/types';
 
 /** Mulberry32: the same numbers for the same seed. */

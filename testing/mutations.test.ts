@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { Refusal } from '../src/base/refusal';
 import { readContestFile } from '../src/contest/file/read';
 import { writeContestFile } from '../src/contest/file/write';
-import { Refusal } from '../src/contest/refusal';
 import { memoryStorage } from '../src/db/memoryStorage';
 import { createRepository } from '../src/db/repository';
 import { textOfList } from '../src/directory/teamList/decode';

@@ -1,4 +1,4 @@
-import { setRuling } from '../src/contest/rulings';
+import { setRuling } from '../src/contest/cards/rulings';
 import type { Contest } from '../src/contest/types';
 import { paperFor } from '../src/reports/paper';
 import { boxRef, context, rulesWith, scoredContest } from './contests';

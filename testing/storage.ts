@@ -1,6 +1,6 @@
-import { guardedStorage } from '../src/db/guardedStorage';
-import type { Storage } from '../src/db/keyValue';
 import type { Contest } from '../src/contest/types';
+import { guardedStorage } from '../src/db/guardedStorage';
+import type { Storage } from '../src/db/storage';
 
 export interface Write {
   name: string;

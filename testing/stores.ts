@@ -7,17 +7,13 @@ import { testContext } from './contests';
 // Holds no state, and would take most of a restart's time to load again.
 const zod = jest.requireActual('zod');
 
-const STORES = [
-  'contests',
-  'exportContest',
-  'finalize',
-  'lostCards',
-  'prompts',
-  'rulings',
-  ...['choosing', 'drafts', 'keying', 'moves', 'opening', 'questions', 'saving', 'state', 'trays'].map(
-    (name) => `entry/${name}`,
-  ),
-];
+const STORES = Object.entries({
+  '.': ['prompts'],
+  cards: ['lostCards', 'rulings'],
+  contests: ['contests', 'finalize'],
+  files: ['exportContest'],
+  keying: ['choosing', 'drafts', 'moves', 'opening', 'questions', 'saving', 'state', 'trays', 'values'],
+}).flatMap(([subject, names]) => names.map((name) => `${subject}/${name}`));
 
 /** A device with one contest open. `answer` is given each question, and returns the label to tap, if any. */
 export function deviceWith(contest, answer) {
@@ -41,7 +37,7 @@ export function deviceWith(contest, answer) {
       jest.doMock('../src/services/haptics', () => ({ playHaptic() {} }));
       jest.doMock('../src/services/locale', () => ({ deviceLocale: 'en-US', deviceRegion: 'US' }));
       jest.doMock('../src/services/shareFile', () => ({ shareFile: async (file) => device.shared.push(file) }));
-      jest.doMock('../src/stores/subscription', () => ({ isSubscribed: () => true }));
+      jest.doMock('../src/stores/device/subscription', () => ({ isSubscribed: () => true }));
       device.app = Object.assign({}, ...STORES.map((name) => jest.requireActual(`../src/stores/${name}`)));
       device.screens = [];
       device.app.usePrompts.subscribe(({ questions: [question] }, before) => {
@@ -57,17 +53,17 @@ export function deviceWith(contest, answer) {
       device.app.openContest(contest.id);
     },
 
-    openEntry(target?) {
+    openKeying(target?) {
       device.screens.push(newId());
-      return device.returnToEntry(target);
+      return device.returnToKeying(target);
     },
 
     /** What the entry screen in front does whenever it shows again, or the contest changes. */
-    returnToEntry: (target?) => device.app.showEntry(device.screens.at(-1), device.app.currentContest(), target),
+    returnToKeying: (target?) => device.app.showKeying(device.screens.at(-1), device.app.currentContest(), target),
 
-    async leaveEntry() {
-      device.app.closeEntry(device.screens.pop());
-      if (device.screens.length > 0) await device.returnToEntry();
+    async leaveKeying() {
+      device.app.closeKeying(device.screens.pop());
+      if (device.screens.length > 0) await device.returnToKeying();
     },
 
     key: (cards: string) => [...cards.replaceAll(' ', '')].forEach((digit) => device.app.enterValue(Number(digit))),

@@ -1,4 +1,4 @@
-import { BLANK_TEAM } from '../src/contest/teamDetails';
+import { BLANK_TEAM } from '../src/contest/teams/teamDetails';
 import type { Contest, TeamDetails } from '../src/contest/types';
 import { newRecord } from '../src/directory/records';
 import { unscoredContest } from './contests';

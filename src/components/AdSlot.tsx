@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSubscribed } from '../stores/subscription';
+import { useSubscribed } from '../stores/device/subscription';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

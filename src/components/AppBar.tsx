@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { HelpTopic } from '../navigation/routes';
+import type { HelpTopic } from '../routes/routes';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

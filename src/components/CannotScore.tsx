@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { canScore, scoringLocked } from '../contest/access';
+import type { Contest } from '../contest/types';
+import type { HubRoutes } from '../routes/routes';
+import { accessTo } from '../stores/contests/access';
+import { useSubscribed } from '../stores/device/subscription';
 import type { AppBarProps } from './AppBar';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 import { Screen } from './Screen';
-import { canScore, scoringLocked } from '../contest/access';
-import type { Contest } from '../contest/types';
-import type { HubRoutes } from '../navigation/routes';
-import { accessTo } from '../stores/access';
-import { useSubscribed } from '../stores/subscription';
 
 interface Bar {
   readonly icon: IconName;

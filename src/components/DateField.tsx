@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { calendarDateOf, formatCalendarDate, localNoonOf } from '../contest/calendarDate';
 import { deviceLocale } from '../services/locale';
+import { calendarDateOf, formatCalendarDate, localNoonOf } from '../text/calendarDate';
 import { useTheme } from '../theme/useTheme';
 import { FieldFrame } from './Field';
 import { Icon } from './Icon';

@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useWindowClass } from '../hooks/useWindowClass';
 import { usePrompts } from '../stores/prompts';
 import { Button } from './Button';
-import { Card } from './Card';
 import { Overlay } from './Overlay';
+import { Panel } from './Panel';
 import { Text } from './Text';
 
 /** Shows the oldest question put by `ask`, `confirm` or `inform`. */
@@ -20,7 +20,7 @@ export function DialogHost() {
         pointerEvents="box-none"
         className={`flex-1 items-center justify-center px-6 ${isSideways ? 'py-6' : 'py-12'}`}
       >
-        <Card className={`max-h-full w-full ${isSideways ? 'max-w-[560px]' : 'max-w-[400px]'}`}>
+        <Panel className={`max-h-full w-full ${isSideways ? 'max-w-[560px]' : 'max-w-[400px]'}`}>
           <ScrollView contentContainerClassName="gap-2 p-2">
             <Text role="heading" variant="headline">
               {title}
@@ -42,7 +42,7 @@ export function DialogHost() {
               <Button label={dismissLabel} tone={choices.length > 0 ? 'plain' : 'primary'} onPress={dismiss} />
             </View>
           </ScrollView>
-        </Card>
+        </Panel>
       </View>
     </Overlay>
   );

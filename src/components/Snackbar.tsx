@@ -2,7 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { remember } from '../contest/remember';
+import { remember } from '../base/remember';
 import { useAttempt } from '../hooks/useAttempt';
 import { dismissNotice, keepNoticeOn, type Notice, usePrompts } from '../stores/prompts';
 import { Button } from './Button';

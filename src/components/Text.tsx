@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
-import { withFiguresInOrder } from '../contest/direction';
+import { withFiguresInOrder } from '../text/direction';
 import type { ColorName } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { boxRef, scoredContest, unscoredContest } from '../../testing/contests';
 import { checkChange } from './access';
-import { finalize, reopen } from './finalize';
-import { NO_TURN_IN, setRuling } from './rulings';
+import { NO_TURN_IN, setRuling } from './cards/rulings';
+import { finalize, reopen } from './progress';
 
 const FREE = { subscribed: false, allowedTeams: 0 };
 const final = finalize(scoredContest(2));

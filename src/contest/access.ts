@@ -1,7 +1,7 @@
-import { changedBeyond, rulesChanged, setupChanged } from './changes';
+import { Refusal, SubscriptionNeeded } from '../base/refusal';
+import { changedBeyond, rulesChanged, setupChanged } from './differences';
 import { checkCardsNeeded, checkLimit, LIMITS } from './limits';
 import { contestProgress } from './progress';
-import { Refusal, SubscriptionNeeded } from './refusal';
 import type { Contest } from './types';
 
 export interface Access {

@@ -1,7 +1,7 @@
+import { Refusal, unreadableFile } from '../base/refusal';
+import { countOf, formatCount } from '../text/wording';
 import { contestProgress } from './progress';
-import { Refusal } from './refusal';
 import type { Contest } from './types';
-import { countOf, formatCount } from './wording';
 
 export const LIMITS = {
   teams: 1000,
@@ -49,4 +49,9 @@ export function checkCardsNeeded(contest: Contest, before?: Contest | null): voi
     'Too many cards',
     `${teams} in ${categories}, with ${judges} per entry, would need ${countOf(needed, 'card')}. ${limitMessage('cards')}`,
   );
+}
+
+/** Call before reading a file, so that a huge one is refused at once. */
+export function checkFileSize(bytes: number, { kind, megabytes }: FileLimit): void {
+  if (bytes > megabytes * 1024 * 1024) throw unreadableFile(`${kind} can be at most ${megabytes} MB.`);
 }

@@ -1,4 +1,4 @@
-import { remember } from './remember';
+import { remember } from '../base/remember';
 import type { Category, Contest, ContestTeam, Judge } from './types';
 
 const indexById = remember(

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, scoredContest, times, unscoredContest } from '../../testing/contests';
-import { deleteCard } from './cardEdits';
-import { setRuling } from './rulings';
+import { deleteCard } from './cards/cardEdits';
+import { setRuling } from './cards/rulings';
 import { updateEntry } from './entries';
 import { gapsOf, percentComplete, statusOf } from './progress';
-import { changeRules } from './ruleEdits';
+import { changeRules } from './rules/ruleEdits';
 
 const markCards = (contest, box, change) =>
   updateEntry(contest, boxRef(contest, 'Ribs', box), (entry) => ({

@@ -1,5 +1,6 @@
+import { Refusal } from '../base/refusal';
+import { remember } from '../base/remember';
 import { entryOf, fittingCards, keyedCards, missingCards, needsCards } from './entries';
-import { remember } from './remember';
 import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
 
 export interface Progress {
@@ -97,3 +98,10 @@ export const STATUS_LABELS: Record<ContestStatus, string> = {
   verified: 'Verified',
   final: 'Final',
 };
+
+export function finalize(contest: Contest): Contest {
+  if (!isComplete(contest)) throw new Refusal("This contest can't be finalized", 'Scores are still missing.');
+  return { ...contest, finalized: true };
+}
+
+export const reopen = (contest: Contest): Contest => ({ ...contest, finalized: false });

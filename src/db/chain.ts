@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { KeyValueStore } from './keyValue';
 import type { Outcome } from './problems';
 import { isNewer, setAside, unseal, type WholeRecord } from './record';
 import type { Shelf } from './shelf';
+import type { KeyValueStore } from './storage';
 
 // A chain is one snapshot and the numbered patches that follow it without a gap.
 

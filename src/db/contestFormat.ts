@@ -1,4 +1,4 @@
-import { changedEntries, setupChanged } from '../contest/changes';
+import { changedEntries, setupChanged } from '../contest/differences';
 import { entryOf, storedEntries, withEntries } from '../contest/entries';
 import type { Contest, Entry, HistoryEvent } from '../contest/types';
 import { type PackedEntries, packEntries, unpackEntries } from './packedEntries';

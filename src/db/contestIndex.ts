@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { dateField } from '../contest/fields';
 import { statusOf } from '../contest/progress';
+import { rosterOf } from '../contest/teams/teamDetails';
 import type { Contest, ContestStatus } from '../contest/types';
-import type { KeyValueStore } from './keyValue';
 import { ifRoom, type Problem } from './problems';
 import { seal, wholeData } from './record';
+import type { KeyValueStore } from './storage';
 
 export interface ContestSummary {
   readonly id: string;
@@ -40,8 +41,6 @@ export const summaryOf = (contest: Contest): ContestSummary => ({
   teamCount: contest.teams.length,
   status: statusOf(contest),
 });
-
-export const rosterOf = ({ teams }: Pick<Contest, 'teams'>): string[] => teams.map(({ directoryId }) => directoryId);
 
 const ROSTER_PREFIX = 'roster.';
 

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { StoredContest } from './contestFormat';
-import { NO_STORAGE, type Storage } from './keyValue';
 import { ifRoom } from './problems';
 import { shelfOf } from './shelf';
 import { slotOn } from './slots';
+import { NO_STORAGE, type Storage } from './storage';
 
 // Slots are written on every touch of the wheel, so they stay out of the store that holds the cards.
 export const slotsName = (contestStore: string): string => `slots-${contestStore}`;

@@ -5,8 +5,8 @@ import { cardRef, context, rulesWith, seededRandom, withCards } from '../../test
 import { device, listed, outcomes, save } from '../../testing/device';
 import { runs } from '../../testing/soak';
 import { comparable, dump } from '../../testing/storage';
-import { deleteCard } from '../contest/cardEdits';
-import { ruleSetSchema } from '../contest/rules';
+import { deleteCard } from '../contest/cards/cardEdits';
+import { ruleSetSchema } from '../contest/rules/rules';
 import { standingsOf } from '../scoring/standings';
 import { seal } from './record';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings';

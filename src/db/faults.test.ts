@@ -7,18 +7,18 @@ import { z } from 'zod';
 import { rulesWith, seededRandom, testContext, unscoredContest } from '../../testing/contests';
 import { runs } from '../../testing/soak';
 import { comparable, watched } from '../../testing/storage';
-import { deleteCard, saveCards } from '../contest/cardEdits';
-import { liftRuling, setRuling } from '../contest/rulings';
+import { deleteCard, saveCards } from '../contest/cards/cardEdits';
+import { liftRuling, setRuling } from '../contest/cards/rulings';
 import { cardAt } from '../contest/entries';
-import { withEvent, withHistory } from '../contest/history';
-import { changeRules } from '../contest/ruleEdits';
-import { BLANK_TEAM } from '../contest/teamDetails';
-import { ruleSetSchema } from '../contest/rules';
+import { withEvent, withHistory } from '../contest/history/history';
+import { changeRules } from '../contest/rules/ruleEdits';
+import { ruleSetSchema } from '../contest/rules/rules';
+import { BLANK_TEAM } from '../contest/teams/teamDetails';
 import type { Contest, RuleSet } from '../contest/types';
 import { summaryOf } from './contestIndex';
 import { memoryStorage } from './memoryStorage';
 import { ifRoom, StorageFull } from './problems';
-import { type Change, createRepository, type Repository } from './repository';
+import { createRepository, type Repository, type Transaction } from './repository';
 
 const RULES = rulesWith({}, ['Ribs', 'Pork']);
 const BLANK = unscoredContest(3, { rules: RULES });
@@ -92,7 +92,7 @@ function randomEdit(contest: Contest, random: () => number, context): Contest {
 /** How to make a change, what is stored once it is made, and what else an interruption may leave. */
 type Step = [run: (repository: Repository) => void, next: Model, halfway?: Model];
 
-const commit = (change: Change) => (repository: Repository) => repository.commit(change);
+const commit = (change: Transaction) => (repository: Repository) => repository.commit(change);
 
 function deletionStep(now: Model, roll: number, at: string): Step {
   const [first] = Object.keys(now.deleted);
@@ -132,7 +132,7 @@ function randomStep(now: Model, random: () => number, context, at: string): Step
   const { contest: before, replaced } = now;
   const id = context.newId();
   const team = { ...BLANK_TEAM, id, revision: 0, hidden: false, formerIds: [] };
-  const directory = [...now.directory.filter(() => random() < 0.9), team] as Change['directory'];
+  const directory = [...now.directory.filter(() => random() < 0.9), team] as Transaction['directory'];
   const roll = random();
   if (roll < 0.1) return deletionStep(now, random(), at);
   if (roll < 0.11) return rollbackStep(now, { ...BLANK, name: id });

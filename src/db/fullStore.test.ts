@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { context, scoredContest } from '../../testing/contests';
 import { recordOf } from '../../testing/device';
 import { withQuota } from '../../testing/storage';
-import { withEvent } from '../contest/history';
+import { withEvent } from '../contest/history/history';
 import { memoryStorage } from './memoryStorage';
 import { StorageFull } from './problems';
 import { createRepository } from './repository';

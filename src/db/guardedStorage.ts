@@ -1,5 +1,5 @@
-import type { Storage } from './keyValue';
 import { InUseElsewhere, StorageFull } from './problems';
+import type { Storage } from './storage';
 
 /** Turns a platform's failed writes, whatever it throws for them, into one error that carries its advice. */
 export function guardedStorage(storage: Storage, advice: string, mayWrite = () => true): Storage {

@@ -1,4 +1,4 @@
-import type { Storage } from './keyValue';
+import type { Storage } from './storage';
 
 export function memoryStorage(): Storage {
   const stores = new Map<string, Map<string, string>>();

@@ -1,6 +1,6 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 
-import type { Storage } from './keyValue';
+import type { Storage } from './storage';
 
 /** MMKV cannot list its instances, so the platform says where they live and which exist. */
 export interface InstanceFolder {

@@ -1,4 +1,4 @@
-import type { EntryChange } from '../contest/changes';
+import type { EntryDifference } from '../contest/differences';
 import type { Card, Entry, EntryRef, Ruling, Verification } from '../contest/types';
 
 // Repeated ids, keys and times are stored once and named by position: a browser holds only about 5 MB.
@@ -33,7 +33,7 @@ export interface PackedEntries {
   readonly entries: readonly PackedEntry[];
 }
 
-export function packEntries(changes: readonly EntryChange[]): PackedEntries {
+export function packEntries(changes: readonly EntryDifference[]): PackedEntries {
   const positions = new Map<string, Word>();
   const word = (text: string): Word => {
     if (!positions.has(text)) positions.set(text, positions.size);

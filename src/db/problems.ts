@@ -1,4 +1,4 @@
-import { Refusal } from '../contest/refusal';
+import { Refusal } from '../base/refusal';
 
 /** Why stored data cannot be read. */
 export type Problem = 'damaged' | 'newer';
@@ -7,7 +7,7 @@ export type Problem = 'damaged' | 'newer';
 export type Outcome = Problem | 'restored' | 'shortened' | 'lost' | 'notCopied';
 
 /** Something that the user must be told about their stored data. */
-export interface Finding {
+export interface Mishap {
   readonly subject: 'directory' | 'settings' | 'ruleSet' | { readonly contestName: string };
   readonly outcome: Outcome;
 }

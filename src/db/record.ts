@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import type { KeyValueStore } from './keyValue';
 import type { Problem } from './problems';
+import type { KeyValueStore } from './storage';
 
 const STORED_VERSION = 1;
 

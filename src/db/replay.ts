@@ -1,7 +1,7 @@
 import { type Chain, patchKey, readChain, SNAPSHOT_KEY } from './chain';
-import type { KeyValueStore } from './keyValue';
 import type { WholeRecord } from './record';
 import type { Shelf } from './shelf';
+import type { KeyValueStore } from './storage';
 
 /** How one kind of value becomes a snapshot and patches. */
 export interface Format<Value, Packed, Patch> {

@@ -6,19 +6,19 @@ import { type Collection, collectionOn } from './collection';
 import { contestIndex, type ContestSummary } from './contestIndex';
 import { contestStores, type DeletedContest } from './contestStores';
 import { deletedContests } from './deletedContests';
-import { NO_STORAGE, type Storage } from './keyValue';
-import type { Finding, Outcome } from './problems';
+import type { Mishap, Outcome } from './problems';
 import { reserveIn } from './reserve';
 import { shelfOf } from './shelf';
 import { type Slot, slotOn } from './slots';
-import { type ContestChange, storedContests } from './storedContests';
+import { NO_STORAGE, type Storage } from './storage';
+import { type ContestWrite, storedContests } from './storedContests';
 import { storedDirectory } from './storedDirectory';
 
 export type { ContestSummary, DeletedContest, Slot };
 
 /** Records that change together, wholly or not at all. */
-export interface Change {
-  readonly contest?: ContestChange;
+export interface Transaction {
+  readonly contest?: ContestWrite;
   readonly directory?: readonly DirectoryTeam[];
 }
 
@@ -36,7 +36,7 @@ export interface Repository {
   /** The copy that an import displaced. */
   readReplaced(id: string): Contest | undefined;
   readDirectory(): readonly DirectoryTeam[];
-  commit(change: Change): void;
+  commit(change: Transaction): void;
   /** Returns a way to put a contest back exactly as it is now, or to erase it if it is not there yet. */
   safetyCopy(id: string): () => void;
   /** Moves a contest to Recently deleted, where nothing else sees it. It works on a full store. Returns its key there. */
@@ -58,7 +58,7 @@ export interface Repository {
   /** Holds back the little room that deleting needs. */
   fillReserve(): void;
   /** Does the work that a Save does not wait for, and returns whatever has been found since the last call. */
-  upkeep(): Finding[];
+  upkeep(): Mishap[];
   /** Forgets all that has been read, because another tab may have written since. */
   reopen(): void;
 }
@@ -68,9 +68,9 @@ export function createRepository(storage: Storage, copies: Storage = NO_STORAGE)
   const app = shelfOf(storage, copies, 'app');
 
   function open() {
-    const findings: Finding[] = [];
+    const findings: Mishap[] = [];
     const reported = new Set<string>();
-    const report = (finding: Finding) => {
+    const report = (finding: Mishap) => {
       const key = JSON.stringify(finding);
       if (!reported.has(key)) findings.push(finding);
       reported.add(key);
@@ -89,7 +89,7 @@ export function createRepository(storage: Storage, copies: Storage = NO_STORAGE)
   }
 
   let now = open();
-  const reportOn = (subject: Finding['subject']) => (outcome: Outcome) => now.report({ subject, outcome });
+  const reportOn = (subject: Mishap['subject']) => (outcome: Outcome) => now.report({ subject, outcome });
   const forWriting = () => {
     now.directory.settle();
     return now;

@@ -1,5 +1,5 @@
-import type { KeyValueStore } from './keyValue';
 import { ifRoom } from './problems';
+import type { KeyValueStore } from './storage';
 
 const KEY = 'room';
 /** More than the patches that a directory gathers before they are folded. */

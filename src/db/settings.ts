@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { KANSAS_CITY } from '../contest/presets';
+import { KANSAS_CITY } from '../contest/rules/presets';
 
 export const settingsSchema = z.object({
   /** The way that the wheel's values rise. */

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { KeyValueStore, Storage } from './keyValue';
+import type { KeyValueStore, Storage } from './storage';
 
 /** The three places that one contest, the directory or the settings are kept in. */
 export interface Shelf {

@@ -1,14 +1,15 @@
 import type { z } from 'zod';
 
-import { remember } from '../contest/remember';
+import { remember } from '../base/remember';
+import { rosterOf } from '../contest/teams/teamDetails';
 import type { Contest } from '../contest/types';
 import { packContest, type StoredContest, unpackContest } from './contestFormat';
-import { type ContestIndex, rosterOf } from './contestIndex';
+import { type ContestIndex } from './contestIndex';
 import { editionsOf, FIRST_EDITION } from './contestSlots';
 import type { ContestStores } from './contestStores';
 import { unreadable } from './problems';
 
-export interface ContestChange {
+export interface ContestWrite {
   /** The contest as last read or written. Null for a new one or an import, which sets aside whatever it displaces. */
   readonly before: Contest | null;
   readonly after: Contest;
@@ -29,7 +30,7 @@ const unpackReplaced = remember((replaced: NonNullable<StoredContest['replaced']
 export function storedContests(stores: ContestStores, index: ContestIndex) {
   const storedAs = (id: string) => stores.live(id).state().stored;
 
-  function write({ before, after, swapsBack }: ContestChange): void {
+  function write({ before, after, swapsBack }: ContestWrite): void {
     const store = stores.live(after.id);
     const { stored, problem } = store.state();
     if (problem === 'newer') throw unreadable(problem);

@@ -1,7 +1,7 @@
-import { DETAIL_LABELS } from '../contest/teamDetails';
+import { distinctName } from '../contest/teams/namesakes';
+import { DETAIL_LABELS } from '../contest/teams/teamDetails';
 import type { Contest, TeamDetails } from '../contest/types';
-import { distinctName } from '../contest/namesakes';
-import { countOf, listOf } from '../contest/wording';
+import { countOf, listOf } from '../text/wording';
 import { newerDetails } from './newerDetails';
 import { formatPhone } from './phone';
 import type { Directory } from './types';

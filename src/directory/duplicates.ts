@@ -1,4 +1,4 @@
-import { fold } from '../contest/fold';
+import { fold } from '../text/fold';
 import type { DirectoryTeam } from './types';
 import type { Usage } from './usage';
 

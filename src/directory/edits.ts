@@ -1,5 +1,5 @@
-import { changedFields } from '../contest/changedFields';
-import { detailsOf } from '../contest/teamDetails';
+import { changedFields } from '../base/lists';
+import { detailsOf } from '../contest/teams/teamDetails';
 import type { EditContext, TeamDetails } from '../contest/types';
 import { createMatcher, fillBlanks } from './matching';
 import { filledFrom, newRecord, revised, stampsOf, withRecords } from './records';
@@ -7,12 +7,8 @@ import type { Directory, DirectoryTeam } from './types';
 import { recordsFor } from './usage';
 
 /** Takes only the fields that the user changed, since a contest's copy may hold less than the record does. */
-export const withChanges = (
-  record: DirectoryTeam,
-  before: TeamDetails,
-  after: TeamDetails,
-  at: string,
-): DirectoryTeam => revised(record, changedFields(detailsOf(before), detailsOf(after)), at);
+export const withEdits = (record: DirectoryTeam, before: TeamDetails, after: TeamDetails, at: string): DirectoryTeam =>
+  revised(record, changedFields(detailsOf(before), detailsOf(after)), at);
 
 /** The record for a team typed into a contest: a new one, unless the directory already knows its name and phone. */
 export function recordToEnter(
@@ -24,7 +20,7 @@ export function recordToEnter(
   const entered = recordsFor(directory, roster);
   const known = createMatcher(directory).find(typed, (record) => !entered.has(record));
   return known
-    ? { ...withChanges(known, known, fillBlanks(typed, known), now), hidden: false }
+    ? { ...withEdits(known, known, fillBlanks(typed, known), now), hidden: false }
     : newRecord(newId(), typed);
 }
 

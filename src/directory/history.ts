@@ -1,7 +1,6 @@
 import type { Points } from '../contest/points';
 import type { Contest } from '../contest/types';
-import { rankingsOf } from '../scoring/placingWording';
-import { standingsOf } from '../scoring/standings';
+import { rankingsOf, standingsOf } from '../scoring/standings';
 import type { DirectoryTeam } from './types';
 
 export interface Finish {

@@ -5,7 +5,7 @@ import { rulesWith, scoredContest } from '../../testing/contests';
 import { contestWith, record, team } from '../../testing/teams';
 import type { TeamDetails } from '../contest/types';
 import { standingsOf } from '../scoring/standings';
-import { mergeRecords, withChanges } from './edits';
+import { mergeRecords, withEdits } from './edits';
 import { finishesIn } from './history';
 import { linkToDirectory } from './link';
 import { catchUp } from './newerDetails';
@@ -59,7 +59,7 @@ test('linking fills the directory’s blanks, overwrites nothing and leaves the 
 
 test('a directory edit reaches a contest unless it is final', () => {
   const { contest, directory } = linkToDirectory(contestWith(team('Hogs')), [], 'US');
-  const edited = withRecords(directory, [withChanges(directory[0], directory[0], team('Wild Hogs'), now)]);
+  const edited = withRecords(directory, [withEdits(directory[0], directory[0], team('Wild Hogs'), now)]);
   assert.equal(catchUp(contest, edited, now).teams[0].name, 'Wild Hogs');
   assert.equal(catchUp({ ...contest, finalized: true }, edited, now).teams[0].name, 'Hogs');
   assert.equal(catchUp(contest, [], now), contest);

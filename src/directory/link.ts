@@ -1,4 +1,4 @@
-import { detailsOf } from '../contest/teamDetails';
+import { detailsOf } from '../contest/teams/teamDetails';
 import type { Contest, ContestTeam } from '../contest/types';
 import { createMatcher } from './matching';
 import { storedPhone } from './phone';

@@ -1,7 +1,7 @@
-import { detailsOf } from '../contest/teamDetails';
+import { addToGroup } from '../base/lists';
+import { detailsOf } from '../contest/teams/teamDetails';
 import type { TeamDetails } from '../contest/types';
-import { matchKey } from '../contest/fold';
-import { addToGroup } from '../contest/groups';
+import { matchKey } from '../text/fold';
 
 /** Two blank phones say nothing, so the captains must then not differ. */
 export const couldShareCaptain = (a: TeamDetails, b: TeamDetails): boolean =>

@@ -1,6 +1,6 @@
-import { calendarDateOf } from '../contest/calendarDate';
-import { DETAIL_FIELDS } from '../contest/teamDetails';
+import { DETAIL_FIELDS } from '../contest/teams/teamDetails';
 import type { Contest, ContestTeam, TeamDetails } from '../contest/types';
+import { calendarDateOf } from '../text/calendarDate';
 import { recordFor, stampsOf } from './records';
 import type { Directory, EditStamp } from './types';
 

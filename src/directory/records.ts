@@ -1,10 +1,10 @@
-import { changedFields } from '../contest/changedFields';
+import { changedFields } from '../base/lists';
+import { Refusal } from '../base/refusal';
+import { remember } from '../base/remember';
 import { LIMITS } from '../contest/limits';
-import { Refusal } from '../contest/refusal';
-import { remember } from '../contest/remember';
-import { DETAIL_FIELDS, detailsOf } from '../contest/teamDetails';
+import { DETAIL_FIELDS, detailsOf } from '../contest/teams/teamDetails';
 import type { TeamDetails } from '../contest/types';
-import { formatCount } from '../contest/wording';
+import { formatCount } from '../text/wording';
 import { fillBlanks } from './matching';
 import type { Directory, DirectoryTeam, EditStamps } from './types';
 

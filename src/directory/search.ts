@@ -1,6 +1,6 @@
-import { remember } from '../contest/remember';
+import { remember } from '../base/remember';
 import type { ContestTeam, TeamDetails } from '../contest/types';
-import { fold } from '../contest/fold';
+import { fold } from '../text/fold';
 
 // Without punctuation, "joes" finds "Joe’s" and "(816) 555-0100" finds its E.164 form.
 const searchable = (text: string) => fold(text).replace(/['"().,+-]/g, '');

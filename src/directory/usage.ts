@@ -1,4 +1,4 @@
-import { addToGroup } from '../contest/groups';
+import { addToGroup } from '../base/lists';
 import { recordFor } from './records';
 import type { Directory, DirectoryTeam } from './types';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { SubscriptionNeeded, UnsavedInTheWay } from '../contest/refusal';
-import { reportFailure } from '../stores/failures';
+import { SubscriptionNeeded, UnsavedInTheWay } from '../base/refusal';
+import { reportFailure } from '../stores/device/failures';
 import { confirm } from '../stores/prompts';
 
 /** Runs an action, and says whether it went through. An async action's failure is shown when it comes. */
@@ -15,7 +15,7 @@ export function useAttempt(): Attempt {
     (action) => {
       const offerUnsaved = async ({ title, reason: message }: UnsavedInTheWay) => {
         if (await confirm({ title, message, confirmLabel: 'Go to them' }))
-          navigation.navigate('ScoreEntry', undefined, { pop: true });
+          navigation.navigate('Keying', undefined, { pop: true });
       };
       const show = (error: unknown) => {
         if (error instanceof SubscriptionNeeded) navigation.navigate('Paywall', { reason: error.message });

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
 
 import type { Contest } from '../contest/types';
-import { useOpenContest } from '../stores/commit';
-import { currentContest } from '../stores/contests';
+import { useOpenContest } from '../stores/contests/commit';
+import { currentContest } from '../stores/contests/contests';
 
 const ignoreChanges = () => () => undefined;
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { CONTEST_FILE_LIMIT } from '../contest/limits';
 import { pickFile } from '../services/pickFile';
-import { checkFile } from '../stores/importFile';
+import { checkFile } from '../stores/files/importFile';
 import { useAttempt } from './useAttempt';
 
 /** Picks a file, and imports a contest or previews a backup. */

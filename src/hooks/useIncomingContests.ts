@@ -2,9 +2,9 @@ import { type NavigationProp, StackActions, useNavigation } from '@react-navigat
 import { useEffect } from 'react';
 
 import { CONTEST_FILE_LIMIT } from '../contest/limits';
-import type { StackRoutes } from '../navigation/routes';
+import type { StackRoutes } from '../routes/routes';
 import { watchIncomingFiles } from '../services/incomingFiles';
-import { type CheckedFile, checkFile } from '../stores/importFile';
+import { type CheckedFile, checkFile } from '../stores/files/importFile';
 import { confirm } from '../stores/prompts';
 import { useAttempt } from './useAttempt';
 

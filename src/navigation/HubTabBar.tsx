@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import type { HubRoutes } from './routes';
+import type { HubRoutes } from '../routes/routes';
 
 const ICONS: Record<keyof HubRoutes, IconName> = {
   Teams: 'groups',

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useWindowClass } from '../hooks/useWindowClass';
+import type { HubRoutes } from '../routes/routes';
 import { CategoriesTab } from '../screens/categories/CategoriesTab';
 import { HubFrame } from '../screens/hub/HubFrame';
 import { NextStep } from '../screens/hub/NextStep';
@@ -10,7 +11,6 @@ import { ScoringTab } from '../screens/scoring/ScoringTab';
 import { TeamsTab } from '../screens/teams/TeamsTab';
 import { Coverable } from './coveredScreens';
 import { HubTabBar } from './HubTabBar';
-import type { HubRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<HubRoutes>();
 

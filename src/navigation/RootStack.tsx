@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import type { StackRoutes } from '../routes/routes';
 import { CategoryScreen } from '../screens/categories/CategoryScreen';
 import { BoxScreen } from '../screens/corrections/BoxScreen';
 import { ChecksScreen } from '../screens/corrections/ChecksScreen';
@@ -10,7 +11,6 @@ import { DirectoryFormScreen } from '../screens/directory/DirectoryFormScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { DirectoryTeamScreen } from '../screens/directory/DirectoryTeamScreen';
 import { DuplicatesScreen } from '../screens/directory/DuplicatesScreen';
-import { ScoreEntryScreen } from '../screens/entry/ScoreEntryScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { ContestDetailsScreen } from '../screens/home/ContestDetailsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -19,6 +19,7 @@ import { RecentlyDeletedScreen } from '../screens/home/RecentlyDeletedScreen';
 import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
+import { KeyingScreen } from '../screens/keying/KeyingScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
 import { TeamReportsScreen } from '../screens/reports/TeamReportsScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
@@ -36,7 +37,6 @@ import { VerifyScreen } from '../screens/verify/VerifyScreen';
 import { useTheme } from '../theme/useTheme';
 import { Coverable, KEEP_LAID_OUT } from './coveredScreens';
 import { HubTabs } from './HubTabs';
-import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -78,7 +78,7 @@ export function RootStack() {
         <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
 
         {/* Score entry */}
-        <Stack.Screen name="ScoreEntry" component={ScoreEntryScreen} options={HAS_WHEEL} />
+        <Stack.Screen name="Keying" component={KeyingScreen} options={HAS_WHEEL} />
 
         {/* Checking and correcting */}
         <Stack.Screen name="Box" component={BoxScreen} />

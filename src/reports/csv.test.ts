@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 
 import { boxRef, contestOf, context, times } from '../../testing/contests';
 import { withNoTurnIn, withTeamNames } from '../../testing/reports';
-import { setRuling } from '../contest/rulings';
+import { setRuling } from '../contest/cards/rulings';
 import { cardsCsv, standingsCsv } from './csv';
 
 const linesOf = (csv: string) => csv.slice(1).trimEnd().split('\r\n');

@@ -1,4 +1,3 @@
-import { withoutDirectionControls } from '../contest/direction';
 import { entryOf, isNoTurnIn } from '../contest/entries';
 import { judgeOf, teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
@@ -6,8 +5,9 @@ import type { Category, Contest, ContestTeam, Verification } from '../contest/ty
 import { writeCsv } from '../directory/csv';
 import { describePenalty } from '../scoring/analysis/wording';
 import { scoredCards, scoreEntry } from '../scoring/entryScore';
-import { nameInResults, rankingsOf, unplacedReason } from '../scoring/placingWording';
-import { standingsOf } from '../scoring/standings';
+import { nameInResults, unplacedReason } from '../scoring/placingWording';
+import { rankingsOf, standingsOf } from '../scoring/standings';
+import { withoutDirectionControls } from '../text/direction';
 import { tieNote } from './tieNote';
 
 // Before the cells are guarded, so that no formula can hide behind a direction control.

@@ -2,7 +2,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { renderToString } from 'preact-render-to-string';
 
-import { remember } from '../contest/remember';
+import { remember } from '../base/remember';
 import { pageStyle, previewWidthOf } from './layout/pageStyle';
 import type { Report } from './layout/report';
 

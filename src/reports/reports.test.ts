@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { boxRef, contestOf, rulesWith, scoredContest, times, unscoredContest } from '../../testing/contests';
 import { LETTER, withEveryName, withNoOverall, withNoTurnIn, withPenalty, withTeamNames } from '../../testing/reports';
-import { setRuling } from '../contest/rulings';
+import { setRuling } from '../contest/cards/rulings';
 import { updateEntry } from '../contest/entries';
 import type { Contest } from '../contest/types';
 import { documentOf } from './document';

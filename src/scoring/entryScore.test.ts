@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, contestOf, EQUAL_WEIGHTS, times } from '../../testing/contests';
-import { setRuling } from '../contest/rulings';
+import { setRuling } from '../contest/cards/rulings';
 import { entryOf } from '../contest/entries';
 import { formatPoints } from '../contest/points';
-import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../contest/presets';
+import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../contest/rules/presets';
 import { perfectScore, scoreEntry, weigh } from './entryScore';
 
 function score(cards, rules = {}, ruling = null) {

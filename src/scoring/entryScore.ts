@@ -1,7 +1,7 @@
+import { remember } from '../base/remember';
 import { cardFits, isNoTurnIn, isPenalised, needsCards } from '../contest/entries';
 import { type Points, pointsOf } from '../contest/points';
-import { remember } from '../contest/remember';
-import { countedCardsPerEntry, highestValue, lowestValue } from '../contest/rules';
+import { countedCardsPerEntry, highestValue, lowestValue } from '../contest/rules/rules';
 import type { Card, Entry, RuleSet } from '../contest/types';
 
 export interface ScoredCard {

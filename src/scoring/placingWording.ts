@@ -1,8 +1,7 @@
 import { teamOf } from '../contest/lookup';
-import { distinctName } from '../contest/namesakes';
+import { distinctName } from '../contest/teams/namesakes';
 import type { Contest } from '../contest/types';
 import type { Placing } from './ranking';
-import { championsOf, type Rankings } from './standings';
 
 /** A team as results name it: told apart from any other of its name, and never by its turn-in number. */
 export const nameInResults = (contest: Contest, teamId: string): string =>
@@ -16,29 +15,4 @@ export const unplacedReason = (categoryId: string | null): string =>
 export function championTitle({ place, shared }: Placing): string | null {
   const title = place === 1 ? 'Grand Champion' : place === 2 ? 'Reserve Champion' : null;
   return title && shared ? `Co-${title}` : title;
-}
-
-/** Grand first, then Reserve. */
-export function championPlacings(rankings: Rankings): Placing[] {
-  const { grand, reserve } = championsOf(rankings);
-  return [...grand, ...reserve];
-}
-
-export interface Ranking {
-  /** Null for overall. */
-  readonly categoryId: string | null;
-  readonly name: string;
-  readonly placings: readonly Placing[];
-}
-
-export const hasOverall = ({ categories }: Rankings): boolean =>
-  categories.some(({ category }) => category.countsForOverall);
-
-/** Overall, then each category. Overall is left out where nothing counts towards it. */
-export function rankingsOf(rankings: Rankings): Ranking[] {
-  const { overall, categories } = rankings;
-  return [
-    ...(hasOverall(rankings) ? [{ categoryId: null, name: 'Overall', placings: overall }] : []),
-    ...categories.map(({ category, placings }) => ({ categoryId: category.id, name: category.name, placings })),
-  ];
 }

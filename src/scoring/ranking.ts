@@ -1,6 +1,6 @@
+import { remember } from '../base/remember';
 import type { Points } from '../contest/points';
-import { remember } from '../contest/remember';
-import { DRAW_STEP, DROPPED_STEP } from '../contest/rules';
+import { DRAW_STEP, DROPPED_STEP } from '../contest/rules/rules';
 import type { RuleSet } from '../contest/types';
 import type { LotDrawer } from './draw';
 import type { Score } from './entryScore';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { contestOf, times } from '../../testing/contests';
-import { changeRules } from '../contest/ruleEdits';
+import { changeRules } from '../contest/rules/ruleEdits';
 import type { RuleSet } from '../contest/types';
 import { describeEffect, effectOfChange } from './ruleChange';
 

@@ -1,7 +1,7 @@
 import { fittingCards, storedEntries } from '../contest/entries';
 import { gapsOf } from '../contest/progress';
 import type { Contest } from '../contest/types';
-import { countOf } from '../contest/wording';
+import { countOf } from '../text/wording';
 import { rankSoFar } from './standings';
 
 export interface RuleChangeEffect {

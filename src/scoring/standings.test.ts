@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, context, EQUAL_WEIGHTS, times, valuesOf } from '../../testing/contests';
-import { reviseCard } from '../contest/cardEdits';
-import { setRuling } from '../contest/rulings';
+import { reviseCard } from '../contest/cards/cardEdits';
+import { setRuling } from '../contest/cards/rulings';
 import { teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
-import { changeRules } from '../contest/ruleEdits';
+import { changeRules } from '../contest/rules/ruleEdits';
 import { tieTrail } from './ranking';
 import { championsOf, standingsOf } from './standings';
 import { tieFigures } from './tieWording';

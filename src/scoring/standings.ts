@@ -1,6 +1,6 @@
+import { remember } from '../base/remember';
 import { BLANK_ENTRY, entryOf, isNoTurnIn } from '../contest/entries';
 import { type Gap, gapsOf } from '../contest/progress';
-import { remember } from '../contest/remember';
 import type { Category, Contest } from '../contest/types';
 import { drawFor } from './draw';
 import { addScores, type Score, sumEntry } from './entryScore';
@@ -64,3 +64,28 @@ export const championsOf = ({ overall }: Rankings): Champions => ({
   grand: overall.filter(({ place }) => place === 1),
   reserve: overall.filter(({ place }) => place === 2),
 });
+
+/** Grand first, then Reserve. */
+export function championPlacings(rankings: Rankings): Placing[] {
+  const { grand, reserve } = championsOf(rankings);
+  return [...grand, ...reserve];
+}
+
+export interface Ranking {
+  /** Null for overall. */
+  readonly categoryId: string | null;
+  readonly name: string;
+  readonly placings: readonly Placing[];
+}
+
+export const hasOverall = ({ categories }: Rankings): boolean =>
+  categories.some(({ category }) => category.countsForOverall);
+
+/** Overall, then each category. Overall is left out where nothing counts towards it. */
+export function rankingsOf(rankings: Rankings): Ranking[] {
+  const { overall, categories } = rankings;
+  return [
+    ...(hasOverall(rankings) ? [{ categoryId: null, name: 'Overall', placings: overall }] : []),
+    ...categories.map(({ category, placings }) => ({ categoryId: category.id, name: category.name, placings })),
+  ];
+}

@@ -1,5 +1,5 @@
 import { formatPoints } from '../contest/points';
-import { DRAW_STEP, DROPPED_STEP, tieStepName } from '../contest/rules';
+import { DRAW_STEP, DROPPED_STEP, tieStepName } from '../contest/rules/rules';
 import type { RuleSet } from '../contest/types';
 import type { TieComparison } from './ranking';
 

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-import { Refusal } from '../contest/refusal';
+import { Refusal } from '../base/refusal';
 
 /** A tablet often has no dialer, and the system's own error shows only the link. */
 const handOver = (url: string, purpose: string): Promise<unknown> =>

@@ -1,6 +1,6 @@
 import { guardedStorage } from '../db/guardedStorage';
-import { NO_STORAGE, type Storage } from '../db/keyValue';
 import { mmkvStorage } from '../db/mmkvStorage';
+import { NO_STORAGE, type Storage } from '../db/storage';
 import { mayWrite } from './tabs/turn';
 
 function isBlocked(): boolean {

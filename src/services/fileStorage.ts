@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 
-import type { Storage } from '../db/keyValue';
+import type { Storage } from '../db/storage';
 
 const UNFINISHED = 'unfinished';
 

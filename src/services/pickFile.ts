@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import { checkFileSize } from '../contest/fileSize';
+import { messageOf, unreadableFile } from '../base/refusal';
 import type { FileLimit } from '../contest/limits';
-import { messageOf, unreadableFile } from '../contest/refusal';
+import { checkFileSize } from '../contest/limits';
 
 /** Refuses by size before reading. */
 export async function readBytes(file: Pick<Blob, 'size' | 'arrayBuffer'>, limit: FileLimit): Promise<Uint8Array> {

@@ -2,9 +2,9 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { fileName } from '../contest/fileName';
-import { fold } from '../contest/fold';
-import { Refusal } from '../contest/refusal';
+import { Refusal } from '../base/refusal';
+import { fileName } from '../text/fileName';
+import { fold } from '../text/fold';
 import { cachedFile } from './cachedFile';
 import type { Printing, PrintJob } from './printTypes';
 import { shareFile } from './shareFile';

@@ -1,5 +1,5 @@
 /// <reference lib="dom.iterable" />
-import { fileName } from '../contest/fileName';
+import { fileName } from '../text/fileName';
 import type { Printing } from './printTypes';
 
 // Kept until the next report replaces it, because some browsers return from `print` while their dialog is open.

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useSettings } from '../stores/settings';
+import { useSettings } from '../stores/device/settings';
 import { ThemeScope } from './ThemeScope';
 import { SchemeContext } from './useTheme';
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, waitFor } from '@testing-library/react-native';
 
-import { useContestList } from '../../src/stores/contestList';
+import { useContestList } from '../../src/stores/contests/contestList';
 import { scoredContest } from '../contests';
 import { fileHolding, launchWith, openUrl, PATIENCE, shows, tap } from './app';
 import { sharedFiles } from './expoSharing';

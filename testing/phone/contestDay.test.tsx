@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { changeSettings } from '../../src/stores/settings';
+import { changeSettings } from '../../src/stores/device/settings';
 import { unscoredContest } from '../contests';
 import { launch, launchWith, PATIENCE, shows, showsId, tap, tapId, type } from './app';
 import { printedFiles } from './expoPrint';

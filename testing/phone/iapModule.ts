@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 
 import { Linking, Platform } from 'react-native';
 
-import { DAY_MS } from '../../src/contest/entitlement';
+import { DAY_MS } from '../../src/entitlement/entitlement';
 
 export const YEAR_MS = 365 * DAY_MS;
 

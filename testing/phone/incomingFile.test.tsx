@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { writeContestFile } from '../../src/contest/file/write';
 import { CONTEST_FILE_LIMIT } from '../../src/contest/limits';
 import { watchIncomingFiles } from '../../src/services/incomingFiles';
-import { useContestList } from '../../src/stores/contestList';
+import { useContestList } from '../../src/stores/contests/contestList';
 import { scoredContest } from '../contests';
 import { fileHolding, keyOneValue, launch, launchWith, openUrl, shows, showsId, tap, tapId } from './app';
 import { inbox } from './expoSharing';

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { DAY_MS } from '../../src/contest/entitlement';
+import { DAY_MS } from '../../src/entitlement/entitlement';
 import { unscoredContest } from '../contests';
 import { launch, launchWith, shows, showsId, tap, type } from './app';
 import { appStore, deliver, purchaseRecord, resetAppStore, unpaidRenewal, YEAR_MS } from './iapModule';

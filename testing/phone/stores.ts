@@ -1,16 +1,16 @@
 // Drives the stores without their screens.
-import { boxSheet } from '../../src/contest/entry/sheet';
-import { keyValue } from '../../src/contest/entry/keying';
+import { boxBatch } from '../../src/contest/keying/batch';
+import { keyValue } from '../../src/contest/keying/values';
 import type { Contest } from '../../src/contest/types';
 import { DEFAULT_SETTINGS } from '../../src/db/settings';
 import { repository } from '../../src/services/deviceRepository';
-import { commit } from '../../src/stores/commit';
-import { useContestList } from '../../src/stores/contestList';
-import { eraseContest } from '../../src/stores/deleteContest';
-import { keepDraft } from '../../src/stores/entry/drafts';
+import { commit } from '../../src/stores/contests/commit';
+import { useContestList } from '../../src/stores/contests/contestList';
+import { eraseContest } from '../../src/stores/contests/deleteContest';
+import { changeSettings } from '../../src/stores/device/settings';
+import { keepDraft } from '../../src/stores/keying/drafts';
 import { usePrompts } from '../../src/stores/prompts';
-import { removeRuleSet, savedRuleSets } from '../../src/stores/ruleSets';
-import { changeSettings } from '../../src/stores/settings';
+import { removeRuleSet, savedRuleSets } from '../../src/stores/rules/ruleSets';
 import { boxRef } from '../contests';
 
 export function clearDevice() {
@@ -36,7 +36,7 @@ export function answer<Result>(label: string, action: Promise<Result>): Promise<
 
 /** Leaves one value unsaved on a box of Chicken. */
 export function keyUnsaved(contest: Contest, box: number) {
-  const sheet = boxSheet({ ...contest, entries: new Map() }, boxRef(contest, 'Chicken', box), 1);
+  const sheet = boxBatch({ ...contest, entries: new Map() }, boxRef(contest, 'Chicken', box), 1);
   keepDraft(contest, keyValue(contest, sheet, 9));
 }
 

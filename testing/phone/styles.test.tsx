@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { changeSettings } from '../../src/stores/settings';
+import { changeSettings } from '../../src/stores/device/settings';
 import { PALETTES } from '../../src/theme/palette';
 import { scoredContest } from '../contests';
 import { launchWith, showsId, tapId } from './app';

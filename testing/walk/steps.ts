@@ -1,22 +1,21 @@
 // What a careless scorekeeper and organizer might do next. Each step tells the paper what the person meant by it.
-import { deleteCard } from '../../src/contest/cardEdits';
+import { deleteCard } from '../../src/contest/cards/cardEdits';
+import { liftRuling, NO_TURN_IN, setRuling } from '../../src/contest/cards/rulings';
 import { entryOf, isSameCard } from '../../src/contest/entries';
-import { awaitedCriterion, cursorCard, trayOf } from '../../src/contest/entry/sheet';
-import { reopen } from '../../src/contest/finalize';
-import { addTables, nameJudge, removeJudges } from '../../src/contest/judgeEdits';
+import { addTables, nameJudge, removeJudges } from '../../src/contest/judges/judgeEdits';
+import { judgeAt } from '../../src/contest/judges/seating';
+import { awaitedCriterion, cursorCard, trayOf } from '../../src/contest/keying/batch';
 import { judgeOf, tablesOf } from '../../src/contest/lookup';
-import { gapsOf } from '../../src/contest/progress';
-import { changeRules } from '../../src/contest/ruleEdits';
-import { liftRuling, NO_TURN_IN, setRuling } from '../../src/contest/rulings';
-import { judgeAt } from '../../src/contest/seating';
-import { BLANK_TEAM } from '../../src/contest/teamDetails';
-import { addTeams, removeTeam, renumberTeam } from '../../src/contest/teamEdits';
+import { gapsOf, reopen } from '../../src/contest/progress';
+import { changeRules } from '../../src/contest/rules/ruleEdits';
+import { BLANK_TEAM } from '../../src/contest/teams/teamDetails';
+import { addTeams, removeTeam, renumberTeam } from '../../src/contest/teams/teamEdits';
 import { keyedIn } from './paper';
 
 export function stepsOf(device, paper, { pick, shuffled, random }) {
   const app = () => device.app;
   const contest = () => app().currentContest();
-  const step = () => app().entryState().step;
+  const step = () => app().keyingState().step;
   const anyBox = () => ({ categoryId: pick(contest().categories).id, teamId: pick(contest().teams).id });
   const anyPlace = () => ({ ...anyBox(), judgeId: pick(contest().judges).id });
   const anySaved = () => {
@@ -24,7 +23,7 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
     return ref;
   };
   const edit = (change) => app().editContestWithUndo('Changed', change);
-  const onSheet = (act) => () => (step().kind === 'key' ? act(step().sheet) : choose());
+  const onBatch = (act) => () => (step().kind === 'key' ? act(step().batch) : choose());
 
   async function startTray() {
     const { tray, was } = step();
@@ -51,7 +50,7 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
 
   function key() {
     for (let count = 1 + Math.floor(random() * 9); count > 0; count -= 1) {
-      const card = cursorCard(step().sheet);
+      const card = cursorCard(step().batch);
       const value = pick(contest().rules.allowedValues);
       if (card) paper.type(card, awaitedCriterion(contest(), card).key, value);
       app().enterValue(value);
@@ -66,8 +65,8 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
 
   async function move() {
     const [scope, before] = [pick(['card', 'box', 'slip']), contest()];
-    const sheet = app().readDraft(before);
-    const nearUnsaved = keyedIn(before).filter((card) => sheet?.cards.some(({ teamId }) => teamId === card.teamId));
+    const batch = app().readDraft(before);
+    const nearUnsaved = keyedIn(before).filter((card) => batch?.cards.some(({ teamId }) => teamId === card.teamId));
     const { values, ...from } = pick(nearUnsaved) ?? anySaved();
     const to = { ...anyPlace(), ...pick([{}, { categoryId: from.categoryId }, { ...from, teamId: anyBox().teamId }]) };
     const isSaved = keyedIn(before).some((card) => isSameCard(card, from));
@@ -79,38 +78,38 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
     const swaps = app().usePrompts.getState().notice.message.startsWith('Swapped');
     const swapsRows =
       scope === 'box' &&
-      sheet?.order === 'judge' &&
+      batch?.order === 'judge' &&
       from.categoryId === to.categoryId &&
-      [fromTable, toTable].every((table) => table === sheet.table);
+      [fromTable, toTable].every((table) => table === batch.table);
     paper.rehead(asked, { saved: swaps, unsaved: swaps || swapsRows }, (judgeId) =>
       fromTable === toTable ? judgeId : judgeAt(before, { table: toTable, seat: judgeOf(before, judgeId).seat })?.id,
     );
   }
 
   const keying = [
-    [30, 'key', onSheet(key)],
-    [14, 'save', onSheet(save)],
-    [4, 'tap a tile', onSheet((sheet) => app().goToCard(pick(sheet.cards)))],
-    [2, 'pick a judge', onSheet((sheet) => app().chooseJudge(sheet, pick(contest().judges).id))],
-    [3, 'move on', onSheet((sheet) => app().leaveSheet(() => app().moveOn(sheet)))],
+    [30, 'key', onBatch(key)],
+    [14, 'save', onBatch(save)],
+    [4, 'tap a tile', onBatch((batch) => app().goToCard(pick(batch.cards)))],
+    [2, 'pick a judge', onBatch((batch) => app().chooseJudge(batch, pick(contest().judges).id))],
+    [3, 'move on', onBatch((batch) => app().leaveBatch(() => app().moveOn(batch)))],
     [1, 'pick a category', () => app().chooseCategory(anyBox().categoryId)],
     [2, 'pick an order', () => app().chooseOrder(pick(['box', 'judge', 'judge']))],
     [
       3,
       'change the tray',
-      onSheet(
-        (sheet) =>
-          sheet.order === 'judge' &&
-          app().leaveSheet(() => {
-            const was = trayOf(sheet);
+      onBatch(
+        (batch) =>
+          batch.order === 'judge' &&
+          app().leaveBatch(() => {
+            const was = trayOf(batch);
             app().showTray({ ...was, teamIds: shuffled(was.teamIds) }, was);
             return startTray();
           }),
       ),
     ],
-    [2, 'edit a card', () => device.screens.length < 3 && device.openEntry(anySaved())],
-    [1, 'key a gap', () => device.screens.length < 3 && device.openEntry(anyBox())],
-    [2, 'go back', () => app().leaveSheet(() => (app().discardDraft(), device.leaveEntry()))],
+    [2, 'edit a card', () => device.screens.length < 3 && device.openKeying(anySaved())],
+    [1, 'key a gap', () => device.screens.length < 3 && device.openKeying(anyBox())],
+    [2, 'go back', () => app().leaveBatch(() => (app().discardDraft(), device.leaveKeying()))],
   ];
 
   const elsewhere = [

@@ -76,8 +76,8 @@ async function walk(seed, taken) {
     // Typed values go only with a yes to a question that says so.
     if (device.asked.some(({ label, message }) => label === 'Discard' || (label && /discards/.test(message))))
       paper.unsaved = [];
-    if (after.finalized) while (device.screens.length > 0) device.app.closeEntry(device.screens.pop());
-    else await (device.screens.length > 0 ? device.returnToEntry() : device.openEntry());
+    if (after.finalized) while (device.screens.length > 0) device.app.closeKeying(device.screens.pop());
+    else await (device.screens.length > 0 ? device.returnToKeying() : device.openKeying());
 
     expect(device.app.unsavedIn(after).map(spell).sort()).toEqual(paper.unsaved.filter(isNews).map(spell).sort());
     paper.unsaved = paper.unsaved.filter(isNews);
@@ -94,7 +94,7 @@ async function walk(seed, taken) {
       entry.cards.some((saved) => spell({ ...box, ...saved }) === spell(card)),
     );
 
-  await device.openEntry();
+  await device.openKeying();
   for (let count = 0; count < STEPS; count += 1) {
     const [, name, act] = pick(steps().flatMap((step) => Array(step[0] * 2).fill(step)));
     const before = { content: contentOf(contest()), saved: paper.saved, unsaved: paper.unsaved };

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { fittingCards, isNoTurnIn, penaltyOn } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
 import type { ContestTeam, Entry, RuleSet } from '../../contest/types';
-import { ordinal } from '../../contest/wording';
+import { ordinal } from '../../text/wording';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface BoxCellProps {
   readonly team: ContestTeam;

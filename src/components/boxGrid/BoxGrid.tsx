@@ -1,15 +1,15 @@
 import { memo, useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
+import { entryOf } from '../../contest/entries';
+import { findBoxes } from '../../contest/keying/boxSearch';
+import type { Contest } from '../../contest/types';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
 import { TouchPace } from '../TouchPace';
-import { usePaneWidth } from '../wheel/useTileFit';
-import { entryOf } from '../../contest/entries';
-import { findBoxes } from '../../contest/entry/boxSearch';
-import type { Contest } from '../../contest/types';
-import { BoxCell } from './BoxCell';
 import { NumberKeys } from '../wheel/NumberKeys';
+import { usePaneWidth } from '../wheel/useTileFit';
+import { BoxCell } from './BoxCell';
 
 const GAP = 6;
 const WIDEST_SHEET = 608;

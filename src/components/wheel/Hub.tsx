@@ -1,6 +1,6 @@
 import { type GestureResponderEvent, useWindowDimensions } from 'react-native';
 
-import { useSettings } from '../../stores/settings';
+import { useSettings } from '../../stores/device/settings';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { useSettings } from '../../stores/settings';
+import { useSettings } from '../../stores/device/settings';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { angleOf, type Dial, pointAt } from './dial';

@@ -1,5 +1,5 @@
-import type { KeyedCard } from '../../contest/cardEdits';
-import { awaitedCriterion } from '../../contest/entry/sheet';
+import type { KeyedCard } from '../../contest/cards/cardEdits';
+import { awaitedCriterion } from '../../contest/keying/batch';
 import type { Contest } from '../../contest/types';
 
 export interface Prompt {

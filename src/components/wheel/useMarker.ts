@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { feel } from '../../stores/haptics';
-import { useSettings } from '../../stores/settings';
+import { feel, useSettings } from '../../stores/device/settings';
 import { clamp, clampWindow, dialFor, windowShowing } from './dial';
 import { readDigits } from './input';
 

@@ -1,6 +1,6 @@
 import type { RuleSet } from '../../contest/types';
 import { useWindowClass } from '../../hooks/useWindowClass';
-import { useSettings } from '../../stores/settings';
+import { useSettings } from '../../stores/device/settings';
 import { fitTiles, type TileFit, type TileRoom } from './tileFit';
 import { usePanes } from './usePanes';
 

@@ -6,7 +6,7 @@ import type { WheelKeys } from './input';
 function actionFor({ key, repeat }: KeyboardEvent, { step, ...keys }: WheelKeys): (() => void) | null {
   if (step && (key === 'ArrowUp' || key === 'ArrowRight')) return () => step(1);
   if (step && (key === 'ArrowDown' || key === 'ArrowLeft')) return () => step(-1);
-  // A key that is held down must not fill a sheet, or empty it.
+  // A key that is held down must not fill a batch, or empty it.
   if (repeat) return null;
   if (key === 'Enter') return keys.enter;
   if (key === 'Backspace') return keys.backspace;

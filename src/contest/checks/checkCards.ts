@@ -1,4 +1,4 @@
-import { type KeyedCard, obstacleTo, oneTooMany } from '../cardEdits';
+import { type KeyedCard, obstacleTo, oneTooMany } from '../cards/cardEdits';
 import {
   describeBox,
   entryOf,
@@ -9,7 +9,7 @@ import {
   tableOfEntry,
   valuesFit,
 } from '../entries';
-import { isBegun } from '../entry/sheet';
+import { isBegun } from '../keying/batch';
 import { judgeOf, teamOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
 import { type Finding, finding, gravestFirst } from './finding';
@@ -20,11 +20,11 @@ import { twinBox, twinSlip } from './twins';
 export interface CheckOptions {
   /** Saved cards that were opened on purpose, and so are no duplicates. */
   readonly revising?: readonly CardRef[];
-  /** The wheel was tapped after the sheet's last value. */
+  /** The wheel was tapped after the batch's last value. */
   readonly surplusTap?: boolean;
 }
 
-/** `ahead` is the sheet's other new cards that would be saved first. */
+/** `ahead` is the batch's other new cards that would be saved first. */
 function placeFindings(contest: Contest, card: KeyedCard, ahead: readonly KeyedCard[]): Finding[] {
   const { rules } = contest;
   const aheadOnBox = ahead.filter((other) => isSameBox(other, card) && isBegun(other));
@@ -59,8 +59,8 @@ function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCar
 }
 
 /**
- * Everything that is wrong or doubtful about a sheet, gravest first. `cards` are its unsaved cards in the order that
- * they are keyed, part-filled and blank ones included. The cost follows the sheet's size, not the contest's.
+ * Everything that is wrong or doubtful about a batch, gravest first. `cards` are its unsaved cards in the order that
+ * they are keyed, part-filled and blank ones included. The cost follows the batch's size, not the contest's.
  */
 export function checkCards(contest: Contest, cards: readonly KeyedCard[], options: CheckOptions = {}): Finding[] {
   const { revising = [], surplusTap = false } = options;

@@ -18,11 +18,11 @@ const LEVELS = {
 export type FindingKind = keyof typeof LEVELS;
 
 /** A box, and one card of it where the finding is about that card. */
-export interface Place extends EntryRef {
+export interface Spot extends EntryRef {
   readonly judgeId?: string;
 }
 
-export interface Finding extends Place {
+export interface Finding extends Spot {
   /** `stop` refuses the action, `ask` needs a yes first, and `warn` costs no touch. */
   readonly level: (typeof LEVELS)[FindingKind];
   readonly kind: FindingKind;
@@ -33,7 +33,7 @@ export interface Finding extends Place {
   readonly message: string;
 }
 
-export function finding(kind: FindingKind, place: Place, message: string, evidence = ''): Finding {
+export function finding(kind: FindingKind, place: Spot, message: string, evidence = ''): Finding {
   const { categoryId, teamId, judgeId } = place;
   return { level: LEVELS[kind], kind, categoryId, teamId, judgeId, key: [kind, judgeId, evidence].join(':'), message };
 }

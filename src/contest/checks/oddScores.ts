@@ -1,10 +1,10 @@
-import type { KeyedCard } from '../cardEdits';
+import { remember } from '../../base/remember';
+import { listOf } from '../../text/wording';
+import type { KeyedCard } from '../cards/cardEdits';
 import { entryOf, isPenalised } from '../entries';
 import { judgeOf } from '../lookup';
-import { remember } from '../remember';
-import { highestValue, lowestValue } from '../rules';
+import { highestValue, lowestValue } from '../rules/rules';
 import type { Contest, RuleSet } from '../types';
-import { listOf } from '../wording';
 import { type Finding, finding } from './finding';
 
 /** On a coarser scale every value is an ordinary one. */

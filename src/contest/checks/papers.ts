@@ -1,6 +1,6 @@
-import type { KeyedCard } from '../cardEdits';
+import { remember } from '../../base/remember';
+import type { KeyedCard } from '../cards/cardEdits';
 import { entryOf, isSameBox, keyedCards } from '../entries';
-import { remember } from '../remember';
 import type { Contest, Entry, EntryRef, Judge, RuleSet } from '../types';
 
 /** Caches what follows from one box's cards, the rules and the seating, so that a Save leaves one box to read again. */
@@ -26,7 +26,7 @@ export const savedPapers = rememberByEntry((contest, { categoryId, teamId }): re
   })),
 );
 
-/** The same, with a sheet's unsaved cards in their places. */
+/** The same, with a batch's unsaved cards in their places. */
 export function papersWith(contest: Contest, ref: EntryRef, unsaved: readonly KeyedCard[]): KeyedCard[] {
   const onBox = unsaved.filter((card) => isSameBox(card, ref));
   return [

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, rulesWith, scoredContest, times, valuesOf } from '../../../testing/contests';
-import { deleteCard, reviseCard } from '../cardEdits';
-import { setRuling } from '../rulings';
+import { deleteCard, reviseCard } from '../cards/cardEdits';
+import { setRuling } from '../cards/rulings';
+import { verifyCard } from '../cards/verification';
 import { describeBox } from '../entries';
-import { PRESETS } from '../presets';
-import { changeRules } from '../ruleEdits';
+import { PRESETS } from '../rules/presets';
+import { changeRules } from '../rules/ruleEdits';
 import type { Contest } from '../types';
-import { verifyCard } from '../verification';
 import { markChecked, thingsToCheck } from './thingsToCheck';
 
 const FULL = times(6, '999');

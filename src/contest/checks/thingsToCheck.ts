@@ -1,11 +1,10 @@
-import { emptySeats } from '../emptySeats';
+import { remember } from '../../base/remember';
+import { countOf, listOf } from '../../text/wording';
+import { emptySeats, slipTeams } from '../cards/slips';
 import { cardFits, entryOf, isNoTurnIn, missingCards, updateEntry, valuesFit } from '../entries';
 import { judgeOf } from '../lookup';
 import { categoryProgress } from '../progress';
-import { remember } from '../remember';
-import { slipTeams } from '../slips';
 import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
-import { countOf, listOf } from '../wording';
 import { type Finding, finding, gravestFirst } from './finding';
 import { oddScores } from './oddScores';
 import { rememberByEntry, savedPapers } from './papers';

@@ -1,17 +1,17 @@
-import type { KeyedCard } from '../cardEdits';
+import { remember } from '../../base/remember';
+import type { KeyedCard } from '../cards/cardEdits';
+import { slipTeams } from '../cards/slips';
 import { cardAt, valuesFit } from '../entries';
 import { categoryOf, judgeOf, teamOf } from '../lookup';
-import { remember } from '../remember';
-import { slipTeams } from '../slips';
 import type { Category, Contest, EntryRef, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
 import { rememberByEntry, savedPapers } from './papers';
 
-// Honest sheets often match when they are short or nearly all nines. Long and varied ones hardly ever do.
+// Honest batches often match when they are short or nearly all nines. Long and varied ones hardly ever do.
 const FEWEST_SCORES = 12;
 const LEAST_VARIETY = 1 / 4;
 
-/** A sheet's scores as text, where they are complete and varied enough for a match to mean something. */
+/** A batch's scores as text, where they are complete and varied enough for a match to mean something. */
 function fingerprint(cards: readonly KeyedCard[], rules: RuleSet): string | undefined {
   const scores = cards.flatMap(({ values }) => rules.criteria.map(({ key }) => values[key]));
   if (scores.length < FEWEST_SCORES || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { unreadableFile } from '../../base/refusal';
 import { LIMITS } from '../limits';
-import { unreadableFile } from '../refusal';
 import { describeIssue, plainWords } from './issues';
 
 // A schema gathers every fault before it answers, and millions of them fill the memory. So a file's lists are read

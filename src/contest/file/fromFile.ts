@@ -1,10 +1,10 @@
+import { unreadableFile } from '../../base/refusal';
+import { countOf } from '../../text/wording';
+import { withRulingAdded } from '../cards/rulings';
 import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
 import { inTurnInOrder } from '../lookup';
 import { isComplete } from '../progress';
-import { unreadableFile } from '../refusal';
-import { withRulingAdded } from '../rulings';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
-import { countOf } from '../wording';
 import type { ContestFile } from './schema';
 
 interface GrowingEntry {

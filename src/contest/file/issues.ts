@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatCount } from '../wording';
+import { formatCount } from '../../text/wording';
 
 const RECORDS = new Map<PropertyKey | undefined, string>([
   ['categories', 'Category'],

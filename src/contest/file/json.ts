@@ -1,8 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
-import { checkFileSize } from '../fileSize';
-import { CONTEST_FILE_LIMIT, type FileLimit } from '../limits';
-import { unreadableFile } from '../refusal';
+import { unreadableFile } from '../../base/refusal';
+import { checkFileSize, CONTEST_FILE_LIMIT, type FileLimit } from '../limits';
 import { foreignKindOf, isPlainText } from './foreign';
 
 const WHICH_FILE = 'Choose the file that Share contest made. Its name ends in .bbq.json.';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { unreadableFile } from '../../base/refusal';
 import { limitMessage, LIMITS } from '../limits';
-import { unreadableFile } from '../refusal';
 import type { Contest } from '../types';
 import { validate } from './firstFault';
 import { contestFromFile } from './fromFile';

@@ -1,5 +1,5 @@
-import { unreadableFile } from '../refusal';
-import { describeSeat } from '../seating';
+import { unreadableFile } from '../../base/refusal';
+import { describeSeat } from '../judges/seating';
 import type { ContestFile } from './schema';
 
 function distinct<Value>(values: readonly Value[], repeated: (value: Value) => string): Set<Value> {

@@ -7,9 +7,9 @@ import { rulesWith, seededRandom, testContext } from '../../../testing/contests'
 import { criteriaNamed } from '../../../testing/reports';
 import { runs } from '../../../testing/soak';
 import { standingsOf } from '../../scoring/standings';
-import { setRuling } from '../rulings';
-import { generateContest } from '../generate';
-import { changeRules } from '../ruleEdits';
+import { setRuling } from '../cards/rulings';
+import { changeRules } from '../rules/ruleEdits';
+import { generateContest } from '../setup/generate';
 import { readContestFile } from './read';
 import { writeContestFile } from './write';
 

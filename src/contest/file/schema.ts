@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { dateField, idField, instantField, nameField } from '../fields';
-import { historyEventSchema, noTurnInSchema, penaltySchema, valuesSchema } from '../historySchema';
-import { ruleSetSchema } from '../rules';
+import { historyEventSchema, noTurnInSchema, penaltySchema, valuesSchema } from '../history/schema';
+import { ruleSetSchema } from '../rules/rules';
 import { oneRecord, records } from './firstFault';
 
 export const SCHEMA_VERSION = 1;

@@ -1,7 +1,7 @@
+import { fileName } from '../../text/fileName';
 import { storedEntries } from '../entries';
-import { fileName } from '../fileName';
 import { statusOf } from '../progress';
-import { detailsOf } from '../teamDetails';
+import { detailsOf } from '../teams/teamDetails';
 import type { Contest } from '../types';
 import { SCHEMA_VERSION } from './schema';
 

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { Refusal, unreadableFile } from '../../base/refusal';
 import { hasRepeats, idField, instantField } from '../../contest/fields';
 import { oneRecord, records, validate } from '../../contest/file/firstFault';
 import { contestFromJson } from '../../contest/file/read';
 import { contestAsJson } from '../../contest/file/write';
 import { LIMITS } from '../../contest/limits';
-import { Refusal, unreadableFile } from '../../contest/refusal';
-import { ruleSetSchema } from '../../contest/rules';
+import { ruleSetSchema } from '../../contest/rules/rules';
 import type { Contest, RuleSet } from '../../contest/types';
-import { formatCount } from '../../contest/wording';
 import type { Directory } from '../../directory/types';
+import { formatCount } from '../../text/wording';
 import { type Settings, settingsSchema } from '../settings';
 
 const BACKUP_VERSION = 1;

@@ -1,5 +1,5 @@
 import { teamOf } from '../../contest/lookup';
-import { detailsOf } from '../../contest/teamDetails';
+import { detailsOf } from '../../contest/teams/teamDetails';
 import type { Contest, TeamDetails } from '../../contest/types';
 import { createMatcher } from '../../directory/matching';
 import { catchUp } from '../../directory/newerDetails';

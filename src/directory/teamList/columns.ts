@@ -1,4 +1,4 @@
-import { fold } from '../../contest/fold';
+import { fold } from '../../text/fold';
 
 /** What a column can hold, in the order that the mapping offers it. */
 export const COLUMN_LABELS = {

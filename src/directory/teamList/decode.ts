@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
+import { unreadableFile } from '../../base/refusal';
 import { foreignKindOf, isPlainText } from '../../contest/file/foreign';
-import { unreadableFile } from '../../contest/refusal';
 
 const ADVICE = 'Save it as CSV, or copy its rows and paste them here.';
 

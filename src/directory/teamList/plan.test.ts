@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { context } from '../../../testing/contests';
 import { record, team } from '../../../testing/teams';
-import { detailsOf } from '../../contest/teamDetails';
+import { detailsOf } from '../../contest/teams/teamDetails';
 import { applyPlan, planImport } from './plan';
 import { readTable } from './table';
 import { teamsIn } from './teams';

@@ -1,4 +1,4 @@
-import type { Entrant } from '../../contest/teamEdits';
+import type { Entrant } from '../../contest/teams/teamEdits';
 import type { EditContext } from '../../contest/types';
 import { createMatcher } from '../matching';
 import { filledFrom, newRecord, withRecords } from '../records';

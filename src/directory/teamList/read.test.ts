@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { team } from '../../../testing/teams';
-import { detailsOf } from '../../contest/teamDetails';
+import { detailsOf } from '../../contest/teams/teamDetails';
 import { storedDetails } from '../details';
 import { mappingOf } from './columns';
 import { textOfList } from './decode';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { unreadableFile } from '../../contest/refusal';
+import { unreadableFile } from '../../base/refusal';
 import { unguarded } from '../csv';
 
 export interface ListRow {

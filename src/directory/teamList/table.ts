@@ -1,6 +1,6 @@
+import { Refusal } from '../../base/refusal';
 import { LIMITS } from '../../contest/limits';
-import { Refusal } from '../../contest/refusal';
-import { formatCount } from '../../contest/wording';
+import { formatCount } from '../../text/wording';
 import { countMapped, type Mapping, mappingOf } from './columns';
 import { type ListRow, splitRows, unclosedQuote } from './rows';
 

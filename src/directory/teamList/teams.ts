@@ -1,9 +1,9 @@
+import { Refusal } from '../../base/refusal';
 import { nameField } from '../../contest/fields';
 import { LIMITS } from '../../contest/limits';
-import { Refusal } from '../../contest/refusal';
 import type { TeamDetails } from '../../contest/types';
+import { matchKey } from '../../text/fold';
 import { storedDetails } from '../details';
-import { matchKey } from '../../contest/fold';
 import { couldShareCaptain, createMatcher, fillBlanks } from '../matching';
 import type { Column, Mapping } from './columns';
 import { excerpt, type ListRow } from './rows';

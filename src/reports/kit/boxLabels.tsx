@@ -3,7 +3,7 @@ import { entryOf, isNoTurnIn } from '../../contest/entries';
 import type { Category, Contest } from '../../contest/types';
 import { heightOf, widthOf } from '../layout/measure';
 import { CUT_LINE } from '../layout/pageStyle';
-import type { Section } from '../layout/paginate';
+import type { Chapter } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 
 const LABEL = { across: 3, numberSize: 60, nameSize: 16, padding: 20 };
@@ -14,7 +14,7 @@ const LABEL_STYLE = `
   padding: 0 ${LABEL.padding}px; outline: ${CUT_LINE}; font-size: ${LABEL.nameSize}px; text-align: center }
 .labels b { line-height: 1.1; white-space: nowrap }`;
 
-function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Area): Section {
+function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Area): Chapter {
   const teams = contest.teams.filter(({ id: teamId }) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
   const width = area.width / LABEL.across - 2 * LABEL.padding;
   const sizeOf = (number: number) => Math.min(LABEL.numberSize, Math.floor(width / widthOf(String(number), 1)));

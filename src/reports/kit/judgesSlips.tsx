@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import { tablesOf } from '../../contest/lookup';
-import { BOXES_PER_TABLE, describeSeat, seatNumbers, tablesNeeded } from '../../contest/seating';
+import { BOXES_PER_TABLE, describeSeat, seatNumbers, tablesNeeded } from '../../contest/judges/seating';
 import type { Category, Contest, RuleSet } from '../../contest/types';
 import { criterionColor } from '../../theme/palette';
 import { CUT_LINE, INK } from '../layout/pageStyle';

@@ -7,7 +7,7 @@ interface Span {
 }
 
 /** Rows that stay whole, under a head that is repeated on every page they reach. */
-export interface Section {
+export interface Chapter {
   readonly headHeight: number;
   readonly rowHeights: readonly number[];
   readonly startsPage?: boolean;
@@ -16,7 +16,7 @@ export interface Section {
 }
 
 export interface Part extends Span {
-  readonly section: Section;
+  readonly section: Chapter;
 }
 
 /** Something on a page, with the height that it is given. */
@@ -28,7 +28,7 @@ export interface Piece {
 export const SECTION_GAP = 16;
 
 /** A section that is never split. */
-export const block = (height: number, draw: () => ComponentChild, startsPage = false): Section => ({
+export const block = (height: number, draw: () => ComponentChild, startsPage = false): Chapter => ({
   headHeight: 0,
   rowHeights: [height],
   startsPage,
@@ -40,13 +40,13 @@ export const sumOf = (numbers: readonly number[]): number => numbers.reduce((sum
 const FEWEST_ROWS_UNDER_A_HEAD = 3;
 
 /** A short section moves to the next page whole. A long one needs room for its head and first rows. */
-function roomToBegin({ headHeight, rowHeights }: Section, pageHeight: number): number {
+function roomToBegin({ headHeight, rowHeights }: Chapter, pageHeight: number): number {
   const whole = headHeight + sumOf(rowHeights);
   return whole <= pageHeight / 2 ? whole : headHeight + sumOf(rowHeights.slice(0, FEWEST_ROWS_UNDER_A_HEAD));
 }
 
 /** WebKit neither repeats a table's head nor keeps its rows whole, so pages are broken here. */
-export function paginate(sections: readonly Section[], pageHeight: number): Part[][] {
+export function paginate(sections: readonly Chapter[], pageHeight: number): Part[][] {
   const pages: Part[][] = [];
   let room = 0;
   const turnPage = () => {

@@ -2,12 +2,12 @@
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 
-import { formatCalendarDate, formatInstant } from '../../contest/calendarDate';
-import { withFiguresInOrder, withoutDirectionControls } from '../../contest/direction';
+import { formatCalendarDate, formatInstant } from '../../text/calendarDate';
+import { withFiguresInOrder, withoutDirectionControls } from '../../text/direction';
 import type { Contest } from '../../contest/types';
 import { type Paper, pixelsOf } from '../paper';
 import { heightOf } from './measure';
-import { paginate, type Section } from './paginate';
+import { paginate, type Chapter } from './paginate';
 import { PAGE } from './pageStyle';
 
 /** What a report takes from the world around it. */
@@ -41,7 +41,7 @@ interface Contents extends Pick<Report, 'style' | 'oneSided'> {
   readonly subject?: string;
   /** Results are provisional until the contest is final. */
   readonly showsResults: boolean;
-  readonly sections: (area: Area) => Section[];
+  readonly sections: (area: Area) => Chapter[];
 }
 
 const LONGEST_TITLE_PREFIX = 40;

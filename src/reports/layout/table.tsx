@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { heightOf } from './measure';
 import { INK } from './pageStyle';
-import { block, type Piece, type Section, sumOf } from './paginate';
+import { block, type Piece, type Chapter, sumOf } from './paginate';
 import type { Area } from './report';
 
 interface Column {
@@ -37,11 +37,11 @@ function headRowHeight(columns: readonly Column[], area: Area): number {
 }
 
 /** A title that starts a page, where there is no table under it. */
-export const titleSection = (title: string, size: number, area: Area): Section =>
+export const titleSection = (title: string, size: number, area: Area): Chapter =>
   block(heightOf(title, size, area.width), () => <h2 style={{ fontSize: size }}>{title}</h2>, true);
 
 /** A titled table, of which each page gets its own piece with the title and the column heads. */
-export function tableSection(table: Table, area: Area): Section {
+export function tableSection(table: Table, area: Area): Chapter {
   const { title, titleSize = 18, subtitle, columns, rows, startsPage } = table;
   const titleHeight = heightOf(title + CONTINUED, titleSize, area.width);
   return {

@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import { formatPoints } from '../../contest/points';
-import { countedCardsPerEntry } from '../../contest/rules';
+import { countedCardsPerEntry } from '../../contest/rules/rules';
 import type { RuleSet } from '../../contest/types';
 import type { CriterionResult } from '../../scoring/analysis/team';
 import type { EntryScore, ScoredCard } from '../../scoring/entryScore';

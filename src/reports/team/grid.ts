@@ -1,5 +1,5 @@
 import { formatPoints } from '../../contest/points';
-import { highestValue } from '../../contest/rules';
+import { highestValue } from '../../contest/rules/rules';
 import type { RuleSet } from '../../contest/types';
 import { weigh } from '../../scoring/entryScore';
 import { heightOf, widthOf } from '../layout/measure';

@@ -9,9 +9,9 @@ import {
   describeRulingCost,
   describeTable,
 } from '../../scoring/analysis/wording';
-import { championTitle, hasOverall, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { championTitle, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { hasOverall, standingsOf } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
-import { standingsOf } from '../../scoring/standings';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';

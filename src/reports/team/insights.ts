@@ -1,11 +1,11 @@
 import { isPenalised, penaltyOn } from '../../contest/entries';
 import { formatPoints, type Points, pointsOf } from '../../contest/points';
-import { countedCardsPerEntry, highestValue } from '../../contest/rules';
+import { countedCardsPerEntry, highestValue } from '../../contest/rules/rules';
 import type { Category, Contest, Criterion, RuleSet } from '../../contest/types';
-import { listOf, ordinal } from '../../contest/wording';
 import { bestChange, type Climb } from '../../scoring/analysis/bestChange';
 import type { CategoryResult, CriterionResult, TeamResult } from '../../scoring/analysis/team';
 import { perfectScore } from '../../scoring/entryScore';
+import { listOf, ordinal } from '../../text/wording';
 import { sumOf } from '../layout/paginate';
 
 export interface Insights {

@@ -1,9 +1,9 @@
 /** @jsxImportSource preact */
-import { highestValue } from '../../contest/rules';
+import { highestValue } from '../../contest/rules/rules';
 import type { Contest, RuleSet } from '../../contest/types';
 import { resultOf, type TeamResult } from '../../scoring/analysis/team';
 import { nameInResults } from '../../scoring/placingWording';
-import { type Piece, type Section, sumOf } from '../layout/paginate';
+import { type Piece, type Chapter, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { averagesOf, CARDS_STYLE, CardsTable } from './CardsTable';
 import type { Axis } from './chart';
@@ -23,7 +23,7 @@ function axisOf(team: TeamResult, rules: RuleSet): Axis {
   return { low: Math.floor(lowest), high };
 }
 
-function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (height: number) => Grid): Section {
+function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (height: number) => Grid): Chapter {
   const { rules } = contest;
   const team = resultOf(contest, teamId);
   const heading = teamHeading(contest, team, area.width);

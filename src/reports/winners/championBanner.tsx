@@ -5,7 +5,7 @@ import { championTitle, nameInResults } from '../../scoring/placingWording';
 import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
-import { block, type Section } from '../layout/paginate';
+import { block, type Chapter } from '../layout/paginate';
 import type { Area } from '../layout/report';
 import { tieNote } from '../tieNote';
 
@@ -28,7 +28,7 @@ const Cup = ({ fill, ink }: { readonly fill: string; readonly ink: string }) => 
 );
 
 /** A Grand or Reserve Champion, with the name set at `size`. */
-export function championBanner(contest: Contest, placing: Placing, size: number, area: Area): Section {
+export function championBanner(contest: Contest, placing: Placing, size: number, area: Area): Chapter {
   const medal = MEDALS[placing.place === 1 ? 0 : 1];
   const name = nameInResults(contest, placing.teamId);
   const total = formatPoints(placing.total);

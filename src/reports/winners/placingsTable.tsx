@@ -1,11 +1,12 @@
 /** @jsxImportSource preact */
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
-import { nameInResults, type Ranking, unplacedReason } from '../../scoring/placingWording';
+import { nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { type Ranking } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
-import type { Piece, Section } from '../layout/paginate';
+import type { Piece, Chapter } from '../layout/paginate';
 import type { Area } from '../layout/report';
 import { tableSection } from '../layout/table';
 import { tieNote } from '../tieNote';
@@ -32,7 +33,7 @@ interface Look {
   readonly startsPage?: boolean;
 }
 
-export function placingsTable(contest: Contest, ranking: Ranking, { size, startsPage }: Look, area: Area): Section {
+export function placingsTable(contest: Contest, ranking: Ranking, { size, startsPage }: Look, area: Area): Chapter {
   const placeWidth = size * 3.2;
   const highest = Math.max(0, ...ranking.placings.map(({ total }) => total));
   const totalWidth = widthOf(formatPoints(highest), size) + size;

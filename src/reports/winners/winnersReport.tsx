@@ -1,8 +1,8 @@
 /** @jsxImportSource preact */
 import type { Contest } from '../../contest/types';
-import { championPlacings, type Ranking, rankingsOf } from '../../scoring/placingWording';
+import { championPlacings, type Ranking, rankingsOf } from '../../scoring/standings';
 import { standingsOf } from '../../scoring/standings';
-import { block, type Section } from '../layout/paginate';
+import { block, type Chapter } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, titleSection } from '../layout/table';
 import { BANNER_STYLE, championBanner } from './championBanner';
@@ -15,7 +15,7 @@ const rankingsWithin = (contest: Contest, cut: Cut) =>
   rankingsOf(standingsOf(contest)).map((ranking) => ({ ...ranking, placings: withinCut(ranking.placings, cut) }));
 
 /** Where nobody turned anything in, the report says so rather than having no page. */
-const orNobody = (sections: Section[]): Section[] =>
+const orNobody = (sections: Chapter[]): Chapter[] =>
   sections.some(({ rowHeights }) => rowHeights.length > 0) ? sections : [block(24, () => <h2>No team placed.</h2>)];
 
 /** Champions first, then overall and each category. */
@@ -38,7 +38,7 @@ export function winnersReport(contest: Contest, setting: ReportSetting, cut: Cut
 export function announcerReport(contest: Contest, setting: ReportSetting, cut: Cut = DEFAULT_CUT): Report {
   const champions = championPlacings(standingsOf(contest)).reverse();
   const rankings = rankingsWithin(contest, cut);
-  const countdownOf = (ranking: Ranking, area: Area): Section[] => {
+  const countdownOf = (ranking: Ranking, area: Area): Chapter[] => {
     const last = ranking.categoryId === null ? champions : [];
     const placings = ranking.placings.filter((placing) => placing.place !== null && !last.includes(placing)).reverse();
     const opening =

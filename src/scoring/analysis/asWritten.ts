@@ -1,5 +1,5 @@
+import { remember } from '../../base/remember';
 import { storedEntries, withEntries } from '../../contest/entries';
-import { remember } from '../../contest/remember';
 import type { Contest, Entry } from '../../contest/types';
 import { type Rankings, rankSoFar, standingsOf } from '../standings';
 

@@ -10,7 +10,7 @@ export interface Climb {
 }
 
 /** What one step up the scale from every judge, on one criterion of one entry, would have done. */
-export interface Change {
+export interface Improvement {
   readonly category: Category;
   readonly criterion: Criterion;
   readonly inCategory: Climb | null;
@@ -53,13 +53,13 @@ function climbWith(
   return ahead + 1 < place ? { from: place, to: ahead + 1 } : null;
 }
 
-const placesGained = ({ inCategory, overall }: Change): number =>
+const placesGained = ({ inCategory, overall }: Improvement): number =>
   [inCategory, overall].reduce((sum, climb) => sum + (climb ? climb.from - climb.to : 0), 0);
 
 /** The change that gains the most places, in its category and overall together. Null where none gains any. */
-export function bestChange(contest: Contest, team: TeamResult): Change | null {
+export function bestChange(contest: Contest, team: TeamResult): Improvement | null {
   const { rules } = contest;
-  let best: Change | null = null;
+  let best: Improvement | null = null;
   for (const result of team.categories) {
     const { category, entry, placings, position } = result;
     const others = team.categories.flatMap((other) =>

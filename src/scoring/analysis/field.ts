@@ -1,6 +1,6 @@
+import { remember } from '../../base/remember';
 import { tableOfEntry } from '../../contest/entries';
 import type { Points } from '../../contest/points';
-import { remember } from '../../contest/remember';
 import type { Contest } from '../../contest/types';
 import type { Placing } from '../ranking';
 import type { CategoryStanding } from '../standings';

@@ -1,5 +1,5 @@
+import { remember } from '../../base/remember';
 import { entryOf } from '../../contest/entries';
-import { remember } from '../../contest/remember';
 import type { Category, Contest, Criterion, Entry } from '../../contest/types';
 import { type EntryScore, scoreEntry } from '../entryScore';
 import type { Placing } from '../ranking';

@@ -1,8 +1,8 @@
 import { isNoTurnIn, penaltyOn } from '../../contest/entries';
 import { formatPoints } from '../../contest/points';
-import { lowestValue } from '../../contest/rules';
+import { lowestValue } from '../../contest/rules/rules';
 import type { Entry, RuleSet } from '../../contest/types';
-import { formatCount, listOf, ordinal } from '../../contest/wording';
+import { formatCount, listOf, ordinal } from '../../text/wording';
 import type { Position, TablePosition } from './field';
 import type { CategoryResult } from './team';
 

@@ -7,13 +7,13 @@ import { MoveButtons } from '../../components/MoveButtons';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
-import { CATEGORY_LOCK_NOTICE, entrantsOf, moveCategory } from '../../contest/categoryEdits';
 import { checkLimit } from '../../contest/limits';
 import { scoringHasStarted } from '../../contest/progress';
+import { CATEGORY_LOCK_NOTICE, entrantsOf, moveCategory } from '../../contest/setup/categoryEdits';
 import type { Category, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import { editContest } from '../../stores/contests';
+import { editContest } from '../../stores/contests/contests';
 
 function describeCategory(contest: Contest, { id, countsForOverall }: Category): string {
   const role = countsForOverall ? 'Counts overall' : 'Side category';

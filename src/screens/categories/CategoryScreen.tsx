@@ -7,15 +7,21 @@ import { FormField } from '../../components/FormField';
 import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { categoryFormSchema, entrantsOf, putCategory, removeCategory, setEntrants } from '../../contest/categoryEdits';
 import { findById } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
+import {
+  categoryFormSchema,
+  entrantsOf,
+  putCategory,
+  removeCategory,
+  setEntrants,
+} from '../../contest/setup/categoryEdits';
+import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContestOnArrival } from '../../hooks/useContest';
-import { useGuardedExit } from '../../hooks/useDiscardGuard';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
 import { editContext } from '../../services/editContext';
-import { editContest, editContestWithUndo } from '../../stores/contests';
+import { editContest, editContestWithUndo } from '../../stores/contests/contests';
 import { EntrantList } from './EntrantList';
 
 export function CategoryScreen({ route }: RouteProps<'Category'>) {

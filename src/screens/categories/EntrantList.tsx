@@ -7,7 +7,7 @@ import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
 import { entryOf, penaltyOn } from '../../contest/entries';
-import { distinctName } from '../../contest/namesakes';
+import { distinctName } from '../../contest/teams/namesakes';
 import type { Contest } from '../../contest/types';
 
 interface EntrantListProps extends PropsWithChildren {

@@ -6,7 +6,7 @@ import { Section } from '../../components/Section';
 import { entryOf, isNoTurnIn, penaltyOn } from '../../contest/entries';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { makeRuling, ruleNoTurnIn } from '../../stores/rulings';
+import { makeRuling, ruleNoTurnIn } from '../../stores/cards/rulings';
 import { PenaltySheet } from './PenaltySheet';
 
 export function BoxActions({ contest, box }: { readonly contest: Contest; readonly box: EntryRef }) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Section } from '../../components/Section';
+import { emptySeats } from '../../contest/cards/slips';
 import type { Finding } from '../../contest/checks/finding';
-import { emptySeats } from '../../contest/emptySeats';
 import { cardAt, cardFits, entryOf, isNoTurnIn, missingCards, tableOfEntry } from '../../contest/entries';
+import { describeSeat } from '../../contest/judges/seating';
 import { judgeOf } from '../../contest/lookup';
-import { describeSeat } from '../../contest/seating';
 import type { Card, CardRef, Contest, Entry, EntryRef, Judge, RuleSet } from '../../contest/types';
-import { ShortTable } from '../entry/ShortTable';
+import { ShortTable } from '../keying/ShortTable';
 import { CardMenu } from './CardMenu';
 import { LostSlipSheet } from './LostSlipSheet';
 import { type Tile, TileGrid } from './TileGrid';

@@ -8,9 +8,9 @@ import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
 import { describeBox, entryOf, missingCards, tableOfEntry } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
 import type { Contest, EntryRef } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { useContest } from '../../hooks/useContest';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
+import { countOf } from '../../text/wording';
 import { BoxActions } from './BoxActions';
 import { BoxCards } from './BoxCards';
 import { RulingBanner } from './RulingBanner';
@@ -40,7 +40,7 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
         missing > 0 && (
           <Button
             label={`Key ${countOf(missing, 'missing card')}`}
-            onPress={() => navigation.navigate('ScoreEntry', box)}
+            onPress={() => navigation.navigate('Keying', box)}
           />
         )
       }

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { deleteCard } from '../../contest/cardEdits';
+import { deleteCard } from '../../contest/cards/cardEdits';
+import { averageOf } from '../../contest/cards/lostCard';
+import { awaitedFromSlip, slipTeams } from '../../contest/cards/slips';
 import { cardAt, describeCard, entryOf } from '../../contest/entries';
-import { averageOf } from '../../contest/lostCard';
-import { awaitedFromSlip } from '../../contest/lostSlip';
-import { BOXES_PER_TABLE } from '../../contest/seating';
-import { slipTeams } from '../../contest/slips';
+import { BOXES_PER_TABLE } from '../../contest/judges/seating';
 import type { CardRef, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { slipHolding } from '../../stores/entry/trays';
-import { averageLostCards } from '../../stores/lostCards';
+import { averageLostCards } from '../../stores/cards/lostCards';
+import { slipHolding } from '../../stores/keying/trays';
 import { boxNumbers } from './TraySheet';
 import { useCorrect } from './useCorrect';
 
@@ -38,7 +37,7 @@ export function CardMenu({ contest, place, onPickLostBoxes, onClose }: CardMenuP
     {
       icon: 'edit',
       title: isKeyed ? 'Edit card' : 'Key this card',
-      onPress: () => navigation.navigate('ScoreEntry', place),
+      onPress: () => navigation.navigate('Keying', place),
     },
     !card &&
       average !== null && {

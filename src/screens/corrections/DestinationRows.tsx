@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { Icon } from '../../components/Icon';
+import { Panel } from '../../components/Panel';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import type { MoveScope } from '../../contest/cardMoves';
-import { scoringJudges } from '../../contest/entry/sheet';
+import type { MoveScope } from '../../contest/cards/cardMoves';
+import { scoringJudges } from '../../contest/judges/seating';
 import { categoryOf, judgeOf, tablesOf, teamOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
-import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 
 type Part = 'Category' | 'Box' | 'Table' | 'Seat';
 
@@ -63,7 +63,7 @@ export function DestinationRows({ contest, scope, to, onChange }: DestinationRow
   };
   return (
     <Section title="Set these to what the paper says">
-      <Card className="px-0 py-1">
+      <Panel className="px-0 py-1">
         {PARTS[scope].map((part) => (
           <Row
             key={part}
@@ -81,7 +81,7 @@ export function DestinationRows({ contest, scope, to, onChange }: DestinationRow
             onPress={() => setPicking(part)}
           />
         ))}
-      </Card>
+      </Panel>
       {picking === 'Box' && (
         <Sheet tall title={`${shown.Category} boxes`} onClose={close}>
           <View className="flex-1 px-4">

@@ -4,10 +4,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { describeEvent } from '../../contest/historyWording';
-import { countOf } from '../../contest/wording';
+import { describeEvent } from '../../contest/history/wording';
 import { useContest } from '../../hooks/useContest';
 import { deviceLocale } from '../../services/locale';
+import { countOf } from '../../text/wording';
 
 const clock = new Intl.DateTimeFormat(deviceLocale, {
   month: 'short',

@@ -1,8 +1,8 @@
-import { awaitedFromSlip } from '../../contest/lostSlip';
+import { awaitedFromSlip } from '../../contest/cards/slips';
 import type { CardRef, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { slipHolding } from '../../stores/entry/trays';
-import { averageLostCards } from '../../stores/lostCards';
+import { averageLostCards } from '../../stores/cards/lostCards';
+import { slipHolding } from '../../stores/keying/trays';
 import { TraySheet } from './TraySheet';
 
 interface LostSlipSheetProps {

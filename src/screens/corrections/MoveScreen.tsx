@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { Refusal } from '../../base/refusal';
 import { Button } from '../../components/Button';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { type Move, moveCards, planMove, rehearse } from '../../contest/cardMoves';
+import { type Move, moveCards, planMove, rehearse } from '../../contest/cards/cardMoves';
+import { slipTeams } from '../../contest/cards/slips';
 import { isSameCard } from '../../contest/entries';
-import { Refusal } from '../../contest/refusal';
-import { slipTeams } from '../../contest/slips';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import type { RouteProps } from '../../navigation/routes';
-import { makeMove, MOVED_PLURALS } from '../../stores/entry/moves';
-import { slipHolding } from '../../stores/entry/trays';
+import type { RouteProps } from '../../routes/routes';
+import { makeMove, MOVED_PLURALS } from '../../stores/keying/moves';
+import { slipHolding } from '../../stores/keying/trays';
 import { DestinationRows } from './DestinationRows';
 import { MovingCards } from './MovingCards';
 import { boxNumbers, TraySheet } from './TraySheet';

@@ -1,8 +1,8 @@
 import { Section } from '../../components/Section';
-import { cardsInScope, type Move } from '../../contest/cardMoves';
+import { cardsInScope, type Move } from '../../contest/cards/cardMoves';
 import { cardAt, describeBox } from '../../contest/entries';
+import { describeSeat } from '../../contest/judges/seating';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
-import { describeSeat } from '../../contest/seating';
 import type { CardRef, Contest } from '../../contest/types';
 import { TileGrid } from './TileGrid';
 

@@ -1,9 +1,9 @@
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { describeRuling } from '../../contest/historyWording';
-import { lowestValue } from '../../contest/rules';
-import { liftRuling } from '../../contest/rulings';
+import { liftRuling } from '../../contest/cards/rulings';
+import { describeRuling } from '../../contest/history/wording';
+import { lowestValue } from '../../contest/rules/rules';
 import type { Contest, EntryRef, RuleSet, Ruling } from '../../contest/types';
 import { useCorrect } from './useCorrect';
 
@@ -21,7 +21,7 @@ interface RulingBannerProps {
 export function RulingBanner({ box, ruling, contest: { rules, finalized } }: RulingBannerProps) {
   const correct = useCorrect();
   return (
-    <Card className="gap-2">
+    <Panel className="gap-2">
       <Text role="heading" variant="title" color="warning">
         {describeRuling(ruling, rules)}
       </Text>
@@ -33,6 +33,6 @@ export function RulingBanner({ box, ruling, contest: { rules, finalized } }: Rul
           onPress={() => correct('Ruling undone', (contest) => liftRuling(contest, box, ruling.kind))}
         />
       )}
-    </Card>
+    </Panel>
   );
 }

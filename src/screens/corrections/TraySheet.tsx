@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { ToggleRow } from '../../components/ToggleRow';
 import { teamOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
-import { listOf } from '../../contest/wording';
+import { listOf } from '../../text/wording';
 
 export const boxNumbers = (contest: Contest, teamIds: readonly string[]): string =>
   listOf(teamIds.map((id) => teamOf(contest, id).turnInNumber));

@@ -5,9 +5,9 @@ import { Chip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { SearchField } from '../../components/SearchField';
 import type { Option } from '../../components/Segmented';
-import { formatCalendarDate } from '../../contest/calendarDate';
 import { deviceLocale } from '../../services/locale';
-import { useContestList } from '../../stores/contestList';
+import { useContestList } from '../../stores/contests/contestList';
+import { formatCalendarDate } from '../../text/calendarDate';
 import type { DirectorySearch, Scope } from './useDirectorySearch';
 
 const LABELS = { everyone: 'All teams', hidden: 'Hidden teams' };

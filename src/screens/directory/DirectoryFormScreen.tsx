@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { Note } from '../../components/Note';
-import { hasNamesake } from '../../contest/namesakes';
-import { BLANK_TEAM } from '../../contest/teamDetails';
+import { hasNamesake } from '../../contest/teams/namesakes';
+import { BLANK_TEAM } from '../../contest/teams/teamDetails';
 import { recordFor } from '../../directory/records';
-import type { RouteProps } from '../../navigation/routes';
-import { useDirectory } from '../../stores/directory';
-import { createRecord, editRecord } from '../../stores/directoryEdits';
+import type { RouteProps } from '../../routes/routes';
+import { useDirectory } from '../../stores/teams/directory';
+import { createRecord, editRecord } from '../../stores/teams/directoryEdits';
 import { ReachNote } from './ReachNote';
 import { TeamForm } from './TeamForm';
 import { formValuesOf } from './teamFormValues';

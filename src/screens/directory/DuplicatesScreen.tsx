@@ -2,22 +2,22 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { countOf } from '../../contest/wording';
 import { type DuplicatePair, findDuplicates } from '../../directory/duplicates';
 import { inNameOrder } from '../../directory/search';
 import type { DirectoryTeam } from '../../directory/types';
 import type { Usage } from '../../directory/usage';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDirectory } from '../../stores/directory';
-import { mergeDuplicate } from '../../stores/directoryEdits';
 import { confirm } from '../../stores/prompts';
-import { useUsage } from '../../stores/teamUsage';
+import { useDirectory } from '../../stores/teams/directory';
+import { mergeDuplicate } from '../../stores/teams/directoryEdits';
+import { useUsage } from '../../stores/teams/teamUsage';
+import { countOf } from '../../text/wording';
 import { recordRow, teamRow } from './teamRow';
 
 async function askToMerge(kept: DirectoryTeam, duplicate: DirectoryTeam) {
@@ -41,14 +41,14 @@ function PairCard({ pair: { teams, reason }, usage }: { readonly pair: Duplicate
     );
   };
   return (
-    <Card className="gap-4">
+    <Panel className="gap-4">
       <Text variant="caption" color="muted">
         {reason}
       </Text>
       {candidate(first, second)}
       <View className="h-px bg-hairline" />
       {candidate(second, first)}
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
+import { messageOf } from '../../base/refusal';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { formatCalendarDate } from '../../contest/calendarDate';
 import { formatPoints } from '../../contest/points';
 import { STATUS_LABELS } from '../../contest/progress';
-import { messageOf } from '../../contest/refusal';
-import { countOf, ordinal } from '../../contest/wording';
 import type { ContestSummary } from '../../db/repository';
 import type { Finish } from '../../directory/history';
 import type { DirectoryTeam } from '../../directory/types';
 import { unplacedReason } from '../../scoring/placingWording';
 import { deviceLocale } from '../../services/locale';
-import { readFinishes } from '../../stores/teamUsage';
+import { readFinishes } from '../../stores/teams/teamUsage';
+import { formatCalendarDate } from '../../text/calendarDate';
+import { countOf, ordinal } from '../../text/wording';
 
 function FinishLine({ finish: { categoryId, name, place, total } }: { readonly finish: Finish }) {
   const variant = categoryId === null ? 'label' : 'body';
@@ -52,7 +52,7 @@ export function HistoryCard({ contest, team }: { readonly contest: ContestSummar
     STATUS_LABELS[contest.status],
   ];
   return (
-    <Card className="gap-2">
+    <Panel className="gap-2">
       <View>
         <Text variant="title">{contest.name}</Text>
         <Text color="muted">{facts.join(' · ')}</Text>
@@ -63,6 +63,6 @@ export function HistoryCard({ contest, team }: { readonly contest: ContestSummar
       {finishes.length === 0 && (
         <Note tone={problem ? 'error' : 'info'}>{problem ?? 'Places show once every score is in.'}</Note>
       )}
-    </Card>
+    </Panel>
   );
 }

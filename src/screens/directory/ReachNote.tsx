@@ -4,7 +4,7 @@ import { describeReach } from '../../directory/detailsWording';
 import { editReaches } from '../../directory/newerDetails';
 import type { DirectoryTeam } from '../../directory/types';
 import { editContext } from '../../services/editContext';
-import { useContestsOf } from '../../stores/teamUsage';
+import { useContestsOf } from '../../stores/teams/teamUsage';
 
 interface ReachNoteProps {
   readonly record: DirectoryTeam;

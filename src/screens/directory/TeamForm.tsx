@@ -7,10 +7,10 @@ import type { AppBarProps } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { TeamDetails } from '../../contest/types';
+import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useGuardedExit } from '../../hooks/useDiscardGuard';
 import { notify, usePrompts } from '../../stores/prompts';
-import type { NumberedTeam } from '../../stores/teams';
+import type { NumberedTeam } from '../../stores/teams/teams';
 import { ContactFields, NameFields } from './TeamFields';
 import { formValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { detailsOf } from '../../contest/teamDetails';
+import { detailsOf } from '../../contest/teams/teamDetails';
 import type { TeamDetails } from '../../contest/types';
 import { storedDetails, teamDetailsSchema } from '../../directory/details';
 import { formatPhone } from '../../directory/phone';
 import { deviceRegion } from '../../services/locale';
-import type { NumberedTeam } from '../../stores/teams';
+import type { NumberedTeam } from '../../stores/teams/teams';
 
 const numberField = z
   .string()

@@ -1,10 +1,10 @@
-import { listedName } from '../../contest/namesakes';
-import { remember } from '../../contest/remember';
+import { remember } from '../../base/remember';
+import { listedName } from '../../contest/teams/namesakes';
 import type { TeamDetails } from '../../contest/types';
 import { contactLine } from '../../directory/details';
 import type { DirectoryTeam } from '../../directory/types';
 import { deviceRegion } from '../../services/locale';
-import { directoryTeams } from '../../stores/directory';
+import { directoryTeams } from '../../stores/teams/directory';
 
 /** How a team reads in any list: its name over its captain and phone. Cached, since each keystroke redraws rows. */
 export const teamRow = remember((team: TeamDetails) => ({ title: team.name, detail: contactLine(team, deviceRegion) }));

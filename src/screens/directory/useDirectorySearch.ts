@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { inNameOrder, searchTeams } from '../../directory/search';
 import type { Directory } from '../../directory/types';
-import { useUsage } from '../../stores/teamUsage';
+import { useUsage } from '../../stores/teams/teamUsage';
 
 /** Which part of the directory is shown. */
 export type Scope = 'everyone' | 'hidden' | { readonly contestId: string; readonly name: string };

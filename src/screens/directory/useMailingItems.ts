@@ -1,7 +1,5 @@
 import type { MenuItem } from '../../components/MenuSheet';
-import { fileName } from '../../contest/fileName';
 import type { TeamDetails } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { mailingAddresses } from '../../directory/details';
 import { writeTeamList } from '../../directory/teamList/write';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -9,6 +7,8 @@ import { copyText } from '../../services/contact';
 import { deviceRegion } from '../../services/locale';
 import { shareFile } from '../../services/shareFile';
 import { notify } from '../../stores/prompts';
+import { fileName } from '../../text/fileName';
+import { countOf } from '../../text/wording';
 
 /** The menu items that take teams out of the app. `title` names the file. */
 export function useMailingItems(teams: readonly TeamDetails[], title: string): MenuItem[] {

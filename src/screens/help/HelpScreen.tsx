@@ -2,11 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { HelpTopic, RouteProps } from '../../navigation/routes';
+import type { HelpTopic, RouteProps } from '../../routes/routes';
 import { ARTICLES } from './articles';
 import type { Passage } from './types';
 
@@ -22,14 +22,14 @@ function PassageView({ heading, text, example }: Passage) {
         {text}
       </Text>
       {example && (
-        <Card className="gap-2">
+        <Panel className="gap-2">
           {example.map(([label, figure]) => (
             <View key={label} className="flex-row justify-between gap-4">
               <Text className="flex-1">{label}</Text>
               <Text variant="label">{figure}</Text>
             </View>
           ))}
-        </Card>
+        </Panel>
       )}
     </View>
   );

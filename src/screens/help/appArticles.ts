@@ -1,5 +1,5 @@
-import { GRACE_DAYS } from '../../contest/entitlement';
 import { LIMITS } from '../../contest/limits';
+import { GRACE_DAYS } from '../../entitlement/entitlement';
 import type { Articles } from './types';
 
 export const APP_ARTICLES = {

@@ -1,4 +1,4 @@
-import type { HelpTopic } from '../../navigation/routes';
+import type { HelpTopic } from '../../routes/routes';
 import { APP_ARTICLES } from './appArticles';
 import { RESULTS_ARTICLES } from './resultsArticles';
 import { SCORING_ARTICLES } from './scoringArticles';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { contestOf, times } from '../../../testing/contests';
 import { formatPoints } from '../../contest/points';
-import { KANSAS_CITY } from '../../contest/presets';
+import { KANSAS_CITY } from '../../contest/rules/presets';
 import { weigh } from '../../scoring/entryScore';
 import { tieTrail } from '../../scoring/ranking';
 import { standingsOf } from '../../scoring/standings';

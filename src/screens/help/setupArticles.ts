@@ -1,5 +1,5 @@
-import { RULEBOOK_NOTICE } from '../../contest/presets';
-import { DAYS_KEPT } from '../../stores/recentlyDeleted';
+import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
+import { DAYS_KEPT } from '../../stores/contests/recentlyDeleted';
 import type { Articles } from './types';
 
 export const SETUP_ARTICLES = {

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import type { HelpTopic } from '../../navigation/routes';
+import type { HelpTopic } from '../../routes/routes';
 
 export interface Passage {
   readonly heading: string;

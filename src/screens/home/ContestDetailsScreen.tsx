@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { changedFields } from '../../base/lists';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { formatCalendarDate } from '../../contest/calendarDate';
-import { changedFields } from '../../contest/changedFields';
 import { useContestOnArrival } from '../../hooks/useContest';
 import { deviceLocale } from '../../services/locale';
-import { editContest } from '../../stores/contests';
+import { editContest } from '../../stores/contests/contests';
+import { formatCalendarDate } from '../../text/calendarDate';
 import { FinalNote } from '../hub/FinalNote';
 import { ContestForm } from './ContestForm';
 

@@ -7,9 +7,9 @@ import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
-import { nameAndDateSchema } from '../../contest/newContest';
+import { nameAndDateSchema } from '../../contest/setup/newContest';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
 type NameAndDate = z.output<typeof nameAndDateSchema>;
 
@@ -29,7 +29,7 @@ export function ContestForm({ title, submitLabel, initial, onSubmit, onDone, chi
     defaultValues: initial,
     resolver: zodResolver(nameAndDateSchema),
   });
-  const release = useDiscardGuard(formState.isDirty);
+  const release = useAskBeforeLeaving(formState.isDirty);
   const submit = handleSubmit((values) => {
     if (!attempt(() => onSubmit(values))) return;
     release();

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { MenuSheet } from '../../components/MenuSheet';
 import type { ContestSummary } from '../../db/repository';
 import { useAttempt } from '../../hooks/useAttempt';
-import { openContest } from '../../stores/contests';
-import { deleteContest } from '../../stores/deleteContest';
+import { openContest } from '../../stores/contests/contests';
+import { deleteContest } from '../../stores/contests/deleteContest';
 
 export function ContestMenu({ summary, onClose }: { readonly summary: ContestSummary; readonly onClose: () => void }) {
   const navigation = useNavigation();

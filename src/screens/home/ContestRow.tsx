@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { formatCalendarDate } from '../../contest/calendarDate';
 import { STATUS_LABELS } from '../../contest/progress';
 import type { ContestStatus } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import type { ContestSummary } from '../../db/repository';
 import { useAttempt } from '../../hooks/useAttempt';
 import { deviceLocale } from '../../services/locale';
-import { openContest } from '../../stores/contests';
+import { openContest } from '../../stores/contests/contests';
+import { formatCalendarDate } from '../../text/calendarDate';
+import { countOf } from '../../text/wording';
 import type { ColorName } from '../../theme/palette';
 import { landingTab } from '../hub/landingTab';
 

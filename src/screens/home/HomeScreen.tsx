@@ -11,7 +11,7 @@ import type { ContestSummary } from '../../db/repository';
 import { useImportContest } from '../../hooks/useImportContest';
 import { useIncomingContests } from '../../hooks/useIncomingContests';
 import { useOpenForms } from '../../hooks/useOpenForms';
-import { useContestList } from '../../stores/contestList';
+import { useContestList } from '../../stores/contests/contestList';
 import { ContestMenu } from './ContestMenu';
 import { ContestRow } from './ContestRow';
 import { NoContests } from './NoContests';

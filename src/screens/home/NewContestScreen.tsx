@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { calendarDateOf } from '../../contest/calendarDate';
-import { withKeys } from '../../contest/criterionKeys';
-import { newContest } from '../../contest/newContest';
-import { createContest } from '../../stores/contests';
-import { useDefaultRuleSet, useRuleSet, watchNewRuleSets } from '../../stores/ruleSets';
+import { withKeys } from '../../contest/rules/criterionKeys';
+import { newContest } from '../../contest/setup/newContest';
+import { createContest } from '../../stores/contests/contests';
+import { useDefaultRuleSet, useRuleSet, watchNewRuleSets } from '../../stores/rules/ruleSets';
+import { calendarDateOf } from '../../text/calendarDate';
 import { ContestForm } from './ContestForm';
 import { RuleSetChoice } from './RuleSetChoice';
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { calendarDateOf } from '../../contest/calendarDate';
-import { sampleContest } from '../../contest/sample';
+import { sampleContest } from '../../contest/setup/generate';
 import { useAttempt } from '../../hooks/useAttempt';
-import { createContest } from '../../stores/contests';
+import { createContest } from '../../stores/contests/contests';
+import { calendarDateOf } from '../../text/calendarDate';
 
 export function NoContests() {
   const navigation = useNavigation();

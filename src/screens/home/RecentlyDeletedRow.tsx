@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { formatCount } from '../../contest/wording';
-import { useContestList } from '../../stores/contestList';
+import { useContestList } from '../../stores/contests/contestList';
+import { formatCount } from '../../text/wording';
 
 /** Absent while nothing is there. */
 export function RecentlyDeletedRow() {

@@ -2,26 +2,26 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { formatCalendarDate, formatInstant } from '../../contest/calendarDate';
 import { STATUS_LABELS } from '../../contest/progress';
-import { countOf } from '../../contest/wording';
 import type { DeletedContest } from '../../db/repository';
 import { useAttempt } from '../../hooks/useAttempt';
 import { deviceLocale } from '../../services/locale';
-import { useContestList } from '../../stores/contestList';
-import { askToDeleteForGood, DAYS_KEPT, daysLeft, restoreDeleted } from '../../stores/recentlyDeleted';
+import { useContestList } from '../../stores/contests/contestList';
+import { askToDeleteForGood, DAYS_KEPT, daysLeft, restoreDeleted } from '../../stores/contests/recentlyDeleted';
+import { formatCalendarDate, formatInstant } from '../../text/calendarDate';
+import { countOf } from '../../text/wording';
 
 function DeletedCard({ contest }: { readonly contest: DeletedContest }) {
   const attempt = useAttempt();
   const { key, name, date, teamCount, status, deletedAt, problem } = contest;
   const facts = [formatCalendarDate(date, deviceLocale), countOf(teamCount, 'team'), STATUS_LABELS[status]];
   return (
-    <Card role="group" aria-label={name} className="gap-3">
+    <Panel role="group" aria-label={name} className="gap-3">
       <View>
         <Text variant="title">{name}</Text>
         <Text color={problem ? 'error' : 'muted'}>{problem ? 'It cannot be read' : facts.join(' · ')}</Text>
@@ -40,7 +40,7 @@ function DeletedCard({ contest }: { readonly contest: DeletedContest }) {
           onPress={() => attempt(() => askToDeleteForGood([contest]))}
         />
       </ButtonRow>
-    </Card>
+    </Panel>
   );
 }
 

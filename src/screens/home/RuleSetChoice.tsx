@@ -4,10 +4,10 @@ import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { RULEBOOK_NOTICE } from '../../contest/presets';
-import { summariseRules } from '../../contest/ruleWording';
+import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
+import { summariseRules } from '../../contest/rules/ruleWording';
 import type { RuleSet } from '../../contest/types';
-import { useRuleSets } from '../../stores/ruleSets';
+import { useRuleSets } from '../../stores/rules/ruleSets';
 
 interface RuleSetChoiceProps {
   readonly chosen: RuleSet;

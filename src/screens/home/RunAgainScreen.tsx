@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { Note } from '../../components/Note';
 import { ToggleRow } from '../../components/ToggleRow';
-import { calendarDateOf } from '../../contest/calendarDate';
-import { nameForYear, runAgain } from '../../contest/runAgain';
-import { countOf } from '../../contest/wording';
+import { nameForYear, runAgain } from '../../contest/setup/runAgain';
 import { useContestOnArrival } from '../../hooks/useContest';
-import { createContest, currentContest } from '../../stores/contests';
+import { createContest, currentContest } from '../../stores/contests/contests';
+import { calendarDateOf } from '../../text/calendarDate';
+import { countOf } from '../../text/wording';
 import { landingTab } from '../hub/landingTab';
 import { ContestForm } from './ContestForm';
 

@@ -1,7 +1,7 @@
 import { Chip } from '../../components/Chip';
-import type { Fix } from '../../contest/readiness';
+import type { Fix } from '../../contest/setup/readiness';
 import { useAttempt } from '../../hooks/useAttempt';
-import { editContestWithUndo } from '../../stores/contests';
+import { editContestWithUndo } from '../../stores/contests/contests';
 
 export function FixChip({ fix: { label, outcome, edit } }: { readonly fix: Fix }) {
   const attempt = useAttempt();

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
 import { percentComplete, STATUS_LABELS, statusOf } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
-import type { HelpTopic, HubRoutes } from '../../navigation/routes';
+import type { HelpTopic, HubRoutes } from '../../routes/routes';
 import { UnsavedBanner } from '../scoring/UnsavedBanner';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { HubMenu } from './HubMenu';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { MenuSheet } from '../../components/MenuSheet';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { exportContest } from '../../stores/exportContest';
-import { hasReplacedCopy, restoreReplacedCopy } from '../../stores/importContest';
+import { exportContest } from '../../stores/files/exportContest';
+import { hasReplacedCopy, restoreReplacedCopy } from '../../stores/files/importContest';
 
 interface HubMenuProps {
   readonly contest: Contest;

@@ -6,10 +6,10 @@ import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { LIMITS } from '../../contest/limits';
 import { scoringHasStarted } from '../../contest/progress';
-import { SETUP_STEPS, setupProblems, shortTable } from '../../contest/readiness';
+import { SETUP_STEPS, setupProblems, shortTable } from '../../contest/setup/readiness';
 import { useContest } from '../../hooks/useContest';
-import type { HubRoutes } from '../../navigation/routes';
-import { useSubscribed } from '../../stores/subscription';
+import type { HubRoutes } from '../../routes/routes';
+import { useSubscribed } from '../../stores/device/subscription';
 import { FixChip } from './FixChip';
 
 function Line({

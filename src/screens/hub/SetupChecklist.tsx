@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { CATEGORY_LOCK_NOTICE } from '../../contest/categoryEdits';
-import { RULEBOOK_NOTICE } from '../../contest/presets';
+import { describeSeating } from '../../contest/judges/seating';
 import { statusOf } from '../../contest/progress';
-import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/readiness';
-import { summariseRules } from '../../contest/ruleWording';
-import { describeSeating } from '../../contest/seating';
+import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
+import { summariseRules } from '../../contest/rules/ruleWording';
+import { CATEGORY_LOCK_NOTICE } from '../../contest/setup/categoryEdits';
+import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/setup/readiness';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { useContest } from '../../hooks/useContest';
+import { countOf } from '../../text/wording';
 import { FixChip } from './FixChip';
 import { SubscriptionStep } from './SubscriptionStep';
 
@@ -33,7 +33,7 @@ export function SetupChecklist() {
   const problems = setupProblems(contest);
   const unconfirmed = rules.preset === 'pnw';
   return (
-    <Card testID="setup-checklist" className="px-0">
+    <Panel testID="setup-checklist" className="px-0">
       <Text role="heading" variant="headline" className="px-4 pb-2">
         {problems.length === 0 ? 'Ready to score' : 'Before you score'}
       </Text>
@@ -65,7 +65,7 @@ export function SetupChecklist() {
       <View className="px-3.5 pt-2">
         <Note>{CATEGORY_LOCK_NOTICE}</Note>
       </View>
-    </Card>
+    </Panel>
   );
 }
 

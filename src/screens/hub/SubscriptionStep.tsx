@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { endsByContestDay } from '../../contest/entitlement';
 import { LIMITS } from '../../contest/limits';
 import type { Contest } from '../../contest/types';
-import { useSubscription } from '../../stores/subscription';
+import { endsByContestDay } from '../../entitlement/entitlement';
+import { useSubscription } from '../../stores/device/subscription';
 
 /** Said during setup, because buying needs a signal and contest sites often have none. */
 export function SubscriptionStep({ contest }: { readonly contest: Contest }) {

@@ -1,7 +1,7 @@
 import { statusOf } from '../../contest/progress';
-import { setupProblems } from '../../contest/readiness';
+import { setupProblems } from '../../contest/setup/readiness';
 import type { Contest } from '../../contest/types';
-import type { HubRoutes } from '../../navigation/routes';
+import type { HubRoutes } from '../../routes/routes';
 
 /** The tab that has the work left to do. */
 export function landingTab(contest: Contest): keyof HubRoutes {

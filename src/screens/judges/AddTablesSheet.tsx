@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { addTables } from '../../contest/judgeEdits';
+import { addTables } from '../../contest/judges/judgeEdits';
+import { BOXES_PER_TABLE, tablesMissing } from '../../contest/judges/seating';
 import { LIMITS } from '../../contest/limits';
-import { BOXES_PER_TABLE, tablesMissing } from '../../contest/seating';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { editContest } from '../../stores/contests';
+import { editContest } from '../../stores/contests/contests';
+import { countOf } from '../../text/wording';
 
 export function AddTablesSheet({ contest, onClose }: { readonly contest: Contest; readonly onClose: () => void }) {
   const attempt = useAttempt();

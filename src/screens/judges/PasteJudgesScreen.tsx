@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
-import { seatNames } from '../../contest/judgeEdits';
-import { nameListSchema } from '../../contest/judgeForms';
-import { countOf } from '../../contest/wording';
+import { seatNames } from '../../contest/judges/judgeEdits';
+import { nameListSchema } from '../../contest/judges/judgeForms';
+import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useGuardedExit } from '../../hooks/useDiscardGuard';
-import { editContestWithUndo } from '../../stores/contests';
+import { editContestWithUndo } from '../../stores/contests/contests';
+import { countOf } from '../../text/wording';
 
 export function PasteJudgesScreen() {
   const attempt = useAttempt();

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { removeJudges } from '../../contest/judgeEdits';
+import { removeJudges } from '../../contest/judges/judgeEdits';
+import { describeSeat, freeSeatsAt, type Seat } from '../../contest/judges/seating';
 import type { Table } from '../../contest/lookup';
-import { describeSeat, freeSeatsAt, type Seat } from '../../contest/seating';
 import type { Judge, RuleSet } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { editContestWithUndo } from '../../stores/contests';
+import { editContestWithUndo } from '../../stores/contests/contests';
 
 interface TableCardProps {
   readonly table: Table;
@@ -26,7 +26,7 @@ export function TableCard({ table, rules, locked }: TableCardProps) {
   const remove = () =>
     editContestWithUndo(`Table ${table.number} removed`, (contest) => removeJudges(contest, table.judges));
   return (
-    <Card>
+    <Panel>
       <View className="-mr-3 -mt-3 min-h-12 flex-row items-center gap-2">
         <Text role="heading" variant="title">
           Table {table.number}
@@ -43,7 +43,7 @@ export function TableCard({ table, rules, locked }: TableCardProps) {
           <SeatTile key={index} place={place} locked={locked} scores={place.seat <= rules.judgesPerEntry} />
         ))}
       </View>
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,9 +1,9 @@
-import { cardsWrittenBy, moveJudge, nameJudge, seatJudges } from '../../contest/judgeEdits';
-import { describeSeat, judgeAt } from '../../contest/seating';
+import { cardsWrittenBy, moveJudge, nameJudge, seatJudges } from '../../contest/judges/judgeEdits';
+import { describeSeat, judgeAt } from '../../contest/judges/seating';
 import type { Judge } from '../../contest/types';
-import { countOf } from '../../contest/wording';
-import { currentContest, editContest, editContestWithUndo } from '../../stores/contests';
+import { currentContest, editContest, editContestWithUndo } from '../../stores/contests/contests';
 import { confirm } from '../../stores/prompts';
+import { countOf } from '../../text/wording';
 
 type TypedJudge = Omit<Judge, 'id'>;
 

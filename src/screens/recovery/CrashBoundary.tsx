@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { messageOf } from '../../contest/refusal';
+import { messageOf } from '../../base/refusal';
 import { RecoveryScreen } from './RecoveryScreen';
 
 interface Crash {

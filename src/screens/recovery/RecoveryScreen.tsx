@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useOpenContest } from '../../stores/commit';
-import { useContestList } from '../../stores/contestList';
-import { reportFailure } from '../../stores/failures';
-import { exportStoredContest } from '../../stores/recovery';
+import { useOpenContest } from '../../stores/contests/commit';
+import { useContestList } from '../../stores/contests/contestList';
+import { reportFailure } from '../../stores/device/failures';
+import { exportStoredContest } from '../../stores/files/exportContest';
 
 interface RecoveryScreenProps {
   readonly cause: string;

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useTurn } from '../../services/tabs/turn';
-import { takeOverHere } from '../../stores/tabs';
+import { takeOverHere } from '../../stores/device/tabs';
 
 /** Stands in for the app in a browser tab whose turn it is not. */
 export function WaitingScreen() {

@@ -7,8 +7,8 @@ import { useContestOnArrival } from '../../hooks/useContest';
 import { boxLabels } from '../../reports/kit/boxLabels';
 import { judgesSlips } from '../../reports/kit/judgesSlips';
 import { organizersKey } from '../../reports/kit/organizersKey';
-import { reportSetting } from '../../stores/reports';
-import { noteKitPrinted } from '../../stores/turnInNumbers';
+import { reportSetting } from '../../stores/reports/reports';
+import { noteKitPrinted } from '../../stores/teams/turnInNumbers';
 import { ReportScreen } from './ReportScreen';
 
 const PARTS = { slips: judgesSlips, labels: boxLabels, key: organizersKey };

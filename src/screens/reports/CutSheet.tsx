@@ -9,8 +9,8 @@ import { FormField } from '../../components/FormField';
 import { Note } from '../../components/Note';
 import { Sheet } from '../../components/Sheet';
 import { LIMITS } from '../../contest/limits';
-import { formatCount } from '../../contest/wording';
 import type { Cut } from '../../reports/winners/placingsTable';
+import { formatCount } from '../../text/wording';
 
 const USUAL_CUTS = [3, 5, 10, null];
 const RANGE = `Enter a whole number from 1 to ${formatCount(LIMITS.teams)}.`;

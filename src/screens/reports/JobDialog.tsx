@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Overlay } from '../../components/Overlay';
+import { Panel } from '../../components/Panel';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../contest/wording';
 import { type Job, useJob } from '../../stores/job';
+import { formatCount } from '../../text/wording';
 
 /** A job that ends sooner never shows the dialog. */
 const QUICK_MS = 250;
@@ -24,14 +24,14 @@ function Progress({ title, done, total, cancel }: Job) {
   return (
     <Overlay label={title} onDismiss={cancel}>
       <View className="flex-1 items-center justify-center p-6">
-        <Card className="w-full max-w-[400px] gap-4">
+        <Panel className="w-full max-w-[400px] gap-4">
           <Text role="heading" variant="headline">
             {title}
           </Text>
           <ProgressBar label={title} done={done} total={total} />
           <Text color="muted">{done < total ? `${formatCount(done)} of ${formatCount(total)}` : 'Finishing…'}</Text>
           <Button label="Cancel" tone="tonal" onPress={cancel} />
-        </Card>
+        </Panel>
       </View>
     </Overlay>
   );

@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { TouchPace } from '../../components/TouchPace';
 import { previewWidthOf } from '../../reports/layout/pageStyle';
 import type { Report } from '../../reports/layout/report';
-import { reportFailure } from '../../stores/failures';
-import { previewOf } from '../../stores/reports';
+import { reportFailure } from '../../stores/device/failures';
+import { previewOf } from '../../stores/reports/reports';
 import { PageViewer } from './PageViewer';
 
 /** A long report is shown a few pages at a time, so that it opens as quickly as a short one. */

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { Report } from '../../reports/layout/report';
-import { printReport, shareReport } from '../../stores/reports';
+import { printReport, shareReport } from '../../stores/reports/reports';
+import { countOf } from '../../text/wording';
 import { JobDialog } from './JobDialog';
 import { Preview } from './Preview';
 

@@ -5,11 +5,11 @@ import { Chip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import type { RouteProps } from '../../navigation/routes';
 import { teamReport, teamsByName } from '../../reports/team/teamReport';
+import type { RouteProps } from '../../routes/routes';
 import { nameInResults } from '../../scoring/placingWording';
-import { shareTeamZip } from '../../stores/exportResults';
-import { reportSetting } from '../../stores/reports';
+import { shareTeamZip } from '../../stores/reports/exportResults';
+import { reportSetting } from '../../stores/reports/reports';
 import { ReportScreen } from './ReportScreen';
 
 const ALL_TEAMS = { value: null, label: 'All teams' };

@@ -7,7 +7,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import type { Cut } from '../../reports/winners/placingsTable';
 import { announcerReport, winnersReport } from '../../reports/winners/winnersReport';
-import { reportSetting, setWinnersCut, winnersCut } from '../../stores/reports';
+import { reportSetting, setWinnersCut, winnersCut } from '../../stores/reports/reports';
 import { cutLabel, CutSheet } from './CutSheet';
 import { ReportScreen } from './ReportScreen';
 

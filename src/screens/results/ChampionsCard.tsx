@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
-import { championPlacings, championTitle, nameInResults } from '../../scoring/placingWording';
-import { standingsOf } from '../../scoring/standings';
+import { championTitle, nameInResults } from '../../scoring/placingWording';
+import { championPlacings, standingsOf } from '../../scoring/standings';
 
 /** Without a tie-break, any number of teams can share a title. The standings list them all. */
 const MOST_SHOWN = 6;
@@ -15,7 +15,7 @@ export function ChampionsCard({ contest }: { readonly contest: Contest }) {
   const champions = championPlacings(standingsOf(contest));
   if (champions.length === 0) return null;
   return (
-    <Card testID="champions" className="gap-3">
+    <Panel testID="champions" className="gap-3">
       {champions.slice(0, MOST_SHOWN).map((placing) => (
         <View key={placing.teamId} accessible>
           <View className="flex-row items-center gap-2">
@@ -35,6 +35,6 @@ export function ChampionsCard({ contest }: { readonly contest: Contest }) {
       {champions.length > MOST_SHOWN && (
         <Text color="muted">{`And ${champions.length - MOST_SHOWN} more, below.`}</Text>
       )}
-    </Card>
+    </Panel>
   );
 }

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { describeBox } from '../../contest/entries';
 import { judgeOf } from '../../contest/lookup';
 import { formatPoints, pointsOf } from '../../contest/points';
-import { countedCardsPerEntry } from '../../contest/rules';
+import { countedCardsPerEntry } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import type { CategoryResult } from '../../scoring/analysis/team';
 import { describePenalty, describeRulingCost } from '../../scoring/analysis/wording';
 import type { ScoredCard } from '../../scoring/entryScore';
+import { countOf } from '../../text/wording';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { FigureLine } from './FigureLine';
@@ -33,7 +33,7 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
   const seatOf = ({ card }: ScoredCard) => (card ? judgeOf(contest, card.judgeId).seat : 0);
   return (
     <Section title={describeBox(contest, box)}>
-      <Card className="gap-2">
+      <Panel className="gap-2">
         {!score && <Text color="muted">Ruled No turn-in. It scores 0 and takes no place.</Text>}
         {rulings.length > 0 && <Note tone="warning">{`${rulings.join('. ')}.`}</Note>}
         {score && (
@@ -63,7 +63,7 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
           </>
         )}
         <Button tone="tonal" label="Open this box" className="mt-2" onPress={() => navigation.navigate('Box', box)} />
-      </Card>
+      </Panel>
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { isComplete } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { shareCards, shareStandings } from '../../stores/exportResults';
+import { shareCards, shareStandings } from '../../stores/reports/exportResults';
 
 export function ExportSheet({ contest, onClose }: { readonly contest: Contest; readonly onClose: () => void }) {
   const attempt = useAttempt();

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { emptySeats } from '../../contest/emptySeats';
+import { emptySeats } from '../../contest/cards/slips';
 import { describeBox } from '../../contest/entries';
 import type { Gap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { standingsOf } from '../../scoring/standings';
-import { averageLostCards } from '../../stores/lostCards';
-import { ruleNoTurnIn } from '../../stores/rulings';
+import { averageLostCards } from '../../stores/cards/lostCards';
+import { ruleNoTurnIn } from '../../stores/cards/rulings';
+import { countOf } from '../../text/wording';
 import { ResultsActions } from './ResultsActions';
 
 function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap }) {
@@ -32,7 +32,7 @@ function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap
     testID: 'gap',
     title: box,
     detail: `${gap.cards} of ${countOf(contest.rules.judgesPerEntry, 'card')}`,
-    onPress: () => navigation.navigate('ScoreEntry', ref),
+    onPress: () => navigation.navigate('Keying', ref),
   };
   if (!empty) return <Row {...row} action={<View className="mr-1">{noTurnIn}</View>} />;
 
@@ -59,7 +59,7 @@ export function GapList({ contest }: { readonly contest: Contest }) {
       renderItem={({ item }) => <GapRow contest={contest} gap={item} />}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          <Card className="flex-row items-center gap-4">
+          <Panel className="flex-row items-center gap-4">
             <Icon name="warning" color="warning" />
             <View className="flex-1">
               <Text role="heading" variant="title">
@@ -67,7 +67,7 @@ export function GapList({ contest }: { readonly contest: Contest }) {
               </Text>
               <Text color="muted">Results and PDFs wait for every card. Tap an entry to key its cards.</Text>
             </View>
-          </Card>
+          </Panel>
           <ResultsActions contest={contest} />
         </View>
       }

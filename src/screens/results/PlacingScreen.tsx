@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatPoints } from '../../contest/points';
 import { isComplete } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
-import type { RouteProps, StackRoutes } from '../../navigation/routes';
+import type { RouteProps, StackRoutes } from '../../routes/routes';
 import { resultOf } from '../../scoring/analysis/team';
 import { describeGaps, describePlace } from '../../scoring/analysis/wording';
 import { nameInResults, unplacedReason } from '../../scoring/placingWording';
@@ -27,7 +27,7 @@ function Working({ contest, categoryId, teamId }: StackRoutes['Placing'] & { rea
   const { placing } = position;
   return (
     <>
-      <Card className="gap-2">
+      <Panel className="gap-2">
         <View>
           <Text variant="caption" color="muted">
             {`${single?.category.name ?? 'Overall'} · ${describePlace(position) ?? unplacedReason(categoryId)}`}
@@ -44,7 +44,7 @@ function Working({ contest, categoryId, teamId }: StackRoutes['Placing'] & { rea
             />
           ))}
         <FigureLine isResult label="Total" figure={formatPoints(placing.total)} />
-      </Card>
+      </Panel>
       <TieWorking contest={contest} placings={single?.placings ?? standingsOf(contest).overall} placing={placing} />
       {results.map((result) => (
         <EntryWorking key={result.category.id} contest={contest} result={result} />

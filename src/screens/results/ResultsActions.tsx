@@ -8,9 +8,9 @@ import { isComplete } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { winnersReport } from '../../reports/winners/winnersReport';
-import { askToFinalize } from '../../stores/finalize';
-import { askToReopen } from '../../stores/reopen';
-import { printReport, reportSetting, shareReport, winnersCut } from '../../stores/reports';
+import { askToFinalize } from '../../stores/contests/finalize';
+import { askToReopen } from '../../stores/contests/reopen';
+import { printReport, reportSetting, shareReport, winnersCut } from '../../stores/reports/reports';
 import { ExportSheet } from './ExportSheet';
 
 interface ActionProps {

@@ -3,8 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { Segmented } from '../../components/Segmented';
 import type { Contest } from '../../contest/types';
-import { rankingsOf } from '../../scoring/placingWording';
-import { standingsOf } from '../../scoring/standings';
+import { rankingsOf, standingsOf } from '../../scoring/standings';
 import { ChampionsCard } from './ChampionsCard';
 import { PlacingRow } from './PlacingRow';
 import { ResultsActions } from './ResultsActions';

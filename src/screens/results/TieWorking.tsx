@@ -1,8 +1,8 @@
-import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { DRAW_STEP, tieStepName } from '../../contest/rules';
+import { DRAW_STEP, tieStepName } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
 import { nameInResults } from '../../scoring/placingWording';
 import { type Placing, tieTrail } from '../../scoring/ranking';
@@ -40,7 +40,7 @@ export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
         const deciding = trail.find(({ own, rival: theirs }) => own !== theirs);
         const unbroken = rules.tieBreakOn ? 'No step parts them' : 'Tie-break is off';
         return (
-          <Card key={rival.teamId} className="gap-2">
+          <Panel key={rival.teamId} className="gap-2">
             <Text variant="title">{`Against ${nameInResults(contest, rival.teamId)}`}</Text>
             {trail.map((comparison, index) => (
               <FigureLine
@@ -54,7 +54,7 @@ export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
               label={deciding ? tieMethod(rules, deciding) : unbroken}
               figure={!deciding ? 'Shared place' : deciding.own > deciding.rival ? 'Won' : 'Lost'}
             />
-          </Card>
+          </Panel>
         );
       })}
       {rules.tieBreakOn && <Note>{`The higher figure wins. A criterion’s sum is over ${sums}.`}</Note>}

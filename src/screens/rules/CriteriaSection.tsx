@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { Section } from '../../components/Section';
 import { LIMITS } from '../../contest/limits';
-import { withCriterionStep } from '../../contest/ruleDraft';
+import { withCriterionStep } from '../../contest/rules/ruleDraft';
 import { editContext } from '../../services/editContext';
 import type { RuleSectionProps } from './useRuleForm';
 

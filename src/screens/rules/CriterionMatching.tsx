@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
-import { type CriterionMatches, type ScoredCriterion, withMatch } from '../../contest/criterionKeys';
+import { type CriterionMatches, type ScoredCriterion, withMatch } from '../../contest/rules/criterionKeys';
 import type { Criterion } from '../../contest/types';
 
 interface CriterionMatchingProps {

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { ruleFacts } from '../../contest/ruleWording';
+import { ruleFacts } from '../../contest/rules/ruleWording';
 import type { Contest } from '../../contest/types';
+import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useGuardedExit } from '../../hooks/useDiscardGuard';
-import { editContest } from '../../stores/contests';
+import { editContest } from '../../stores/contests/contests';
 import { SaveAsSheet } from './SaveAsSheet';
 import { TIE_NOTE_SWITCH } from './TieSection';
 
@@ -37,7 +37,7 @@ export function FinalRules({ contest: { name, rules } }: { readonly contest: Con
     >
       <Note tone="warning">This contest is final. Only this switch can change until you reopen it from Results.</Note>
       <ToggleRow {...TIE_NOTE_SWITCH} value={showTieMethod} onChange={setShowTieMethod} />
-      <Card className="gap-4">
+      <Panel className="gap-4">
         {ruleFacts(rules).map(([label, value]) => (
           <View key={label} accessible>
             <Text variant="caption" color="muted">
@@ -46,7 +46,7 @@ export function FinalRules({ contest: { name, rules } }: { readonly contest: Con
             <Text variant="prose">{value}</Text>
           </View>
         ))}
-      </Card>
+      </Panel>
       {copying && <SaveAsSheet rules={{ ...rules, showTieMethod }} onClose={() => setCopying(false)} />}
     </Screen>
   );

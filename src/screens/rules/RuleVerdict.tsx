@@ -3,7 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { formatPoints } from '../../contest/points';
-import { ruleDraftSchema } from '../../contest/ruleDraft';
+import { ruleDraftSchema } from '../../contest/rules/ruleDraft';
 import { perfectScore } from '../../scoring/entryScore';
 import type { RuleSectionProps } from './useRuleForm';
 

@@ -1,5 +1,5 @@
 import { useContestOnArrival } from '../../hooks/useContest';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
 import { ContestRules } from './ContestRules';
 import { FinalRules } from './FinalRules';
 import { StoredRules } from './StoredRules';

@@ -6,13 +6,13 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Sheet } from '../../components/Sheet';
-import { withKeys } from '../../contest/criterionKeys';
-import { ruleSetNameField } from '../../contest/ruleDraft';
+import { withKeys } from '../../contest/rules/criterionKeys';
+import { ruleSetNameField } from '../../contest/rules/ruleDraft';
 import type { RuleSet } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { editContext } from '../../services/editContext';
 import { notify } from '../../stores/prompts';
-import { saveRuleSet, useRuleSets } from '../../stores/ruleSets';
+import { saveRuleSet, useRuleSets } from '../../stores/rules/ruleSets';
 
 interface SaveAsSheetProps {
   readonly rules: RuleSet;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { likelyMatches, sameCriteria, scoredCriteria } from '../../contest/criterionKeys';
-import { seatChoice } from '../../contest/seatChange';
+import { seatChoice } from '../../contest/judges/seatChange';
+import { likelyMatches, sameCriteria, scoredCriteria } from '../../contest/rules/criterionKeys';
 import type { Contest, RuleSet } from '../../contest/types';
-import type { CardDecisions } from '../../stores/ruleChange';
+import type { CardDecisions } from '../../stores/rules/ruleChange';
 import { CriterionMatching } from './CriterionMatching';
 import { StoppingSeats } from './StoppingSeats';
 

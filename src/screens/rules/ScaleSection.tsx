@@ -6,7 +6,7 @@ import { FieldFrame } from '../../components/Field';
 import { FormField } from '../../components/FormField';
 import { Section } from '../../components/Section';
 import { TouchPace } from '../../components/TouchPace';
-import { scaleOf } from '../../contest/ruleDraft';
+import { scaleOf } from '../../contest/rules/ruleDraft';
 import type { RuleSectionProps } from './useRuleForm';
 
 export function ScaleSection({ form: { control } }: RuleSectionProps) {

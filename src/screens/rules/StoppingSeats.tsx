@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { cardsWrittenBy } from '../../contest/judgeEdits';
+import { cardsWrittenBy } from '../../contest/judges/judgeEdits';
 import { tablesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
+import { countOf } from '../../text/wording';
 
 interface StoppingSeatsProps {
   readonly contest: Contest;

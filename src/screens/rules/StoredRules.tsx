@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { FormField } from '../../components/FormField';
 import { Note } from '../../components/Note';
-import { withKeys } from '../../contest/criterionKeys';
-import { ruleSetNameField } from '../../contest/ruleDraft';
+import { withKeys } from '../../contest/rules/criterionKeys';
+import { ruleSetNameField } from '../../contest/rules/ruleDraft';
 import type { RuleSet } from '../../contest/types';
-import { deleteRuleSet, saveRuleSet, useRuleSet, useRuleSets } from '../../stores/ruleSets';
+import { deleteRuleSet, saveRuleSet, useRuleSet, useRuleSets } from '../../stores/rules/ruleSets';
 import { RuleEditor } from './RuleEditor';
 import { useRuleForm } from './useRuleForm';
 

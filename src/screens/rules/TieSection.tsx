@@ -1,14 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { shifted } from '../../base/lists';
 import { Chip } from '../../components/Chip';
 import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
 import { MoveButtons } from '../../components/MoveButtons';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { shifted } from '../../contest/reorder';
-import { DRAW_STEP, DROPPED_STEP } from '../../contest/rules';
+import { DRAW_STEP, DROPPED_STEP } from '../../contest/rules/rules';
 import type { RuleSectionProps } from './useRuleForm';
 
 export const TIE_NOTE_SWITCH = { title: 'Show tie method in report', detail: 'Changes no result' };

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { draftOf, ruleDraftSchema } from '../../contest/ruleDraft';
+import { draftOf, ruleDraftSchema } from '../../contest/rules/ruleDraft';
 import type { RuleSet } from '../../contest/types';
 
 export function useRuleForm(rules: RuleSet) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useContest } from '../../hooks/useContest';
-import type { RouteProps } from '../../navigation/routes';
-import { BoxGrid } from '../../components/boxGrid/BoxGrid';
+import type { RouteProps } from '../../routes/routes';
 
 export function BoxMapScreen({ route }: RouteProps<'BoxMap'>) {
   const navigation = useNavigation();

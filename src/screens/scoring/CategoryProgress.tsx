@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { categoryProgress, hasGap } from '../../contest/progress';
 import type { Category, Contest } from '../../contest/types';
-import { formatCount } from '../../contest/wording';
+import { formatCount } from '../../text/wording';
 
 export function CategoryProgress({ contest, category }: { readonly contest: Contest; readonly category: Category }) {
   const navigation = useNavigation();

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { sheetOf } from '../../contest/entry/place';
-import { cursorCard, unsavedCards } from '../../contest/entry/sheet';
+import { describeSeat } from '../../contest/judges/seating';
+import { cursorCard, unsavedCards } from '../../contest/keying/batch';
+import { batchOf } from '../../contest/keying/place';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import { categoryProgress, contestProgress, hasGap, isComplete, scoringHasStarted } from '../../contest/progress';
-import { describeSeat } from '../../contest/seating';
 import type { Contest } from '../../contest/types';
-import { countOf, formatCount } from '../../contest/wording';
-import { nextUp } from '../../stores/entry/drafts';
+import { nextUp } from '../../stores/keying/drafts';
+import { countOf, formatCount } from '../../text/wording';
 
 interface Step {
   readonly title: string;
@@ -21,11 +21,11 @@ interface Step {
 function scoringStep(contest: Contest): Step | undefined {
   const place = nextUp(contest);
   const { categoryId } = place;
-  const sheet = sheetOf(place);
-  const unsaved = unsavedCards(sheet);
+  const batch = batchOf(place);
+  const unsaved = unsavedCards(batch);
   if (unsaved.length === 0 && !hasGap(contestProgress(contest))) return undefined;
   const { name } = categoryOf(contest, categoryId);
-  const card = sheet && (cursorCard(sheet) ?? unsaved.at(-1));
+  const card = batch && (cursorCard(batch) ?? unsaved.at(-1));
   if (card && unsaved.length > 0) {
     const title = `${name} · box ${teamOf(contest, card.teamId).turnInNumber}`;
     return { title, detail: `${countOf(unsaved.length, 'card')} not saved yet`, leadsTo: 'scoring' };
@@ -49,7 +49,7 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();
   const { title, detail, leadsTo } = (!contest.finalized && scoringStep(contest)) || closingStep(contest);
   return (
-    <Card>
+    <Panel>
       <Text variant="caption" color="muted">
         Next up
       </Text>
@@ -68,9 +68,9 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
           testID="continue-scoring"
           tone={leadsTo === 'scoring' ? 'primary' : 'plain'}
           label={scoringHasStarted(contest) ? 'Continue scoring' : 'Start scoring'}
-          onPress={() => navigation.navigate('ScoreEntry')}
+          onPress={() => navigation.navigate('Keying')}
         />
       )}
-    </Card>
+    </Panel>
   );
 }

@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { thingsToCheck } from '../../contest/checks/thingsToCheck';
 import { describeBox } from '../../contest/entries';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
+import { countOf } from '../../text/wording';
 
 export function ThingsToCheck({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();

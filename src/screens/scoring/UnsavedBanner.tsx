@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Row } from '../../components/Row';
-import { describeUnsaved } from '../../contest/entry/wording';
+import { describeUnsaved } from '../../contest/keying/wording';
 import type { Contest } from '../../contest/types';
-import { readDraft } from '../../stores/entry/drafts';
+import { readDraft } from '../../stores/keying/drafts';
 
 /** A contest can read Verified and 100% while a correction waits in score entry. */
 export function UnsavedBanner({ contest }: { readonly contest: Contest }) {
@@ -18,7 +18,7 @@ export function UnsavedBanner({ contest }: { readonly contest: Contest }) {
         color="warning"
         title="Unsaved scores do not count"
         detail={describeUnsaved(contest, draft)}
-        onPress={() => navigation.navigate('ScoreEntry')}
+        onPress={() => navigation.navigate('Keying')}
       />
     </View>
   );

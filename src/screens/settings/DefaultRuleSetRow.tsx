@@ -5,9 +5,9 @@ import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Row } from '../../components/Row';
-import { RULEBOOK_NOTICE } from '../../contest/presets';
-import { summariseRules } from '../../contest/ruleWording';
-import { useDefaultRuleSet, useRuleSets } from '../../stores/ruleSets';
+import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
+import { summariseRules } from '../../contest/rules/ruleWording';
+import { useDefaultRuleSet, useRuleSets } from '../../stores/rules/ruleSets';
 
 const TITLE = 'Default rule set';
 

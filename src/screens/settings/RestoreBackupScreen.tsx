@@ -9,13 +9,13 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { formatInstant } from '../../contest/calendarDate';
-import { countOf, listOf } from '../../contest/wording';
 import type { Backup } from '../../db/backup/file';
 import { useAttempt } from '../../hooks/useAttempt';
 import { deviceLocale } from '../../services/locale';
-import { closePreview, restore, type RestorePreview, useRestorePreview } from '../../stores/backup/restore';
-import type { RestoreStep } from '../../stores/backup/steps';
+import { closePreview, restore, type RestorePreview, useRestorePreview } from '../../stores/files/backup/restore';
+import type { RestoreStep } from '../../stores/files/backup/steps';
+import { formatInstant } from '../../text/calendarDate';
+import { countOf, listOf } from '../../text/wording';
 
 const TITLE = 'Restore a backup';
 

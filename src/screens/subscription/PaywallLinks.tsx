@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { useAttempt } from '../../hooks/useAttempt';
 import { billing } from '../../services/billing/deviceBilling';
@@ -17,7 +17,7 @@ export function PaywallLinks() {
   const attempt = useAttempt();
   if (LINKS.length === 0) return null;
   return (
-    <Card className="px-0 py-2">
+    <Panel className="px-0 py-2">
       {LINKS.map(({ title, open }) => (
         <Row
           key={title}
@@ -27,6 +27,6 @@ export function PaywallLinks() {
           onPress={() => attempt(open)}
         />
       ))}
-    </Card>
+    </Panel>
   );
 }

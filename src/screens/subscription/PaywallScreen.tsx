@@ -1,15 +1,15 @@
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Note } from '../../components/Note';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { LIMITS } from '../../contest/limits';
-import { formatCount } from '../../contest/wording';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
 import { billing } from '../../services/billing/deviceBilling';
 import { testStore } from '../../services/billing/testStore';
-import { useSubscription } from '../../stores/subscription';
+import { useSubscription } from '../../stores/device/subscription';
+import { formatCount } from '../../text/wording';
 import { PaywallLinks } from './PaywallLinks';
 import { describeSubscription } from './subscriptionWording';
 import { TestStoreControls } from './TestStoreControls';
@@ -53,14 +53,14 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
   return (
     <Screen title="Subscription" help="subscription" footer={subscribed ? undefined : actions}>
       {route.params && !subscribed && <Note tone="warning">{route.params.reason}</Note>}
-      <Card className="gap-2">
+      <Panel className="gap-2">
         <Text variant="label" color="muted">
           {IS_TEST_STORE ? 'Yearly subscription · Test store' : 'Yearly subscription'}
         </Text>
         {subscribed ? <Text variant="title">{describeSubscription(subscription)}</Text> : <Price />}
         <Text color="muted">{TERMS}</Text>
-      </Card>
-      <Card className="px-0 py-2">
+      </Panel>
+      <Panel className="px-0 py-2">
         <Row
           flat
           icon="groups"
@@ -68,7 +68,7 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>) {
           detail={`Score up to ${formatCount(LIMITS.teams)} teams in a contest.`}
         />
         <Row flat icon="visibility-off" title="No ads" detail="Your lists show only your contests and teams." />
-      </Card>
+      </Panel>
       <PaywallLinks />
       {IS_TEST_STORE && <TestStoreControls />}
     </Screen>

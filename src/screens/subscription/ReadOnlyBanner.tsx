@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Row } from '../../components/Row';
 import { canScore, scoringLocked } from '../../contest/access';
 import type { Contest } from '../../contest/types';
-import { accessTo } from '../../stores/access';
-import { useSubscribed } from '../../stores/subscription';
+import { accessTo } from '../../stores/contests/access';
+import { useSubscribed } from '../../stores/device/subscription';
 
 /** Says why cards cannot be entered, where a contest has more teams than free use allows. */
 export function ReadOnlyBanner({ contest }: { readonly contest: Contest }) {

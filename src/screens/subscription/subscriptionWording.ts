@@ -1,8 +1,8 @@
-import { calendarDateOf, formatCalendarDate } from '../../contest/calendarDate';
-import { DAY_MS, GRACE_DAYS } from '../../contest/entitlement';
 import { LIMITS } from '../../contest/limits';
+import { DAY_MS, GRACE_DAYS } from '../../entitlement/entitlement';
 import { deviceLocale } from '../../services/locale';
-import type { Subscription } from '../../stores/subscription';
+import type { Subscription } from '../../stores/device/subscription';
+import { calendarDateOf, formatCalendarDate } from '../../text/calendarDate';
 
 const dayOf = (instant: number) => formatCalendarDate(calendarDateOf(new Date(instant)), deviceLocale);
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
-import { messageOf } from '../../contest/refusal';
+import { messageOf } from '../../base/refusal';
 import type { Offer } from '../../services/billing/types';
+import { fetchOffer, purchaseSubscription, restoreSubscription } from '../../stores/device/subscription';
 import { notify } from '../../stores/prompts';
-import { fetchOffer, purchaseSubscription, restoreSubscription } from '../../stores/subscription';
 
 /** Each gives the reason that there is still no subscription, or null once there is one. */
 const REQUESTS = {

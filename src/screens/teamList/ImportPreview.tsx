@@ -1,26 +1,27 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Refusal } from '../../base/refusal';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { LIMITS } from '../../contest/limits';
-import { Refusal } from '../../contest/refusal';
-import { countOf } from '../../contest/wording';
+import { rosterOf } from '../../contest/teams/teamDetails';
 import { type ImportPlan, planImport } from '../../directory/teamList/plan';
 import type { ListTable } from '../../directory/teamList/table';
 import { teamsIn } from '../../directory/teamList/teams';
 import { useAttempt } from '../../hooks/useAttempt';
-import type { StackRoutes } from '../../navigation/routes';
+import type { StackRoutes } from '../../routes/routes';
 import { deviceRegion } from '../../services/locale';
-import { currentContest } from '../../stores/contests';
-import { directoryTeams } from '../../stores/directory';
-import { importIntoDirectory } from '../../stores/directoryEdits';
+import { currentContest } from '../../stores/contests/contests';
+import { useSubscribed } from '../../stores/device/subscription';
 import { notify } from '../../stores/prompts';
-import { useSubscribed } from '../../stores/subscription';
-import { importIntoContest, rosterOf } from '../../stores/teams';
+import { directoryTeams } from '../../stores/teams/directory';
+import { importIntoDirectory } from '../../stores/teams/directoryEdits';
+import { importIntoContest } from '../../stores/teams/teams';
+import { countOf } from '../../text/wording';
 import { ColumnMapping } from './ColumnMapping';
 import { PlanList } from './PlanList';
 

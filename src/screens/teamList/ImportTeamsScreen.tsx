@@ -5,13 +5,12 @@ import { Field } from '../../components/Field';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { checkFileSize } from '../../contest/fileSize';
-import { TEAM_LIST_LIMIT } from '../../contest/limits';
+import { checkFileSize, TEAM_LIST_LIMIT } from '../../contest/limits';
 import { textOfList } from '../../directory/teamList/decode';
 import { type ListTable, readTable } from '../../directory/teamList/table';
+import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useGuardedExit } from '../../hooks/useDiscardGuard';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes/routes';
 import { pickFile } from '../../services/pickFile';
 import { ImportPreview } from './ImportPreview';
 

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { List } from '../../components/List';
 import { Row, type RowProps } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { hasNamesake } from '../../contest/namesakes';
-import { formatCount } from '../../contest/wording';
+import { hasNamesake } from '../../contest/teams/namesakes';
 import { isEmail } from '../../directory/details';
 import type { ImportPlan, PlannedTeam } from '../../directory/teamList/plan';
 import type { SkippedRow } from '../../directory/teamList/teams';
-import { directoryTeams } from '../../stores/directory';
+import { directoryTeams } from '../../stores/teams/directory';
+import { formatCount } from '../../text/wording';
 import { teamRow } from '../directory/teamRow';
 
 function plannedRow({ team, match }: PlannedTeam): RowProps {

@@ -1,6 +1,6 @@
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { listedName } from '../../contest/namesakes';
+import { listedName } from '../../contest/teams/namesakes';
 import type { Contest, ContestTeam } from '../../contest/types';
 import { ContactCard } from '../directory/ContactCard';
 import { FinalNote } from '../hub/FinalNote';

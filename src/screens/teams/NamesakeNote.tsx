@@ -1,5 +1,5 @@
 import { Note } from '../../components/Note';
-import { hasNamesake } from '../../contest/namesakes';
+import { hasNamesake } from '../../contest/teams/namesakes';
 import type { Contest, ContestTeam } from '../../contest/types';
 
 interface NamesakeNoteProps {

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { hasNamesake, listedName } from '../../contest/namesakes';
+import { hasNamesake, listedName } from '../../contest/teams/namesakes';
 import type { Contest, ContestTeam } from '../../contest/types';
 import { recordFor } from '../../directory/records';
-import { directoryTeams } from '../../stores/directory';
+import { directoryTeams } from '../../stores/teams/directory';
 import { teamRow } from '../directory/teamRow';
 
 interface RosterRowProps {

@@ -4,7 +4,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import type { Contest } from '../../contest/types';
 import { inNameOrder } from '../../directory/search';
 import { useAttempt } from '../../hooks/useAttempt';
-import { askToShuffle } from '../../stores/turnInNumbers';
+import { askToShuffle } from '../../stores/teams/turnInNumbers';
 import { useMailingItems } from '../directory/useMailingItems';
 
 export function TeamsMenu({ contest, onClose }: { readonly contest: Contest; readonly onClose: () => void }) {

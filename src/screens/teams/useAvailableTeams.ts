@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
+import { rosterOf } from '../../contest/teams/teamDetails';
 import type { Contest } from '../../contest/types';
 import { inNameOrder } from '../../directory/search';
 import type { Directory } from '../../directory/types';
 import { recordsFor } from '../../directory/usage';
-import { useDirectory } from '../../stores/directory';
-import { rosterOf } from '../../stores/teams';
+import { useDirectory } from '../../stores/teams/directory';
 
 /** The directory's teams that could still be added to the contest, by name. */
 export function useAvailableTeams({ teams }: Contest): Directory {

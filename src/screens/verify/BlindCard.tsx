@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { CardTile } from '../../components/wheel/CardTile';
 import { useTileFit } from '../../components/wheel/useTileFit';
 import { describeCard } from '../../contest/entries';
-import { awaitedCriterion } from '../../contest/entry/sheet';
+import { awaitedCriterion } from '../../contest/keying/batch';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import type { CardRef, CardValues, Contest } from '../../contest/types';
 

@@ -2,7 +2,7 @@ import { Note } from '../../components/Note';
 import { cardAt, describeBox } from '../../contest/entries';
 import { judgeOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
-import type { Verified } from '../../stores/verify';
+import type { Verified } from '../../stores/cards/verify';
 
 export function LastVerdict({
   contest,

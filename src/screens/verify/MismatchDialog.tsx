@@ -3,17 +3,17 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Overlay } from '../../components/Overlay';
+import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePaneWidth } from '../../components/wheel/useTileFit';
+import { differingCriteria } from '../../contest/cards/verification';
 import { cardAt, describeCard } from '../../contest/entries';
 import type { CardValues } from '../../contest/types';
-import { differingCriteria } from '../../contest/verification';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWindowClass } from '../../hooks/useWindowClass';
-import { restartCard, settleCard } from '../../stores/verify';
+import { restartCard, settleCard } from '../../stores/cards/verify';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import type { BlindCardProps } from './BlindCard';
@@ -50,7 +50,7 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
         className={`flex-1 px-4 ${isSideways ? '' : 'items-center'}`}
         style={{ paddingTop: top + 8, paddingBottom: bottom + 8, marginLeft: left }}
       >
-        <Card className="max-h-full max-w-[400px]" style={{ width: width }}>
+        <Panel className="max-h-full max-w-[400px]" style={{ width: width }}>
           <ScrollView contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {TITLE}
@@ -69,7 +69,7 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
             </View>
             <Button tone="plain" label="Key the card again" onPress={keyAgain} />
           </ScrollView>
-        </Card>
+        </Panel>
       </View>
     </Overlay>
   );

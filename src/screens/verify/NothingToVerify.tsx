@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { contestProgress, hasGap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
-import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { changePlan } from '../../stores/verify';
+import { changePlan } from '../../stores/cards/verify';
+import { countOf } from '../../text/wording';
 
 export function NothingToVerify({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { TouchPace } from '../../components/TouchPace';
+import type { VerifyPlan } from '../../contest/cards/verification';
 import { categoryOf } from '../../contest/lookup';
 import { categoryProgress } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
-import type { VerifyPlan } from '../../contest/verification';
-import { countOf } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
-import { changePlan, skipCard } from '../../stores/verify';
+import { changePlan, skipCard } from '../../stores/cards/verify';
+import { countOf } from '../../text/wording';
 
 const ALL_CATEGORIES = 'All categories';
 

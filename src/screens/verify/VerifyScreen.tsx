@@ -2,18 +2,18 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { CannotScore, useScoringBar } from '../../components/CannotScore';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Frame } from '../../components/Screen';
 import { Snackbar } from '../../components/Snackbar';
 import { UndoButton } from '../../components/UndoButton';
 import { usePanes } from '../../components/wheel/usePanes';
 import { categoryProgress, contestProgress } from '../../contest/progress';
-import { formatCount } from '../../contest/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import { useWindowClass } from '../../hooks/useWindowClass';
-import { leaveVerifying, resumeVerifying, stepBack, useVerifying } from '../../stores/verify';
-import { CannotScore, useScoringBar } from '../../components/CannotScore';
+import { leaveVerifying, resumeVerifying, undoVerifying, useVerifying } from '../../stores/cards/verify';
+import { formatCount } from '../../text/wording';
 import { BlindCard } from './BlindCard';
 import { LastVerdict } from './LastVerdict';
 import { NothingToVerify } from './NothingToVerify';
@@ -47,7 +47,7 @@ function Verifying() {
     <Frame
       {...SCREEN}
       subtitle={`${formatCount(verified)} of ${formatCount(keyed)} verified`}
-      actions={<UndoButton disabled={!canUndo} onPress={() => attempt(stepBack)} />}
+      actions={<UndoButton disabled={!canUndo} onPress={() => attempt(undoVerifying)} />}
     >
       <View className={`flex-1 self-center pb-4 ${hasTwoPanes ? 'flex-row items-center' : ''}`}>
         <View className={hasTwoPanes ? 'h-full max-h-[440px]' : 'flex-1'} style={{ width: cardsWidth }}>

@@ -2,8 +2,8 @@ import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWindowClass } from '../../hooks/useWindowClass';
-import { feel } from '../../stores/haptics';
-import { keyValue, stepBack } from '../../stores/verify';
+import { rekeyValue, undoVerifying } from '../../stores/cards/verify';
+import { feel } from '../../stores/device/settings';
 import type { BlindCardProps } from './BlindCard';
 import { MismatchDialog } from './MismatchDialog';
 
@@ -24,8 +24,8 @@ export function VerifyWheel({ contest, card, values }: BlindCardProps) {
         prompt={prompt}
         restLabel="Mismatch"
         reservedHeight={hasTwoPanes ? RESERVED.twoPanes : RESERVED.onePane}
-        onConfirm={(value) => attempt(() => feel(HAPTICS[keyValue(value)]))}
-        onBackspace={() => attempt(stepBack)}
+        onConfirm={(value) => attempt(() => feel(HAPTICS[rekeyValue(value)]))}
+        onBackspace={() => attempt(undoVerifying)}
       />
       {!prompt && <MismatchDialog contest={contest} card={card} values={values} />}
     </>

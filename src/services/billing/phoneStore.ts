@@ -2,8 +2,8 @@ import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 
 import config from '../../../app.json';
-import { type Entitlement, nextAnniversary, NO_ENTITLEMENT } from '../../contest/entitlement';
-import { messageOf } from '../../contest/refusal';
+import { messageOf } from '../../base/refusal';
+import { type Entitlement, nextAnniversary, NO_ENTITLEMENT } from '../../entitlement/entitlement';
 import type { Billing, PurchaseOutcome } from './types';
 
 /** The same id in App Store Connect and in the Play Console. */

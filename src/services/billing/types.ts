@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../contest/entitlement';
+import type { Entitlement } from '../../entitlement/entitlement';
 
 export interface Offer {
   /** In the buyer's currency, as the store words it. */

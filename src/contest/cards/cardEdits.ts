@@ -1,0 +1,103 @@
+import { Refusal } from '../../base/refusal';
+import { countOf } from '../../text/wording';
+import { cardAt, describeBox, describeCard, entryOf, fittingCards, updateEntry, valuesFit } from '../entries';
+import { judgeOf } from '../lookup';
+import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef } from '../types';
+import { averageOf, refreshAverages } from './lostCard';
+
+export interface KeyedCard extends CardRef {
+  readonly values: CardValues;
+}
+
+const FRESHLY_KEYED = { saved: true, verified: 'no', averaged: false, surplus: false } as const;
+
+export const newCard = (judgeId: string, values: CardValues, { now, newId }: EditContext): Card => ({
+  id: newId(),
+  judgeId,
+  values,
+  enteredAt: now,
+  ...FRESHLY_KEYED,
+});
+
+export interface Obstacle {
+  readonly kind: 'duplicate' | 'seatBeyondRules' | 'entryFull';
+  readonly refusal: Refusal;
+}
+
+export function oneTooMany(contest: Contest, ref: EntryRef): Obstacle {
+  const reason = `${describeBox(contest, ref)} already has cards from ${countOf(contest.rules.judgesPerEntry, 'judge')}.`;
+  return { kind: 'entryFull', refusal: new Refusal('One card too many', reason) };
+}
+
+/** What stops a further card from going to this place, if anything does. */
+export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
+  const { rules } = contest;
+  const judges = countOf(rules.judgesPerEntry, 'judge');
+  if (cardAt(contest, ref)) {
+    const refusal = new Refusal('Duplicate card', `${describeCard(contest, ref)} is already saved.`);
+    return { kind: 'duplicate', refusal };
+  }
+  const { seat } = judgeOf(contest, ref.judgeId);
+  if (seat > rules.judgesPerEntry) {
+    const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${judges} per entry.`);
+    return { kind: 'seatBeyondRules', refusal };
+  }
+  return fittingCards(entryOf(contest, ref), rules).length >= rules.judgesPerEntry ? oneTooMany(contest, ref) : null;
+}
+
+/** The only way that a card joins an entry. */
+export function placeCard(contest: Contest, entryRef: EntryRef, card: Card): Contest {
+  const obstacle = obstacleTo(contest, { ...entryRef, judgeId: card.judgeId });
+  if (obstacle) throw obstacle.refusal;
+  return updateEntry(contest, entryRef, (entry) => ({ ...entry, cards: [...entry.cards, card] }));
+}
+
+export function checkValues(contest: Contest, card: KeyedCard): void {
+  if (!valuesFit(card.values, contest.rules)) {
+    throw new Refusal('Card not saved', `${describeCard(contest, card)} needs an allowed score for every criterion.`);
+  }
+}
+
+/** Saves all of the cards or, on a refusal, none. */
+export function saveCards(contest: Contest, cards: readonly KeyedCard[], context: EditContext): Contest {
+  return cards.reduce((saved, card) => {
+    checkValues(saved, card);
+    return refreshAverages(placeCard(saved, card, newCard(card.judgeId, card.values, context)), card);
+  }, contest);
+}
+
+/** Takes a card off its box, and leaves the box's averaged cards for the caller to refresh. */
+export const liftCard = (contest: Contest, ref: CardRef): Contest =>
+  updateEntry(contest, ref, (entry) => ({
+    ...entry,
+    cards: entry.cards.filter((card) => card.judgeId !== ref.judgeId),
+  }));
+
+export const deleteCard = (contest: Contest, ref: CardRef): Contest => refreshAverages(liftCard(contest, ref), ref);
+
+/** Changes the card at `ref`, which keeps its id and its place in the paper pile. */
+export const amendCard = (contest: Contest, ref: CardRef, change: Partial<Omit<Card, 'id' | 'judgeId'>>): Contest =>
+  refreshAverages(
+    updateEntry(contest, ref, (entry) => ({
+      ...entry,
+      cards: entry.cards.map((card) => (card.judgeId === ref.judgeId ? { ...card, ...change } : card)),
+    })),
+    ref,
+  );
+
+/** New values for a saved card, which then needs verifying again. */
+export function reviseCard(contest: Contest, revised: KeyedCard): Contest {
+  checkValues(contest, revised);
+  const next = amendCard(contest, revised, { ...FRESHLY_KEYED, values: revised.values });
+  // A card that did not count before may now be one too many.
+  if (fittingCards(entryOf(next, revised), contest.rules).length > contest.rules.judgesPerEntry) {
+    throw oneTooMany(contest, revised).refusal;
+  }
+  return next;
+}
+
+export function fillLostCard(contest: Contest, ref: CardRef, context: EditContext): Contest {
+  const values = averageOf(entryOf(contest, ref), contest.rules);
+  if (!values) throw new Refusal('Nothing to average', `${describeBox(contest, ref)} has no other card yet.`);
+  return placeCard(contest, ref, { ...newCard(ref.judgeId, values, context), averaged: true });
+}

@@ -1,0 +1,47 @@
+import { remember } from '../../base/remember';
+import { cardAt, entryOf, missingCards, needsCards, tableOfEntry } from '../entries';
+import { scoringJudges } from '../judges/seating';
+import { judgeOf } from '../lookup';
+import type { CardRef, Contest, Entry, EntryRef, Judge } from '../types';
+import { obstacleTo } from './cardEdits';
+import { averageOf } from './lostCard';
+
+const teamsByJudge = remember((byTeam: ReadonlyMap<string, Entry>) => {
+  const slips = new Map<string, string[]>();
+  byTeam.forEach(({ cards }, teamId) => {
+    for (const { judgeId } of cards) {
+      const slip = slips.get(judgeId);
+      if (slip) slip.push(teamId);
+      else slips.set(judgeId, [teamId]);
+    }
+  });
+  return slips;
+});
+
+/** The teams whose boxes have a card from this judge in this category, on however many slips. */
+export function slipTeams(contest: Contest, categoryId: string, judgeId: string): readonly string[] {
+  const byTeam = contest.entries.get(categoryId);
+  return (byTeam && teamsByJudge(byTeam).get(judgeId)) ?? [];
+}
+
+/** The judges at a begun box's table who still owe it a card. */
+export function emptySeats(contest: Contest, ref: EntryRef): Judge[] {
+  const table = tableOfEntry(contest, ref);
+  if (table === undefined || missingCards(entryOf(contest, ref), contest.rules) === 0) return [];
+  return scoringJudges(contest, table).filter(({ id }) => !cardAt(contest, { ...ref, judgeId: id }));
+}
+
+type Slip = Pick<CardRef, 'categoryId' | 'judgeId'>;
+
+/** The cards that a judge's slips would have held: one for each box at the table that still waits for this judge. */
+export function awaitedFromSlip(contest: Contest, { categoryId, judgeId }: Slip): CardRef[] {
+  const { rules } = contest;
+  const { table } = judgeOf(contest, judgeId);
+  return contest.teams
+    .map(({ id: teamId }) => ({ categoryId, teamId, judgeId }))
+    .filter((ref) => {
+      const entry = entryOf(contest, ref);
+      const isAwaited = tableOfEntry(contest, ref) === table && needsCards(entry, rules) && !obstacleTo(contest, ref);
+      return isAwaited && averageOf(entry, rules) !== null;
+    });
+}

@@ -1,0 +1,45 @@
+import { cardAt, keyedCards } from '../entries';
+import { judgeOf } from '../lookup';
+import type { Card, CardRef, CardValues, Contest, Criterion, RuleSet } from '../types';
+import { amendCard, checkValues, type KeyedCard } from './cardEdits';
+
+export interface VerifyPlan {
+  /** `pile` is the order in which the cards were first keyed. */
+  readonly order: 'random' | 'pile';
+  /** Null for every category. */
+  readonly categoryId: string | null;
+}
+
+/** The cards still to verify, in the plan's order. `random` gives numbers from 0 up to 1. */
+export function cardsToVerify(contest: Contest, plan: VerifyPlan, random: () => number): CardRef[] {
+  const seatOf = (card: Card) => judgeOf(contest, card.judgeId).seat;
+  const categories = contest.categories.filter(({ id }) => id === (plan.categoryId ?? id));
+  // One Save's cards share a time. The sort is stable, so they stay in seat order, or in the tray's order of boxes.
+  const waiting = categories.flatMap(({ id: categoryId }) =>
+    [...(contest.entries.get(categoryId) ?? [])].flatMap(([teamId, entry]) =>
+      keyedCards(entry, contest.rules)
+        .filter((card) => card.verified === 'no')
+        .sort((a, b) => seatOf(a) - seatOf(b))
+        .map(({ judgeId, enteredAt }) => ({
+          ref: { categoryId, teamId, judgeId },
+          rank: plan.order === 'pile' ? Date.parse(enteredAt) : random(),
+        })),
+    ),
+  );
+  return waiting.sort((a, b) => a.rank - b.rank).map(({ ref }) => ref);
+}
+
+export const differingCriteria = (a: CardValues, b: CardValues, { criteria }: RuleSet): Criterion[] =>
+  criteria.filter(({ key }) => a[key] !== b[key]);
+
+/** Records what the paper says. Where that differs from the saved card, the card is corrected. */
+export function verifyCard(contest: Contest, paper: KeyedCard): Contest {
+  checkValues(contest, paper);
+  const saved = cardAt(contest, paper)?.values ?? {};
+  const matches = differingCriteria(saved, paper.values, contest.rules).length === 0;
+  return amendCard(
+    contest,
+    paper,
+    matches ? { verified: 'ok' } : { verified: 'corrected', values: { ...saved, ...paper.values } },
+  );
+}

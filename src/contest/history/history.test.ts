@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { boxRef, cardRef, contestOf, context, times, unscoredContest } from '../../../testing/contests';
+import { deleteCard, fillLostCard } from '../cards/cardEdits';
+import { liftRuling, NO_TURN_IN, setRuling } from '../cards/rulings';
+import { readContestFile } from '../file/read';
+import { writeContestFile } from '../file/write';
+import { removeTeam, renumberTeam } from '../teams/teamEdits';
+import { withEvent, withHistory } from './history';
+import { describeEvent } from './wording';
+
+/** The log of a contest that passes through these versions, as it reads after an export and an import. */
+function logOf(first, ...later) {
+  const last = later.reduce((before, after) => withHistory(before, after, context.now), first);
+  const { history, rules } = readContestFile(Buffer.from(writeContestFile(last)));
+  return history.map((event) => Object.values(describeEvent(event, rules)).flat().join(' | '));
+}
+
+const PENALTY = { kind: 'penalty', criteria: ['taste'] };
+
+test('a first Save is not logged, but a lost card is', () => {
+  const keyed = contestOf({ Ribs: [times(5, '898')] });
+  const filled = fillLostCard(keyed, cardRef(keyed, 'Ribs', 101, 6), context);
+  assert.deepEqual(logOf({ ...keyed, entries: new Map() }, keyed, filled), [
+    'Lost card averaged | Ribs, box 101, table 1, seat 6 | Scores: appearance 8, taste 9, tenderness 8',
+  ]);
+});
+
+test('the return of the only card is logged', () => {
+  const keyed = contestOf({ Ribs: ['898'] });
+  const titles = logOf(keyed, deleteCard(keyed, cardRef(keyed, 'Ribs', 101, 1)), keyed).map(
+    (line) => line.split(' | ')[0],
+  );
+  assert.deepEqual(titles, ['Card deleted', 'Card restored']);
+});
+
+test('each ruling on a box is logged apart, before the first card too', () => {
+  const blank = unscoredContest(2);
+  const box = boxRef(blank, 'Ribs', 102);
+  const penalised = setRuling(blank, box, PENALTY);
+  const both = setRuling(penalised, box, NO_TURN_IN);
+  const lifted = liftRuling(both, box, 'noTurnIn');
+  assert.deepEqual(logOf(blank, penalised, both, lifted, removeTeam(lifted, box.teamId)), [
+    'Penalty on taste | Ribs, box 102',
+    'No turn-in | Ribs, box 102',
+    'Ruling undone | Ribs, box 102 | No turn-in',
+    'Ruling undone | Ribs, box 102 | Penalty on taste',
+  ]);
+});
+
+test('renumbering is logged once paper carries the numbers', () => {
+  const swap = (contest) => logOf(contest, renumberTeam(contest, contest.teams[0].id, 102));
+  assert.deepEqual(swap(unscoredContest(2)), []);
+  assert.deepEqual(swap(contestOf({ Ribs: ['898', ''] })), ['Boxes renumbered | Box 101 to 102, 102 to 101']);
+});
+
+test('a renamed criterion is a rule change, and showing the tie method is none', () => {
+  const keyed = contestOf({ Ribs: ['898'] });
+  const under = (change) => logOf(keyed, { ...keyed, rules: { ...keyed.rules, ...change } });
+  const criteria = keyed.rules.criteria.map((criterion) => ({ ...criterion, label: `${criterion.label}!` }));
+  assert.deepEqual(under({ criteria }), ['Rules changed']);
+  assert.deepEqual(under({ showTieMethod: true }), []);
+});
+
+test('a restored contest says so', () => {
+  assert.deepEqual(logOf(withEvent(unscoredContest(1), 'restored', context.now)), ['Contest restored']);
+});

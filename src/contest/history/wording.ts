@@ -1,0 +1,82 @@
+import { countOf, listOf } from '../../text/wording';
+import type { CardValues, HistoryEvent, LoggedBox, LoggedCard, RuleSet, Ruling } from '../types';
+
+export interface Account {
+  readonly title: string;
+  readonly lines: readonly string[];
+}
+
+// A logged card may hold a criterion that the rules have since lost.
+const labelOf = (key: string, { criteria }: RuleSet) =>
+  (criteria.find((criterion) => criterion.key === key)?.label ?? key).toLowerCase();
+
+export function describeRuling(ruling: Ruling, rules: RuleSet): string {
+  if (ruling.kind === 'noTurnIn') return 'No turn-in';
+  return `Penalty on ${listOf(ruling.criteria.map((key) => labelOf(key, rules)))}`;
+}
+
+/** "taste 8 to 7" for each score that differs. */
+const describeChanges = (before: CardValues, after: CardValues, rules: RuleSet): string =>
+  Object.keys({ ...after, ...before })
+    .filter((key) => before[key] !== after[key])
+    .map((key) => `${labelOf(key, rules)} ${before[key] ?? 'blank'} to ${after[key] ?? 'blank'}`)
+    .join(', ');
+
+const boxOf = ({ category, turnInNumber }: LoggedBox) => `${category}, box ${turnInNumber}`;
+const placeOf = (card: LoggedCard) => `${boxOf(card)}, table ${card.table}, seat ${card.seat}`;
+
+function describeCardEvent(before: LoggedCard | null, after: LoggedCard | null, rules: RuleSet): Account {
+  const scoresOf = ({ values }: LoggedCard) =>
+    `Scores: ${Object.entries(values)
+      .map(([key, value]) => `${labelOf(key, rules)} ${value}`)
+      .join(', ')}`;
+  if (!before || !after) {
+    const lines = [before, after].flatMap((card) => (card ? [placeOf(card), scoresOf(card)] : []));
+    const arrival = after?.averaged ? 'Lost card averaged' : 'Card restored';
+    return { title: before ? 'Card deleted' : arrival, lines };
+  }
+  const changes = describeChanges(before.values, after.values, rules);
+  const scores = changes ? `Scores: ${changes}` : scoresOf(after);
+  const keyed = before.averaged ? 'Card keyed in place of its average' : 'Card changed';
+  return placeOf(before) === placeOf(after)
+    ? { title: after.averaged ? 'Average updated' : keyed, lines: [placeOf(after), scores] }
+    : { title: 'Card moved', lines: [`From ${placeOf(before)}`, `To ${placeOf(after)}`, scores] };
+}
+
+const MILESTONES = {
+  finalized: 'Contest finalized',
+  reopened: 'Contest reopened',
+  restored: 'Contest restored',
+  replaced: 'Contest replaced from a file',
+};
+
+const NUMBERS = {
+  renumbered: { title: 'Boxes renumbered', subject: 'Box' },
+  reseated: { title: 'Seats renumbered', subject: 'Seat' },
+};
+
+export function describeEvent(event: HistoryEvent, rules: RuleSet): Account {
+  switch (event.kind) {
+    case 'card':
+      return describeCardEvent(event.before, event.after, rules);
+    case 'ruling': {
+      const lifted = event.lifted ? [describeRuling(event.lifted, rules)] : [];
+      const title = event.ruling ? describeRuling(event.ruling, rules) : 'Ruling undone';
+      return { title, lines: [boxOf(event.box), ...lifted] };
+    }
+    case 'renumbered':
+    case 'reseated': {
+      const { title, subject } = NUMBERS[event.kind];
+      return { title, lines: [`${subject} ${event.numbers.map(([from, to]) => `${from} to ${to}`).join(', ')}`] };
+    }
+    case 'rulesChanged': {
+      const line = (cards = 0, fate: string) => (cards > 0 ? [`${countOf(cards, 'card')} ${fate}`] : []);
+      return {
+        title: 'Rules changed',
+        lines: [...line(event.setAside, 'set aside'), ...line(event.countedAgain, 'counted again')],
+      };
+    }
+    default:
+      return { title: MILESTONES[event.kind], lines: [] };
+  }
+}

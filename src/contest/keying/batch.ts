@@ -1,0 +1,119 @@
+import { z } from 'zod';
+
+import { type KeyedCard, type Obstacle, obstacleTo, oneTooMany } from '../cards/cardEdits';
+import type { Tray } from '../cards/trays';
+import { cardAt, cardFits, entryOf, fittingCards, isSameBox, valuesFit } from '../entries';
+import { scoringJudges } from '../judges/seating';
+import { judgeOf } from '../lookup';
+import type { CardRef, Contest, Criterion, EntryRef } from '../types';
+
+export const orderSchema = z.enum(['box', 'judge']);
+
+const batchCardSchema = z.object({
+  categoryId: z.string(),
+  teamId: z.string(),
+  judgeId: z.string(),
+  /** Keyed and not yet saved. */
+  values: z.record(z.string(), z.number()),
+  /** The position of the value that the next one is keyed over, while a begun card is being gone through again. */
+  keyingOver: z.number().optional(),
+  /** The id of the saved card that was opened here on purpose. */
+  revising: z.string().optional(),
+  /** Taking this card from another table has been agreed to. */
+  agreed: z.boolean().optional(),
+});
+
+/** The cards on screen together: one box's seats, or one judge's slip. */
+export const batchSchema = z.object({
+  order: orderSchema,
+  categoryId: z.string(),
+  table: z.number(),
+  cards: z.array(batchCardSchema).readonly(),
+  /** The card being keyed, or null once the end has been reached. */
+  cursor: z.number().nullable(),
+  surplusTap: z.boolean(),
+  /** Its saved cards were opened on purpose, so going to one is no duplicate. */
+  opened: z.boolean().optional(),
+});
+
+export type Order = z.output<typeof orderSchema>;
+export type BatchCard = Readonly<z.output<typeof batchCardSchema>>;
+export type Batch = Readonly<z.output<typeof batchSchema>>;
+
+export const isBegun = ({ values }: KeyedCard): boolean => Object.keys(values).length > 0;
+
+export const isFilled = (contest: Contest, { values }: KeyedCard): boolean => valuesFit(values, contest.rules);
+
+export const unsavedCards = (batch: Batch | null): BatchCard[] => batch?.cards.filter(isBegun) ?? [];
+
+export const cursorCard = ({ cards, cursor }: Batch): BatchCard | undefined =>
+  cursor === null ? undefined : cards[cursor];
+
+export const awaitedCriterion = ({ rules }: Contest, { values, keyingOver }: BatchCard): Criterion | undefined =>
+  rules.criteria.find(({ key }, position) => position === keyingOver || values[key] === undefined);
+
+export function isCounted(contest: Contest, ref: CardRef): boolean {
+  const saved = cardAt(contest, ref);
+  return saved !== undefined && cardFits(saved, contest.rules);
+}
+
+/** Keying here replaces a saved card: one that was opened on purpose, or one that counts for nothing as it is. */
+export function replacesSaved(contest: Contest, card: BatchCard): boolean {
+  const saved = cardAt(contest, card);
+  return saved !== undefined && (saved.id === card.revising || !cardFits(saved, contest.rules));
+}
+
+/** What keeps the cursor off a card. The batch's other unsaved cards count towards filling its box. */
+export function obstacleOn(contest: Contest, batch: Batch, card: BatchCard): Obstacle | null {
+  const obstacle = obstacleTo(contest, card);
+  if (obstacle && (isCounted(contest, card) || !replacesSaved(contest, card))) return obstacle;
+  const rivals = unsavedCards(batch).filter(
+    (other) => isSameBox(other, card) && other.judgeId !== card.judgeId && !isCounted(contest, other),
+  );
+  const taken = fittingCards(entryOf(contest, card), contest.rules).length + rivals.length;
+  return taken >= contest.rules.judgesPerEntry ? oneTooMany(contest, card) : null;
+}
+
+export const takesValues = (contest: Contest, batch: Batch, card: BatchCard): boolean =>
+  isBegun(card) ? awaitedCriterion(contest, card) !== undefined : obstacleOn(contest, batch, card) === null;
+
+/** Moves the cursor to the first card from `start` on that takes values. It never wraps round. */
+export function cursorFrom(contest: Contest, batch: Batch, start: number): Batch {
+  const index = batch.cards.findIndex((card, at) => at >= start && takesValues(contest, batch, card));
+  return { ...batch, cursor: index < 0 ? null : index };
+}
+
+export const blankCard = ({ categoryId, teamId }: EntryRef, judgeId: string): BatchCard => ({
+  categoryId,
+  teamId,
+  judgeId,
+  values: {},
+});
+
+/** The table's seats, and any other judge whose card is already on the box. */
+export function boxBatch(contest: Contest, box: EntryRef, table: number): Batch {
+  const withCard = entryOf(contest, box).cards.map(({ judgeId }) => judgeOf(contest, judgeId));
+  const judges = [...new Set([...scoringJudges(contest, table), ...withCard])].sort((a, b) => a.seat - b.seat);
+  const cards = judges.map(({ id }) => blankCard(box, id));
+  const { categoryId } = box;
+  return cursorFrom(contest, { order: 'box', categoryId, table, cards, cursor: null, surplusTap: false }, 0);
+}
+
+export function slipBatch(contest: Contest, { categoryId, table, teamIds }: Tray, judgeId: string): Batch {
+  const cards = teamIds.map((teamId) => blankCard({ categoryId, teamId }, judgeId));
+  return cursorFrom(contest, { order: 'judge', categoryId, table, cards, cursor: null, surplusTap: false }, 0);
+}
+
+export const trayOf = ({ categoryId, table, cards }: Batch): Tray => ({
+  categoryId,
+  table,
+  teamIds: cards.map(({ teamId }) => teamId),
+});
+
+/** The same batch, with nothing keyed on it. */
+export const blanked = (batch: Batch): Batch => ({
+  ...batch,
+  cards: batch.cards.map((card) => blankCard(card, card.judgeId)),
+  cursor: 0,
+  surplusTap: false,
+});

@@ -1,0 +1,26 @@
+import type { Leg, MovePlan } from '../cards/cardMoves';
+import type { Tray } from '../cards/trays';
+import { entryOf } from '../entries';
+import { judgeOf } from '../lookup';
+import type { Contest, EntryRef } from '../types';
+
+export interface TrayChange extends MovePlan {
+  /** The rows that have saved cards and are now under another box. */
+  readonly boxes: readonly Leg<EntryRef>[];
+}
+
+/** Slips were keyed row by row, so where a row has become another box, its saved cards may belong there too. */
+export function planTrayChange(contest: Contest, was: Tray, { categoryId, table, teamIds }: Tray): TrayChange {
+  const rows = was.teamIds.flatMap((teamId, row) => {
+    const [from, to] = [
+      { categoryId, teamId },
+      { categoryId, teamId: teamIds[row] ?? teamId },
+    ];
+    const cards = entryOf(contest, from).cards.filter(({ judgeId }) => judgeOf(contest, judgeId).table === table);
+    return to.teamId === teamId || cards.length === 0 ? [] : { from, to, cards };
+  });
+  const going = rows.flatMap(({ from, to, cards }) =>
+    cards.map(({ judgeId }) => ({ from: { ...from, judgeId }, to: { ...to, judgeId } })),
+  );
+  return { boxes: rows, going, returning: [] };
+}

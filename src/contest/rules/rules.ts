@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import { formatCount } from '../../text/wording';
+import { hasRepeats, idField, nameField, wholeNumber } from '../fields';
+import { limitMessage, LIMITS } from '../limits';
+import { POINT, pointsOf } from '../points';
+import type { RuleSet } from '../types';
+import { KANSAS_CITY } from './presets';
+
+export const DROPPED_STEP = 'dropped';
+export const DRAW_STEP = 'random';
+
+// The first two would be taken for tie steps, and the last cannot be an object's key.
+export const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
+
+const score = wholeNumber(0, LIMITS.value, 'A score');
+
+const criterionSchema = z.object({
+  key: idField.refine((key) => !RESERVED_KEYS.includes(key), {
+    error: ({ input }) => `"${String(input)}" is reserved and cannot be a criterion's key.`,
+  }),
+  label: nameField,
+  weight: z
+    .number('A weight must be a number.')
+    .min(0, 'A weight cannot be negative.')
+    .max(LIMITS.weight, `A weight can be at most ${formatCount(LIMITS.weight)}.`)
+    .refine((weight) => pointsOf(weight) / POINT === weight, 'A weight can have at most six decimal places.'),
+});
+
+/** What makes rules possible, for the rules editor and for files alike. Each issue's path is its field. */
+export const ruleSetSchema = z
+  .object({
+    id: idField,
+    name: nameField,
+    preset: z.enum(['kc', 'pnw', 'custom']),
+    scaleMin: score,
+    scaleMax: score,
+    allowedValues: z
+      .array(score)
+      .min(2, 'Allow at least two values.')
+      .refine((values) => !hasRepeats(values), 'A value is listed twice.')
+      .overwrite((values) => [...values].sort((a, b) => a - b)),
+    criteria: z
+      .array(criterionSchema)
+      .min(1, 'Add at least one criterion.')
+      .max(LIMITS.criteria, `Rules can have at most ${LIMITS.criteria} criteria.`)
+      .refine((criteria) => !hasRepeats(criteria.map(({ key }) => key)), 'Two criteria have the same key.')
+      .refine((criteria) => criteria.some(({ weight }) => weight > 0), 'At least one weight must be above 0.'),
+    judgesPerEntry: wholeNumber(1, LIMITS.judgesPerEntry, 'Judges per entry'),
+    dropLowest: z.boolean(),
+    tieBreakOn: z.boolean().default(true),
+    tieBreakOrder: z.array(z.string()).refine((steps) => !hasRepeats(steps), 'A tie step is listed twice.'),
+    tieSumsIncludeDropped: z.boolean().default(false),
+    showTieMethod: z.boolean().default(false),
+    defaultCategories: z
+      .array(z.object({ name: nameField, countsForOverall: z.boolean() }))
+      .max(LIMITS.categories, limitMessage('categories'))
+      .default([...KANSAS_CITY.defaultCategories]),
+  })
+  .superRefine((rules, context) => {
+    const refuse = (field: keyof RuleSet, message: string) => {
+      context.addIssue({ code: 'custom', path: [field], message });
+    };
+    const offScale = rules.allowedValues.find((value) => value < rules.scaleMin || value > rules.scaleMax);
+    const steps = [...rules.criteria.map(({ key }) => key), DROPPED_STEP, DRAW_STEP];
+    const unknownStep = rules.tieBreakOrder.find((step) => !steps.includes(step));
+
+    if (rules.scaleMin >= rules.scaleMax) refuse('scaleMax', 'The highest score must be above the lowest.');
+    else if (offScale !== undefined) {
+      refuse('allowedValues', `${offScale} is outside the scale of ${rules.scaleMin} to ${rules.scaleMax}.`);
+    }
+    if (rules.dropLowest && rules.judgesPerEntry < 2) {
+      refuse('dropLowest', 'Dropping the lowest card needs at least two judges per entry.');
+    }
+    if (unknownStep !== undefined) refuse('tieBreakOrder', `The tie step "${unknownStep}" is not a criterion.`);
+  }) satisfies z.ZodType<RuleSet>;
+
+export const lowestValue = (rules: RuleSet): number => Math.min(...rules.allowedValues);
+export const highestValue = (rules: RuleSet): number => Math.max(...rules.allowedValues);
+export const countedCardsPerEntry = (rules: RuleSet): number => rules.judgesPerEntry - (rules.dropLowest ? 1 : 0);
+
+/** "taste", "dropped score" or "random draw", to follow "Tie broken by". */
+export function tieStepName(rules: RuleSet, step: string): string {
+  if (step === DROPPED_STEP) return 'dropped score';
+  if (step === DRAW_STEP) return 'random draw';
+  return (rules.criteria.find(({ key }) => key === step)?.label ?? step).toLowerCase();
+}
+
+/** Whether two rule sets give the same results. Names, labels and `showTieMethod` change none. */
+export function scoresAlike(a: RuleSet, b: RuleSet): boolean {
+  const essence = (rules: RuleSet) =>
+    JSON.stringify([
+      rules.allowedValues,
+      rules.criteria.map(({ key, weight }) => [key, weight]),
+      rules.judgesPerEntry,
+      rules.dropLowest,
+      rules.tieBreakOn,
+      rules.tieBreakOrder,
+      rules.tieSumsIncludeDropped,
+    ]);
+  return a === b || essence(a) === essence(b);
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
+import { cursorCard, trayOf } from '../../contest/keying/batch';
+import { batchOf } from '../../contest/keying/place';
+import { teamOf } from '../../contest/lookup';
+import { useAttempt } from '../../hooks/useAttempt';
+import { chooseOrder } from '../../stores/keying/choosing';
+import { tappedTrays } from '../../stores/keying/drafts';
+import { leaveBatch } from '../../stores/keying/questions';
+import { moveOn } from '../../stores/keying/saving';
+import { type KeyingState } from '../../stores/keying/state';
+import { changeTray } from '../../stores/keying/trays';
+import { listOf } from '../../text/wording';
+
+interface KeyingMenuProps {
+  readonly keying: KeyingState;
+  /** Asks which box to correct, where none is in hand. */
+  readonly onPickBox: () => void;
+  readonly onClose: () => void;
+}
+
+function boxInHand({ step }: KeyingState): string | undefined {
+  if (step.kind === 'chooseBoxTable') return step.teamId;
+  if (step.kind !== 'key') return undefined;
+  return (step.batch.order === 'box' ? step.batch.cards[0] : cursorCard(step.batch))?.teamId;
+}
+
+export function KeyingMenu({ keying, onPickBox, onClose }: KeyingMenuProps) {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const { contest, categoryId, order, step } = keying;
+  const batch = batchOf(keying);
+  const teamId = boxInHand(keying);
+  const earlierTrays = step.kind === 'fillTray' ? tappedTrays(contest, step.tray) : [];
+  const otherOrder = order === 'box' ? 'judge' : 'box';
+  return (
+    <MenuSheet
+      title="Score entry"
+      onClose={onClose}
+      items={[
+        {
+          icon: 'rule',
+          title: teamId ? `Correct box ${teamOf(contest, teamId).turnInNumber}` : 'Correct a box',
+          detail: 'Move cards, No turn-in, Penalty, Lost card',
+          onPress: teamId ? () => navigation.navigate('Box', { categoryId, teamId }) : onPickBox,
+        },
+        batch !== null && {
+          icon: 'skip-next',
+          title: order === 'box' ? 'Go to another box' : 'Go to the next slip',
+          detail: 'Leave the rest of this one for later',
+          onPress: () => attempt(() => leaveBatch(() => moveOn(batch))),
+        },
+        batch?.order === 'judge' && {
+          icon: 'format-list-numbered',
+          title: 'Change the tray',
+          detail: 'Its boxes, or their order',
+          onPress: () => attempt(() => leaveBatch(() => changeTray(trayOf(batch)))),
+        },
+        ...earlierTrays.map((tray): MenuItem => ({
+          icon: 'format-list-numbered',
+          title: `Change the tray of ${listOf(tray.teamIds.map((id) => teamOf(contest, id).turnInNumber))}`,
+          detail: 'Its boxes, their order, or a late slip',
+          onPress: () => changeTray(tray),
+        })),
+        {
+          icon: 'swap-horiz',
+          title: `Key by ${otherOrder}`,
+          detail: otherOrder === 'box' ? "One box's cards, seat by seat" : "One judge's slip, box by box",
+          onPress: () => attempt(() => chooseOrder(otherOrder)),
+        },
+      ]}
+    />
+  );
+}

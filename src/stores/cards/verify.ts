@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { amendCard } from '../../contest/cards/cardEdits';
+import { cardsToVerify, differingCriteria, verifyCard, type VerifyPlan } from '../../contest/cards/verification';
+import { cardAt, isSameCard } from '../../contest/entries';
+import { valuesSchema } from '../../contest/history/schema';
+import { findById } from '../../contest/lookup';
+import type { Card, CardRef, CardValues, Contest } from '../../contest/types';
+import { repository } from '../../services/deviceRepository';
+import { currentContest, editContest } from '../contests/contests';
+
+export interface Verified {
+  readonly ref: CardRef;
+  readonly before: Card;
+}
+
+interface Verifying {
+  /** False between visits, when the rest may belong to another contest. */
+  readonly isOpen: boolean;
+  readonly plan: VerifyPlan;
+  /** The first is on screen. */
+  readonly queue: readonly CardRef[];
+  /** Keyed so far. A full set stays only while its mismatch is being settled. */
+  readonly values: CardValues;
+  /** The card that Undo would bring back. */
+  readonly last: Verified | null;
+}
+
+const DEFAULT_PLAN: VerifyPlan = { order: 'random', categoryId: null };
+
+const bookmarkSchema = z.object({
+  plan: z.object({ order: z.enum(['random', 'pile']), categoryId: z.string().nullable() }),
+  card: z.object({ categoryId: z.string(), teamId: z.string(), judgeId: z.string() }).optional(),
+  values: valuesSchema,
+});
+
+const bookmark = () => repository.contestSlot(currentContest().id, 'verifying', bookmarkSchema);
+
+export const useVerifying = create<Verifying>(() => ({
+  isOpen: false,
+  plan: DEFAULT_PLAN,
+  queue: [],
+  values: {},
+  last: null,
+}));
+
+/** Shown before it is stored: a bookmark that fails to write must not hold back a card that is already verified. */
+function update(change: Partial<Verifying>): void {
+  useVerifying.setState(change);
+  const { plan, queue, values } = useVerifying.getState();
+  bookmark().write({ plan, card: queue[0], values });
+}
+
+const toFront = (card: CardRef, queue: readonly CardRef[]) => [card, ...queue.filter((ref) => !isSameCard(ref, card))];
+
+/** The bookmarked values that the rules still allow, short of the last, which is what sets off the comparison. */
+function valuesToResume(values: CardValues, { rules }: Contest): CardValues {
+  const kept = rules.criteria.slice(0, -1).filter(({ key }) => rules.allowedValues.includes(values[key] ?? NaN));
+  return Object.fromEntries(Object.entries(values).filter(([name]) => kept.some(({ key }) => key === name)));
+}
+
+/** Picks up at the card and the value where verifying was left, even after a restart. */
+export function resumeVerifying(): void {
+  const contest = currentContest();
+  const { plan: left = DEFAULT_PLAN, card, values = {} } = bookmark().read() ?? {};
+  const plan = { ...left, categoryId: findById(contest.categories, left.categoryId ?? '')?.id ?? null };
+  const queue = cardsToVerify(contest, plan, Math.random);
+  const resumed =
+    card && queue.some((ref) => isSameCard(ref, card))
+      ? { queue: toFront(card, queue), values: valuesToResume(values, contest) }
+      : { queue, values: {} };
+  useVerifying.setState({ isOpen: true, plan, last: null, ...resumed });
+}
+
+export const leaveVerifying = (): void => useVerifying.setState({ isOpen: false });
+
+export function changePlan(change: Partial<VerifyPlan>): void {
+  const plan = { ...useVerifying.getState().plan, ...change };
+  update({ plan, queue: cardsToVerify(currentContest(), plan, Math.random), values: {} });
+}
+
+/** Records what the paper says for the card on screen, and moves on. */
+export function settleCard(values: CardValues): void {
+  const [ref, ...queue] = useVerifying.getState().queue;
+  const before = ref && cardAt(currentContest(), ref);
+  if (!before) return;
+  editContest((contest) => verifyCard(contest, { ...ref, values }));
+  update({ queue, values: {}, last: { ref, before } });
+}
+
+export type KeyingOutcome = 'ignored' | 'keyed' | 'matched' | 'mismatched';
+
+export function rekeyValue(value: number): KeyingOutcome {
+  const contest = currentContest();
+  const { queue, values: keyed } = useVerifying.getState();
+  const saved = queue[0] && cardAt(contest, queue[0]);
+  const [awaited, ...later] = contest.rules.criteria.filter(({ key }) => keyed[key] === undefined);
+  if (!saved || !awaited) return 'ignored';
+  const values = { ...keyed, [awaited.key]: value };
+  if (later.length === 0 && differingCriteria(saved.values, values, contest.rules).length === 0) {
+    settleCard(values);
+    return 'matched';
+  }
+  update({ values });
+  return later.length > 0 ? 'keyed' : 'mismatched';
+}
+
+export const restartCard = (): void => update({ values: {} });
+
+/** Puts a card whose paper is not at hand at the back of the queue. */
+export function skipCard(): void {
+  const { queue } = useVerifying.getState();
+  update({ queue: [...queue.slice(1), ...queue.slice(0, 1)], values: {} });
+}
+
+/** Takes back one value or, with none keyed, the card just verified, correction and all. */
+export function undoVerifying(): void {
+  const { queue, values, last } = useVerifying.getState();
+  const keyed = currentContest().rules.criteria.filter(({ key }) => values[key] !== undefined);
+  const lastKey = keyed.at(-1)?.key;
+  if (lastKey !== undefined) {
+    update({ values: Object.fromEntries(Object.entries(values).filter(([key]) => key !== lastKey)) });
+  } else if (last) {
+    editContest((contest) => amendCard(contest, last.ref, { values: last.before.values, verified: 'no' }));
+    update({ queue: toFront(last.ref, queue), last: null });
+  }
+}

@@ -1,0 +1,31 @@
+import { thingsToCheck } from '../../contest/checks/thingsToCheck';
+import { describeUnsaved } from '../../contest/keying/wording';
+import { contestProgress, finalize } from '../../contest/progress';
+import type { Contest } from '../../contest/types';
+import { countOf } from '../../text/wording';
+import { discardUnsaved, readDraft } from '../keying/drafts';
+import { confirm } from '../prompts';
+import { currentContest, editContest } from './contests';
+
+function stillOpen(contest: Contest): string[] {
+  const draft = readDraft(contest);
+  const toCheck = thingsToCheck(contest).length;
+  const { keyed, verified } = contestProgress(contest);
+  return [
+    draft && `${describeUnsaved(contest, draft)} Finalizing discards that keying.`,
+    toCheck > 0 && `${countOf(toCheck, 'thing')} to check, on the Scoring tab.`,
+    keyed > verified && `${countOf(keyed - verified, 'card has', 'cards have')} not been verified.`,
+  ].filter((line) => typeof line === 'string');
+}
+
+const LOCKS =
+  'Finalizing takes “Provisional” off the reports, and locks everything but showing the tie method and the choice of report.';
+
+export async function askToFinalize(): Promise<void> {
+  const contest = currentContest();
+  const message = [...stillOpen(contest), LOCKS].join('\n\n');
+  const tone = readDraft(contest) ? 'danger' : 'primary';
+  if (!(await confirm({ title: 'Finalize results?', message, confirmLabel: 'Finalize', tone }))) return;
+  editContest(finalize);
+  discardUnsaved(contest);
+}

@@ -1,0 +1,24 @@
+import { Refusal } from '../../base/refusal';
+import { contestFileName, writeContestFile } from '../../contest/file/write';
+import { describeUnsaved } from '../../contest/keying/wording';
+import type { Contest } from '../../contest/types';
+import { repository } from '../../services/deviceRepository';
+import { shareFile } from '../../services/shareFile';
+import { readDraft } from '../keying/drafts';
+import { confirm } from '../prompts';
+
+/** Hands the contest's file to the share sheet. It stores nothing, so it works when saving does not. */
+export async function exportContest(contest: Contest): Promise<void> {
+  const draft = readDraft(contest);
+  const message = draft && `${describeUnsaved(contest, draft)} Only saved cards are in the file.`;
+  if (message && !(await confirm({ title: 'Share without unsaved scores?', message, confirmLabel: 'Share anyway' })))
+    return;
+  await shareFile({ name: contestFileName(contest), type: 'contest', contents: writeContestFile(contest) });
+}
+
+/** Exports a contest without opening it, for when its screens cannot be shown. */
+export async function exportStoredContest(id: string): Promise<void> {
+  const contest = repository.readContest(id);
+  if (!contest) throw new Refusal("This contest can't be exported", 'It is no longer on this device.');
+  await exportContest(contest);
+}

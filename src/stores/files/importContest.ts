@@ -1,0 +1,69 @@
+import { Refusal } from '../../base/refusal';
+import { withEvent } from '../../contest/history/history';
+import type { Contest } from '../../contest/types';
+import { linkToDirectory } from '../../directory/link';
+import { repository } from '../../services/deviceRepository';
+import { editContext } from '../../services/editContext';
+import { deviceRegion } from '../../services/locale';
+import { accessTo, earnAllowance } from '../contests/access';
+import { commit } from '../contests/commit';
+import { currentContest, openContest } from '../contests/contests';
+import { askWhichCopy, cautionsOn, copyOf, describeCopy } from '../contests/copies';
+import { returnTeams } from '../contests/returningTeams';
+import { confirm, notify } from '../prompts';
+import { directoryTeams } from '../teams/directory';
+
+function storeAndOpen(imported: Contest): void {
+  const { contest, directory } = linkToDirectory(imported, directoryTeams(), deviceRegion);
+  commit({ contest: { before: null, after: contest }, directory });
+  openContest(contest.id);
+}
+
+/** The imported copy as it is stored in place of the one on this device. */
+export function asReplacement(imported: Contest): Contest {
+  earnAllowance(imported, accessTo(imported.id));
+  return withEvent(imported, 'replaced', editContext().now);
+}
+
+/** Only one copy is kept aside, so a Replace costs the one that is there. */
+export function costOfReplacing(contestId: string): string[] {
+  const setAside = repository.readReplaced(contestId);
+  if (!setAside) return [];
+  return [`It deletes the copy that was set aside before (${describeCopy(setAside)}), with any unsaved cards on it.`];
+}
+
+/** Stores a contest from a file and opens it. False where the user cancels. */
+export async function importContest(imported: Contest): Promise<boolean> {
+  const existing = repository.readIntact(imported.id);
+  if (!existing) {
+    storeAndOpen(imported);
+    return true;
+  }
+  const answer = await askWhichCopy(existing, `In the file: ${describeCopy(imported)}.`, [
+    'Replace sets this device’s copy aside, and the contest menu can restore it.',
+    ...costOfReplacing(existing.id),
+  ]);
+  if (answer) storeAndOpen(answer === 'keepBoth' ? copyOf(imported) : asReplacement(imported));
+  return answer !== undefined;
+}
+
+export const hasReplacedCopy = (contestId: string): boolean => repository.readReplaced(contestId) !== undefined;
+
+/** Swaps the open contest with the copy that an import replaced, so that neither is lost. */
+export async function restoreReplacedCopy(): Promise<void> {
+  const current = currentContest();
+  const replaced = repository.readReplaced(current.id);
+  if (!replaced) throw new Refusal('Nothing to restore', 'No copy of this contest has been replaced.');
+  const message = [
+    `Replaced copy: ${describeCopy(replaced)}.`,
+    `Open now: ${describeCopy(current)}.`,
+    'The two swap places, so you can swap back.',
+    ...cautionsOn(current),
+  ].join('\n\n');
+  if (!(await confirm({ title: 'Restore the replaced copy?', message, confirmLabel: 'Restore' }))) return;
+  const after = withEvent(replaced, 'restored', editContext().now);
+  commit({ contest: { before: null, after, swapsBack: true } });
+  returnTeams(after);
+  openContest(after.id);
+  notify({ message: 'Replaced copy restored' });
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import type { Tray } from '../../contest/cards/trays';
+import {
+  type Batch,
+  type BatchCard,
+  batchSchema,
+  type Order,
+  orderSchema,
+  unsavedCards,
+} from '../../contest/keying/batch';
+import { type Place, placeOn, placeSchema, refitTray, resumedPlace } from '../../contest/keying/place';
+import { refit } from '../../contest/keying/values';
+import type { Contest } from '../../contest/types';
+import type { Slot } from '../../db/repository';
+import { onTurn, repository } from '../../services/deviceRepository';
+
+/** What could not be written, by its slot's id. */
+const unwritten = new Map<string, unknown>();
+
+onTurn(() => unwritten.clear());
+
+/**
+ * These records are only aids, so a full device must not stop the keying: what it will not take is held until the app
+ * closes. A Save reports its own failure.
+ */
+const aid = <Value>(slot: Slot<Value>) => ({
+  read: () => (unwritten.has(slot.id) ? (unwritten.get(slot.id) as Value | undefined) : slot.read()),
+  /** Says whether it will survive a restart. */
+  keep(value: Value | undefined): boolean {
+    try {
+      if (value === undefined) slot.clear();
+      else slot.write(value);
+      unwritten.delete(slot.id);
+      return true;
+    } catch {
+      unwritten.set(slot.id, value);
+      return false;
+    }
+  },
+});
+
+const contestAid = <Value>({ id }: Contest, name: string, schema: z.ZodType<Value>) =>
+  aid(repository.contestSlot(id, name, schema));
+
+const orderAid = aid(repository.appSlot('entryOrder', orderSchema));
+
+export const lastOrder = (): Order => orderAid.read() ?? 'box';
+
+export const rememberOrder = orderAid.keep;
+
+const draftAid = (contest: Contest) => contestAid(contest, 'draft', batchSchema.readonly());
+
+const withUnsaved = (batch: Batch | null) => (unsavedCards(batch).length > 0 ? batch : null);
+
+/** The batch whose values are waiting to be saved. */
+export function readDraft(contest: Contest): Batch | null {
+  const stored = draftAid(contest).read();
+  return stored ? withUnsaved(refit(contest, stored)) : null;
+}
+
+export const keepDraft = (contest: Contest, batch: Batch | null): boolean =>
+  draftAid(contest).keep(withUnsaved(batch) ?? undefined);
+
+/** The cards that were keyed but not saved. They are in no total, report or file. */
+export const unsavedIn = (contest: Contest): BatchCard[] => unsavedCards(readDraft(contest));
+
+export const discardUnsaved = (contest: Contest): boolean => keepDraft(contest, null);
+
+export const placeAid = (contest: Contest) => contestAid(contest, 'place', placeSchema.readonly());
+
+export const placeToTakeUp = (contest: Contest): Place => resumedPlace(contest, placeAid(contest).read(), lastOrder());
+
+/** Where score entry opens when it is not told where. */
+export function nextUp(contest: Contest): Place {
+  const draft = readDraft(contest);
+  return draft ? placeOn(draft) : placeToTakeUp(contest);
+}
+
+const boxList = z.array(z.string()).readonly();
+
+// The first release kept only a table's latest tray.
+const traysSchema = z.union([z.array(boxList), boxList.transform((teamIds) => [teamIds])]);
+
+type AtTable = Omit<Tray, 'teamIds'>;
+
+const traysAid = (contest: Contest, { categoryId, table }: AtTable) =>
+  contestAid(contest, `tray.${table}.${categoryId}`, traysSchema);
+
+/** The trays that were tapped in on this device for a table and category, the latest last. */
+export const tappedTrays = (contest: Contest, { categoryId, table }: AtTable): Tray[] =>
+  (traysAid(contest, { categoryId, table }).read() ?? [])
+    .map((teamIds) => refitTray(contest, { categoryId, table, teamIds }))
+    .filter(({ teamIds }) => teamIds.length > 0);
+
+export const keepTrays = (contest: Contest, at: AtTable, trays: readonly Tray[]): boolean =>
+  traysAid(contest, at).keep(trays.map(({ teamIds }) => teamIds));

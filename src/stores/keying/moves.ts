@@ -1,0 +1,59 @@
+import { boxLegs, boxWithTwoTables, type Move, moveCards, planMove } from '../../contest/cards/cardMoves';
+import { describeBox, isSameBox } from '../../contest/entries';
+import { batchAfter, type MadeMove, placeAfterMove, trayAfter } from '../../contest/keying/following';
+import { type Place, refitPlace } from '../../contest/keying/place';
+import { judgeOf } from '../../contest/lookup';
+import type { Contest } from '../../contest/types';
+import { countOf } from '../../text/wording';
+import { settleRulings } from '../cards/rulings';
+import { currentContest, editContest, withUndo } from '../contests/contests';
+import { confirm } from '../prompts';
+import { keepDraft, keepTrays, placeAid, readDraft, tappedTrays } from './drafts';
+import { useKeyingStore } from './state';
+
+export const MOVED_PLURALS = { card: 'cards', box: 'boxes', slip: 'slips' };
+
+/** All that score entry holds about the paper in hand, as it stands or as a move leaves it. Returns a way to set it. */
+function keyingAfter(contest: Contest, { from }: Move, made?: MadeMove): () => void {
+  const followed = <Held extends Place>(place: Held): Held => ({ ...place, ...(made && placeAfterMove(made, place)) });
+  const atTable = { categoryId: from.categoryId, table: judgeOf(contest, from.judgeId).table };
+  const trays = tappedTrays(contest, atTable).map((tray) => (made ? trayAfter(made, tray) : tray));
+  const [draft, place] = [readDraft(contest), placeAid(contest).read()];
+  const batch = draft && made ? batchAfter(made, draft) : draft;
+  const resumed = place && followed(refitPlace(contest, place));
+  const store = useKeyingStore.getState();
+  const keying = store.keying && followed(store.keying);
+  const covered = new Map([...store.covered].map(([owner, left]) => [owner, followed(left)]));
+  return () => {
+    keepTrays(contest, atTable, trays);
+    keepDraft(contest, batch);
+    placeAid(contest).keep(resumed);
+    useKeyingStore.setState({ keying, covered });
+  };
+}
+
+/** Moves saved cards, and with them whatever is still being keyed from the same paper. False where the user cancels. */
+export async function makeMove(move: Move): Promise<boolean> {
+  const contest = currentContest();
+  const plan = planMove(contest, move);
+  const moved = moveCards(contest, plan);
+  const swaps = plan.returning.length > 0;
+  const [follow, goBack] = [keyingAfter(contest, move, { ...move, contest: moved, swaps }), keyingAfter(contest, move)];
+
+  const mixedBox = boxWithTwoTables(moved, plan);
+  const message = mixedBox && `${describeBox(contest, mixedBox)} would have cards from two tables.`;
+  if (message && !(await confirm({ title: 'Card from another table', message, confirmLabel: 'Move anyway' })))
+    return false;
+  const crossing = [...plan.going, ...plan.returning].filter(({ from, to }) => !isSameBox(from, to));
+  const settle = await settleRulings(
+    crossing.map(({ to }) => to),
+    boxLegs(move, plan),
+  );
+  // A second touch on the button finds the move made.
+  if (!settle || currentContest() !== contest) return false;
+
+  const done = swaps ? `Swapped the ${MOVED_PLURALS[move.scope]}` : `Moved ${countOf(plan.going.length, 'card')}`;
+  withUndo(done, () => editContest(() => settle(moved)), goBack);
+  follow();
+  return true;
+}

@@ -1,0 +1,125 @@
+import { Refusal } from '../../base/refusal';
+import { moveCards, rehearse } from '../../contest/cards/cardMoves';
+import { isPartOf, type Tray, trayHolding, withTray } from '../../contest/cards/trays';
+import { checkCards } from '../../contest/checks/checkCards';
+import { scoringJudges } from '../../contest/judges/seating';
+import { blankCard } from '../../contest/keying/batch';
+import { chooserIn, placeOn, type Step } from '../../contest/keying/place';
+import { nextSlip } from '../../contest/keying/saving';
+import { planTrayChange, type TrayChange } from '../../contest/keying/trayChange';
+import { judgeOf, teamOf } from '../../contest/lookup';
+import type { CardRef, Contest, Judge } from '../../contest/types';
+import { countOf } from '../../text/wording';
+import { settleRulings } from '../cards/rulings';
+import { currentContest, editContest, withUndo } from '../contests/contests';
+import { ask } from '../prompts';
+import { keepTrays, tappedTrays } from './drafts';
+import { agreesTo } from './questions';
+import { goTo, keyingState } from './state';
+
+type Filling = Extract<Step, { kind: 'fillTray' }>;
+
+export function judgesWhoScore(contest: Contest, table: number): [Judge, ...Judge[]] {
+  const [first, ...others] = scoringJudges(contest, table);
+  if (first) return [first, ...others];
+  throw new Refusal(`Table ${table} cannot score`, `It has no judge in seats 1 to ${contest.rules.judgesPerEntry}.`);
+}
+
+/** The tray whose slip holds this card. */
+export const slipHolding = (contest: Contest, card: CardRef): Tray =>
+  trayHolding(contest, card, tappedTrays(contest, { ...card, table: judgeOf(contest, card.judgeId).table }));
+
+export const showTray = (tray: Tray, was?: Tray): void => goTo({ step: { kind: 'fillTray', tray, was } });
+
+export const changeTray = (tray: Tray): void => showTray(tray, tray);
+
+/** Shows the table's latest tray while it has slips to key, and otherwise an empty one. */
+export function openTable(table: number): void {
+  const { contest, categoryId } = keyingState();
+  const latest = tappedTrays(contest, { categoryId, table }).at(-1);
+  if (latest && nextSlip(contest, latest)) changeTray(latest);
+  else showTray({ categoryId, table, teamIds: [] });
+}
+
+export const isOnTray = ({ tray, was }: Filling, teamId: string): boolean =>
+  [tray, was].some((each) => each?.teamIds.includes(teamId));
+
+/** Adds a box at the end, or takes it out again. */
+export async function tapOnTray({ tray, was }: Filling, teamId: string): Promise<void> {
+  const { contest } = keyingState();
+  const others = tray.teamIds.filter((id) => id !== teamId);
+  if (tray.teamIds.includes(teamId)) return showTray({ ...tray, teamIds: others }, was);
+  const [judge] = judgesWhoScore(contest, tray.table);
+  const doubt = checkCards(contest, [blankCard({ ...tray, teamId }, judge.id)]).find(({ level }) => level === 'ask');
+  if (!doubt || (await agreesTo(doubt))) showTray({ ...tray, teamIds: [...others, teamId] }, was);
+}
+
+/** Undefined where the user goes back to the tray. */
+function askToMove(contest: Contest, was: Tray, tray: Tray, plan: TrayChange): Promise<'move' | 'leave' | undefined> {
+  const numberOf = (teamId: string) => teamOf(contest, teamId).turnInNumber;
+  const rows = plan.boxes.map(({ from, to }) => `Box ${numberOf(from.teamId)}'s cards to box ${numberOf(to.teamId)}`);
+  const moved = rehearse(() => moveCards(contest, plan));
+  const leave = { label: 'Leave them where they are', answer: 'leave' } as const;
+  if (moved instanceof Refusal) {
+    if (isPartOf(tray, was)) return Promise.resolve('leave');
+    const message = `${moved.reason} Put that box right first, with Correct a box.`;
+    return ask({
+      title: "The saved cards can't move with their rows",
+      message,
+      choices: [{ ...leave, tone: 'tonal' }],
+    });
+  }
+  const move = { label: `Move ${countOf(plan.going.length, 'card')}`, answer: 'move' } as const;
+  const sharesBoxes = was.teamIds.some((id) => tray.teamIds.includes(id));
+  return ask({
+    title: 'Move the saved cards with their rows?',
+    message: `If the slips were keyed under the wrong boxes, this puts them right:\n${rows.join('\n')}`,
+    choices: sharesBoxes ? [move, leave] : [{ ...leave, label: 'No, this is another tray' }, move],
+  });
+}
+
+function keyTray(tray: Tray): void {
+  const contest = currentContest();
+  const slip = nextSlip(contest, tray);
+  // A Save cannot be taken back once its cards have moved.
+  const caughtUp = contest !== keyingState().contest && { contest, lastSave: null };
+  goTo({ ...(slip ? placeOn(slip) : chooserIn(tray.categoryId, 'judge')), ...caughtUp });
+}
+
+async function moveWithRows(was: Tray, tray: Tray, plan: TrayChange): Promise<void> {
+  const { contest } = keyingState();
+  const settle = await settleRulings(
+    plan.boxes.map(({ to }) => to),
+    plan.boxes,
+  );
+  if (!settle) return;
+  const tapped = tappedTrays(contest, tray);
+  withUndo(
+    `Moved ${countOf(plan.going.length, 'card')}`,
+    () => editContest((current) => settle(moveCards(current, plan))),
+    () => {
+      keepTrays(contest, tray, tapped);
+      keyTray(was);
+    },
+  );
+  const others = tapped.filter((each) => !isPartOf(each, was));
+  keepTrays(contest, tray, withTray(others, tray));
+  keyTray(tray);
+}
+
+/** Opens the tray's first slip. Where its rows have changed beneath saved cards, it offers to move those first. */
+export async function startTray({ tray, was: changed }: Filling): Promise<void> {
+  const { contest } = keyingState();
+  const tapped = tappedTrays(contest, tray);
+  const was = changed ?? tapped.find(({ teamIds }) => teamIds.some((id) => tray.teamIds.includes(id)));
+  const plan = was && planTrayChange(contest, was, tray);
+  const answer = plan && plan.going.length > 0 ? await askToMove(contest, was, tray, plan) : 'leave';
+  if (answer === 'move' && plan) return moveWithRows(was, tray, plan);
+  if (answer !== 'leave') return;
+  if (!changed && !nextSlip(contest, tray)) {
+    throw new Refusal('Nothing to key', `Every judge at table ${tray.table} has a card on these boxes.`);
+  }
+  // Tapping in only the boxes that still lack a card does not make them a tray of their own.
+  if (changed || !was || !isPartOf(tray, was)) keepTrays(contest, tray, withTray(tapped, tray));
+  keyTray(tray);
+}

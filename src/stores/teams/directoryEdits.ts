@@ -1,0 +1,60 @@
+import type { TeamDetails } from '../../contest/types';
+import { storedDetails } from '../../directory/details';
+import { mergeRecords, setHidden, withEdits, withoutRecord } from '../../directory/edits';
+import { catchUp } from '../../directory/newerDetails';
+import { newRecord, recordFor, withRecords } from '../../directory/records';
+import { applyPlan, type ImportPlan } from '../../directory/teamList/plan';
+import type { Directory, DirectoryTeam } from '../../directory/types';
+import { editContext } from '../../services/editContext';
+import { deviceRegion } from '../../services/locale';
+import { commit, useOpenContest } from '../contests/commit';
+import { notify } from '../prompts';
+import { directoryTeams } from './directory';
+
+/** The open contest catches up in the same step, and the others when they are opened. Returns the way back. */
+function storeDirectory(directory: Directory): () => void {
+  const directoryBefore = directoryTeams();
+  const before = useOpenContest.getState().contest;
+  const after = before && catchUp(before, directory, editContext().now);
+  const contest = after && after !== before ? { before, after } : undefined;
+  commit({ directory, contest });
+  return () =>
+    commit({ directory: directoryBefore, contest: contest && { before: contest.after, after: contest.before } });
+}
+
+export function createRecord(details: TeamDetails): void {
+  storeDirectory(withRecords(directoryTeams(), [newRecord(editContext().newId(), details)]));
+}
+
+/** `opened` is the record as its form was opened on it. Only what differs from that is written. */
+export function editRecord(opened: DirectoryTeam, details: TeamDetails): void {
+  const record = recordFor(directoryTeams(), opened.id) ?? opened;
+  const edited = withEdits(record, storedDetails(opened, deviceRegion), details, editContext().now);
+  storeDirectory(withRecords(directoryTeams(), [edited]));
+}
+
+/** Writes to no contest, since deleting a team must work on a device that is full. */
+function removeWithUndo(message: string, directory: Directory): void {
+  const before = directoryTeams();
+  commit({ directory });
+  notify({ message, action: { label: 'Undo', run: () => commit({ directory: before }) } });
+}
+
+export const deleteRecord = (record: DirectoryTeam): void =>
+  removeWithUndo(`Deleted ${record.name}`, withoutRecord(directoryTeams(), record));
+
+export const hideRecord = (record: DirectoryTeam): void =>
+  removeWithUndo(`Hid ${record.name}. Its contests keep it.`, setHidden(directoryTeams(), record, true));
+
+export function restoreRecord(record: DirectoryTeam): void {
+  storeDirectory(setHidden(directoryTeams(), record, false));
+}
+
+export function mergeDuplicate(kept: DirectoryTeam, duplicate: DirectoryTeam): void {
+  const undo = storeDirectory(mergeRecords(directoryTeams(), kept, duplicate, editContext().now));
+  notify({ message: `Merged into ${kept.name}`, action: { label: 'Undo', run: undo } });
+}
+
+export function importIntoDirectory(plan: ImportPlan): void {
+  storeDirectory(applyPlan(plan, directoryTeams(), editContext()).directory);
+}
