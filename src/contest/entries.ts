@@ -76,10 +76,17 @@ export const missingCards = (entry: Entry, rules: RuleSet): number =>
 export const keyedCards = (entry: Entry, rules: RuleSet): Card[] =>
   isNoTurnIn(entry) ? [] : fittingCards(entry, rules).filter((card) => !card.averaged);
 
-/** An entry's first card ties it to that judge's table. */
+/** The card that ties an entry to its table: one that is no guest, whatever the order that the cards are held in. */
+export function hostCard(contest: Contest, ref: EntryRef): Card | undefined {
+  const tableOf = ({ judgeId }: Card) => judgeOf(contest, judgeId).table;
+  return [...entryOf(contest, ref).cards].sort(
+    (a, b) => Number(a.guest) - Number(b.guest) || tableOf(a) - tableOf(b),
+  )[0];
+}
+
 export function tableOfEntry(contest: Contest, ref: EntryRef): number | undefined {
-  const [first] = entryOf(contest, ref).cards;
-  return first && judgeOf(contest, first.judgeId).table;
+  const host = hostCard(contest, ref);
+  return host && judgeOf(contest, host.judgeId).table;
 }
 
 /** "Brisket, box 101". It never names the team, since scoring is blind. */

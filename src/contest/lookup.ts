@@ -1,5 +1,5 @@
 import { remember } from '../base/remember';
-import type { Category, Contest, ContestTeam, Judge } from './types';
+import type { Category, Contest, ContestTeam, EntryRef, Judge, RuleSet, Scorecard } from './types';
 
 const indexById = remember(
   (records: readonly { id: string }[]) => new Map(records.map((record) => [record.id, record])),
@@ -17,6 +17,14 @@ function getById<Item extends { id: string }>(records: readonly Item[], id: stri
 export const teamOf = (contest: Contest, id: string): ContestTeam => getById(contest.teams, id, 'team');
 export const judgeOf = (contest: Contest, id: string): Judge => getById(contest.judges, id, 'judge');
 export const categoryOf = (contest: Contest, id: string): Category => getById(contest.categories, id, 'category');
+
+const underScorecard = remember((rules: RuleSet) => remember((scorecard: Scorecard) => ({ ...rules, ...scorecard })));
+
+/** The rules that a category is judged by. They are the same object until they change, so caches may hang on them. */
+export function rulesOf({ rules, categories }: Contest, { categoryId }: Pick<EntryRef, 'categoryId'>): RuleSet {
+  const scorecard = findById(categories, categoryId)?.scorecard;
+  return scorecard ? underScorecard(rules)(scorecard) : rules;
+}
 
 export interface Table {
   readonly number: number;

@@ -28,10 +28,18 @@ export interface RuleSet {
   readonly defaultCategories: readonly Omit<Category, 'id'>[];
 }
 
+/** The rules that a category may have of its own. */
+export type Scorecard = Pick<
+  RuleSet,
+  'scaleMin' | 'scaleMax' | 'allowedValues' | 'criteria' | 'judgesPerEntry' | 'dropLowest' | 'tieBreakOrder'
+>;
+
 export interface Category {
   readonly id: string;
   readonly name: string;
   readonly countsForOverall: boolean;
+  /** In place of the contest's. Read it through `rulesOf`. */
+  readonly scorecard?: Scorecard;
 }
 
 export interface TeamDetails {
@@ -77,6 +85,8 @@ export interface Card {
   readonly averaged: boolean;
   /** Set aside because the rules now take fewer judges; it counts again if they take more. */
   readonly surplus: boolean;
+  /** It joined an entry that was already tied to another table. */
+  readonly guest: boolean;
 }
 
 export interface Penalty {

@@ -78,6 +78,7 @@ export function unpackEntries({ words, entries }: PackedEntries, entryBefore: (r
     enteredAt: at(words, enteredAt),
     averaged: Boolean(flags & AVERAGED),
     surplus: Boolean(flags & SURPLUS),
+    guest: false,
   });
   return entries.map(([category, team, cards, first, checked, ...others]) => {
     const ref = { categoryId: at(words, category), teamId: at(words, team) };

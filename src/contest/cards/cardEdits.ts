@@ -1,6 +1,15 @@
 import { Refusal } from '../../base/refusal';
 import { countOf } from '../../text/wording';
-import { cardAt, describeBox, describeCard, entryOf, fittingCards, updateEntry, valuesFit } from '../entries';
+import {
+  cardAt,
+  describeBox,
+  describeCard,
+  entryOf,
+  fittingCards,
+  tableOfEntry,
+  updateEntry,
+  valuesFit,
+} from '../entries';
 import { judgeOf } from '../lookup';
 import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef } from '../types';
 import { averageOf, refreshAverages } from './lostCard';
@@ -16,6 +25,7 @@ export const newCard = (judgeId: string, values: CardValues, { now, newId }: Edi
   judgeId,
   values,
   enteredAt: now,
+  guest: false,
   ...FRESHLY_KEYED,
 });
 
@@ -45,11 +55,18 @@ export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
   return fittingCards(entryOf(contest, ref), rules).length >= rules.judgesPerEntry ? oneTooMany(contest, ref) : null;
 }
 
-/** The only way that a card joins an entry. */
+/** The only way that a card joins an entry. The first ties it to that judge's table. */
+export function addCard(contest: Contest, ref: EntryRef, card: Card): Contest {
+  const { table } = judgeOf(contest, card.judgeId);
+  const guest = (tableOfEntry(contest, ref) ?? table) !== table;
+  return updateEntry(contest, ref, (entry) => ({ ...entry, cards: [...entry.cards, { ...card, guest }] }));
+}
+
+/** The same, where nothing is in its way. */
 export function placeCard(contest: Contest, entryRef: EntryRef, card: Card): Contest {
   const obstacle = obstacleTo(contest, { ...entryRef, judgeId: card.judgeId });
   if (obstacle) throw obstacle.refusal;
-  return updateEntry(contest, entryRef, (entry) => ({ ...entry, cards: [...entry.cards, card] }));
+  return addCard(contest, entryRef, card);
 }
 
 export function checkValues(contest: Contest, card: KeyedCard): void {

@@ -1,9 +1,9 @@
 import { Refusal } from '../../base/refusal';
-import { cardAt, cardFits, entryOf, isSameBox, isSameCard, updateEntry } from '../entries';
+import { cardAt, cardFits, entryOf, isSameBox, isSameCard } from '../entries';
 import { judgeAt } from '../judges/seating';
 import { judgeOf } from '../lookup';
 import type { CardRef, Contest, EntryRef } from '../types';
-import { liftCard, placeCard } from './cardEdits';
+import { addCard, liftCard, placeCard } from './cardEdits';
 import { refreshAverages } from './lostCard';
 
 /** What was keyed in the wrong place: one card, its whole box, or its judge's whole slip. */
@@ -28,7 +28,10 @@ export interface MovePlan {
 }
 
 const boxCards = (contest: Contest, { categoryId, teamId }: EntryRef): CardRef[] =>
-  entryOf(contest, { categoryId, teamId }).cards.map(({ judgeId }) => ({ categoryId, teamId, judgeId }));
+  // Guests last, so that the box is tied to the same table where it arrives.
+  [...entryOf(contest, { categoryId, teamId }).cards]
+    .sort((a, b) => Number(a.guest) - Number(b.guest))
+    .map(({ judgeId }) => ({ categoryId, teamId, judgeId }));
 
 /** The saved cards on one side of a move. */
 export function cardsInScope(contest: Contest, { scope, tray }: Move, ref: CardRef): CardRef[] {
@@ -88,7 +91,7 @@ export function moveCards(contest: Contest, { going, returning }: MovePlan): Con
       const card = { ...was, judgeId: to.judgeId, verified: 'no' } as const;
       // A card that counts for nothing cannot be one too many, but it can be a duplicate.
       if (cardFits(card, contest.rules) || cardAt(next, to)) return placeCard(next, to, card);
-      return updateEntry(next, to, (entry) => ({ ...entry, cards: [...entry.cards, card] }));
+      return addCard(next, to, card);
     },
     lifted.reduce(liftCard, contest),
   );

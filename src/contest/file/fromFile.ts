@@ -32,6 +32,7 @@ function entriesOf(file: ContestFile): Contest['entries'] {
       enteredAt,
       averaged,
       surplus,
+      guest: false,
     });
   }
   for (const ruling of file.rulings) entryAt(ruling).rulings = withRulingAdded(entryAt(ruling), ruling).rulings;

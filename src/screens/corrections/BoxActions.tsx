@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { entryOf, isNoTurnIn, penaltyOn } from '../../contest/entries';
+import { entryOf, hostCard, isNoTurnIn, penaltyOn } from '../../contest/entries';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { makeRuling, ruleNoTurnIn } from '../../stores/cards/rulings';
@@ -14,16 +14,16 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
   const attempt = useAttempt();
   const [penalising, setPenalising] = useState(false);
   const entry = entryOf(contest, box);
-  const [first] = entry.cards;
+  const host = hostCard(contest, box);
 
   return (
     <Section title="The whole box">
-      {first && (
+      {host && (
         <Row
           icon="swap-horiz"
           title="Move or swap box"
           detail="Keyed under the wrong box, table or category"
-          onPress={() => navigation.navigate('Move', { scope: 'box', from: { ...box, judgeId: first.judgeId } })}
+          onPress={() => navigation.navigate('Move', { scope: 'box', from: { ...box, judgeId: host.judgeId } })}
         />
       )}
       {!isNoTurnIn(entry) && (
