@@ -1,4 +1,4 @@
-import type { RuleSet } from '../types';
+import type { Preset, RuleSet } from '../types';
 
 export const KANSAS_CITY: RuleSet = {
   id: '6b1f0c52-7d0e-4c57-9a41-0c5b7e1d4a01',
@@ -37,7 +37,15 @@ export const PACIFIC_NORTHWEST: RuleSet = {
   tieBreakOrder: KANSAS_CITY.tieBreakOrder.map(textureForTenderness),
 };
 
-export const PRESETS: readonly RuleSet[] = [KANSAS_CITY, PACIFIC_NORTHWEST];
-
-/** Shown wherever the Pacific Northwest rules are chosen. */
 export const RULEBOOK_NOTICE = 'Confirm these values against the current rulebook.';
+
+/** In the order that they are offered. A notice is shown wherever its preset is chosen. */
+const OFFERED: readonly { readonly rules: RuleSet; readonly notice?: string }[] = [
+  { rules: KANSAS_CITY },
+  { rules: PACIFIC_NORTHWEST, notice: RULEBOOK_NOTICE },
+];
+
+export const PRESETS: readonly RuleSet[] = OFFERED.map(({ rules }) => rules);
+
+export const noticeFor = (preset: Preset): string | undefined =>
+  OFFERED.find(({ rules }) => rules.preset === preset)?.notice;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '../../components/IconButton';
-import { Note } from '../../components/Note';
+import { PresetNotice } from '../../components/PresetNotice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
 import { summariseRules } from '../../contest/rules/ruleWording';
 import type { RuleSet } from '../../contest/types';
 import { useRuleSets } from '../../stores/rules/ruleSets';
@@ -37,7 +36,7 @@ export function RuleSetChoice({ chosen, onChoose }: RuleSetChoiceProps) {
           }
         />
       ))}
-      {chosen.preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
+      <PresetNotice preset={chosen.preset} />
     </Section>
   );
 }

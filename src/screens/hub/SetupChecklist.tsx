@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { describeSeating } from '../../contest/judges/seating';
 import { statusOf } from '../../contest/progress';
-import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
+import { noticeFor } from '../../contest/rules/presets';
 import { summariseRules } from '../../contest/rules/ruleWording';
 import { CATEGORY_LOCK_NOTICE } from '../../contest/setup/categoryEdits';
 import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/setup/readiness';
@@ -31,7 +31,7 @@ export function SetupChecklist() {
   if (statusOf(contest) !== 'setup') return null;
   const { rules } = contest;
   const problems = setupProblems(contest);
-  const unconfirmed = rules.preset === 'pnw';
+  const notice = noticeFor(rules.preset);
   return (
     <Panel testID="setup-checklist" className="px-0">
       <Text role="heading" variant="headline" className="px-4 pb-2">
@@ -54,10 +54,10 @@ export function SetupChecklist() {
       )}
       <Row
         flat
-        icon={unconfirmed ? 'warning' : 'check-circle'}
-        color={unconfirmed ? 'warning' : 'success'}
+        icon={notice ? 'warning' : 'check-circle'}
+        color={notice ? 'warning' : 'success'}
         title={`${rules.name} rules`}
-        detail={unconfirmed ? RULEBOOK_NOTICE : summariseRules(rules)}
+        detail={notice ?? summariseRules(rules)}
         trailing={<Icon name="chevron-right" color="muted" />}
         onPress={() => navigation.navigate('Rules')}
       />

@@ -6,10 +6,9 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { FormField } from '../../components/FormField';
 import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
-import { Note } from '../../components/Note';
+import { PresetNotice } from '../../components/PresetNotice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
 import type { RuleSet } from '../../contest/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -66,7 +65,7 @@ export function RuleEditor({ form, subtitle, onDelete, onSave, staysAfterCopy = 
       footer={footer}
     >
       {children}
-      {preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
+      <PresetNotice preset={preset} />
       <ScaleSection form={form} />
       <CriteriaSection form={form} />
       <Section title="Judging">

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
+import { PresetNotice } from '../../components/PresetNotice';
 import { Row } from '../../components/Row';
-import { RULEBOOK_NOTICE } from '../../contest/rules/presets';
 import { summariseRules } from '../../contest/rules/ruleWording';
 import { useDefaultRuleSet, useRuleSets } from '../../stores/rules/ruleSets';
 
@@ -31,7 +30,7 @@ export function DefaultRuleSetRow({ onChange }: { readonly onChange: (ruleSetId:
           />
         }
       />
-      {chosen.preset === 'pnw' && <Note tone="warning">{RULEBOOK_NOTICE}</Note>}
+      <PresetNotice preset={chosen.preset} />
       {picking && (
         <PickerSheet
           title={TITLE}
