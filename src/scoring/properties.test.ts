@@ -5,6 +5,7 @@ import fc from 'fast-check';
 
 import { arbitraryContest } from '../../testing/arbitraryContest';
 import { seededRandom } from '../../testing/contests';
+import { shufflerFrom } from '../../testing/random';
 import { entryOf, storedEntries, withEntries } from '../contest/entries';
 import { drawFor } from './draw';
 import { sumEntry } from './entryScore';
@@ -85,12 +86,7 @@ test('totals, places and tie reasons agree with the rules worked by hand', () =>
 
 test('the order of seats, cards and teams changes nothing', () =>
   holds((contest, seed) => {
-    const random = seededRandom(seed);
-    const shuffled = (items) =>
-      items
-        .map((item) => [random(), item])
-        .sort(([a], [b]) => a - b)
-        .map(([, item]) => item);
+    const shuffled = shufflerFrom(seededRandom(seed));
     const reseated = storedEntries(contest).map(({ entry, ...ref }) => {
       const judges = shuffled(entry.cards.map(({ judgeId }) => judgeId));
       return {
