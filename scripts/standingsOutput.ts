@@ -1,12 +1,13 @@
-import { categoryOf, teamOf } from '../src/contest/lookup';
+import { describeBox } from '../src/contest/entries';
+import { categoryOf, rulesOf, teamOf } from '../src/contest/lookup';
 import { formatPoints } from '../src/contest/points';
-import type { Contest } from '../src/contest/types';
+import { describeGap } from '../src/contest/progress';
+import type { Contest, RuleSet } from '../src/contest/types';
 import { nameInResults } from '../src/scoring/placingWording';
 import type { Placing } from '../src/scoring/ranking';
 import { rankingsOf, standingsOf } from '../src/scoring/standings';
 import { tieFigures, tieMethod } from '../src/scoring/tieWording';
 import { withoutDirectionControls } from '../src/text/direction';
-import { countOf } from '../src/text/wording';
 
 export function standingsAsData(contest: Contest) {
   const { gaps, categories, overall } = standingsOf(contest);
@@ -28,12 +29,12 @@ export function standingsAsData(contest: Contest) {
   };
 }
 
-function placingLine(contest: Contest, { teamId, total, place, shared, tie }: Placing): string {
+function placingLine(contest: Contest, rules: RuleSet, { teamId, total, place, shared, tie }: Placing): string {
   const team = `#${teamOf(contest, teamId).turnInNumber} ${nameInResults(contest, teamId)}`;
   const notes = [
     place === null && 'No place',
     shared && 'Shared place',
-    tie && `${tieMethod(contest.rules, tie)}, ${tieFigures(tie)}`,
+    tie && `${tieMethod(rules, tie)}, ${tieFigures(tie)}`,
   ].filter(Boolean);
   const figures = `${String(place ?? '-').padStart(4)} ${formatPoints(total).padStart(11)}`;
   return `${figures}  ${team}${notes.length > 0 ? `  (${notes.join('. ')})` : ''}`;
@@ -42,17 +43,14 @@ function placingLine(contest: Contest, { teamId, total, place, shared, tie }: Pl
 function bodyLines(contest: Contest): string[] {
   const standings = standingsOf(contest);
   if (standings.gaps.length > 0) {
-    const needed = countOf(contest.rules.judgesPerEntry, 'card');
-    const missing = standingsAsData(contest).gaps.map(
-      (gap) => `  ${gap.category}, box ${gap.turnInNumber}: ${gap.cards} of ${needed}`,
-    );
+    const missing = standings.gaps.map((gap) => `  ${describeBox(contest, gap)}: ${describeGap(contest, gap)}`);
     return ['', 'No results yet. Scores are missing:', ...missing];
   }
   if (standings.categories.length === 0) return ['', 'No results yet. The contest needs teams and categories.'];
-  return rankingsOf(standings).flatMap(({ name, placings }) => [
+  return rankingsOf(standings).flatMap(({ categoryId, name, placings }) => [
     '',
     name,
-    ...placings.map((placing) => placingLine(contest, placing)),
+    ...placings.map((placing) => placingLine(contest, rulesOf(contest, { categoryId }), placing)),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { categoryOf, judgeOf, teamOf } from './lookup';
+import { categoryOf, judgeOf, rulesOf, teamOf } from './lookup';
 import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, Penalty, RuleSet } from './types';
 
 export const BLANK_ENTRY: Entry = { cards: [], rulings: [], checked: [] };
@@ -41,19 +41,13 @@ export function updateEntry(contest: Contest, ref: EntryRef, change: (entry: Ent
   return withEntries(contest, [{ categoryId, teamId, entry: change(entryOf(contest, ref)) }]);
 }
 
-/** Whether every criterion has an allowed value. `inOrder` receives the values, which spares scoring a second pass. */
-export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet, inOrder?: number[]): boolean {
-  for (let index = 0; index < criteria.length; index += 1) {
-    const value = values[criteria[index]?.key ?? ''];
-    if (value === undefined || !allowedValues.includes(value)) return false;
-    if (inOrder) inOrder[index] = value;
-  }
-  return true;
-}
+/** Whether every criterion has an allowed value. */
+export const valuesFit = (values: CardValues, { criteria, allowedValues }: RuleSet): boolean =>
+  criteria.every(({ key }) => allowedValues.includes(values[key] ?? NaN));
 
 /** A card that does not fit is kept, but counts for nothing and leaves a gap. */
-export const cardFits = (card: Card, rules: RuleSet, inOrder?: number[]): boolean =>
-  card.saved && !card.surplus && valuesFit(card.values, rules, inOrder);
+export const cardFits = (card: Card, rules: RuleSet): boolean =>
+  card.saved && !card.surplus && valuesFit(card.values, rules);
 
 export const fittingCards = (entry: Entry, rules: RuleSet): Card[] =>
   entry.cards.filter((card) => cardFits(card, rules));
@@ -71,6 +65,12 @@ export const needsCards = (entry: Entry, rules: RuleSet): boolean =>
 
 export const missingCards = (entry: Entry, rules: RuleSet): number =>
   needsCards(entry, rules) ? rules.judgesPerEntry - fittingCards(entry, rules).length : 0;
+
+/** How many more cards a box can take, whatever its rulings. */
+export function roomOn(contest: Contest, ref: EntryRef): number {
+  const rules = rulesOf(contest, ref);
+  return rules.judgesPerEntry - fittingCards(entryOf(contest, ref), rules).length;
+}
 
 /** The cards that were keyed from paper, and so can be verified against it. */
 export const keyedCards = (entry: Entry, rules: RuleSet): Card[] =>

@@ -1,5 +1,6 @@
 import { Refusal, unreadableFile } from '../base/refusal';
 import { countOf, formatCount } from '../text/wording';
+import { rulesOf } from './lookup';
 import { contestProgress } from './progress';
 import type { Contest } from './types';
 
@@ -44,7 +45,8 @@ export function checkCardsNeeded(contest: Contest, before?: Contest | null): voi
   if (needed <= LIMITS.cards || (before && needed <= contestProgress(before).expected)) return;
   const teams = countOf(contest.teams.length, 'team');
   const categories = countOf(contest.categories.length, 'category', 'categories');
-  const judges = countOf(contest.rules.judgesPerEntry, 'judge');
+  const panels = new Set(contest.categories.map(({ id }) => rulesOf(contest, { categoryId: id }).judgesPerEntry));
+  const judges = (panels.size > 1 ? 'up to ' : '') + countOf(Math.max(...panels), 'judge');
   throw new Refusal(
     'Too many cards',
     `${teams} in ${categories}, with ${judges} per entry, would need ${countOf(needed, 'card')}. ${limitMessage('cards')}`,

@@ -1,5 +1,5 @@
 import { remember } from '../base/remember';
-import type { Category, Contest, ContestTeam, EntryRef, Judge, RuleSet, Scorecard } from './types';
+import type { Category, Contest, ContestTeam, Judge, RuleSet, Scorecard } from './types';
 
 const indexById = remember(
   (records: readonly { id: string }[]) => new Map(records.map((record) => [record.id, record])),
@@ -20,9 +20,12 @@ export const categoryOf = (contest: Contest, id: string): Category => getById(co
 
 const underScorecard = remember((rules: RuleSet) => remember((scorecard: Scorecard) => ({ ...rules, ...scorecard })));
 
-/** The rules that a category is judged by. They are the same object until they change, so caches may hang on them. */
-export function rulesOf({ rules, categories }: Contest, { categoryId }: Pick<EntryRef, 'categoryId'>): RuleSet {
-  const scorecard = findById(categories, categoryId)?.scorecard;
+/**
+ * The rules that a category is judged by, or the contest's own for overall, where `categoryId` is null.
+ * They are the same object until they change, so caches may hang on them.
+ */
+export function rulesOf({ rules, categories }: Contest, { categoryId }: { categoryId: string | null }): RuleSet {
+  const scorecard = categoryId !== null && findById(categories, categoryId)?.scorecard;
   return scorecard ? underScorecard(rules)(scorecard) : rules;
 }
 

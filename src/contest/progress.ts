@@ -1,6 +1,8 @@
 import { Refusal } from '../base/refusal';
 import { remember } from '../base/remember';
+import { countOf } from '../text/wording';
 import { entryOf, fittingCards, keyedCards, missingCards, needsCards } from './entries';
+import { rulesOf } from './lookup';
 import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
 
 export interface Progress {
@@ -51,7 +53,9 @@ const NO_ENTRIES: ReadonlyMap<string, Entry> = new Map();
 
 export const entryProgress = (entry: Entry, rules: RuleSet): Progress => countersFor(rules).ofEntry(entry);
 
-export function categoryProgress({ rules, teams, entries }: Contest, categoryId: string): Progress {
+export function categoryProgress(contest: Contest, categoryId: string): Progress {
+  const { teams, entries } = contest;
+  const rules = rulesOf(contest, { categoryId });
   const byTeam = entries.get(categoryId) ?? NO_ENTRIES;
   const begun = countersFor(rules).ofEntries(byTeam);
   return { ...begun, expected: begun.expected + (teams.length - byTeam.size) * rules.judgesPerEntry };
@@ -76,14 +80,18 @@ export function percentComplete(contest: Contest): number {
 }
 
 export function gapsOf(contest: Contest): Gap[] {
-  const { rules } = contest;
-  return contest.categories.flatMap(({ id: categoryId }) =>
-    contest.teams.flatMap(({ id: teamId }) => {
+  return contest.categories.flatMap(({ id: categoryId }) => {
+    const rules = rulesOf(contest, { categoryId });
+    return contest.teams.flatMap(({ id: teamId }) => {
       const entry = entryOf(contest, { categoryId, teamId });
       return missingCards(entry, rules) > 0 ? [{ categoryId, teamId, cards: fittingCards(entry, rules).length }] : [];
-    }),
-  );
+    });
+  });
 }
+
+/** "4 of 6 cards". */
+export const describeGap = (contest: Contest, gap: Gap): string =>
+  `${gap.cards} of ${countOf(rulesOf(contest, gap).judgesPerEntry, 'card')}`;
 
 export function statusOf(contest: Contest): ContestStatus {
   if (contest.finalized) return 'final';

@@ -1,7 +1,7 @@
 import { entryOf, isNoTurnIn } from '../contest/entries';
-import { judgeOf, teamOf } from '../contest/lookup';
+import { judgeOf, rulesOf, teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
-import type { Category, Contest, ContestTeam, Verification } from '../contest/types';
+import type { Category, Contest, ContestTeam, Criterion, Verification } from '../contest/types';
 import { writeCsv } from '../directory/csv';
 import { describePenalty } from '../scoring/analysis/wording';
 import { scoredCards, scoreEntry } from '../scoring/entryScore';
@@ -18,7 +18,7 @@ export function standingsCsv(contest: Contest): string {
   const rows = rankingsOf(standingsOf(contest)).flatMap(({ categoryId, name, placings }) =>
     placings.map((placing) => {
       const { teamId, place, total } = placing;
-      const note = place === null ? unplacedReason(categoryId) : tieNote(contest.rules, placing);
+      const note = place === null ? unplacedReason(categoryId) : tieNote(rulesOf(contest, { categoryId }), placing);
       return [
         name,
         place ?? '',
@@ -34,8 +34,18 @@ export function standingsCsv(contest: Contest): string {
 
 const VERIFIED: Record<Verification, string> = { no: 'No', ok: 'Yes', corrected: 'Corrected' };
 
-function cardRows(contest: Contest, category: Category, team: ContestTeam) {
-  const { rules } = contest;
+const isSameColumn = (a: Criterion, b: Criterion) => a.key === b.key && a.label === b.label;
+
+/** One column for each criterion that any category is judged on. */
+function criterionColumns(contest: Contest): readonly Criterion[] {
+  const all = contest.categories.flatMap(({ id }) => rulesOf(contest, { categoryId: id }).criteria);
+  const columns = all.filter((criterion, index) => all.findIndex((each) => isSameColumn(each, criterion)) === index);
+  return columns.length > 0 ? columns : contest.rules.criteria;
+}
+
+function cardRows(contest: Contest, category: Category, team: ContestTeam, columns: readonly Criterion[]) {
+  const rules = rulesOf(contest, { categoryId: category.id });
+  const keys = columns.map((column) => rules.criteria.find((criterion) => isSameColumn(criterion, column))?.key);
   const entry = entryOf(contest, { categoryId: category.id, teamId: team.id });
   const counting = scoredCards(entry, rules);
   const dropped = scoreEntry(entry, rules)?.dropped?.card;
@@ -47,7 +57,7 @@ function cardRows(contest: Contest, category: Category, team: ContestTeam) {
       const scored = counting.find((each) => each.card === card);
       return [
         ...[category.name, team.turnInNumber, nameInResults(contest, team.id), judge.table, judge.seat, judge.name],
-        ...rules.criteria.map(({ key }) => card.values[key] ?? ''),
+        ...keys.map((key) => (key === undefined ? '' : (card.values[key] ?? ''))),
         scored ? formatPoints(scored.total) : '',
         !scored ? 'No' : card === dropped ? 'Dropped' : 'Yes',
         rulings.join('. '),
@@ -59,13 +69,14 @@ function cardRows(contest: Contest, category: Category, team: ContestTeam) {
 
 /** Every card as the judge wrote it, whether or not the contest is complete. */
 export function cardsCsv(contest: Contest): string {
+  const columns = criterionColumns(contest);
   const header = [
     ...['Category', 'Turn-in number', 'Team', 'Table', 'Seat', 'Judge'],
-    ...contest.rules.criteria.map(({ label }) => label),
+    ...columns.map(({ label }) => label),
     ...['Weighted total', 'Counted', 'Ruling', 'Verified', 'Entered at'],
   ];
   const rows = contest.categories.flatMap((category) =>
-    contest.teams.flatMap((team) => cardRows(contest, category, team)),
+    contest.teams.flatMap((team) => cardRows(contest, category, team, columns)),
   );
   return csvOf([header, ...rows]);
 }

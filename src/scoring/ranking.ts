@@ -3,7 +3,7 @@ import type { Points } from '../contest/points';
 import { DRAW_STEP, DROPPED_STEP } from '../contest/rules/rules';
 import type { RuleSet } from '../contest/types';
 import type { LotDrawer } from './draw';
-import type { Score } from './entryScore';
+import { type Score, sumFor } from './entryScore';
 
 export interface Contender {
   readonly teamId: string;
@@ -42,12 +42,11 @@ interface TieStep {
 }
 
 const tieStepsOf = remember((rules: RuleSet) => {
-  const sums = rules.tieSumsIncludeDropped ? 'allSums' : 'countedSums';
+  const cards = rules.tieSumsIncludeDropped ? 'all' : 'counted';
   return (rules.tieBreakOn ? rules.tieBreakOrder : []).map((step): TieStep => {
     if (step === DRAW_STEP) return { step, figureOf: ({ draw }) => draw ?? 0 };
     if (step === DROPPED_STEP) return { step, figureOf: ({ score }) => score?.droppedTotal ?? 0 };
-    const index = rules.criteria.findIndex(({ key }) => key === step);
-    return { step, figureOf: ({ score }) => score?.[sums][index] ?? 0 };
+    return { step, figureOf: ({ score }) => sumFor(score, step)[cards] };
   });
 });
 

@@ -1,4 +1,5 @@
 import { fittingCards, storedEntries } from '../contest/entries';
+import { rulesOf } from '../contest/lookup';
 import { gapsOf } from '../contest/progress';
 import type { Contest } from '../contest/types';
 import { countOf } from '../text/wording';
@@ -21,7 +22,7 @@ function placesOf(contest: Contest): Map<string, number | null> {
 }
 
 const countingCardIds = (contest: Contest) =>
-  new Set(storedEntries(contest).flatMap(({ entry }) => fittingCards(entry, contest.rules).map(({ id }) => id)));
+  new Set(storedEntries(contest).flatMap((box) => fittingCards(box.entry, rulesOf(contest, box)).map(({ id }) => id)));
 
 export function effectOfChange(before: Contest, after: Contest): RuleChangeEffect {
   const newPlaces = placesOf(after);

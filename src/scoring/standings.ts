@@ -1,5 +1,6 @@
 import { remember } from '../base/remember';
-import { BLANK_ENTRY, entryOf, isNoTurnIn } from '../contest/entries';
+import { BLANK_ENTRY } from '../contest/entries';
+import { rulesOf } from '../contest/lookup';
 import { type Gap, gapsOf } from '../contest/progress';
 import type { Category, Contest } from '../contest/types';
 import { drawFor } from './draw';
@@ -24,13 +25,13 @@ export interface Standings extends Rankings {
 
 /** Ranks the teams of one category, or overall where `categoryId` is null. */
 export const rankIn = (contest: Contest, categoryId: string | null, contenders: readonly Contender[]) =>
-  rank(contenders, contest.rules, drawFor(contest.drawSeed, categoryId));
+  rank(contenders, rulesOf(contest, { categoryId }), drawFor(contest.drawSeed, categoryId));
 
 /** Ranks the entries that are complete so far. It previews a rule change, and is never shown as results. */
 export function rankSoFar(contest: Contest): Rankings {
-  const { rules, teams } = contest;
-  const overall = teams.map(({ id }) => ({ teamId: id, score: null as Score | null }));
+  const overall = contest.teams.map(({ id }) => ({ teamId: id, score: null as Score | null }));
   const categories = contest.categories.map((category) => {
+    const rules = rulesOf(contest, { categoryId: category.id });
     const entries = contest.entries.get(category.id);
     const contenders = overall.map((team) => {
       const { teamId } = team;
@@ -45,13 +46,9 @@ export function rankSoFar(contest: Contest): Rankings {
 
 /** The one source of results, for the screen, the reports and the command line. */
 export const standingsOf = remember((contest: Contest): Standings => {
-  const rankings = rankSoFar(contest);
-  // Only a team without a place can have a gap, so a complete contest is spared a second pass over its cards.
-  const isWhole = rankings.categories.every(({ category, placings }) =>
-    placings.every(({ teamId, score }) => score ?? isNoTurnIn(entryOf(contest, { categoryId: category.id, teamId }))),
-  );
+  const gaps = gapsOf(contest);
   const hasField = contest.teams.length > 0 && contest.categories.length > 0;
-  return isWhole && hasField ? { gaps: [], ...rankings } : { gaps: gapsOf(contest), categories: [], overall: [] };
+  return gaps.length === 0 && hasField ? { gaps, ...rankSoFar(contest) } : { gaps, categories: [], overall: [] };
 });
 
 export interface Champions {

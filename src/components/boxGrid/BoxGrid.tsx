@@ -3,6 +3,7 @@ import { FlatList, Keyboard, View } from 'react-native';
 
 import { entryOf } from '../../contest/entries';
 import { findBoxes } from '../../contest/keying/boxSearch';
+import { rulesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
@@ -87,7 +88,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
             <BoxCell
               team={team}
               entry={entryOf(contest, { categoryId, teamId: team.id })}
-              rules={contest.rules}
+              rules={rulesOf(contest, { categoryId })}
               selected={team.id === chosen}
               placeInTray={(tray?.indexOf(team.id) ?? -1) + 1}
               onPick={pick}

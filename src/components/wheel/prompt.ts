@@ -1,5 +1,6 @@
 import type { KeyedCard } from '../../contest/cards/cardEdits';
 import { awaitedCriterion } from '../../contest/keying/batch';
+import { rulesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 
 export interface Prompt {
@@ -15,5 +16,5 @@ export function promptFor(contest: Contest, card: KeyedCard): Prompt | null {
   const awaited = awaitedCriterion(contest, card);
   if (!awaited) return null;
   const id = [card.categoryId, card.teamId, card.judgeId, awaited.key].join();
-  return { id, label: awaited.label, position: contest.rules.criteria.indexOf(awaited) };
+  return { id, label: awaited.label, position: rulesOf(contest, card).criteria.indexOf(awaited) };
 }

@@ -1,16 +1,7 @@
 import { Refusal } from '../../base/refusal';
 import { countOf } from '../../text/wording';
-import {
-  cardAt,
-  describeBox,
-  describeCard,
-  entryOf,
-  fittingCards,
-  tableOfEntry,
-  updateEntry,
-  valuesFit,
-} from '../entries';
-import { judgeOf } from '../lookup';
+import { cardAt, describeBox, describeCard, entryOf, roomOn, tableOfEntry, updateEntry, valuesFit } from '../entries';
+import { judgeOf, rulesOf } from '../lookup';
 import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef } from '../types';
 import { averageOf, refreshAverages } from './lostCard';
 
@@ -35,24 +26,25 @@ export interface Obstacle {
 }
 
 export function oneTooMany(contest: Contest, ref: EntryRef): Obstacle {
-  const reason = `${describeBox(contest, ref)} already has cards from ${countOf(contest.rules.judgesPerEntry, 'judge')}.`;
+  const judges = countOf(rulesOf(contest, ref).judgesPerEntry, 'judge');
+  const reason = `${describeBox(contest, ref)} already has cards from ${judges}.`;
   return { kind: 'entryFull', refusal: new Refusal('One card too many', reason) };
 }
 
 /** What stops a further card from going to this place, if anything does. */
 export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
-  const { rules } = contest;
-  const judges = countOf(rules.judgesPerEntry, 'judge');
   if (cardAt(contest, ref)) {
     const refusal = new Refusal('Duplicate card', `${describeCard(contest, ref)} is already saved.`);
     return { kind: 'duplicate', refusal };
   }
   const { seat } = judgeOf(contest, ref.judgeId);
-  if (seat > rules.judgesPerEntry) {
-    const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${judges} per entry.`);
+  // The seats are the contest's. Where a category takes fewer judges, any of them may fill it.
+  const seats = contest.rules.judgesPerEntry;
+  if (seat > seats) {
+    const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${countOf(seats, 'judge')} per entry.`);
     return { kind: 'seatBeyondRules', refusal };
   }
-  return fittingCards(entryOf(contest, ref), rules).length >= rules.judgesPerEntry ? oneTooMany(contest, ref) : null;
+  return roomOn(contest, ref) > 0 ? null : oneTooMany(contest, ref);
 }
 
 /** The only way that a card joins an entry. The first ties it to that judge's table. */
@@ -70,7 +62,7 @@ export function placeCard(contest: Contest, entryRef: EntryRef, card: Card): Con
 }
 
 export function checkValues(contest: Contest, card: KeyedCard): void {
-  if (!valuesFit(card.values, contest.rules)) {
+  if (!valuesFit(card.values, rulesOf(contest, card))) {
     throw new Refusal('Card not saved', `${describeCard(contest, card)} needs an allowed score for every criterion.`);
   }
 }
@@ -107,14 +99,12 @@ export function reviseCard(contest: Contest, revised: KeyedCard): Contest {
   checkValues(contest, revised);
   const next = amendCard(contest, revised, { ...FRESHLY_KEYED, values: revised.values });
   // A card that did not count before may now be one too many.
-  if (fittingCards(entryOf(next, revised), contest.rules).length > contest.rules.judgesPerEntry) {
-    throw oneTooMany(contest, revised).refusal;
-  }
+  if (roomOn(next, revised) < 0) throw oneTooMany(contest, revised).refusal;
   return next;
 }
 
 export function fillLostCard(contest: Contest, ref: CardRef, context: EditContext): Contest {
-  const values = averageOf(entryOf(contest, ref), contest.rules);
+  const values = averageOf(entryOf(contest, ref), rulesOf(contest, ref));
   if (!values) throw new Refusal('Nothing to average', `${describeBox(contest, ref)} has no other card yet.`);
   return placeCard(contest, ref, { ...newCard(ref.judgeId, values, context), averaged: true });
 }

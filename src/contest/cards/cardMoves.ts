@@ -1,7 +1,7 @@
 import { Refusal } from '../../base/refusal';
 import { cardAt, cardFits, entryOf, isSameBox, isSameCard } from '../entries';
 import { judgeAt } from '../judges/seating';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest, EntryRef } from '../types';
 import { addCard, liftCard, placeCard } from './cardEdits';
 import { refreshAverages } from './lostCard';
@@ -90,7 +90,7 @@ export function moveCards(contest: Contest, { going, returning }: MovePlan): Con
       if (!was) return next;
       const card = { ...was, judgeId: to.judgeId, verified: 'no' } as const;
       // A card that counts for nothing cannot be one too many, but it can be a duplicate.
-      if (cardFits(card, contest.rules) || cardAt(next, to)) return placeCard(next, to, card);
+      if (cardFits(card, rulesOf(contest, to)) || cardAt(next, to)) return placeCard(next, to, card);
       return addCard(next, to, card);
     },
     lifted.reduce(liftCard, contest),

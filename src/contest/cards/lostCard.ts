@@ -1,4 +1,5 @@
 import { cardFits, entryOf, fittingCards, updateEntry } from '../entries';
+import { rulesOf } from '../lookup';
 import type { Card, CardValues, Contest, Entry, EntryRef, RuleSet } from '../types';
 
 /** The allowed value nearest to `sum / count`, half up. Distances are compared times `count`, so they stay whole. */
@@ -20,7 +21,7 @@ export function averageOf(entry: Entry, rules: RuleSet): CardValues | null {
  * would live on in the average after it was corrected. Every edit to a box's cards ends with this.
  */
 export function refreshAverages(contest: Contest, ref: EntryRef): Contest {
-  const { rules } = contest;
+  const rules = rulesOf(contest, ref);
   if (!entryOf(contest, ref).cards.some((card) => card.averaged)) return contest;
   return updateEntry(contest, ref, (entry) => {
     const values = averageOf(entry, rules);

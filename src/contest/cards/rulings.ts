@@ -1,5 +1,6 @@
 import { entryOf, penaltyOn, updateEntry } from '../entries';
-import type { Contest, Entry, EntryRef, Ruling } from '../types';
+import { rulesOf } from '../lookup';
+import type { Contest, Entry, EntryRef, RuleSet, Ruling } from '../types';
 import type { Leg } from './cardMoves';
 
 export const NO_TURN_IN: Ruling = { kind: 'noTurnIn' };
@@ -29,12 +30,24 @@ export function withRulingAdded(entry: Entry, added: Ruling): Entry {
   return withRuling(entry, { kind: 'penalty', criteria });
 }
 
-/** Takes each box's penalty to where its cards have gone. */
+/** A penalty on every criterion stays one, and a penalty on a criterion that is gone goes with it. */
+export function refitRuling(ruling: Ruling, before: RuleSet, after: RuleSet): Ruling[] {
+  if (ruling.kind !== 'penalty') return [ruling];
+  const onAll = before.criteria.every(({ key }) => ruling.criteria.includes(key));
+  const criteria = after.criteria.map(({ key }) => key).filter((key) => onAll || ruling.criteria.includes(key));
+  if (criteria.join() === ruling.criteria.join()) return [ruling];
+  return criteria.length > 0 ? [{ kind: 'penalty', criteria }] : [];
+}
+
+/** Takes each box's penalty to where its cards have gone, as far as the criteria there allow. */
 export function carryPenalties(contest: Contest, steps: readonly Leg<EntryRef>[]): Contest {
   return steps.reduce(
     (next, { from, to }) => {
       const penalty = penaltyOn(entryOf(contest, from));
-      return penalty ? updateEntry(next, to, (entry) => withRulingAdded(entry, penalty)) : next;
+      if (!penalty) return next;
+      const [left, joined] = [rulesOf(contest, from), rulesOf(contest, to)];
+      const carried = left === joined ? [penalty] : refitRuling(penalty, left, joined);
+      return updateEntry(next, to, (entry) => carried.reduce(withRulingAdded, entry));
     },
     steps.reduce((next, { from }) => liftRuling(next, from, 'penalty'), contest),
   );

@@ -1,7 +1,7 @@
 import { remember } from '../../base/remember';
 import { cardAt, entryOf, missingCards, needsCards, tableOfEntry } from '../entries';
 import { scoringJudges } from '../judges/seating';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest, Entry, EntryRef, Judge } from '../types';
 import { obstacleTo } from './cardEdits';
 import { averageOf } from './lostCard';
@@ -24,10 +24,10 @@ export function slipTeams(contest: Contest, categoryId: string, judgeId: string)
   return (byTeam && teamsByJudge(byTeam).get(judgeId)) ?? [];
 }
 
-/** The judges at a begun box's table who still owe it a card. */
+/** The judges at a begun box's table who could give it a card that it lacks. */
 export function emptySeats(contest: Contest, ref: EntryRef): Judge[] {
   const table = tableOfEntry(contest, ref);
-  if (table === undefined || missingCards(entryOf(contest, ref), contest.rules) === 0) return [];
+  if (table === undefined || missingCards(entryOf(contest, ref), rulesOf(contest, ref)) === 0) return [];
   return scoringJudges(contest, table).filter(({ id }) => !cardAt(contest, { ...ref, judgeId: id }));
 }
 
@@ -35,7 +35,7 @@ type Slip = Pick<CardRef, 'categoryId' | 'judgeId'>;
 
 /** The cards that a judge's slips would have held: one for each box at the table that still waits for this judge. */
 export function awaitedFromSlip(contest: Contest, { categoryId, judgeId }: Slip): CardRef[] {
-  const { rules } = contest;
+  const rules = rulesOf(contest, { categoryId });
   const { table } = judgeOf(contest, judgeId);
   return contest.teams
     .map(({ id: teamId }) => ({ categoryId, teamId, judgeId }))

@@ -1,5 +1,5 @@
 import { cardAt, keyedCards } from '../entries';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import type { Card, CardRef, CardValues, Contest, Criterion, RuleSet } from '../types';
 import { amendCard, checkValues, type KeyedCard } from './cardEdits';
 
@@ -17,7 +17,7 @@ export function cardsToVerify(contest: Contest, plan: VerifyPlan, random: () => 
   // One Save's cards share a time. The sort is stable, so they stay in seat order, or in the tray's order of boxes.
   const waiting = categories.flatMap(({ id: categoryId }) =>
     [...(contest.entries.get(categoryId) ?? [])].flatMap(([teamId, entry]) =>
-      keyedCards(entry, contest.rules)
+      keyedCards(entry, rulesOf(contest, { categoryId }))
         .filter((card) => card.verified === 'no')
         .sort((a, b) => seatOf(a) - seatOf(b))
         .map(({ judgeId, enteredAt }) => ({
@@ -36,7 +36,7 @@ export const differingCriteria = (a: CardValues, b: CardValues, { criteria }: Ru
 export function verifyCard(contest: Contest, paper: KeyedCard): Contest {
   checkValues(contest, paper);
   const saved = cardAt(contest, paper)?.values ?? {};
-  const matches = differingCriteria(saved, paper.values, contest.rules).length === 0;
+  const matches = differingCriteria(saved, paper.values, rulesOf(contest, paper)).length === 0;
   return amendCard(
     contest,
     paper,

@@ -2,7 +2,7 @@ import { remember } from '../../base/remember';
 import { listOf } from '../../text/wording';
 import type { KeyedCard } from '../cards/cardEdits';
 import { entryOf, isPenalised } from '../entries';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import { highestValue, lowestValue } from '../rules/rules';
 import type { Contest, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
@@ -28,7 +28,7 @@ function farFrom(value: number, others: readonly number[], rules: RuleSet): numb
 
 /** At most one warning for a card, which may be part-filled. `box` is all of its box's cards. */
 export function oddScores(contest: Contest, card: KeyedCard, box: readonly KeyedCard[]): Finding[] {
-  const { rules } = contest;
+  const rules = rulesOf(contest, card);
   if (rules.allowedValues.length < FEWEST_VALUES) return [];
   const entry = entryOf(contest, card);
   const otherCards = box.filter(({ judgeId }) => judgeId !== card.judgeId);

@@ -1,6 +1,7 @@
 import { remember } from '../../base/remember';
 import type { KeyedCard } from '../cards/cardEdits';
 import { entryOf, isSameBox, keyedCards } from '../entries';
+import { rulesOf } from '../lookup';
 import type { Contest, Entry, EntryRef, Judge, RuleSet } from '../types';
 
 /** Caches what follows from one box's cards, the rules and the seating, so that a Save leaves one box to read again. */
@@ -9,7 +10,7 @@ export function rememberByEntry<Value>(read: (contest: Contest, ref: EntryRef) =
     remember(() => new WeakMap()),
   );
   return (contest: Contest, ref: EntryRef): Value => {
-    const cache = caches(contest.rules)(contest.judges);
+    const cache = caches(rulesOf(contest, ref))(contest.judges);
     const entry = entryOf(contest, ref);
     if (!cache.has(entry)) cache.set(entry, read(contest, ref));
     return cache.get(entry) as Value;
@@ -18,7 +19,7 @@ export function rememberByEntry<Value>(read: (contest: Contest, ref: EntryRef) =
 
 /** A box's saved cards that came from paper. */
 export const savedPapers = rememberByEntry((contest, { categoryId, teamId }): readonly KeyedCard[] =>
-  keyedCards(entryOf(contest, { categoryId, teamId }), contest.rules).map(({ judgeId, values }) => ({
+  keyedCards(entryOf(contest, { categoryId, teamId }), rulesOf(contest, { categoryId })).map(({ judgeId, values }) => ({
     categoryId,
     teamId,
     judgeId,

@@ -2,7 +2,7 @@ import { remember } from '../../base/remember';
 import { countOf, listOf } from '../../text/wording';
 import { emptySeats, slipTeams } from '../cards/slips';
 import { cardFits, entryOf, isNoTurnIn, missingCards, updateEntry, valuesFit } from '../entries';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import { categoryProgress } from '../progress';
 import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
 import { type Finding, finding, gravestFirst } from './finding';
@@ -20,9 +20,10 @@ function whyNotCounting(card: Card, rules: RuleSet): string | undefined {
 }
 
 function cardsNotCounting(contest: Contest, ref: EntryRef, entry: Entry): Finding[] {
-  if (missingCards(entry, contest.rules) === 0) return [];
+  const rules = rulesOf(contest, ref);
+  if (missingCards(entry, rules) === 0) return [];
   return entry.cards.flatMap((card) => {
-    const why = whyNotCounting(card, contest.rules);
+    const why = whyNotCounting(card, rules);
     const message = `Seat ${judgeOf(contest, card.judgeId).seat}'s card does not count: ${why}.`;
     return why ? [finding('notCounting', { ...ref, judgeId: card.judgeId }, message)] : [];
   });

@@ -2,7 +2,7 @@ import { remember } from '../../base/remember';
 import type { KeyedCard } from '../cards/cardEdits';
 import { slipTeams } from '../cards/slips';
 import { cardAt, valuesFit } from '../entries';
-import { categoryOf, judgeOf, teamOf } from '../lookup';
+import { categoryOf, judgeOf, rulesOf, teamOf } from '../lookup';
 import type { Category, Contest, EntryRef, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
 import { rememberByEntry, savedPapers } from './papers';
@@ -19,14 +19,15 @@ function fingerprint(cards: readonly KeyedCard[], rules: RuleSet): string | unde
   return scores.length - commonest >= scores.length * LEAST_VARIETY ? scores.join() : undefined;
 }
 
-function boxFingerprint(contest: Contest, cards: readonly KeyedCard[]): string | undefined {
-  if (cards.length < contest.rules.judgesPerEntry) return undefined;
+function boxFingerprint(contest: Contest, ref: EntryRef, cards: readonly KeyedCard[]): string | undefined {
+  const rules = rulesOf(contest, ref);
+  if (cards.length < rules.judgesPerEntry) return undefined;
   const seatOf = ({ judgeId }: KeyedCard) => judgeOf(contest, judgeId).seat;
   const inSeatOrder = [...cards].sort((a, b) => seatOf(a) - seatOf(b));
-  return fingerprint(inSeatOrder, contest.rules);
+  return fingerprint(inSeatOrder, rules);
 }
 
-const savedFingerprint = rememberByEntry((contest, ref) => boxFingerprint(contest, savedPapers(contest, ref)));
+const savedFingerprint = rememberByEntry((contest, ref) => boxFingerprint(contest, ref, savedPapers(contest, ref)));
 
 const teamsByFingerprint = remember((contest: Contest) =>
   remember((category: Category) => {
@@ -42,18 +43,20 @@ const teamsByFingerprint = remember((contest: Contest) =>
 
 /** One box's paper keyed again under another box. Without `box`, it checks the cards as they are saved. */
 export function twinBox(contest: Contest, { categoryId, teamId }: EntryRef, box?: readonly KeyedCard[]): Finding[] {
-  const print = box ? boxFingerprint(contest, box) : savedFingerprint(contest, { categoryId, teamId });
+  const ref = { categoryId, teamId };
+  const print = box ? boxFingerprint(contest, ref, box) : savedFingerprint(contest, ref);
   if (!print) return [];
   const alike = teamsByFingerprint(contest)(categoryOf(contest, categoryId)).get(print);
   const twin = alike?.find((id) => id !== teamId);
   if (!twin) return [];
   const message = `Same scores as box ${teamOf(contest, twin).turnInNumber}. Keyed twice?`;
-  return [finding('twinSheet', { categoryId, teamId }, message, print)];
+  return [finding('twinSheet', ref, message, print)];
 }
 
 /** One judge's slip keyed again under another seat. It is reported on `card`, one of the slip's. */
 export function twinSlip(contest: Contest, card: KeyedCard, unsaved: readonly KeyedCard[] = []): Finding[] {
   const { categoryId, judgeId } = card;
+  const rules = rulesOf(contest, card);
   const ownUnsaved = unsaved.filter((each) => each.judgeId === judgeId);
   const onlySaved = slipTeams(contest, categoryId, judgeId).filter(
     (id) => !ownUnsaved.some(({ teamId }) => teamId === id),
@@ -66,7 +69,7 @@ export function twinSlip(contest: Contest, card: KeyedCard, unsaved: readonly Ke
   ];
   const gaveTheSame = (otherId: string, { teamId, values }: KeyedCard) => {
     const other = cardAt(contest, { categoryId, teamId, judgeId: otherId });
-    return contest.rules.criteria.every(({ key }) => other?.values[key] === values[key]);
+    return rules.criteria.every(({ key }) => other?.values[key] === values[key]);
   };
   const twin = savedPapers(contest, card).find(
     ({ judgeId: otherId }) =>
@@ -74,7 +77,7 @@ export function twinSlip(contest: Contest, card: KeyedCard, unsaved: readonly Ke
       slipTeams(contest, categoryId, otherId).length === slip.length &&
       slip.every((paper) => gaveTheSame(otherId, paper)),
   );
-  if (!twin || !fingerprint(slip, contest.rules)) return [];
+  if (!twin || !fingerprint(slip, rules)) return [];
   const [seat, twinSeat] = [judgeId, twin.judgeId].map((id) => judgeOf(contest, id).seat);
   return [
     finding('twinSheet', card, `Seat ${seat}'s slip is the same as seat ${twinSeat}'s. Keyed twice?`, twin.judgeId),

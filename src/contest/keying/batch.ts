@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { type KeyedCard, type Obstacle, obstacleTo, oneTooMany } from '../cards/cardEdits';
 import type { Tray } from '../cards/trays';
-import { cardAt, cardFits, entryOf, fittingCards, isSameBox, valuesFit } from '../entries';
+import { cardAt, cardFits, entryOf, isSameBox, roomOn, valuesFit } from '../entries';
 import { scoringJudges } from '../judges/seating';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest, Criterion, EntryRef } from '../types';
 
 export const orderSchema = z.enum(['box', 'judge']);
@@ -42,25 +42,27 @@ export type Batch = Readonly<z.output<typeof batchSchema>>;
 
 export const isBegun = ({ values }: KeyedCard): boolean => Object.keys(values).length > 0;
 
-export const isFilled = (contest: Contest, { values }: KeyedCard): boolean => valuesFit(values, contest.rules);
+export const isFilled = (contest: Contest, card: KeyedCard): boolean => valuesFit(card.values, rulesOf(contest, card));
 
 export const unsavedCards = (batch: Batch | null): BatchCard[] => batch?.cards.filter(isBegun) ?? [];
 
 export const cursorCard = ({ cards, cursor }: Batch): BatchCard | undefined =>
   cursor === null ? undefined : cards[cursor];
 
-export const awaitedCriterion = ({ rules }: Contest, { values, keyingOver }: BatchCard): Criterion | undefined =>
-  rules.criteria.find(({ key }, position) => position === keyingOver || values[key] === undefined);
+export const awaitedCriterion = (contest: Contest, card: BatchCard): Criterion | undefined =>
+  rulesOf(contest, card).criteria.find(
+    ({ key }, position) => position === card.keyingOver || card.values[key] === undefined,
+  );
 
 export function isCounted(contest: Contest, ref: CardRef): boolean {
   const saved = cardAt(contest, ref);
-  return saved !== undefined && cardFits(saved, contest.rules);
+  return saved !== undefined && cardFits(saved, rulesOf(contest, ref));
 }
 
 /** Keying here replaces a saved card: one that was opened on purpose, or one that counts for nothing as it is. */
 export function replacesSaved(contest: Contest, card: BatchCard): boolean {
   const saved = cardAt(contest, card);
-  return saved !== undefined && (saved.id === card.revising || !cardFits(saved, contest.rules));
+  return saved !== undefined && (saved.id === card.revising || !cardFits(saved, rulesOf(contest, card)));
 }
 
 /** What keeps the cursor off a card. The batch's other unsaved cards count towards filling its box. */
@@ -70,8 +72,7 @@ export function obstacleOn(contest: Contest, batch: Batch, card: BatchCard): Obs
   const rivals = unsavedCards(batch).filter(
     (other) => isSameBox(other, card) && other.judgeId !== card.judgeId && !isCounted(contest, other),
   );
-  const taken = fittingCards(entryOf(contest, card), contest.rules).length + rivals.length;
-  return taken >= contest.rules.judgesPerEntry ? oneTooMany(contest, card) : null;
+  return rivals.length >= roomOn(contest, card) ? oneTooMany(contest, card) : null;
 }
 
 export const takesValues = (contest: Contest, batch: Batch, card: BatchCard): boolean =>

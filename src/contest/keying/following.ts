@@ -3,7 +3,7 @@ import { boxMate, type Move } from '../cards/cardMoves';
 import type { Tray } from '../cards/trays';
 import { isSameBox } from '../entries';
 import { hasRepeats } from '../fields';
-import { judgeOf } from '../lookup';
+import { judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
 import { type Batch, boxBatch, cursorFrom, trayOf, unsavedCards } from './batch';
 import { type Place, placeOn } from './place';
@@ -62,9 +62,11 @@ export function batchAfter(move: MadeMove, batch: Batch): Batch {
 
   const isLeaving = (card: CardRef) => isOnPaper(move, from, card) || (swaps && isOnPaper(move, to, card));
   const [first] = batch.cards.filter(isLeaving);
-  if (first && scope === 'box' && batch.order === 'box') return boxFollowing(move, batch, first);
+  // Values that were keyed for one scorecard may have no place on another.
+  const canFollow = first && (rulesOf(contest, from) === rulesOf(contest, to) || !unsavedCards(batch).some(isLeaving));
+  if (canFollow && scope === 'box' && batch.order === 'box') return boxFollowing(move, batch, first);
   const isWholeSlip = scope === 'slip' && batch.order === 'judge' && unsavedCards(batch).every(isLeaving);
-  if (first && isWholeSlip) return slipFollowing(move, batch, first);
+  if (canFollow && isWholeSlip) return slipFollowing(move, batch, first);
 
   const stranded = unsavedCards(batch).find(isLeaving);
   if (stranded) throw unsavedOn(contest, stranded);

@@ -1,8 +1,8 @@
 import { checkCards } from '../checks/checkCards';
 import type { Finding } from '../checks/finding';
 import { cardAt, isSameCard } from '../entries';
-import { findById } from '../lookup';
-import type { CardValues, Contest } from '../types';
+import { findById, rulesOf } from '../lookup';
+import type { Contest } from '../types';
 import {
   awaitedCriterion,
   cursorCard,
@@ -43,14 +43,15 @@ export function keyValue(contest: Contest, batch: Batch, value: number): Batch {
 export function stepBack(contest: Contest, batch: Batch): Batch {
   const card = batch.cards.filter(isBegun).at(-1);
   if (!card) return batch;
-  const kept = usableValues(contest, card.values).slice(0, -1);
+  const kept = usableValues(contest, card).slice(0, -1);
   return withCursorOn(batch, { ...card, values: Object.fromEntries(kept), keyingOver: undefined });
 }
 
 /** In the order that they are keyed. */
-function usableValues({ rules }: Contest, values: CardValues): [string, number][] {
+function usableValues(contest: Contest, card: BatchCard): [string, number][] {
+  const rules = rulesOf(contest, card);
   return rules.criteria.flatMap(({ key }) => {
-    const value = values[key];
+    const value = card.values[key];
     return value !== undefined && rules.allowedValues.includes(value) ? [[key, value]] : [];
   });
 }
@@ -60,7 +61,7 @@ export function refit(contest: Contest, batch: Batch): Batch | null {
   const cards = batch.cards
     .filter(({ teamId, judgeId }) => findById(contest.teams, teamId) && findById(contest.judges, judgeId))
     .map((card) => {
-      const usable = usableValues(contest, card.values);
+      const usable = usableValues(contest, card);
       // The app can be killed between storing a Save and clearing the draft.
       const wasSaved =
         isFilled(contest, card) && usable.every(([key, value]) => cardAt(contest, card)?.values[key] === value);

@@ -1,6 +1,7 @@
 import { fold } from '../../text/fold';
 import { storedEntries } from '../entries';
 import { sameName } from '../fields';
+import { categoryOf } from '../lookup';
 import type { Contest, Criterion, RuleSet } from '../types';
 import { RESERVED_KEYS } from './rules';
 
@@ -24,10 +25,12 @@ const meaningOf = (label: string) => keyFor(label).replace(/^texture$/, 'tendern
 // A card keeps no labels, so a removed criterion is known only by its key.
 const labelFor = (key: string) => key.replace(/-/g, ' ').replace(/^./, (first) => first.toUpperCase());
 
+/** Under the contest's rules. A category with its own scorecard files its scores under that. */
 export function scoredCriteria(contest: Contest): ScoredCriterion[] {
   const { criteria } = contest.rules;
   const onCards = new Set<string>();
-  for (const { entry } of storedEntries(contest)) {
+  for (const { categoryId, entry } of storedEntries(contest)) {
+    if (categoryOf(contest, categoryId).scorecard) continue;
     for (const { values } of entry.cards) for (const key of Object.keys(values)) onCards.add(key);
   }
   for (const { key } of criteria) onCards.delete(key);

@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { tablesOf } from '../../contest/lookup';
+import { rulesOf, tablesOf } from '../../contest/lookup';
 import { BOXES_PER_TABLE, describeSeat, seatNumbers, tablesNeeded } from '../../contest/judges/seating';
 import type { Category, Contest, RuleSet } from '../../contest/types';
 import { criterionColor } from '../../theme/palette';
@@ -35,23 +35,29 @@ function describeScores({ allowedValues: values }: RuleSet): string {
   return isUnbroken ? `${values[0]} to ${values.at(-1)}` : values.join(', ');
 }
 
-/** By category, table and seat, with boxes down and criteria across: the order of scoring by judge. */
-export function judgesSlips(contest: Contest, setting: ReportSetting): Report {
-  const { rules, teams, categories } = contest;
-  const seats = scoringSeats(contest);
-  const boxes = Math.max(BOXES_PER_TABLE, Math.ceil((teams.length * rules.judgesPerEntry) / seats.length));
+function blankSlip(rules: RuleSet, boxes: number) {
   const columns = [
     { label: 'Box number', width: 96 },
     ...rules.criteria.map(({ label }, index) => ({ label, color: criterionColor('light', index) })),
   ];
   const blankRow = { height: 34, draw: () => columns.map((_, index) => <td key={index} />) };
   const rows = Array.from({ length: boxes }, () => blankRow);
-  const advice = `List the boxes in tray order. Scores: ${describeScores(rules)}.`;
-  const slipsOf = (category: Category, area: Area) =>
-    seats.map((seat, index) => {
+  return { subtitle: `List the boxes in tray order. Scores: ${describeScores(rules)}.`, columns, rows };
+}
+
+/** By category, table and seat, with boxes down and criteria across: the order of scoring by judge. */
+export function judgesSlips(contest: Contest, setting: ReportSetting): Report {
+  const { teams, categories } = contest;
+  const seats = scoringSeats(contest);
+  const tables = seats.length / contest.rules.judgesPerEntry;
+  const boxes = Math.max(BOXES_PER_TABLE, Math.ceil(teams.length / tables));
+  const slipsOf = (category: Category, area: Area) => {
+    const slip = blankSlip(rulesOf(contest, { categoryId: category.id }), boxes);
+    return seats.map((seat, index) => {
       const title = [category.name, describeSeat(seat), seat.name].filter(Boolean).join(' · ');
-      return tableSection({ title, subtitle: advice, columns, rows, startsPage: index === 0 }, area);
+      return tableSection({ ...slip, title, startsPage: index === 0 }, area);
     });
+  };
   return layOut(contest, setting, {
     kind: 'Judges’ slips',
     showsResults: false,

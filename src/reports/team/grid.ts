@@ -1,3 +1,4 @@
+import { remember } from '../../base/remember';
 import { formatPoints } from '../../contest/points';
 import { highestValue } from '../../contest/rules/rules';
 import type { RuleSet } from '../../contest/types';
@@ -50,8 +51,10 @@ function gridAt(pitch: number, rules: RuleSet, width: number): Grid {
   };
 }
 
+export type GridChooser = (rules: RuleSet, height: number) => Grid;
+
 /** Gives the most spacious grid that is no taller than asked, or else the tightest. */
-export function gridChooser(rules: RuleSet, width: number): (height: number) => Grid {
-  const grids = PITCHES.map((pitch) => gridAt(pitch, rules, width));
-  return (height) => grids.reduce((chosen, tighter) => (chosen.height <= height ? chosen : tighter));
+export function gridChooser(width: number): GridChooser {
+  const gridsFor = remember((rules: RuleSet) => PITCHES.map((pitch) => gridAt(pitch, rules, width)));
+  return (rules, height) => gridsFor(rules).reduce((chosen, tighter) => (chosen.height <= height ? chosen : tighter));
 }

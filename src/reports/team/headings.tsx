@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import { formatPoints } from '../../contest/points';
-import type { Contest } from '../../contest/types';
+import type { Contest, RuleSet } from '../../contest/types';
 import type { CategoryResult, TeamResult } from '../../scoring/analysis/team';
 import {
   describeGaps,
@@ -46,7 +46,7 @@ const rankWidth = (label: string, { total }: Placing, size: number) =>
 const joined = (facts: readonly (string | null | undefined | false)[]) => facts.filter(Boolean).join(' · ');
 
 /** The place is already shown as shared, so only the method is left to say. */
-const methodNote = (contest: Contest, placing: Placing) => tieNote(contest.rules, { ...placing, shared: false });
+const methodNote = (rules: RuleSet, placing: Placing) => tieNote(rules, { ...placing, shared: false });
 
 /** The team's name and overall result, at the top of each of its pages. */
 export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, width: number): Piece {
@@ -56,7 +56,7 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
   const label = place && `${place} overall`;
   const unplaced = hasOverall(standingsOf(contest)) ? `No overall place · ${unplacedReason(null)}` : '';
   const facts = place
-    ? joined([championTitle(placing), ...describeGaps(overall), methodNote(contest, placing)])
+    ? joined([championTitle(placing), ...describeGaps(overall), methodNote(contest.rules, placing)])
     : unplaced;
   const nameWidth = width - (label ? rankWidth(label, placing, TEXT.category) : 0);
   const size = [28, 22].find((large) => widthOf(name, large) <= nameWidth) ?? 16;
@@ -78,16 +78,16 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
 }
 
 export function categoryHeading(contest: Contest, result: CategoryResult, width: number): Piece {
-  const { category, position, entry, score, written, table } = result;
+  const { category, rules, position, entry, score, written, table } = result;
   const label = describePlace(position) ?? unplacedReason(category.id);
   const facts = joined([
     ...describeGaps(position),
-    methodNote(contest, position.placing),
+    methodNote(rules, position.placing),
     table && describeTable(table),
     !category.countsForOverall && hasOverall(standingsOf(contest)) && 'Does not count overall',
     score && written?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
   ]);
-  const rulings = joined([describePenalty(entry, contest.rules), describeRulingCost(result)]);
+  const rulings = joined([describePenalty(entry, rules), describeRulingCost(result)]);
   const factsHeight = heightOf(facts, TEXT.facts, width) + (rulings ? heightOf(rulings, TEXT.facts, width) : 0);
   const nameWidth = width - rankWidth(label, position.placing, TEXT.category);
   return {

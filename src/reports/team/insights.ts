@@ -18,6 +18,7 @@ export interface Insights {
 
 interface Mark extends CriterionResult {
   readonly category: Category;
+  readonly rules: RuleSet;
   readonly isPenalised: boolean;
 }
 
@@ -39,6 +40,8 @@ const namesOf = (results: readonly CategoryResult[]) => listOf(results.map(({ ca
 
 const weighted = (mark: Mark, difference: number): Points => Math.round(difference * pointsOf(mark.criterion.weight));
 
+const perfectSum = ({ rules }: Mark) => highestValue(rules) * countedCardsPerEntry(rules);
+
 /** A remark on each mark whose difference, once weighted, shows at two decimals. The largest comes first. */
 function byWeight(marks: readonly Mark[], differenceOf: (mark: Mark) => number, say: (points: string) => string) {
   return marks
@@ -52,18 +55,22 @@ function byWeight(marks: readonly Mark[], differenceOf: (mark: Mark) => number, 
 }
 
 /** For a team that beat the field nowhere. Of equal marks it takes the one that cost least. */
-function highestMark(marks: readonly Mark[], rules: RuleSet): Remark[] {
+function highestMark(marks: readonly Mark[]): Remark[] {
+  // Of the most that could be had, since scales and panels may differ between categories.
+  const shareOf = (mark: Mark) => mark.own / perfectSum(mark);
   const costOf = (mark: Mark) => weighted(mark, mark.topQuarter - mark.own);
-  const [best, next] = [...marks].sort((a, b) => b.own - a.own || costOf(a) - costOf(b));
+  const [best, next] = [...marks].sort((a, b) => shareOf(b) - shareOf(a) || costOf(a) - costOf(b));
   if (!best || !next) return [];
-  const average = (best.own / countedCardsPerEntry(rules)).toFixed(2);
+  const average = (best.own / countedCardsPerEntry(best.rules)).toFixed(2);
   return [
     { mark: best, sentence: `Your highest marks were for ${subjectOf(best)}, averaging ${average} a counted card.` },
   ];
 }
 
-function strengthsOf(team: TeamResult, marks: readonly Mark[], rules: RuleSet): Remark[] {
-  const perfect = team.categories.filter(({ score, written }) => score && written?.total === perfectScore(rules));
+function strengthsOf(team: TeamResult, marks: readonly Mark[]): Remark[] {
+  const perfect = team.categories.filter(
+    ({ rules, score, written }) => score && written?.total === perfectScore(rules),
+  );
   const opening = perfect.some(({ entry }) => penaltyOn(entry)) ? 'The judges gave you' : 'You had';
   const remarks = [
     ...(perfect.length > 0 ? [{ sentence: `${opening} a perfect score in ${namesOf(perfect)}.` }] : []),
@@ -73,10 +80,10 @@ function strengthsOf(team: TeamResult, marks: readonly Mark[], rules: RuleSet): 
       (points) => `earned you ${points} points over the field’s average`,
     ),
   ];
-  return remarks.length > 0 ? remarks.slice(0, MOST_SENTENCES) : highestMark(marks, rules);
+  return remarks.length > 0 ? remarks.slice(0, MOST_SENTENCES) : highestMark(marks);
 }
 
-function weaknessesOf(marks: readonly Mark[], rules: RuleSet): Remark[] {
+function weaknessesOf(marks: readonly Mark[]): Remark[] {
   const costAgainst = (standard: string, standardOf: (mark: Mark) => number) =>
     byWeight(
       marks,
@@ -84,9 +91,7 @@ function weaknessesOf(marks: readonly Mark[], rules: RuleSet): Remark[] {
       (points) => `cost you ${points} points against ${standard}`,
     ).slice(0, MOST_SENTENCES);
   const behindTheBest = costAgainst('the top quarter', ({ topQuarter }) => topQuarter);
-  return behindTheBest.length > 0
-    ? behindTheBest
-    : costAgainst('a perfect score', () => highestValue(rules) * countedCardsPerEntry(rules));
+  return behindTheBest.length > 0 ? behindTheBest : costAgainst('a perfect score', perfectSum);
 }
 
 function rulingsOf({ categories }: TeamResult): string[] {
@@ -114,19 +119,18 @@ function changeOf(contest: Contest, team: TeamResult): string {
 
 /** Strengths and weaknesses in weighted points, so that a criterion matters as much here as it did in the total. */
 export function insightsOf(contest: Contest, team: TeamResult): Insights {
-  const { rules } = contest;
-  const marks = team.categories.flatMap(({ category, entry, criteria }) =>
-    criteria.map((each) => ({ ...each, category, isPenalised: isPenalised(entry, each.criterion.key) })),
+  const marks = team.categories.flatMap(({ category, rules, entry, criteria }) =>
+    criteria.map((each) => ({ ...each, category, rules, isPenalised: isPenalised(entry, each.criterion.key) })),
   );
-  const strengths = strengthsOf(team, marks, rules);
+  const strengths = strengthsOf(team, marks);
   // A mark between the field and its top quarter would otherwise be on both lists.
   const others = marks.filter((mark) => !strengths.some((strength) => strength.mark === mark));
-  const weaknesses = weaknessesOf(others, rules);
+  const weaknesses = weaknessesOf(others);
 
   const noMarks = team.categories.some(({ score }) => score) ? NO_CARDS : NOTHING_SCORED;
   const sentencesOf = (remarks: readonly Remark[], none: string) =>
     remarks.length > 0 ? remarks.map(({ sentence }) => sentence) : [marks.length > 0 ? none : noMarks];
-  const isFlawless = weaknessesOf(marks, rules).length === 0;
+  const isFlawless = weaknessesOf(marks).length === 0;
   return {
     strengths: sentencesOf(strengths, NONE_STANDS_OUT),
     weaknesses: sentencesOf(

@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { highestValue } from '../../contest/rules/rules';
+import { highestValue, lowestValue } from '../../contest/rules/rules';
 import type { Contest, RuleSet } from '../../contest/types';
 import { resultOf, type TeamResult } from '../../scoring/analysis/team';
 import { nameInResults } from '../../scoring/placingWording';
@@ -7,7 +7,7 @@ import { type Piece, type Chapter, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { averagesOf, CARDS_STYLE, CardsTable } from './CardsTable';
 import type { Axis } from './chart';
-import { type Grid, gridChooser } from './grid';
+import { type GridChooser, gridChooser } from './grid';
 import { categoryHeading, HEADINGS_STYLE, teamHeading } from './headings';
 import { insightsOf } from './insights';
 import { INSIGHTS_STYLE, insightsPanel } from './insightsPanel';
@@ -15,16 +15,17 @@ import { INSIGHTS_STYLE, insightsPanel } from './insightsPanel';
 const CATEGORIES_A_PAGE = 4;
 const CATEGORY_GAP = 6;
 
-/** One axis for all of a team's charts, so that its categories can be compared by eye. */
+/** One axis for all of a team's charts on one scale, so that its categories can be compared by eye. */
 function axisOf(team: TeamResult, rules: RuleSet): Axis {
   const high = highestValue(rules);
-  const averages = team.categories.flatMap(({ criteria }) => criteria.map((each) => averagesOf(each, rules)));
+  const averages = team.categories
+    .filter((result) => lowestValue(result.rules) === lowestValue(rules) && highestValue(result.rules) === high)
+    .flatMap((result) => result.criteria.map((each) => averagesOf(each, result.rules)));
   const lowest = Math.min(high - 1, ...averages.flatMap(({ own, field, topQuarter }) => [own, field, topQuarter]));
   return { low: Math.floor(lowest), high };
 }
 
-function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (height: number) => Grid): Chapter {
-  const { rules } = contest;
+function teamSection(contest: Contest, teamId: string, area: Area, gridFor: GridChooser): Chapter {
   const team = resultOf(contest, teamId);
   const heading = teamHeading(contest, team, area.width);
   const insights = insightsPanel(insightsOf(contest, team), area.width);
@@ -35,20 +36,25 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: (hei
 
   const onFirstPage = categories.slice(0, CATEGORIES_A_PAGE);
   const taken = heading.height + insights.height + sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
-  const grid = gridFor((area.height - taken) / onFirstPage.length);
-  const axis = axisOf(team, rules);
+  const share = (area.height - taken) / onFirstPage.length;
 
   const pieces: Piece[] = [
     insights,
-    ...categories.map(({ result: { score, written, criteria }, top }) => ({
-      height: top.height + (score && written ? grid.height : 0) + CATEGORY_GAP,
-      draw: () => (
-        <div style={{ paddingBottom: CATEGORY_GAP }}>
-          {top.draw()}
-          {score && written && <CardsTable rules={rules} score={written} criteria={criteria} grid={grid} axis={axis} />}
-        </div>
-      ),
-    })),
+    ...categories.map(({ result: { rules, score, written, criteria }, top }) => {
+      const grid = gridFor(rules, share);
+      const axis = axisOf(team, rules);
+      return {
+        height: top.height + (score && written ? grid.height : 0) + CATEGORY_GAP,
+        draw: () => (
+          <div style={{ paddingBottom: CATEGORY_GAP }}>
+            {top.draw()}
+            {score && written && (
+              <CardsTable rules={rules} score={written} criteria={criteria} grid={grid} axis={axis} />
+            )}
+          </div>
+        ),
+      };
+    }),
   ];
   return {
     startsPage: true,
@@ -74,7 +80,7 @@ export function teamReport(contest: Contest, setting: ReportSetting, teamId: str
     oneSided: teamIds.length > 1,
     style: HEADINGS_STYLE + INSIGHTS_STYLE + CARDS_STYLE,
     sections: (area) => {
-      const gridFor = gridChooser(contest.rules, area.width);
+      const gridFor = gridChooser(area.width);
       return teamIds.map((id) => teamSection(contest, id, area, gridFor));
     },
   });

@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { rulesOf } from '../../contest/lookup';
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
 import { nameInResults, unplacedReason } from '../../scoring/placingWording';
@@ -42,7 +43,7 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
   const rowOf = (placing: Placing): Piece => {
     const { teamId, place, total } = placing;
     const name = nameInResults(contest, teamId);
-    const note = place === null ? unplacedReason(ranking.categoryId) : tieNote(contest.rules, placing);
+    const note = place === null ? unplacedReason(ranking.categoryId) : tieNote(rulesOf(contest, ranking), placing);
     const medal = place === null ? undefined : MEDALS[place - 1];
     const noteHeight = note ? heightOf(note, size * 0.8, nameWidth) : 0;
     return {

@@ -58,10 +58,9 @@ const placesGained = ({ inCategory, overall }: Improvement): number =>
 
 /** The change that gains the most places, in its category and overall together. Null where none gains any. */
 export function bestChange(contest: Contest, team: TeamResult): Improvement | null {
-  const { rules } = contest;
   let best: Improvement | null = null;
   for (const result of team.categories) {
-    const { category, entry, placings, position } = result;
+    const { category, rules, entry, placings, position } = result;
     const others = team.categories.flatMap((other) =>
       other !== result && other.category.countsForOverall && other.score ? [other.score] : [],
     );

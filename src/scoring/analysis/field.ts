@@ -1,7 +1,8 @@
 import { remember } from '../../base/remember';
 import { tableOfEntry } from '../../contest/entries';
 import type { Points } from '../../contest/points';
-import type { Contest } from '../../contest/types';
+import type { Contest, RuleSet } from '../../contest/types';
+import { sumFor } from '../entryScore';
 import type { Placing } from '../ranking';
 import type { CategoryStanding } from '../standings';
 
@@ -41,12 +42,13 @@ const meanOf = (placings: readonly Placing[], figureOf: (placing: Placing) => nu
 const meanTotal = (placings: readonly Placing[]) => meanOf(placings, ({ total }) => total);
 
 /** Each criterion's counted sum, averaged over the placed teams and over the top quarter of the places. */
-export function benchmarksOf(placings: readonly Placing[]) {
+export function benchmarksOf(placings: readonly Placing[], { criteria }: RuleSet) {
   const placed = placedIn(placings);
   const topQuarter = placed.filter(({ place }) => place !== null && place <= Math.ceil(placed.length / 4));
-  return (placed[0]?.score?.countedSums ?? []).map((_, index) => {
-    const sumOf = ({ score }: Placing) => score?.countedSums[index] ?? 0;
-    return { field: meanOf(placed, sumOf), topQuarter: meanOf(topQuarter, sumOf) };
+  if (placed.length === 0) return [];
+  return criteria.map((criterion) => {
+    const sumOf = ({ score }: Placing) => sumFor(score, criterion.key).counted;
+    return { criterion, field: meanOf(placed, sumOf), topQuarter: meanOf(topQuarter, sumOf) };
   });
 }
 

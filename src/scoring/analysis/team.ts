@@ -1,7 +1,8 @@
 import { remember } from '../../base/remember';
 import { entryOf } from '../../contest/entries';
-import type { Category, Contest, Criterion, Entry } from '../../contest/types';
-import { type EntryScore, scoreEntry } from '../entryScore';
+import { rulesOf } from '../../contest/lookup';
+import type { Category, Contest, Criterion, Entry, RuleSet } from '../../contest/types';
+import { type EntryScore, scoreEntry, sumFor } from '../entryScore';
 import type { Placing } from '../ranking';
 import { standingsOf } from '../standings';
 import { rankingsAsWritten, withoutRulings } from './asWritten';
@@ -17,6 +18,7 @@ export interface CriterionResult {
 
 export interface CategoryResult {
   readonly category: Category;
+  readonly rules: RuleSet;
   readonly placings: readonly Placing[];
   readonly position: Position;
   readonly entry: Entry;
@@ -38,23 +40,22 @@ export interface TeamResult {
 const fieldsOf = remember((contest: Contest) =>
   standingsOf(contest).categories.map((standing, order) => {
     const asWritten = rankingsAsWritten(contest).categories[order]?.placings ?? [];
-    return { ...standing, benchmarks: benchmarksOf(asWritten), tables: tablePositions(contest, standing, asWritten) };
+    const rules = rulesOf(contest, { categoryId: standing.category.id });
+    const tables = tablePositions(contest, standing, asWritten);
+    return { ...standing, rules, benchmarks: benchmarksOf(asWritten, rules), tables };
   }),
 );
 
 /** How one team did against the field. The contest must be complete. */
 export function resultOf(contest: Contest, teamId: string): TeamResult {
-  const { rules } = contest;
-  const categories = fieldsOf(contest).map(({ category, placings, benchmarks, tables }): CategoryResult => {
+  const categories = fieldsOf(contest).map(({ category, rules, placings, benchmarks, tables }): CategoryResult => {
     const entry = entryOf(contest, { categoryId: category.id, teamId });
     const score = scoreEntry(entry, rules);
     const written = entry.rulings.length > 0 ? scoreEntry(withoutRulings(entry), rules) : score;
-    const criteria = rules.criteria.flatMap((criterion, index) => {
-      const [own, benchmark] = [written?.countedSums[index], benchmarks[index]];
-      return score && own !== undefined && benchmark ? [{ criterion, own, ...benchmark }] : [];
-    });
+    const criteria =
+      score && written ? benchmarks.map((each) => ({ ...each, own: sumFor(written, each.criterion.key).counted })) : [];
     const position = positionIn(placings, teamId);
-    return { category, placings, position, entry, score, written, criteria, table: tables.get(teamId) };
+    return { category, rules, placings, position, entry, score, written, criteria, table: tables.get(teamId) };
   });
   return { teamId, overall: positionIn(standingsOf(contest).overall, teamId), categories };
 }

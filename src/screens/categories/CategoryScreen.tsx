@@ -42,7 +42,9 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
   const leaveAfter = (action: () => void) => attempt(action) && leave();
   const save = handleSubmit(({ entrants, ...fields }) =>
     leaveAfter(() =>
-      editContest((current) => setEntrants(locked ? current : putCategory(current, { id, ...fields }), id, entrants)),
+      editContest((current) =>
+        setEntrants(locked ? current : putCategory(current, { ...category, id, ...fields }), id, entrants),
+      ),
     ),
   );
   const remove = (name: string) =>

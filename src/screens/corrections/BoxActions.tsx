@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { entryOf, hostCard, isNoTurnIn, penaltyOn } from '../../contest/entries';
+import { rulesOf } from '../../contest/lookup';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { makeRuling, ruleNoTurnIn } from '../../stores/cards/rulings';
@@ -37,7 +38,7 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
       <Row icon="gavel" title="Penalty" detail="On one criterion or all" onPress={() => setPenalising(true)} />
       {penalising && (
         <PenaltySheet
-          rules={contest.rules}
+          rules={rulesOf(contest, box)}
           penalty={penaltyOn(entry)}
           onApply={(ruling) => attempt(() => makeRuling(box, ruling))}
           onClose={() => setPenalising(false)}

@@ -5,7 +5,7 @@ import { emptySeats } from '../../contest/cards/slips';
 import type { Finding } from '../../contest/checks/finding';
 import { cardAt, cardFits, entryOf, isNoTurnIn, missingCards, tableOfEntry } from '../../contest/entries';
 import { describeSeat } from '../../contest/judges/seating';
-import { judgeOf } from '../../contest/lookup';
+import { judgeOf, rulesOf } from '../../contest/lookup';
 import type { Card, CardRef, Contest, Entry, EntryRef, Judge, RuleSet } from '../../contest/types';
 import { ShortTable } from '../keying/ShortTable';
 import { CardMenu } from './CardMenu';
@@ -29,7 +29,7 @@ interface BoxCardsProps {
 export function BoxCards({ contest, box, warnings }: BoxCardsProps) {
   const [chosen, setChosen] = useState<CardRef | null>(null);
   const [lost, setLost] = useState<CardRef | null>(null);
-  const { rules } = contest;
+  const rules = rulesOf(contest, box);
   const entry = entryOf(contest, box);
   if (entry.cards.length === 0) return null;
 
@@ -48,7 +48,7 @@ export function BoxCards({ contest, box, warnings }: BoxCardsProps) {
   return (
     <Section title={contest.finalized ? 'Cards' : 'Tap a card to edit, move or delete it'}>
       <TileGrid rules={rules} tiles={judges.sort((a, b) => a.seat - b.seat).map(tileOf)} />
-      {missingCards(entry, rules) > 0 && <ShortTable contest={contest} table={table} />}
+      {missingCards(entry, rules) > 0 && <ShortTable contest={contest} categoryId={box.categoryId} table={table} />}
       {chosen && (
         <CardMenu
           contest={contest}

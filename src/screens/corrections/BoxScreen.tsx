@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { finalLock } from '../../contest/access';
 import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
 import { describeBox, entryOf, missingCards, tableOfEntry } from '../../contest/entries';
+import { rulesOf } from '../../contest/lookup';
 import { entryProgress } from '../../contest/progress';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
@@ -18,7 +19,7 @@ import { WarningRow } from './WarningRow';
 
 function summaryOf(contest: Contest, box: EntryRef): string {
   const table = tableOfEntry(contest, box);
-  const { counted, expected } = entryProgress(entryOf(contest, box), contest.rules);
+  const { counted, expected } = entryProgress(entryOf(contest, box), rulesOf(contest, box));
   const cards = expected > 0 ? `${counted} of ${countOf(expected, 'card')}` : 'No cards needed';
   return table === undefined ? cards : `Table ${table} · ${cards}`;
 }
@@ -30,7 +31,7 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
   const box = { categoryId: route.params.categoryId, teamId: route.params.teamId };
   const entry = entryOf(contest, box);
   const warnings = contest.finalized ? [] : thingsToCheckOn(contest, box);
-  const missing = missingCards(entry, contest.rules);
+  const missing = missingCards(entry, rulesOf(contest, box));
   return (
     <Screen
       title={describeBox(contest, box)}

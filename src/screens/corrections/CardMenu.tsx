@@ -6,6 +6,7 @@ import { averageOf } from '../../contest/cards/lostCard';
 import { awaitedFromSlip, slipTeams } from '../../contest/cards/slips';
 import { cardAt, describeCard, entryOf } from '../../contest/entries';
 import { BOXES_PER_TABLE } from '../../contest/judges/seating';
+import { rulesOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { averageLostCards } from '../../stores/cards/lostCards';
@@ -28,7 +29,7 @@ export function CardMenu({ contest, place, onPickLostBoxes, onClose }: CardMenuP
   const correct = useCorrect();
   const card = cardAt(contest, place);
   const isKeyed = card?.averaged === false;
-  const average = averageOf(entryOf(contest, place), contest.rules);
+  const average = averageOf(entryOf(contest, place), rulesOf(contest, place));
   const tray = slipHolding(contest, place).teamIds;
   const awaited = card ? [] : awaitedFromSlip(contest, place).map(({ teamId }) => teamId);
   const lost = tray.filter((teamId) => awaited.includes(teamId));

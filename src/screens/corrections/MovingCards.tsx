@@ -2,7 +2,7 @@ import { Section } from '../../components/Section';
 import { cardsInScope, type Move } from '../../contest/cards/cardMoves';
 import { cardAt, describeBox } from '../../contest/entries';
 import { describeSeat } from '../../contest/judges/seating';
-import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
+import { categoryOf, judgeOf, rulesOf, teamOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 import { TileGrid } from './TileGrid';
 
@@ -26,7 +26,7 @@ export function MovingCards({ contest, move, side, verb }: MovingCardsProps) {
   }));
   return (
     <Section title={`${verb} ${source}`}>
-      <TileGrid rules={contest.rules} tiles={tiles} />
+      <TileGrid rules={rulesOf(contest, side)} tiles={tiles} />
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { liftRuling } from '../../contest/cards/rulings';
 import { describeRuling } from '../../contest/history/wording';
+import { rulesOf } from '../../contest/lookup';
 import { lowestValue } from '../../contest/rules/rules';
 import type { Contest, EntryRef, RuleSet, Ruling } from '../../contest/types';
 import { useCorrect } from './useCorrect';
@@ -18,19 +19,20 @@ interface RulingBannerProps {
   readonly contest: Contest;
 }
 
-export function RulingBanner({ box, ruling, contest: { rules, finalized } }: RulingBannerProps) {
+export function RulingBanner({ box, ruling, contest }: RulingBannerProps) {
   const correct = useCorrect();
+  const rules = rulesOf(contest, box);
   return (
     <Panel className="gap-2">
       <Text role="heading" variant="title" color="warning">
         {describeRuling(ruling, rules)}
       </Text>
       <Text color="muted">{ruling.kind === 'noTurnIn' ? NO_TURN_IN_EFFECT : penaltyEffect(rules)}</Text>
-      {!finalized && (
+      {!contest.finalized && (
         <Button
           tone="tonal"
           label="Undo ruling"
-          onPress={() => correct('Ruling undone', (contest) => liftRuling(contest, box, ruling.kind))}
+          onPress={() => correct('Ruling undone', (current) => liftRuling(current, box, ruling.kind))}
         />
       )}
     </Panel>

@@ -13,6 +13,7 @@ import {
   replacesSaved,
 } from '../../contest/keying/batch';
 import { cardTitle } from '../../contest/keying/wording';
+import { rulesOf } from '../../contest/lookup';
 import { useAttempt } from '../../hooks/useAttempt';
 import { type KeyingState, hasUnsaved } from '../../stores/keying/state';
 import { goToCard } from '../../stores/keying/values';
@@ -65,8 +66,9 @@ const Tile = memo(function Tile({ card, width, ...tile }: TileProps) {
 
 export function BatchTiles({ keying, batch }: { readonly keying: KeyingState; readonly batch: Batch }) {
   const { contest } = keying;
+  const rules = rulesOf(contest, batch);
   const titles = batch.cards.map((card) => cardTitle(contest, batch, card));
-  const { columns, width, digitSize } = useBatchTileFit(contest.rules, titles);
+  const { columns, width, digitSize } = useBatchTileFit(rules, titles);
   const rows = Math.ceil(batch.cards.length / columns);
   const scrolling = useCursorInSight(batch.cursor === null ? rows - 1 : Math.floor(batch.cursor / columns), rows);
   return (
@@ -77,14 +79,14 @@ export function BatchTiles({ keying, batch }: { readonly keying: KeyingState; re
           card={card}
           width={width}
           title={cardTitle(contest, batch, card)}
-          criteria={contest.rules.criteria}
+          criteria={rules.criteria}
           digitSize={digitSize}
           {...faceOf(keying, batch, card)}
         />
       ))}
       {batch.cursor === null && !hasUnsaved(keying) && (
         <View className="w-full">
-          <ShortTable contest={contest} table={batch.table} />
+          <ShortTable contest={contest} categoryId={batch.categoryId} table={batch.table} />
         </View>
       )}
     </ScrollView>

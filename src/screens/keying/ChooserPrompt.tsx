@@ -89,7 +89,7 @@ export function ChooserPrompt({ keying: { contest, categoryId, step, note } }: {
           />
         </ButtonRow>
       )}
-      {!isDone && <ShortTable contest={contest} />}
+      {!isDone && <ShortTable contest={contest} categoryId={categoryId} />}
       <Question title={isDone ? 'Every card is entered' : question} detail={note} />
     </View>
   );

@@ -7,6 +7,7 @@ import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { cursorCard, type Batch } from '../../contest/keying/batch';
 import { filledCards } from '../../contest/keying/saving';
+import { rulesOf } from '../../contest/lookup';
 import { useAttempt } from '../../hooks/useAttempt';
 import { moveOn, undo } from '../../stores/keying/saving';
 import { hasUnsaved, type KeyingState } from '../../stores/keying/state';
@@ -28,7 +29,7 @@ const isIdle = (keying: KeyingState, batch: Batch): boolean => !cursorCard(batch
 export function KeyingPane({ keying, batch, onSave }: KeyingProps) {
   const attempt = useAttempt();
   const { contest } = keying;
-  const { rules } = contest;
+  const rules = rulesOf(contest, batch);
   const card = cursorCard(batch);
   const prompt = card ? promptFor(contest, card) : null;
   return (

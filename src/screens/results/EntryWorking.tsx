@@ -13,7 +13,7 @@ import { countedCardsPerEntry } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
 import type { CategoryResult } from '../../scoring/analysis/team';
 import { describePenalty, describeRulingCost } from '../../scoring/analysis/wording';
-import type { ScoredCard } from '../../scoring/entryScore';
+import { type ScoredCard, sumFor } from '../../scoring/entryScore';
 import { countOf } from '../../text/wording';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
@@ -26,10 +26,10 @@ const weighed = (sum: number, weight: number) => `${sum} × ${weight} = ${format
 export function EntryWorking({ contest, result }: { readonly contest: Contest; readonly result: CategoryResult }) {
   const navigation = useNavigation();
   const { scheme } = useTheme();
-  const { category, entry, score, position } = result;
+  const { category, rules, entry, score, position } = result;
   const box = { categoryId: category.id, teamId: position.placing.teamId };
-  const { criteria } = contest.rules;
-  const rulings = [describePenalty(entry, contest.rules), describeRulingCost(result)].filter(Boolean);
+  const { criteria } = rules;
+  const rulings = [describePenalty(entry, rules), describeRulingCost(result)].filter(Boolean);
   const seatOf = ({ card }: ScoredCard) => (card ? judgeOf(contest, card.judgeId).seat : 0);
   return (
     <Section title={describeBox(contest, box)}>
@@ -45,18 +45,24 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
               {[...score.cards]
                 .sort((a, b) => seatOf(a) - seatOf(b))
                 .map((scored, index) => (
-                  <ScoredCardLine key={index} contest={contest} scored={scored} isDropped={scored === score.dropped} />
+                  <ScoredCardLine
+                    key={index}
+                    contest={contest}
+                    criteria={criteria}
+                    scored={scored}
+                    isDropped={scored === score.dropped}
+                  />
                 ))}
             </View>
             <Text variant="caption" color="muted" className="border-t border-hairline pt-2">
-              {`Sum of the ${countOf(countedCardsPerEntry(contest.rules), 'counted card')} × weight`}
+              {`Sum of the ${countOf(countedCardsPerEntry(rules), 'counted card')} × weight`}
             </Text>
             {criteria.map(({ key, label, weight }, index) => (
               <FigureLine
                 key={key}
                 label={label}
                 color={criterionColor(scheme, index)}
-                figure={weighed(score.countedSums[index] ?? 0, weight)}
+                figure={weighed(sumFor(score, key).counted, weight)}
               />
             ))}
             <FigureLine isResult label="Total" figure={formatPoints(score.total)} />

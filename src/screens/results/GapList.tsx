@@ -9,7 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { emptySeats } from '../../contest/cards/slips';
 import { describeBox } from '../../contest/entries';
-import type { Gap } from '../../contest/progress';
+import { describeGap, type Gap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { standingsOf } from '../../scoring/standings';
@@ -31,7 +31,7 @@ function GapRow({ contest, gap }: { readonly contest: Contest; readonly gap: Gap
   const row = {
     testID: 'gap',
     title: box,
-    detail: `${gap.cards} of ${countOf(contest.rules.judgesPerEntry, 'card')}`,
+    detail: describeGap(contest, gap),
     onPress: () => navigation.navigate('Keying', ref),
   };
   if (!empty) return <Row {...row} action={<View className="mr-1">{noTurnIn}</View>} />;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { rulesOf } from '../../contest/lookup';
 import { formatPoints } from '../../contest/points';
 import type { Contest, RuleSet } from '../../contest/types';
 import { nameInResults, unplacedReason } from '../../scoring/placingWording';
@@ -21,7 +22,7 @@ interface PlacingRowProps {
 export function PlacingRow({ contest, categoryId, placing }: PlacingRowProps) {
   const navigation = useNavigation();
   const { teamId, place, total } = placing;
-  const note = place === null ? unplacedReason(categoryId) : tieBadge(contest.rules, placing);
+  const note = place === null ? unplacedReason(categoryId) : tieBadge(rulesOf(contest, { categoryId }), placing);
   return (
     <Touchable
       testID="placing"

@@ -45,7 +45,12 @@ function Working({ contest, categoryId, teamId }: StackRoutes['Placing'] & { rea
           ))}
         <FigureLine isResult label="Total" figure={formatPoints(placing.total)} />
       </Panel>
-      <TieWorking contest={contest} placings={single?.placings ?? standingsOf(contest).overall} placing={placing} />
+      <TieWorking
+        contest={contest}
+        categoryId={categoryId}
+        placings={single?.placings ?? standingsOf(contest).overall}
+        placing={placing}
+      />
       {results.map((result) => (
         <EntryWorking key={result.category.id} contest={contest} result={result} />
       ))}

@@ -3,22 +3,24 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { judgeOf } from '../../contest/lookup';
 import { formatPoints } from '../../contest/points';
-import type { Contest } from '../../contest/types';
+import type { Contest, Criterion } from '../../contest/types';
 import type { ScoredCard } from '../../scoring/entryScore';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 
 interface ScoredCardLineProps {
   readonly contest: Contest;
+  readonly criteria: readonly Criterion[];
   readonly scored: ScoredCard;
   readonly isDropped: boolean;
 }
 
-export function ScoredCardLine({ contest, scored: { card, values, total }, isDropped }: ScoredCardLineProps) {
+export function ScoredCardLine({ contest, criteria, scored, isDropped }: ScoredCardLineProps) {
+  const { card, values, total } = scored;
   const { scheme } = useTheme();
   const seat = card ? `Seat ${judgeOf(contest, card.judgeId).seat}` : 'Penalty';
   const remark = [isDropped && 'Dropped', card?.averaged && 'Averaged'].filter(Boolean).join(', ');
-  const spoken = contest.rules.criteria.map(({ label }, index) => `${label} ${values[index]}`);
+  const spoken = criteria.map(({ label }, index) => `${label} ${values[index]}`);
   const strike = isDropped ? 'line-through' : '';
   return (
     <View

@@ -2,6 +2,7 @@ import { Note } from '../../components/Note';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { rulesOf } from '../../contest/lookup';
 import { DRAW_STEP, tieStepName } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
 import { nameInResults } from '../../scoring/placingWording';
@@ -22,13 +23,15 @@ function rivalsOf(placings: readonly Placing[], placing: Placing): Placing[] {
 
 interface TieWorkingProps {
   readonly contest: Contest;
+  /** Null for overall. */
+  readonly categoryId: string | null;
   readonly placings: readonly Placing[];
   readonly placing: Placing;
 }
 
 /** Each tie step that was tried, with this team's figure first. */
-export function TieWorking({ contest, placings, placing }: TieWorkingProps) {
-  const { rules } = contest;
+export function TieWorking({ contest, categoryId, placings, placing }: TieWorkingProps) {
+  const rules = rulesOf(contest, { categoryId });
   const rivals = placing.place === null ? [] : rivalsOf(placings, placing);
   if (rivals.length === 0) return null;
   const isDrawn = rivals.some((rival) => tieTrail(placing, rival, rules).at(-1)?.step === DRAW_STEP);

@@ -5,7 +5,7 @@ import { CardTile } from '../../components/wheel/CardTile';
 import { useTileFit } from '../../components/wheel/useTileFit';
 import { describeCard } from '../../contest/entries';
 import { awaitedCriterion } from '../../contest/keying/batch';
-import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
+import { categoryOf, judgeOf, rulesOf, teamOf } from '../../contest/lookup';
 import type { CardRef, CardValues, Contest } from '../../contest/types';
 
 export interface BlindCardProps {
@@ -18,7 +18,8 @@ export interface BlindCardProps {
 /** Which paper to find, and what has been keyed from it. It never reads the saved values. */
 export function BlindCard({ contest, card, values }: BlindCardProps) {
   const { table, seat } = judgeOf(contest, card.judgeId);
-  const { digitSize } = useTileFit(contest.rules, 1);
+  const rules = rulesOf(contest, card);
+  const { digitSize } = useTileFit(rules, 1);
   const awaited = awaitedCriterion(contest, { ...card, values });
   const cursor = awaited && {
     testID: 'entry-cursor',
@@ -39,7 +40,7 @@ export function BlindCard({ contest, card, values }: BlindCardProps) {
       </View>
       <CardTile
         title="From the paper"
-        criteria={contest.rules.criteria}
+        criteria={rules.criteria}
         values={values}
         awaited={awaited?.key}
         digitSize={digitSize}

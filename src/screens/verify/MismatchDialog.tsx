@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePaneWidth } from '../../components/wheel/useTileFit';
 import { differingCriteria } from '../../contest/cards/verification';
 import { cardAt, describeCard } from '../../contest/entries';
+import { rulesOf } from '../../contest/lookup';
 import type { CardValues } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWindowClass } from '../../hooks/useWindowClass';
@@ -31,7 +32,7 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
   const { isSideways } = useWindowClass();
   const width = usePaneWidth();
   const [answers, setAnswers] = useState<CardValues>({});
-  const { rules } = contest;
+  const rules = rulesOf(contest, card);
   const saved = cardAt(contest, card)?.values ?? {};
   const differing = differingCriteria(saved, values, rules);
   const [asked, ...later] = differing.filter(({ key }) => answers[key] === undefined);

@@ -1,5 +1,6 @@
 import { promptFor } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
+import { rulesOf } from '../../contest/lookup';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { rekeyValue, undoVerifying } from '../../stores/cards/verify';
@@ -15,7 +16,7 @@ const HAPTICS = { keyed: 'step', matched: 'cardDone', mismatched: 'warning', ign
 export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   const attempt = useAttempt();
   const { hasTwoPanes } = useWindowClass();
-  const { rules } = contest;
+  const rules = rulesOf(contest, card);
   const prompt = promptFor(contest, { ...card, values });
   return (
     <>

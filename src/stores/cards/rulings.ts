@@ -2,6 +2,7 @@ import type { Leg } from '../../contest/cards/cardMoves';
 import { carryPenalties, liftRuling, NO_TURN_IN, setRuling } from '../../contest/cards/rulings';
 import { describeBox, entryOf, isNoTurnIn, isSameBox, penaltyOn } from '../../contest/entries';
 import { describeRuling } from '../../contest/history/wording';
+import { rulesOf } from '../../contest/lookup';
 import type { Contest, EntryRef, Ruling } from '../../contest/types';
 import { countOf } from '../../text/wording';
 import { currentContest, editContestWithUndo } from '../contests/contests';
@@ -10,7 +11,7 @@ import { ask, confirm } from '../prompts';
 
 export function makeRuling(box: EntryRef, ruling: Ruling): void {
   const contest = currentContest();
-  const message = `${describeBox(contest, box)}: ${describeRuling(ruling, contest.rules)}`;
+  const message = `${describeBox(contest, box)}: ${describeRuling(ruling, rulesOf(contest, box))}`;
   editContestWithUndo(message, (current) => setRuling(current, box, ruling));
 }
 

@@ -5,8 +5,8 @@ import { amendCard } from '../../contest/cards/cardEdits';
 import { cardsToVerify, differingCriteria, verifyCard, type VerifyPlan } from '../../contest/cards/verification';
 import { cardAt, isSameCard } from '../../contest/entries';
 import { valuesSchema } from '../../contest/history/schema';
-import { findById } from '../../contest/lookup';
-import type { Card, CardRef, CardValues, Contest } from '../../contest/types';
+import { findById, rulesOf } from '../../contest/lookup';
+import type { Card, CardRef, CardValues, RuleSet } from '../../contest/types';
 import { repository } from '../../services/deviceRepository';
 import { currentContest, editContest } from '../contests/contests';
 
@@ -55,7 +55,7 @@ function update(change: Partial<Verifying>): void {
 const toFront = (card: CardRef, queue: readonly CardRef[]) => [card, ...queue.filter((ref) => !isSameCard(ref, card))];
 
 /** The bookmarked values that the rules still allow, short of the last, which is what sets off the comparison. */
-function valuesToResume(values: CardValues, { rules }: Contest): CardValues {
+function valuesToResume(values: CardValues, rules: RuleSet): CardValues {
   const kept = rules.criteria.slice(0, -1).filter(({ key }) => rules.allowedValues.includes(values[key] ?? NaN));
   return Object.fromEntries(Object.entries(values).filter(([name]) => kept.some(({ key }) => key === name)));
 }
@@ -68,7 +68,7 @@ export function resumeVerifying(): void {
   const queue = cardsToVerify(contest, plan, Math.random);
   const resumed =
     card && queue.some((ref) => isSameCard(ref, card))
-      ? { queue: toFront(card, queue), values: valuesToResume(values, contest) }
+      ? { queue: toFront(card, queue), values: valuesToResume(values, rulesOf(contest, card)) }
       : { queue, values: {} };
   useVerifying.setState({ isOpen: true, plan, last: null, ...resumed });
 }
@@ -94,11 +94,14 @@ export type KeyingOutcome = 'ignored' | 'keyed' | 'matched' | 'mismatched';
 export function rekeyValue(value: number): KeyingOutcome {
   const contest = currentContest();
   const { queue, values: keyed } = useVerifying.getState();
-  const saved = queue[0] && cardAt(contest, queue[0]);
-  const [awaited, ...later] = contest.rules.criteria.filter(({ key }) => keyed[key] === undefined);
+  const [ref] = queue;
+  if (!ref) return 'ignored';
+  const rules = rulesOf(contest, ref);
+  const saved = cardAt(contest, ref);
+  const [awaited, ...later] = rules.criteria.filter(({ key }) => keyed[key] === undefined);
   if (!saved || !awaited) return 'ignored';
   const values = { ...keyed, [awaited.key]: value };
-  if (later.length === 0 && differingCriteria(saved.values, values, contest.rules).length === 0) {
+  if (later.length === 0 && differingCriteria(saved.values, values, rules).length === 0) {
     settleCard(values);
     return 'matched';
   }
@@ -117,7 +120,8 @@ export function skipCard(): void {
 /** Takes back one value or, with none keyed, the card just verified, correction and all. */
 export function undoVerifying(): void {
   const { queue, values, last } = useVerifying.getState();
-  const keyed = currentContest().rules.criteria.filter(({ key }) => values[key] !== undefined);
+  const criteria = queue[0] ? rulesOf(currentContest(), queue[0]).criteria : [];
+  const keyed = criteria.filter(({ key }) => values[key] !== undefined);
   const lastKey = keyed.at(-1)?.key;
   if (lastKey !== undefined) {
     update({ values: Object.fromEntries(Object.entries(values).filter(([key]) => key !== lastKey)) });

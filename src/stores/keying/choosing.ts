@@ -1,5 +1,5 @@
 import { obstacleTo } from '../../contest/cards/cardEdits';
-import { describeBox, entryOf, fittingCards, hostCard, tableOfEntry } from '../../contest/entries';
+import { describeBox, hostCard, roomOn, tableOfEntry } from '../../contest/entries';
 import { type Batch, blankCard, boxBatch, type Order, slipBatch, trayOf } from '../../contest/keying/batch';
 import { chooserIn, type Place, placeOn } from '../../contest/keying/place';
 import { withCursorOn } from '../../contest/keying/values';
@@ -31,7 +31,7 @@ export function placeForBox(contest: Contest, box: EntryRef): Place {
 export async function chooseBox(teamId: string): Promise<void> {
   const { contest, categoryId, step } = keyingState();
   const box = { categoryId, teamId };
-  const isFull = fittingCards(entryOf(contest, box), contest.rules).length >= contest.rules.judgesPerEntry;
+  const isFull = roomOn(contest, box) <= 0;
   const first = isFull && hostCard(contest, box);
   if (step.kind === 'fillTray' && (!first || isOnTray(step, teamId))) return tapOnTray(step, teamId);
   if (!first) return leaveBatch(() => goTo({ ...placeForBox(contest, box), onErrand: false }));
