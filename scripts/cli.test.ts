@@ -62,7 +62,7 @@ test('with a score missing, tally lists the gap and writes no report', () => {
 });
 
 test('a refusal exits 1 with its cause on standard error', () => {
-  const { stdout, stderr, status } = npmRun('tally', '{"schemaVersion":2}');
+  const { stdout, stderr, status } = npmRun('tally', '{"schemaVersion":3}');
   assert.deepEqual([status, stdout], [1, '']);
   assert.match(stderr, /^This file can't be read\. .*newer version/);
 });

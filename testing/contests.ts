@@ -1,5 +1,6 @@
 import { saveCards } from '../src/contest/cards/cardEdits';
 import { cardAt } from '../src/contest/entries';
+import { inheritEntries, recordEdit } from '../src/contest/history/record';
 import { KANSAS_CITY } from '../src/contest/rules/presets';
 import { generateContest } from '../src/contest/setup/generate';
 import type { Contest, RuleSet } from '../src/contest/types';
@@ -33,11 +34,14 @@ export const EQUAL_WEIGHTS = KANSAS_CITY.criteria.map((criterion) => ({ ...crite
 
 /** Fully scored, with a table for every six teams. Box numbers start at 101. */
 export const scoredContest = (teams: number, { rules = KANSAS_CITY, seed = 1, name = 'Spring Smoke' } = {}): Contest =>
-  generateContest({ name, date: '2027-05-15', teams, rules, random: seededRandom(seed) }, testContext(seed));
+  inheritEntries(
+    generateContest({ name, date: '2027-05-15', teams, rules, random: seededRandom(seed) }, testContext(seed)),
+  );
 
 export const unscoredContest = (...args: Parameters<typeof scoredContest>): Contest => ({
   ...scoredContest(...args),
   entries: new Map(),
+  changes: [],
 });
 
 export const boxRef = (contest: Contest, category: string, box: number) => ({
@@ -63,7 +67,7 @@ export function withCards(contest: Contest, category: string, box: number, cards
       ...cardRef(contest, category, box, index + 1, table),
       values: valuesOf(contest.rules, card),
     }));
-  return saveCards(contest, keyed, context);
+  return recordEdit(contest, saveCards(contest, keyed, context), context);
 }
 
 /** A contest from each category's boxes, such as `{ Brisket: ['999 999 999 999 999 555'] }` for team 101. */

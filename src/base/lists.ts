@@ -16,3 +16,10 @@ export function shifted<Item>(items: readonly Item[], index: number, by: -1 | 1)
   moved.splice(Math.max(0, index + by), 0, ...moved.splice(index, 1));
   return moved;
 }
+
+/** For stored data, where a position that holds nothing is damage. */
+export function itemAt<Item>(items: readonly Item[], position: number): Item {
+  const item = items[position];
+  if (item === undefined) throw new Error('It refers to something that is missing.');
+  return item;
+}

@@ -21,13 +21,14 @@ test('a Final contest refuses a change to any part', () => {
     { ...final, judges: final.judges.map((judge) => ({ ...judge, name: 'Pat' })) },
     setRuling(final, boxRef(final, 'Ribs', 101), NO_TURN_IN),
   ];
-  for (const after of changes) assert.throws(() => checkChange(final, after, FREE), /This contest is final/);
+  for (const after of changes)
+    assert.throws(() => checkChange({ before: final, after }, FREE), /This contest is final/);
 });
 
 test('a Final contest can show its tie method, and be reopened', () => {
   const retyped = Object.fromEntries(Object.entries({ ...final.rules, showTieMethod: true }).reverse());
   for (const after of [{ ...final, rules: retyped }, reopen(final)]) {
-    assert.doesNotThrow(() => checkChange(final, after, FREE));
+    assert.doesNotThrow(() => checkChange({ before: final, after }, FREE));
   }
 });
 
@@ -41,6 +42,6 @@ test('a setup that would need more than 100,000 cards is refused before any is k
       countsForOverall: true,
     })),
   });
-  assert.doesNotThrow(() => checkChange(before, withCategories(16), FREE));
-  assert.throws(() => checkChange(before, withCategories(17), FREE), /would need 102,000 cards/);
+  assert.doesNotThrow(() => checkChange({ before, after: withCategories(16) }, FREE));
+  assert.throws(() => checkChange({ before, after: withCategories(17) }, FREE), /would need 102,000 cards/);
 });

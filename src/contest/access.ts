@@ -21,14 +21,24 @@ function checkFinalLock(before: Contest, after: Contest): void {
   if (changedBeyond('rules', before, after) || rulesChanged(before, after)) throw finalLock();
 }
 
-/** The one gate that every change passes, however it was made. `before` is null for a new contest. */
-export function checkChange(before: Contest | null, after: Contest, access: Access): void {
+export interface Proposal {
+  /** Null where the whole contest is new to the device, or takes the place of a copy after a question of its own. */
+  readonly before: Contest | null;
+  readonly after: Contest;
+  /** It only brings back what once was: an import, a restore or an Undo. */
+  readonly bringsBack?: boolean;
+}
+
+/** What the gate holds every change to, however it was made. */
+export function checkChange({ before, after, bringsBack }: Proposal, access: Access): void {
   if (before) checkFinalLock(before, after);
   checkLimit('teams', after.teams.length);
   checkLimit('categories', after.categories.length);
-  checkCardsNeeded(after, before);
   checkLimit('cards', contestProgress(after).stored);
+  // Work that exists is never kept from its owner, by a lapsed subscription or by a limit that came later.
+  if (bringsBack) return;
 
+  checkCardsNeeded(after, before);
   const addsTeams = after.teams.length > (before?.teams.length ?? 0);
   if (addsTeams && after.teams.length > LIMITS.freeTeams && !access.subscribed) {
     throw new SubscriptionNeeded(

@@ -1,3 +1,5 @@
+import type { Change } from './history/types';
+
 export type Preset = 'kc' | 'pnw' | 'custom';
 export type ContestStatus = 'setup' | 'scoring' | 'verified' | 'final';
 export type Verification = 'no' | 'ok' | 'corrected';
@@ -114,35 +116,6 @@ export interface CardRef extends EntryRef {
   readonly judgeId: string;
 }
 
-/** Names and numbers as they stood at the time, so that the history outlives a removed team or judge. */
-export interface LoggedBox {
-  readonly category: string;
-  readonly turnInNumber: number;
-}
-
-export interface LoggedCard extends LoggedBox {
-  readonly table: number;
-  readonly seat: number;
-  readonly values: CardValues;
-  readonly averaged?: boolean;
-}
-
-/** What happened to a contest as a whole. */
-export type Milestone = 'finalized' | 'reopened' | 'restored' | 'replaced';
-
-export type HistoryEvent = { readonly at: string } & (
-  | {
-      readonly kind: 'card';
-      readonly cardId: string;
-      readonly before: LoggedCard | null;
-      readonly after: LoggedCard | null;
-    }
-  | { readonly kind: 'ruling'; readonly box: LoggedBox; readonly ruling: Ruling | null; readonly lifted?: Ruling }
-  | { readonly kind: 'renumbered' | 'reseated'; readonly numbers: readonly (readonly [from: number, to: number])[] }
-  | { readonly kind: 'rulesChanged'; readonly setAside?: number; readonly countedAgain?: number }
-  | { readonly kind: Milestone }
-);
-
 /** Immutable. An edit shares every part that it leaves alone, and storage and caches rely on that. */
 export interface Contest {
   readonly id: string;
@@ -163,9 +136,10 @@ export interface Contest {
   /** The kit was printed or shared, which put the numbers on paper before any card did. */
   readonly kitPrinted?: boolean;
   readonly judges: readonly Judge[];
-  /** By category id, then team id. An entry with nothing on it may be absent. */
+  /** By category id, then team id. An entry with nothing on it may be absent. They follow from `changes`. */
   readonly entries: ReadonlyMap<string, ReadonlyMap<string, Entry>>;
-  readonly history: readonly HistoryEvent[];
+  /** The record of what was done, oldest first. An edit leaves it to the gate to add to. */
+  readonly changes: readonly Change[];
 }
 
 /** The clock and the id source, handed in so that edits stay pure. */

@@ -1,18 +1,20 @@
-import { changedEntries, setupChanged } from '../contest/differences';
-import { entryOf, storedEntries, withEntries } from '../contest/entries';
-import type { Contest, Entry, HistoryEvent } from '../contest/types';
-import { type PackedEntries, packEntries, unpackEntries } from './packedEntries';
+import { setupChanged } from '../contest/differences';
+import { storedEntries } from '../contest/entries';
+import { replayed } from '../contest/history/derive';
+import { packChanges, type PackedChanges, unpackChanges } from '../contest/history/packed';
+import type { Contest } from '../contest/types';
+import { contestFromVersion1 } from './migrations/contestV1';
 import type { Format } from './replay';
 import { checkEntry, checkScores, checkSetup, editionsSchema } from './shapes';
 
+/** Entries are never stored. They are worked out from the changes. */
 interface Patch {
   readonly updatedAt: string;
-  readonly entries: PackedEntries;
-  readonly history: readonly HistoryEvent[];
+  readonly changes: PackedChanges;
 }
 
 interface PackedContest {
-  readonly setup: Omit<Contest, keyof Patch>;
+  readonly setup: Omit<Contest, keyof Patch | 'entries'>;
   readonly scores: Patch;
 }
 
@@ -26,51 +28,34 @@ interface WithReplaced<Current> {
 
 export type StoredContest = WithReplaced<Contest>;
 
-const unscored = (setup: PackedContest['setup']): Contest => ({
-  ...setup,
-  updatedAt: '',
-  entries: new Map(),
-  history: [],
-});
-
-const patchBetween = (before: Contest, after: Contest): Patch => ({
-  updatedAt: after.updatedAt,
-  entries: packEntries(changedEntries(before, after)),
-  history: after.history.slice(before.history.length),
+const patchFrom = (first: number, { updatedAt, changes }: Contest): Patch => ({
+  updatedAt,
+  changes: packChanges(changes.slice(first)),
 });
 
 export function packContest(contest: Contest): PackedContest {
-  const { updatedAt, entries, history, ...setup } = contest;
-  return { setup, scores: patchBetween(unscored(setup), contest) };
+  const { updatedAt, entries, changes, ...setup } = contest;
+  return { setup, scores: patchFrom(0, contest) };
 }
 
 export function unpackContest({ setup, scores }: PackedContest, later: readonly Patch[] = []): Contest {
   const patches = [scores, ...later];
   checkSetup(setup);
-  // Filled in place, since a copy for each patch would make opening quadratic.
-  const entries = new Map<string, Map<string, Entry>>();
-  const replayed = { ...unscored(setup), entries };
-  for (const patch of patches) {
-    checkScores(patch);
-    for (const placed of unpackEntries(patch.entries, (ref) => entryOf(replayed, ref))) {
-      const { categoryId, teamId, entry } = checkEntry(replayed, placed);
-      entries.set(categoryId, (entries.get(categoryId) ?? new Map<string, Entry>()).set(teamId, entry));
-    }
-  }
-  return {
-    ...withEntries(unscored(setup), storedEntries(replayed)),
-    updatedAt: (later.at(-1) ?? scores).updatedAt,
-    history: patches.flatMap(({ history }) => history),
-  };
+  patches.forEach(checkScores);
+  const changes = patches.flatMap((patch) => unpackChanges(patch.changes));
+  const contest = replayed({ ...setup, updatedAt: (later.at(-1) ?? scores).updatedAt, changes });
+  for (const placed of storedEntries(contest)) checkEntry(contest, placed);
+  return contest;
 }
 
-const extendsHistory = ({ history }: Contest, after: Contest) => after.history[history.length - 1] === history.at(-1);
+const addsTo = ({ changes }: Contest, after: Contest) => after.changes[changes.length - 1] === changes.at(-1);
 
 export const contestFormat: Format<StoredContest, WithReplaced<PackedContest>, Patch> = {
+  steps: { 1: contestFromVersion1 },
   pack: (stored) => ({ ...stored, contest: packContest(stored.contest) }),
   diff: ({ contest: before, replaced }, { contest: after, replaced: replacedAfter }) =>
-    replaced === replacedAfter && !setupChanged(before, after) && extendsHistory(before, after)
-      ? patchBetween(before, after)
+    replaced === replacedAfter && !setupChanged(before, after) && addsTo(before, after)
+      ? patchFrom(before.changes.length, after)
       : undefined,
   unpack: (packed, patches) => ({
     ...packed,

@@ -4,13 +4,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { z } from 'zod';
 
-import { rulesWith, seededRandom, testContext, unscoredContest } from '../../testing/contests';
+import { rulesWith, seededRandom, testContext, unscoredContest, valuesOf } from '../../testing/contests';
 import { runs } from '../../testing/soak';
 import { comparable, watched } from '../../testing/storage';
+import { Refusal } from '../base/refusal';
 import { deleteCard, saveCards } from '../contest/cards/cardEdits';
+import { moveCards, planMove, rehearse } from '../contest/cards/cardMoves';
 import { liftRuling, setRuling } from '../contest/cards/rulings';
+import { verifyCard } from '../contest/cards/verification';
 import { cardAt } from '../contest/entries';
-import { withEvent, withHistory } from '../contest/history/history';
+import { recordEdit, withMilestone } from '../contest/history/record';
+import { moveJudge, nameJudge } from '../contest/judges/judgeEdits';
 import { changeRules } from '../contest/rules/ruleEdits';
 import { ruleSetSchema } from '../contest/rules/rules';
 import { BLANK_TEAM } from '../contest/teams/teamDetails';
@@ -56,7 +60,7 @@ const storedIn = (repository: Repository) => ({
 
 // A restore writes its line in the history first, so one that fails may leave that line behind.
 const withoutRestores = ({ contest }: Kept) =>
-  comparable(contest && { ...contest, history: contest.history.filter(({ kind }) => kind !== 'restored') });
+  comparable(contest && { ...contest, changes: contest.changes.filter(({ note }) => note?.kind !== 'restored') });
 
 const plain = (model: Omit<Model, 'replacedDraft'>) => [
   withoutRestores(model),
@@ -77,9 +81,28 @@ const keptIn = ({ contest, replaced, draft, replacedDraft }: Model): Kept => ({
 
 function randomEdit(contest: Contest, random: () => number, context): Contest {
   const pick = (items) => items[Math.floor(random() * items.length)];
-  const [categoryId, teamId, judgeId] = [contest.categories, contest.teams, contest.judges].map((all) => pick(all).id);
-  const ref = { categoryId, teamId, judgeId };
+  const anyPlace = () => {
+    const [categoryId, teamId, judgeId] = [contest.categories, contest.teams, contest.judges].map(
+      (all) => pick(all).id,
+    );
+    return { categoryId, teamId, judgeId };
+  };
+  const ref = anyPlace();
   const roll = random();
+  if (roll > 0.95)
+    return moveJudge(nameJudge(contest, ref.judgeId, String(roll)), ref.judgeId, pick(contest.judges), context);
+  if (roll > 0.6 && cardAt(contest, ref)) {
+    const move = {
+      scope: pick(['card', 'box', 'slip']),
+      from: ref,
+      to: anyPlace(),
+      tray: contest.teams.map(({ id }) => id),
+    };
+    const moved = rehearse(() => moveCards(contest, planMove(contest, move)));
+    return moved instanceof Refusal ? contest : moved;
+  }
+  if (roll > 0.4 && cardAt(contest, ref))
+    return verifyCard(contest, { ...ref, values: valuesOf(RULES, pick(['999', '878'])) });
   if (roll < 0.02) return changeRules(contest, { ...contest.rules, dropLowest: !contest.rules.dropLowest });
   if (roll < 0.04) return liftRuling(contest, ref, 'noTurnIn');
   if (roll < 0.1)
@@ -94,7 +117,7 @@ type Step = [run: (repository: Repository) => void, next: Model, halfway?: Model
 
 const commit = (change: Transaction) => (repository: Repository) => repository.commit(change);
 
-function deletionStep(now: Model, roll: number, at: string): Step {
+function deletionStep(now: Model, roll: number, at: string, context): Step {
   const [first] = Object.keys(now.deleted);
   const gone = now.contest ? { ...now, ...NOTHING, deleted: { ...now.deleted, [at]: keptIn(now) } } : now;
   if (now.contest && roll < 0.1) return [(repository) => repository.eraseContest(BLANK.id), { ...now, ...NOTHING }];
@@ -106,7 +129,7 @@ function deletionStep(now: Model, roll: number, at: string): Step {
     return [(repository) => repository.eraseDeleted(keyIn(repository)), { ...now, deleted: without(now) }];
   const restore = (repository: Repository) => {
     const key = keyIn(repository);
-    repository.restoreDeleted(key, withEvent(repository.readDeleted(key), 'restored', at), at);
+    repository.restoreDeleted(key, withMilestone(repository.readDeleted(key), 'restored', context), at);
   };
   // Stopped between the two halves of an exchange, it leaves both copies under Recently deleted.
   return [restore, { ...now, ...now.deleted[first], deleted: without(gone) }, gone];
@@ -134,7 +157,7 @@ function randomStep(now: Model, random: () => number, context, at: string): Step
   const team = { ...BLANK_TEAM, id, revision: 0, hidden: false, formerIds: [] };
   const directory = [...now.directory.filter(() => random() < 0.9), team] as Transaction['directory'];
   const roll = random();
-  if (roll < 0.1) return deletionStep(now, random(), at);
+  if (roll < 0.1) return deletionStep(now, random(), at, context);
   if (roll < 0.11) return rollbackStep(now, { ...BLANK, name: id });
   if (!before || roll < 0.13) return importStep(now, { ...BLANK, name: id }, directory);
   if (roll < 0.16 && replaced) {
@@ -151,7 +174,7 @@ function randomStep(now: Model, random: () => number, context, at: string): Step
   }
   if (roll < 0.28) return [commit({ directory }), { ...now, directory }];
   if (roll < 0.3) return [commit({ directory: directory.slice(1, -1) }), { ...now, directory: directory.slice(1, -1) }];
-  const after = withHistory(before, randomEdit(before, random, context), context.now);
+  const after = recordEdit(before, randomEdit(before, random, context), context);
   if (roll < 0.38) return [commit({ contest: { before, after }, directory }), { ...now, contest: after, directory }];
   return [commit({ contest: { before, after } }), { ...now, contest: after }];
 }

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { context, scoredContest } from '../../testing/contests';
 import { recordOf } from '../../testing/device';
 import { withQuota } from '../../testing/storage';
-import { withEvent } from '../contest/history/history';
+import { withMilestone } from '../contest/history/record';
 import { memoryStorage } from './memoryStorage';
 import { StorageFull } from './problems';
 import { createRepository } from './repository';
@@ -47,7 +47,7 @@ test('a deletion is undone on a store that has filled again', () => {
   const { repository, fill, launch } = fullBrowser({ reserve: true });
   const key = repository.deleteContest(contest.id, context.now);
   fill();
-  const restored = withEvent(contest, 'restored', context.now);
+  const restored = withMilestone(contest, 'restored', context);
   repository.restoreDeleted(key, restored, context.now);
   assert.deepEqual(launch().readContest(contest.id), restored);
 });

@@ -1,6 +1,6 @@
 import { type Chain, mend, outcomeOf, patchKey, patchRevisions, SNAPSHOT_KEY } from './chain';
 import { ifRoom, type Outcome, type Problem, unreadable } from './problems';
-import { seal } from './record';
+import { seal, stepsFrom } from './record';
 import { type Format, replay } from './replay';
 import type { Shelf } from './shelf';
 
@@ -15,6 +15,8 @@ interface Loaded<Value> {
   /** How much more patch text is allowed before folding. */
   headroom: number;
   unmended: Chain | undefined;
+  /** Still stored in an older version, which no patch may follow. */
+  outdated?: boolean;
 }
 
 const headroomAfter = (snapshot = '') => Math.max(FOLD_AT_LEAST, snapshot.length * FOLD_AT_SHARE);
@@ -42,7 +44,7 @@ export class Log<Value> {
 
   write(value: Value): void {
     const loaded = this.writable();
-    const patch = loaded.value && this.format.diff(loaded.value, value);
+    const patch = !loaded.outdated && loaded.value && this.format.diff(loaded.value, value);
     if (!patch) return this.rewrite(value);
     const text = seal(patch);
     const revision = loaded.revision + 1;
@@ -101,13 +103,14 @@ export class Log<Value> {
       revision,
       headroom: patches.reduce((left, { text }) => left - text.length, headroomAfter(snapshot?.text)),
       unmended: chain.borrowed.size + chain.strays.length > 0 ? chain : undefined,
+      outdated: snapshot && stepsFrom(snapshot.version, this.format.steps ?? {}).length > 0,
     };
     this.loaded = loaded;
     for (const key of chain.uncopied) this.touch(key);
     // A full store can still be read and exported. With no snapshot, the damage stays on show until a write.
-    if (snapshot) ifRoom(() => this.mend(loaded));
+    if (snapshot) ifRoom(() => this.upgrade(this.writable()));
     if (outcome) this.report(outcome, loaded.value);
-    return loaded;
+    return this.current();
   }
 
   private writable(): Loaded<Value> {
@@ -121,6 +124,14 @@ export class Log<Value> {
     if (!loaded.unmended) return;
     mend(this.shelf, loaded.unmended);
     loaded.unmended = undefined;
+  }
+
+  /** One write takes the place of the old snapshot, and the old patches go only after it. */
+  private upgrade({ outdated, value, revision }: Loaded<Value>): void {
+    if (!outdated || value === undefined) return;
+    this.writeSnapshot(value, revision);
+    // A browser tab that still runs version 1 looks again when this goes, and then leaves the contest alone.
+    this.shelf.main.remove('epoch');
   }
 
   private writeSnapshot(value: Value, revision: number): void {

@@ -1,10 +1,12 @@
 import { type Chain, patchKey, readChain, SNAPSHOT_KEY } from './chain';
-import type { WholeRecord } from './record';
+import { type Steps, stepsFrom, type WholeRecord } from './record';
 import type { Shelf } from './shelf';
 import type { KeyValueStore } from './storage';
 
 /** How one kind of value becomes a snapshot and patches. */
 export interface Format<Value, Packed, Patch> {
+  /** Each makes one snapshot of the next version from a snapshot and its patches. */
+  readonly steps?: Steps<(packed: unknown, patches: readonly unknown[]) => unknown>;
   pack(value: Value): Packed;
   /** Undefined where the change needs a new snapshot. */
   diff(before: Value, after: Value): Patch | undefined;
@@ -32,6 +34,22 @@ function firstFailing(last: number, works: (count: number) => boolean): number {
   return low;
 }
 
+function unpack<Value>(
+  format: Format<Value, unknown, unknown>,
+  version: number,
+  snapshot: unknown,
+  patches: readonly WholeRecord[],
+): Value {
+  const left = [...patches];
+  const dataOf = ({ data }: WholeRecord) => data;
+  const packed = stepsFrom(version, format.steps ?? {}).reduce(
+    (older, { from, step }) =>
+      step(older, left.splice(0, left.filter((patch) => patch.version <= from).length).map(dataOf)),
+    snapshot,
+  );
+  return format.unpack(packed, left.map(dataOf));
+}
+
 /** The latest value that the shelf holds. A record that cannot be applied is damaged, whatever its checksum says. */
 export function replay<Value>(
   shelf: Shelf,
@@ -42,10 +60,9 @@ export function replay<Value>(
   const { snapshot, patches } = chain;
   if (!snapshot) return { chain, value: undefined };
 
-  const changes = patches.map(({ data }) => data);
   const valueAfter = (count: number) => {
     try {
-      return format.unpack(snapshot.data.value, changes.slice(0, count));
+      return unpack(format, snapshot.version, snapshot.data.value, patches.slice(0, count));
     } catch {
       return undefined;
     }

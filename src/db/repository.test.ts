@@ -4,9 +4,10 @@ import { test } from 'node:test';
 import { z } from 'zod';
 
 import { context, scoredContest, unscoredContest, withCards } from '../../testing/contests';
+import { device, listed, outcomes, recordOf, save } from '../../testing/device';
 import { comparable, dump, watched } from '../../testing/storage';
 import { storedEntries, updateEntry } from '../contest/entries';
-import { device, listed, outcomes, recordOf, save } from '../../testing/device';
+import { recordEdit } from '../contest/history/record';
 import { memoryStorage } from './memoryStorage';
 import { createRepository } from './repository';
 
@@ -54,8 +55,8 @@ test('a damaged contest is listed as such, spares the others, and an import sets
 
 test('data from a newer version is refused and left untouched', () => {
   const { main, launch, store, id, saves } = device({ phone: true });
-  store.set('snapshot', '{"version":2,"other":true}');
-  main.open('app').set('theme', '{"version":2,"other":true}');
+  store.set('snapshot', '{"version":3,"other":true}');
+  main.open('app').set('theme', '{"version":3,"other":true}');
   const before = dump(main);
   const repository = launch();
   const slot = repository.appSlot('theme', z.string());
@@ -120,17 +121,19 @@ test("600 teams keyed and verified card by card, then replaced twice, fit a brow
   const scored = scoredContest(600);
   const details = { captainName: 'Josephine Delacroix', address: '1200 Hickory Lane, Kansas City, MO 64101' };
   const teams = scored.teams.map((team) => ({ ...team, ...details, phone: '+18165550100', email: 'jo@example.com' }));
-  let contest = { ...scored, teams, entries: new Map() };
+  let contest = { ...scored, teams, entries: new Map(), changes: [] };
   repository.commit({ contest: { before: null, after: contest }, directory: teams.map(recordOf) });
   const edit = (ref, change) => {
-    const after = updateEntry(contest, ref, (entry) => ({ ...entry, cards: change(entry.cards) }));
+    const now = new Date((clock += 9123)).toISOString();
+    const edited = updateEntry(contest, ref, (entry) => ({ ...entry, cards: change(entry.cards, now) }));
+    const after = recordEdit(contest, edited, { ...context, now });
     repository.commit({ contest: { before: contest, after } });
     repository.upkeep();
     contest = after;
   };
   const cards = storedEntries(scored).flatMap(({ entry, ...ref }) => entry.cards.map((card) => ({ ref, card })));
   for (const { ref, card } of cards) {
-    edit(ref, (saved) => [...saved, { ...card, enteredAt: new Date((clock += 1000)).toISOString() }]);
+    edit(ref, (saved, now) => [...saved, { ...card, enteredAt: now }]);
   }
   for (const { ref, card } of cards) {
     edit(ref, (saved) => saved.map((each) => (each.id === card.id ? { ...each, verified: 'ok' } : each)));

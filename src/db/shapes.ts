@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { PlacedEntry } from '../contest/entries';
 import { dateField } from '../contest/fields';
+import { rareChangeSchema } from '../contest/history/schema';
 import { categoryOf, judgeOf, teamOf } from '../contest/lookup';
 import type { Contest } from '../contest/types';
 import type { Directory } from '../directory/types';
@@ -28,11 +29,16 @@ const setupSchema = named.extend({
   judges: z.array(named.extend({ table: z.number(), seat: z.number() })),
 });
 
-const scoresSchema = z.object({ updatedAt: text, history: z.array(z.object({ kind: text, at: text })) });
-
-const marksSchema = z.object({
-  rulings: z.array(z.object({ kind: text, criteria: z.array(text).optional() })),
-  checked: z.array(text),
+// The rows of cards and verifications are too many to check one by one, and unpacking them finds what matters.
+const scoresSchema = z.object({
+  updatedAt: text,
+  changes: z.object({
+    words: z.array(text),
+    rows: z
+      .custom<unknown[]>(Array.isArray)
+      .transform((rows) => rows.filter((row) => !Array.isArray(row)))
+      .pipe(z.array(rareChangeSchema)),
+  }),
 });
 
 const directorySchema = z.array(team.extend({ revision: z.number(), formerIds: z.array(text) }));
@@ -45,7 +51,6 @@ export const checkScores = (patch: unknown): void => void scoresSchema.parse(pat
 
 export function checkEntry(contest: Contest, placed: PlacedEntry): PlacedEntry {
   const { categoryId, teamId, entry } = placed;
-  marksSchema.parse(entry);
   if (entry.cards.length > 0) {
     categoryOf(contest, categoryId);
     teamOf(contest, teamId);

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { slotSteps } from './migrations/slots';
 import { ifRoom, type Outcome, unreadable } from './problems';
 import { isNewer, seal, setAside, unseal } from './record';
 import type { Shelf } from './shelf';
@@ -20,7 +21,7 @@ export function slotOn<Value>(
   report?: (outcome: Outcome) => void,
 ): Slot<Value> {
   function recover(text: string | undefined) {
-    const spare = unseal(copy.get(key), schema);
+    const spare = unseal(copy.get(key), schema, slotSteps(key));
     if (spare.state !== 'whole' && text === undefined) return undefined;
     report?.(spare.state === 'whole' ? 'restored' : 'damaged');
     ifRoom(() => {
@@ -39,7 +40,7 @@ export function slotOn<Value>(
     id: `${name}/${key}`,
     read() {
       const text = main.get(key);
-      const record = unseal(text, schema);
+      const record = unseal(text, schema, slotSteps(key));
       if (record.state === 'whole') return record.data;
       if (record.state !== 'newer') return recover(text);
       report?.('newer');

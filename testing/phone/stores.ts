@@ -1,10 +1,11 @@
 // Drives the stores without their screens.
+import { historyOf } from '../../src/contest/history/events';
 import { boxBatch } from '../../src/contest/keying/batch';
 import { keyValue } from '../../src/contest/keying/values';
 import type { Contest } from '../../src/contest/types';
 import { DEFAULT_SETTINGS } from '../../src/db/settings';
 import { repository } from '../../src/services/deviceRepository';
-import { commit } from '../../src/stores/contests/commit';
+import { commitDirectory } from '../../src/stores/contests/commit';
 import { useContestList } from '../../src/stores/contests/contestList';
 import { eraseContest } from '../../src/stores/contests/deleteContest';
 import { changeSettings } from '../../src/stores/device/settings';
@@ -17,7 +18,7 @@ export function clearDevice() {
   for (const { key } of useContestList.getState().deleted) repository.eraseDeleted(key);
   useContestList.getState().contests.forEach(eraseContest);
   useContestList.setState({ deleted: [] });
-  commit({ directory: [] });
+  commitDirectory([]);
   for (const { id } of savedRuleSets()) removeRuleSet(id);
   changeSettings(DEFAULT_SETTINGS);
   usePrompts.setState({ questions: [], notice: null });
@@ -40,4 +41,4 @@ export function keyUnsaved(contest: Contest, box: number) {
   keepDraft(contest, keyValue(contest, sheet, 9));
 }
 
-export const milestonesOf = ({ history }: Contest) => history.map(({ kind }) => kind);
+export const milestonesOf = (contest) => historyOf(contest).map(({ kind }) => kind);

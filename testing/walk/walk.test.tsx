@@ -3,6 +3,7 @@ import { expect, test } from '@jest/globals';
 
 import { entryOf, storedEntries } from '../../src/contest/entries';
 import { writeContestFile } from '../../src/contest/file/write';
+import { historyOf } from '../../src/contest/history/events';
 import { findById } from '../../src/contest/lookup';
 import { rulesWith, seededRandom, unscoredContest } from '../contests';
 import { runs } from '../soak';
@@ -16,13 +17,16 @@ const STEPS = 400;
 const cardsById = (contest) =>
   new Map(
     storedEntries(contest).flatMap(({ entry, ...box }) =>
-      entry.cards.map((card) => [card.id, { spelt: spell({ ...box, ...card }), averaged: card.averaged }]),
+      entry.cards.map((card) => [
+        card.id,
+        { spelt: spell({ ...box, ...card, ...(card.averaged && { values: {} }) }), averaged: card.averaged },
+      ]),
     ),
   );
 
 function expectLogged(before, after) {
-  expect(after.history.slice(0, before.history.length)).toEqual(before.history);
-  const events = after.history.slice(before.history.length);
+  expect(after.changes.slice(0, before.changes.length)).toEqual(before.changes);
+  const events = historyOf(after).slice(historyOf(before).length);
   const [was, is] = [cardsById(before), cardsById(after)];
   const changed = [...new Set([...was.keys(), ...is.keys()])].filter((id) =>
     was.has(id) ? was.get(id).spelt !== is.get(id)?.spelt : is.get(id).averaged,
@@ -40,7 +44,7 @@ function expectLogged(before, after) {
 
 /** All but the log, with the entries in a fixed order. */
 function contentOf(contest) {
-  const { scoreCards, rulings, ...rest } = JSON.parse(writeContestFile({ ...contest, history: [], updatedAt: '' }));
+  const { scoreCards, rulings, ...rest } = JSON.parse(writeContestFile({ ...contest, changes: [], updatedAt: '' }));
   return { ...rest, records: [...scoreCards, ...rulings].map((record) => JSON.stringify(record)).sort() };
 }
 

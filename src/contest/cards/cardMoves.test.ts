@@ -16,7 +16,8 @@ import {
 } from '../../../testing/contests';
 import { Refusal } from '../../base/refusal';
 import { cardAt, storedEntries } from '../entries';
-import { withHistory } from '../history/history';
+import { historyOf } from '../history/events';
+import { recordEdit } from '../history/record';
 import { describeEvent } from '../history/wording';
 import type { Contest } from '../types';
 import { deleteCard, fillLostCard } from './cardEdits';
@@ -35,11 +36,11 @@ const move = (...args: Parameters<typeof plan>) => moveCards(args[0], plan(...ar
 test('a card moves to an empty place, is logged as a move, and needs verifying again', () => {
   const keyed = contestOf({ Ribs: ['987', ''], Pork: [] });
   const contest = verifyCard(keyed, { ...cardRef(keyed, 'Ribs', 101, 1), values: valuesOf(keyed.rules, '987') });
-  const moved = withHistory(contest, move(contest, 'card', ['Ribs', 101, 1], ['Pork', 102, 3]), context.now);
+  const moved = recordEdit(contest, move(contest, 'card', ['Ribs', 101, 1], ['Pork', 102, 3]), context);
   assert.equal(cardsOn(moved, 'Ribs', 101), times(6, '-'));
   assert.equal(cardAt(moved, cardRef(moved, 'Pork', 102, 3)).verified, 'no');
   assert.deepEqual(
-    moved.history.map((event) => describeEvent(event, moved.rules)),
+    historyOf(moved).map((event) => describeEvent(event, moved)),
     [
       {
         title: 'Card moved',

@@ -2,7 +2,10 @@ import { unreadableFile } from '../../base/refusal';
 import { countOf } from '../../text/wording';
 import { withRulingAdded } from '../cards/rulings';
 import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
-import { inTurnInOrder } from '../lookup';
+import { packChanges, unpackChanges } from '../history/packed';
+import { inheritEntries } from '../history/record';
+import type { Change } from '../history/types';
+import { inTurnInOrder, rulesOf } from '../lookup';
 import { isComplete } from '../progress';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
 import type { ContestFile } from './schema';
@@ -22,7 +25,7 @@ function entriesOf(file: ContestFile): Contest['entries'] {
     return entry;
   };
   for (const card of file.scoreCards) {
-    const { id, judgeId, values, verified, enteredAt, averaged = false, surplus = false } = card;
+    const { id, judgeId, values, verified, enteredAt, averaged = false, surplus = false, guest = false } = card;
     entryAt(card).cards.push({
       id,
       judgeId,
@@ -32,7 +35,7 @@ function entriesOf(file: ContestFile): Contest['entries'] {
       enteredAt,
       averaged,
       surplus,
-      guest: false,
+      guest,
     });
   }
   for (const ruling of file.rulings) entryAt(ruling).rulings = withRulingAdded(entryAt(ruling), ruling).rulings;
@@ -40,9 +43,17 @@ function entriesOf(file: ContestFile): Contest['entries'] {
   return entries;
 }
 
+function changesOf({ changes: packed = packChanges([]) }: ContestFile): Change[] {
+  try {
+    return unpackChanges(packed);
+  } catch {
+    throw unreadableFile('Its record of changes is damaged. Ask for it to be shared again.');
+  }
+}
+
 function checkCards(contest: Contest): void {
-  const { rules } = contest;
   for (const { entry, ...ref } of storedEntries(contest)) {
+    const rules = rulesOf(contest, ref);
     const judges = new Set<string>();
     for (const { judgeId } of entry.cards) {
       if (judges.has(judgeId)) throw unreadableFile(`${describeCard(contest, { ...ref, judgeId })} has two cards.`);
@@ -74,9 +85,11 @@ export function contestFromFile(file: ContestFile): Contest {
     teams: inTurnInOrder(teams),
     judges: file.judges.map(({ id, name, table, seat }) => ({ id, name, table, seat })),
     entries: entriesOf(file),
-    history: file.history,
+    changes: changesOf(file),
   };
   checkCards(contest);
   // A file's word that it is final must never hide a gap.
-  return { ...contest, finalized: status === 'final' && isComplete(contest) };
+  const finalized = status === 'final' && isComplete(contest);
+  // The cards and rulings that the file lists are what counts, since it may have been made or mended elsewhere.
+  return inheritEntries({ ...contest, finalized });
 }

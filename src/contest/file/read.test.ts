@@ -20,7 +20,13 @@ const rules = (file) => file.contest.ruleSetSnapshot;
 const refusal = (reason: RegExp) => ({ title: "This file can't be read", reason });
 
 const REFUSALS: [RegExp, (file) => unknown][] = [
-  [/^It is from a newer version/, (file) => (file.schemaVersion = 2)],
+  [/^It is from a newer version/, (file) => (file.schemaVersion = 3)],
+  [/^It uses divisions, which needs a newer/, (file) => (file.divisions = [{ id: 'pro', name: 'Pro' }])],
+  [/^Category 1, kind: It uses votes/, (file) => (file.categories[0].kind = 'votes')],
+  [/^Category 1, scorecard: It uses a scorecard/, (file) => (file.categories[0].scorecard = {})],
+  [/allowedValues: It uses a scale/, (file) => (file.contest.ruleSetSnapshot.criteria[0].allowedValues = [1, 2])],
+  [/^Its record of changes is damaged/, (file) => (file.changes.words = [])],
+  [/^Two changes have the same id/, (file) => file.changes.rows.push(file.changes.rows[0])],
   [/^It is not a contest file/, (file) => delete file.schemaVersion],
   [/^It is a backup of everything/, (file) => (file.backupVersion = 1)],
   [/^Its schemaVersion must be a number/, (file) => (file.schemaVersion = '1')],

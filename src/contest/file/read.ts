@@ -8,6 +8,7 @@ import { contestFromFile } from './fromFile';
 import { isBackup, readJson } from './json';
 import { checkReferences } from './references';
 import { contestFileSchema, SCHEMA_VERSION } from './schema';
+import { notYet, upgraded } from './versions';
 
 const listOfAtMost = (most: number, message: string) =>
   z.custom((list) => !Array.isArray(list) || list.length <= most, message).optional();
@@ -32,6 +33,10 @@ const envelopeSchema = z.object(
     judges: fewerThanCards('judges'),
     rulings: fewerThanCards('rulings'),
     checkedWarnings: fewerThanCards('checked warnings'),
+    divisions: notYet('divisions'),
+    votes: notYet('votes'),
+    trays: notYet('a table plan'),
+    prizes: notYet('prizes'),
   },
   NOT_A_CONTEST,
 );
@@ -46,7 +51,7 @@ export function contestFromJson(json: unknown): Contest {
   validate(envelopeSchema, json, ({ message }) => message);
   const file = validate(contestFileSchema, json);
   checkReferences(file);
-  return contestFromFile(file);
+  return contestFromFile(upgraded(file));
 }
 
 export const readContestFile = (bytes: Uint8Array): Contest => contestFromJson(readJson(bytes));

@@ -27,6 +27,10 @@ export function checkReferences(file: ContestFile): void {
   const judges = idsOf(file.judges, 'judges');
   const listedTeams = idsOf(file.teams, 'teams');
   idsOf(file.scoreCards, 'score cards');
+  distinct(
+    (file.changes?.rows ?? []).map((row) => (Array.isArray(row) ? row[0] : row.id)),
+    (id) => `Two changes have the same id, ${id}.`,
+  );
   const criteria = new Set(file.contest.ruleSetSnapshot.criteria.map(({ key }) => key));
   const teams = distinct(
     file.contestTeams.map(({ teamId }) => teamId),

@@ -1,5 +1,6 @@
 import { fileName } from '../../text/fileName';
 import { storedEntries } from '../entries';
+import { packChanges } from '../history/packed';
 import { statusOf } from '../progress';
 import { detailsOf } from '../teams/teamDetails';
 import type { Contest } from '../types';
@@ -43,13 +44,14 @@ export function contestAsJson(contest: Contest) {
         enteredAt: card.enteredAt,
         averaged: card.averaged || undefined,
         surplus: card.surplus || undefined,
+        guest: card.guest || undefined,
       })),
     ),
     rulings: entries.flatMap(({ entry, ...ref }) => entry.rulings.map((ruling) => ({ ...ref, ...ruling }))),
     checkedWarnings: entries.flatMap(({ entry, ...ref }) =>
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
     ),
-    history: contest.history,
+    changes: packChanges(contest.changes),
   };
 }
 

@@ -64,13 +64,21 @@ function refuseWith(reason: RegExp, change: (file) => unknown) {
 
 test('a list of faulty records is read no further than the first', () => {
   const lists = Object.entries(contestAsJson(contest)).filter(([, value]) => Array.isArray(value));
-  assert.equal(lists.length, 8);
-  for (const [name] of lists) {
+  assert.equal(lists.length, 7);
+  for (const name of [...lists.map(([key]) => key), 'history']) {
     for (const record of [0, {}, { kind: 'reopened', at: 'noon' }]) {
       const { list, watch } = watchedList(name === 'history' ? 1_000_000 : 20, record);
       refuseWith(/^[\w -]+ 1\b/, (file) => (file[name] = list));
       assert.equal(watch.reads, 1, name);
     }
+  }
+});
+
+test('so is a faulty record of changes', () => {
+  for (const name of ['words', 'rows']) {
+    const { list, watch } = watchedList(1_000_000, {});
+    refuseWith(/^changes\./, (file) => (file.changes[name] = list));
+    assert.equal(watch.reads, 1, name);
   }
 });
 

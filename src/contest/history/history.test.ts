@@ -7,14 +7,15 @@ import { liftRuling, NO_TURN_IN, setRuling } from '../cards/rulings';
 import { readContestFile } from '../file/read';
 import { writeContestFile } from '../file/write';
 import { removeTeam, renumberTeam } from '../teams/teamEdits';
-import { withEvent, withHistory } from './history';
+import { historyOf } from './events';
+import { recordEdit, withMilestone } from './record';
 import { describeEvent } from './wording';
 
 /** The log of a contest that passes through these versions, as it reads after an export and an import. */
 function logOf(first, ...later) {
-  const last = later.reduce((before, after) => withHistory(before, after, context.now), first);
-  const { history, rules } = readContestFile(Buffer.from(writeContestFile(last)));
-  return history.map((event) => Object.values(describeEvent(event, rules)).flat().join(' | '));
+  const last = later.reduce((before, after) => recordEdit(before, after, context), first);
+  const read = readContestFile(Buffer.from(writeContestFile(last)));
+  return historyOf(read).map((event) => Object.values(describeEvent(event, read)).flat().join(' | '));
 }
 
 const PENALTY = { kind: 'penalty', criteria: ['taste'] };
@@ -22,8 +23,8 @@ const PENALTY = { kind: 'penalty', criteria: ['taste'] };
 test('a first Save is not logged, but a lost card is', () => {
   const keyed = contestOf({ Ribs: [times(5, '898')] });
   const filled = fillLostCard(keyed, cardRef(keyed, 'Ribs', 101, 6), context);
-  assert.deepEqual(logOf({ ...keyed, entries: new Map() }, keyed, filled), [
-    'Lost card averaged | Ribs, box 101, table 1, seat 6 | Scores: appearance 8, taste 9, tenderness 8',
+  assert.deepEqual(logOf({ ...keyed, entries: new Map(), changes: [] }, keyed, filled), [
+    'Lost card averaged | Ribs, box 101, table 1, seat 6 | Scores: the average of the other cards',
   ]);
 });
 
@@ -64,5 +65,5 @@ test('a renamed criterion is a rule change, and showing the tie method is none',
 });
 
 test('a restored contest says so', () => {
-  assert.deepEqual(logOf(withEvent(unscoredContest(1), 'restored', context.now)), ['Contest restored']);
+  assert.deepEqual(logOf(withMilestone(unscoredContest(1), 'restored', context)), ['Contest restored']);
 });

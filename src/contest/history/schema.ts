@@ -1,24 +1,45 @@
 import { z } from 'zod';
 
-import { instantField } from '../fields';
-import type { HistoryEvent } from '../types';
+import { idField, instantField } from '../fields';
+import type { Happening } from './types';
 
 export const valuesSchema = z.record(z.string(), z.number());
 
 export const noTurnInSchema = z.object({ kind: z.literal('noTurnIn') });
 export const penaltySchema = z.object({ kind: z.literal('penalty'), criteria: z.array(z.string()).min(1) });
 
-const loggedBox = z.object({ category: z.string(), turnInNumber: z.int() });
-const loggedCard = loggedBox
+const ruling = z.union([noTurnInSchema, penaltySchema]);
+const namedBox = z.object({ category: z.string(), turnInNumber: z.int() });
+const namedCard = namedBox
   .extend({ table: z.int(), seat: z.int(), values: valuesSchema, averaged: z.boolean().optional() })
   .nullable();
-const ruling = z.union([noTurnInSchema, penaltySchema]);
-const event = z.object({ at: instantField });
 
-export const historyEventSchema = z.discriminatedUnion('kind', [
-  event.extend({ kind: z.literal('card'), cardId: z.string(), before: loggedCard, after: loggedCard }),
-  event.extend({ kind: z.literal('ruling'), box: loggedBox, ruling: ruling.nullable(), lifted: ruling.optional() }),
-  event.extend({ kind: z.enum(['renumbered', 'reseated']), numbers: z.array(z.tuple([z.int(), z.int()])) }),
-  event.extend({ kind: z.literal('rulesChanged'), setAside: z.int().optional(), countedAgain: z.int().optional() }),
-  event.extend({ kind: z.enum(['finalized', 'reopened', 'restored', 'replaced']) }),
-]) satisfies z.ZodType<HistoryEvent>;
+export const happeningSchema: z.ZodType<Happening> = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('card'), cardId: z.string(), before: namedCard, after: namedCard }),
+  z.object({ kind: z.literal('ruling'), box: namedBox, ruling: ruling.nullable(), lifted: ruling.optional() }),
+  z.object({ kind: z.enum(['renumbered', 'reseated']), numbers: z.array(z.tuple([z.int(), z.int()])) }),
+  z.object({ kind: z.literal('rulesChanged'), setAside: z.int().optional(), countedAgain: z.int().optional() }),
+  z.object({ kind: z.enum(['finalized', 'reopened', 'restored', 'replaced']) }),
+]);
+
+const stamp = z.object({
+  id: idField,
+  at: instantField,
+  replaces: z.array(idField),
+  inherited: z.boolean().optional(),
+});
+const ofEntry = stamp.extend({ categoryId: idField, teamId: idField });
+
+/** Every change but cards and verifications, which come by the thousand and have rows of their own. */
+export const rareChangeSchema = z.discriminatedUnion('kind', [
+  ofEntry.extend({ kind: z.literal('ruling'), ruling }),
+  ofEntry.extend({ kind: z.literal('tick'), key: z.string() }),
+  ofEntry.extend({ kind: z.literal('withdrawal'), subject: z.string() }),
+  stamp.extend({ kind: z.literal('note'), note: happeningSchema }),
+  stamp.extend({
+    kind: z.literal('removal'),
+    categories: z.array(z.object({ id: idField, name: z.string() })),
+    teams: z.array(z.object({ id: idField, turnInNumber: z.int() })),
+    judges: z.array(z.object({ id: idField, table: z.int(), seat: z.int() })),
+  }),
+]);

@@ -1,41 +1,44 @@
 import { countOf, listOf } from '../../text/wording';
-import type { CardValues, HistoryEvent, LoggedBox, LoggedCard, RuleSet, Ruling } from '../types';
+import type { CardValues, Contest, RuleSet, Ruling } from '../types';
+import type { Happening, NamedBox, NamedCard } from './types';
 
 export interface Account {
   readonly title: string;
   readonly lines: readonly string[];
 }
 
-// A logged card may hold a criterion that the rules have since lost.
-const labelOf = (key: string, { criteria }: RuleSet) =>
+type Labels = Pick<RuleSet, 'criteria'>;
+
+// An earlier card may hold a criterion that the rules have since lost.
+const labelOf = (key: string, { criteria }: Labels) =>
   (criteria.find((criterion) => criterion.key === key)?.label ?? key).toLowerCase();
 
-export function describeRuling(ruling: Ruling, rules: RuleSet): string {
+export function describeRuling(ruling: Ruling, rules: Labels): string {
   if (ruling.kind === 'noTurnIn') return 'No turn-in';
   return `Penalty on ${listOf(ruling.criteria.map((key) => labelOf(key, rules)))}`;
 }
 
 /** "taste 8 to 7" for each score that differs. */
-const describeChanges = (before: CardValues, after: CardValues, rules: RuleSet): string =>
+const describeChanges = (before: CardValues, after: CardValues, rules: Labels): string =>
   Object.keys({ ...after, ...before })
     .filter((key) => before[key] !== after[key])
     .map((key) => `${labelOf(key, rules)} ${before[key] ?? 'blank'} to ${after[key] ?? 'blank'}`)
     .join(', ');
 
-const boxOf = ({ category, turnInNumber }: LoggedBox) => `${category}, box ${turnInNumber}`;
-const placeOf = (card: LoggedCard) => `${boxOf(card)}, table ${card.table}, seat ${card.seat}`;
+const boxOf = ({ category, turnInNumber }: NamedBox) => `${category}, box ${turnInNumber}`;
+const placeOf = (card: NamedCard) => `${boxOf(card)}, table ${card.table}, seat ${card.seat}`;
 
-function describeCardEvent(before: LoggedCard | null, after: LoggedCard | null, rules: RuleSet): Account {
-  const scoresOf = ({ values }: LoggedCard) =>
-    `Scores: ${Object.entries(values)
-      .map(([key, value]) => `${labelOf(key, rules)} ${value}`)
-      .join(', ')}`;
+function describeCardEvent(before: NamedCard | null, after: NamedCard | null, rules: Labels): Account {
+  const scoresOf = ({ values, averaged }: NamedCard) => {
+    const scores = Object.entries(values).map(([key, value]) => `${labelOf(key, rules)} ${value}`);
+    return `Scores: ${averaged && scores.length === 0 ? 'the average of the other cards' : scores.join(', ')}`;
+  };
   if (!before || !after) {
     const lines = [before, after].flatMap((card) => (card ? [placeOf(card), scoresOf(card)] : []));
     const arrival = after?.averaged ? 'Lost card averaged' : 'Card restored';
     return { title: before ? 'Card deleted' : arrival, lines };
   }
-  const changes = describeChanges(before.values, after.values, rules);
+  const changes = !before.averaged && !after.averaged && describeChanges(before.values, after.values, rules);
   const scores = changes ? `Scores: ${changes}` : scoresOf(after);
   const keyed = before.averaged ? 'Card keyed in place of its average' : 'Card changed';
   return placeOf(before) === placeOf(after)
@@ -55,7 +58,9 @@ const NUMBERS = {
   reseated: { title: 'Seats renumbered', subject: 'Seat' },
 };
 
-export function describeEvent(event: HistoryEvent, rules: RuleSet): Account {
+export function describeEvent(event: Happening, contest: Contest): Account {
+  const scorecards = [contest.rules, ...contest.categories.flatMap(({ scorecard }) => scorecard ?? [])];
+  const rules = { criteria: scorecards.flatMap(({ criteria }) => criteria) };
   switch (event.kind) {
     case 'card':
       return describeCardEvent(event.before, event.after, rules);

@@ -25,6 +25,6 @@ export function newContest({ name, date, rules }: ContestBasics, { now, newId }:
     teams: [],
     judges: [],
     entries: new Map(),
-    history: [],
+    changes: [],
   };
 }

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { historyOf } from '../../contest/history/events';
 import { describeEvent } from '../../contest/history/wording';
 import { useContest } from '../../hooks/useContest';
 import { deviceLocale } from '../../services/locale';
@@ -17,7 +18,8 @@ const clock = new Intl.DateTimeFormat(deviceLocale, {
 });
 
 export function HistoryScreen() {
-  const { history, rules } = useContest();
+  const contest = useContest();
+  const history = historyOf(contest);
   const newestFirst = useMemo(() => [...history].reverse(), [history]);
   return (
     <Screen title="History" subtitle={countOf(history.length, 'change')} help="corrections" scroll={false}>
@@ -31,8 +33,9 @@ export function HistoryScreen() {
         <List
           tabIndex={0}
           data={newestFirst}
+          keyExtractor={({ id }) => id}
           renderItem={({ item }) => {
-            const { title, lines } = describeEvent(item, rules);
+            const { title, lines } = describeEvent(item, contest);
             return <Row title={title} detail={[...lines, clock.format(new Date(item.at))].join('\n')} />;
           }}
         />

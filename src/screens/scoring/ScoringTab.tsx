@@ -13,7 +13,7 @@ import { ThingsToCheck } from './ThingsToCheck';
 export function ScoringTab() {
   const navigation = useNavigation();
   const contest = useContest();
-  const { keyed, stored } = contestProgress(contest);
+  const { keyed } = contestProgress(contest);
   return (
     <Page>
       <SetupChecklist />
@@ -27,7 +27,7 @@ export function ScoringTab() {
         </Section>
       )}
       {keyed > 0 && <Button tone="tonal" label="Verify cards" onPress={() => navigation.navigate('Verify')} />}
-      {stored + contest.history.length > 0 && (
+      {contest.changes.length > 0 && (
         <Button tone="plain" icon="history" label="History" onPress={() => navigation.navigate('History')} />
       )}
     </Page>

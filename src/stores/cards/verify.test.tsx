@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 
 import { contestOf, times } from '../../../testing/contests';
 import { changedEntries } from '../../contest/differences';
+import { historyOf } from '../../contest/history/events';
 import { contestProgress } from '../../contest/progress';
 import { changeRules } from '../../contest/rules/ruleEdits';
 import { repository } from '../../services/deviceRepository';
@@ -26,7 +27,7 @@ test('a match writes one box once, and logs no change', () => {
   expect(commit).toHaveBeenCalledTimes(1);
   const { before, after } = commit.mock.calls[0][0].contest;
   expect(changedEntries(before, after)).toHaveLength(1);
-  expect(after.history).toEqual([]);
+  expect(historyOf(after)).toEqual([]);
 });
 
 test('a failed write keeps the card on screen, unverified, and it can be finished', () => {

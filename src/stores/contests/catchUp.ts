@@ -3,7 +3,7 @@ import { catchUp, takeNewerDetails } from '../../directory/newerDetails';
 import type { Directory } from '../../directory/types';
 import { editContext } from '../../services/editContext';
 import { directoryTeams } from '../teams/directory';
-import { commit } from './commit';
+import { commitContest } from './commit';
 
 /** A contest that is about to be created, with its teams' latest details. */
 export const withLatestDetails = (contest: Contest, directory: Directory = directoryTeams()): Contest =>
@@ -13,8 +13,7 @@ export const withLatestDetails = (contest: Contest, directory: Directory = direc
 export function caughtUp(before: Contest): Contest {
   try {
     const after = catchUp(before, directoryTeams(), editContext().now);
-    if (after !== before) commit({ contest: { before, after } });
-    return after;
+    return after === before ? before : commitContest({ before, after });
   } catch {
     // Full storage must not lock anyone out of their scores. The next opening tries again.
     return before;

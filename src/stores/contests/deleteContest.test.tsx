@@ -11,7 +11,7 @@ import { unsavedIn } from '../keying/drafts';
 import { usePrompts } from '../prompts';
 import { directoryTeams } from '../teams/directory';
 import { accessTo, earnAllowance } from './access';
-import { commit } from './commit';
+import { commitDirectory } from './commit';
 import { useContestList } from './contestList';
 import { createContest } from './contests';
 import { deleteContest } from './deleteContest';
@@ -56,7 +56,7 @@ test('Undo brings back the contest, its replaced copy, unsaved values and allowa
 
   await usePrompts.getState().notice.action.run();
   const restored = repository.readContest(contest.id);
-  expect({ ...restored, history: contest.history }).toEqual(contest);
+  expect({ ...restored, changes: contest.changes }).toEqual(contest);
   expect(milestonesOf(restored)).toEqual(['replaced', 'restored']);
   expect(standingsOf(repository.readReplaced(contest.id))).toEqual(standingsOf(scored));
   expect([unsavedIn(restored).length, accessTo(contest.id).allowedTeams]).toEqual([1, 3]);
@@ -80,7 +80,7 @@ test('Keep both restores a copy that has its own unsaved values and replaced cop
 test('teams that were deleted from the directory meanwhile come back hidden', async () => {
   await importContest(scored);
   await answer('Delete', deleteFirst());
-  commit({ directory: directoryTeams().slice(1) });
+  commitDirectory(directoryTeams().slice(1));
   await restoreFirst();
   expect(standingsOf(repository.readContest(scored.id))).toEqual(standingsOf(scored));
   expect(directoryTeams().filter(({ hidden }) => hidden)).toMatchObject([{ name: scored.teams[0].name }]);

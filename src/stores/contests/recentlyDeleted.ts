@@ -1,4 +1,4 @@
-import { withEvent } from '../../contest/history/history';
+import { withMilestone } from '../../contest/history/record';
 import type { Contest } from '../../contest/types';
 import type { DeletedContest } from '../../db/repository';
 import { DAY_MS } from '../../entitlement/entitlement';
@@ -6,7 +6,7 @@ import { repository } from '../../services/deviceRepository';
 import { editContext } from '../../services/editContext';
 import { countOf } from '../../text/wording';
 import { confirm, dismissNotice, notify } from '../prompts';
-import { useOpenContest } from './commit';
+import { commitRestored, useOpenContest } from './commit';
 import { refreshContestList, useContestList } from './contestList';
 import { askWhichCopy, copyOf, describeCopy } from './copies';
 import { returnTeams } from './returningTeams';
@@ -17,12 +17,7 @@ export const daysLeft = ({ deletedAt }: DeletedContest): number =>
   Math.min(DAYS_KEPT, Math.ceil(DAYS_KEPT - (Date.now() - Date.parse(deletedAt)) / DAY_MS));
 
 function restoreAs(key: string, contest: Contest): void {
-  const { now } = editContext();
-  try {
-    repository.restoreDeleted(key, withEvent(contest, 'restored', now), now);
-  } finally {
-    refreshContestList();
-  }
+  commitRestored(key, withMilestone(contest, 'restored', editContext()));
   returnTeams(contest);
   if (useOpenContest.getState().contest?.id === contest.id) useOpenContest.setState({ contest: null });
   notify({ message: `${contest.name} restored` });

@@ -5,7 +5,7 @@ import { ifRoom } from '../../db/problems';
 import { teamsWithoutRecord, withHiddenRecords } from '../../directory/returning';
 import { repository } from '../../services/deviceRepository';
 import { directoryTeams } from '../teams/directory';
-import { commit } from './commit';
+import { commitDirectory } from './commit';
 
 // A contest that is deleted or set aside does not count as using its teams, so the directory may lose them meanwhile.
 
@@ -21,5 +21,5 @@ export function noteOutsiders(contest: Contest): void {
 export function returnTeams(contest: Contest): void {
   const neverIn = outsiders(contest).read() ?? [];
   const lost = teamsWithoutRecord(contest, directoryTeams()).filter(({ id }) => !neverIn.includes(id));
-  if (lost.length > 0) ifRoom(() => commit({ directory: withHiddenRecords(directoryTeams(), lost) }));
+  if (lost.length > 0) ifRoom(() => commitDirectory(withHiddenRecords(directoryTeams(), lost)));
 }

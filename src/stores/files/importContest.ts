@@ -1,12 +1,12 @@
 import { Refusal } from '../../base/refusal';
-import { withEvent } from '../../contest/history/history';
+import { withMilestone } from '../../contest/history/record';
 import type { Contest } from '../../contest/types';
 import { linkToDirectory } from '../../directory/link';
 import { repository } from '../../services/deviceRepository';
 import { editContext } from '../../services/editContext';
 import { deviceRegion } from '../../services/locale';
 import { accessTo, earnAllowance } from '../contests/access';
-import { commit } from '../contests/commit';
+import { commitContest } from '../contests/commit';
 import { currentContest, openContest } from '../contests/contests';
 import { askWhichCopy, cautionsOn, copyOf, describeCopy } from '../contests/copies';
 import { returnTeams } from '../contests/returningTeams';
@@ -15,14 +15,14 @@ import { directoryTeams } from '../teams/directory';
 
 function storeAndOpen(imported: Contest): void {
   const { contest, directory } = linkToDirectory(imported, directoryTeams(), deviceRegion);
-  commit({ contest: { before: null, after: contest }, directory });
+  commitContest({ before: null, after: contest, bringsBack: true, directory });
   openContest(contest.id);
 }
 
 /** The imported copy as it is stored in place of the one on this device. */
 export function asReplacement(imported: Contest): Contest {
   earnAllowance(imported, accessTo(imported.id));
-  return withEvent(imported, 'replaced', editContext().now);
+  return withMilestone(imported, 'replaced', editContext());
 }
 
 /** Only one copy is kept aside, so a Replace costs the one that is there. */
@@ -61,8 +61,8 @@ export async function restoreReplacedCopy(): Promise<void> {
     ...cautionsOn(current),
   ].join('\n\n');
   if (!(await confirm({ title: 'Restore the replaced copy?', message, confirmLabel: 'Restore' }))) return;
-  const after = withEvent(replaced, 'restored', editContext().now);
-  commit({ contest: { before: null, after, swapsBack: true } });
+  const after = withMilestone(replaced, 'restored', editContext());
+  commitContest({ before: null, after, bringsBack: true, swapsBack: true });
   returnTeams(after);
   openContest(after.id);
   notify({ message: 'Replaced copy restored' });

@@ -77,10 +77,7 @@ export function nextUp(contest: Contest): Place {
   return draft ? placeOn(draft) : placeToTakeUp(contest);
 }
 
-const boxList = z.array(z.string()).readonly();
-
-// The first release kept only a table's latest tray.
-const traysSchema = z.union([z.array(boxList), boxList.transform((teamIds) => [teamIds])]);
+const traysSchema = z.array(z.array(z.string()).readonly());
 
 type AtTable = Omit<Tray, 'teamIds'>;
 

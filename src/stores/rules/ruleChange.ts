@@ -72,7 +72,7 @@ export async function askToChangeRules(
   const change = (contest: Contest) => changeRulesAndSeats(contest, rules, stopping);
   const after = change(before);
   // A change that would be refused is not worth a question.
-  checkChange(before, after, accessTo(before.id));
+  checkChange({ before, after }, accessTo(before.id));
   const missing = rules.judgesPerEntry > before.rules.judgesPerEntry ? freeSeats(after).length : 0;
   if (missing === 0 && (!rulesChanged(before, after) || !scoringHasStarted(before))) {
     editContest(change);

@@ -7,7 +7,7 @@ import { applyPlan, type ImportPlan } from '../../directory/teamList/plan';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { editContext } from '../../services/editContext';
 import { deviceRegion } from '../../services/locale';
-import { commit, useOpenContest } from '../contests/commit';
+import { commitContest, commitDirectory, useOpenContest } from '../contests/commit';
 import { notify } from '../prompts';
 import { directoryTeams } from './directory';
 
@@ -16,10 +16,12 @@ function storeDirectory(directory: Directory): () => void {
   const directoryBefore = directoryTeams();
   const before = useOpenContest.getState().contest;
   const after = before && catchUp(before, directory, editContext().now);
-  const contest = after && after !== before ? { before, after } : undefined;
-  commit({ directory, contest });
-  return () =>
-    commit({ directory: directoryBefore, contest: contest && { before: contest.after, after: contest.before } });
+  if (!after || after === before) {
+    commitDirectory(directory);
+    return () => commitDirectory(directoryBefore);
+  }
+  const stored = commitContest({ before, after, directory });
+  return () => void commitContest({ before: stored, after: before, bringsBack: true, directory: directoryBefore });
 }
 
 export function createRecord(details: TeamDetails): void {
@@ -36,8 +38,8 @@ export function editRecord(opened: DirectoryTeam, details: TeamDetails): void {
 /** Writes to no contest, since deleting a team must work on a device that is full. */
 function removeWithUndo(message: string, directory: Directory): void {
   const before = directoryTeams();
-  commit({ directory });
-  notify({ message, action: { label: 'Undo', run: () => commit({ directory: before }) } });
+  commitDirectory(directory);
+  notify({ message, action: { label: 'Undo', run: () => commitDirectory(before) } });
 }
 
 export const deleteRecord = (record: DirectoryTeam): void =>

@@ -12,7 +12,7 @@ import { standingsOf } from '../../../scoring/standings';
 import { repository } from '../../../services/deviceRepository';
 import { mainStorage } from '../../../services/deviceStorage';
 import { earnAllowance } from '../../contests/access';
-import { commit } from '../../contests/commit';
+import { commitContest, commitDirectory } from '../../contests/commit';
 import { useContestList } from '../../contests/contestList';
 import { openContest } from '../../contests/contests';
 import { changeSettings, useSettings } from '../../device/settings';
@@ -36,7 +36,7 @@ async function fillDevice() {
   const [first, second, third] = directoryTeams();
   const kept = newRecord('kept', { ...third, name: 'Kept', phone: '+18165550199' });
   const edited = withRecords(directoryTeams(), [kept, revised(second, { notes: 'Needs power' }, context.now)]);
-  commit({ directory: mergeRecords(setHidden(edited, first, true), kept, third, context.now) });
+  commitDirectory(mergeRecords(setHidden(edited, first, true), kept, third, context.now));
   saveRuleSet(backyard);
   changeSettings({ theme: 'dark', defaultRuleSetId: backyard.id });
 }
@@ -80,7 +80,7 @@ test('restored into an empty app it gives the same contests, links and directory
 
   const after = everything();
   expect(after.contests.map(({ contest }) => milestonesOf(contest))).toEqual([['restored'], ['restored']]);
-  for (const each of after.contests) each.contest.history = [];
+  for (const each of after.contests) each.contest.changes = each.contest.changes.slice(0, -1);
   expect(after).toEqual(before);
   expect(standingsOf(repository.readContest(spring.id))).toEqual(standingsOf(before.contests[1].contest));
   expect(await stepsIn(bytes)).toEqual([]);
@@ -89,7 +89,7 @@ test('restored into an empty app it gives the same contests, links and directory
 test('an edit that a closed contest had not yet taken reaches it after a restore', async () => {
   await importContest({ ...fall, date: '2999-05-15' });
   const [record] = directoryTeams();
-  commit({ directory: withRecords(directoryTeams(), [revised(record, { name: 'Renamed' }, context.now)]) });
+  commitDirectory(withRecords(directoryTeams(), [revised(record, { name: 'Renamed' }, context.now)]));
   const bytes = await backUp();
   clearDevice();
   restore(await stepsIn(bytes));
@@ -117,9 +117,7 @@ async function moveOn() {
   await importContest(fall);
   await answer('Replace', importContest(withCards(fall, 'Ribs', 102, '777')));
   keyUnsaved(fall, 101);
-  commit({
-    directory: withRecords(directoryTeams(), [revised(directoryTeams()[0], { name: 'Renamed' }, context.now)]),
-  });
+  commitDirectory(withRecords(directoryTeams(), [revised(directoryTeams()[0], { name: 'Renamed' }, context.now)]));
   saveRuleSet({ ...backyard, dropLowest: false });
   changeSettings({ theme: 'light' });
   return bytes;
@@ -195,7 +193,7 @@ test('a team that this device knows under another id is not added again, and its
   const bytes = await backUp();
   const known = directoryTeams().map((record, at) => ({ ...record, id: `own-${at}`, revision: 3 }));
   clearDevice();
-  commit({ directory: known });
+  commitDirectory(known);
   restore(await stepsIn(bytes));
   expect(directoryTeams()).toEqual(known);
   expect(repository.rosterOf(spring.id)).toEqual(known.map(({ id }) => id));
@@ -205,7 +203,7 @@ test('it says which unsaved cards and which contests are not in the file', async
   await importContest(fall);
   keyUnsaved(fall, 101);
   const twice = { ...spring, teams: spring.teams.map((team) => ({ ...team, turnInNumber: 101 })) };
-  commit({ contest: { before: null, after: twice } });
+  commitContest({ before: null, after: twice });
   const backingUp = backUp();
   await asked();
   expect(question().message).toContain('Fall Classic has 1 unsaved card.');

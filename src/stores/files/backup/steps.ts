@@ -1,4 +1,4 @@
-import { withEvent } from '../../../contest/history/history';
+import { withMilestone } from '../../../contest/history/record';
 import { findById } from '../../../contest/lookup';
 import { PRESETS } from '../../../contest/rules/presets';
 import type { Contest, RuleSet } from '../../../contest/types';
@@ -14,7 +14,7 @@ import { editContext } from '../../../services/editContext';
 import { deviceLocale } from '../../../services/locale';
 import { formatCalendarDate } from '../../../text/calendarDate';
 import { countOf, listOf } from '../../../text/wording';
-import { commit } from '../../contests/commit';
+import { commitContest, commitDirectory } from '../../contests/commit';
 import { cautionsOn, describeCopy } from '../../contests/copies';
 import { changeSettings, useSettings } from '../../device/settings';
 import { removeRuleSet, savedRuleSets, saveRuleSet } from '../../rules/ruleSets';
@@ -35,8 +35,8 @@ const NAMES_SHOWN = 5;
 
 function storeRecords(records: Directory) {
   const before = directoryTeams();
-  commit({ directory: withRecords(before, records) });
-  return () => commit({ directory: before });
+  commitDirectory(withRecords(before, records));
+  return () => commitDirectory(before);
 }
 
 function describeDifferences(differences: readonly Difference[]): string {
@@ -69,8 +69,8 @@ function contestSteps(contest: Contest, backup: Backup, teams: TeamComparison): 
   if (own && sameContest(catchUp(own, directoryTeams(), now), catchUp(contest, backup.directory, now))) return [];
   const run = () => {
     const putBack = repository.safetyCopy(contest.id);
-    const after = own ? asReplacement(contest) : withEvent(contest, 'restored', editContext().now);
-    commit({ contest: { before: null, after: relinked(after, backup, teams, directoryTeams()) } });
+    const after = own ? asReplacement(contest) : withMilestone(contest, 'restored', editContext());
+    commitContest({ before: null, after: relinked(after, backup, teams, directoryTeams()), bringsBack: true });
     return putBack;
   };
   if (!own) {

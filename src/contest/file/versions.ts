@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { addToGroup } from '../../base/lists';
+import { packChanges } from '../history/packed';
+import { inheritNotes, withGuestsMarked } from '../history/record';
+import type { ContestFile } from './schema';
+
+function fromVersion1(file: ContestFile): ContestFile {
+  const boxes = new Map<string, ContestFile['scoreCards']>();
+  for (const card of file.scoreCards) addToGroup(boxes, JSON.stringify([card.categoryId, card.teamId]), card);
+  const scoreCards = [...boxes.values()].flatMap((cards) => withGuestsMarked(cards, file.judges));
+  return { ...file, schemaVersion: 2, scoreCards, history: [], changes: packChanges(inheritNotes(file.history)) };
+}
+
+/** The first takes version 1 to version 2, and so on. */
+const STEPS = [fromVersion1];
+
+/** A file of any version as today's. Without a record of changes, it holds no more than version 1 did. */
+export const upgraded = (file: ContestFile): ContestFile =>
+  STEPS.slice(file.changes ? file.schemaVersion - 1 : 0).reduce((older, step) => step(older), file);
+
+const isUnused = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
+
+/** A key of version 2 that the app cannot act on yet. Passing over it would change results, or lose what it holds. */
+export const notYet = (feature: string, isAbsent = isUnused) =>
+  z.custom(isAbsent, `It uses ${feature}, which needs a newer version of the app.`).optional();

@@ -1,0 +1,79 @@
+import { addToGroup } from '../../base/lists';
+import { averageOf } from '../cards/lostCard';
+import { textOf } from '../differences';
+import { entryOf } from '../entries';
+import { rulesOf } from '../lookup';
+import type { Card, CardValues, Contest, EntryRef } from '../types';
+import { inForceOn } from './derive';
+import type { EntryChange, Fact } from './types';
+
+/** What a fact is about. A later change on the same subject replaces it. */
+function subjectOf(fact: Fact): string {
+  if (fact.kind === 'withdrawal') return fact.subject;
+  if (fact.kind === 'card') return `card ${fact.cardId}`;
+  if (fact.kind === 'verification') return `verification ${fact.checked}`;
+  return JSON.stringify([fact.categoryId, fact.teamId, fact.kind === 'tick' ? fact.key : fact.ruling.kind]);
+}
+
+const inKeyOrder = (values: CardValues | null) => values && Object.entries(values).sort(([a], [b]) => (a < b ? -1 : 1));
+
+function detailOf(fact: Fact): unknown {
+  if (fact.kind === 'ruling') return fact.ruling.kind === 'penalty' && fact.ruling.criteria;
+  if (fact.kind !== 'card') return fact.kind === 'verification' && fact.outcome;
+  const { judgeId, values, enteredAt, saved, averaged, surplus, guest } = fact;
+  return [judgeId, inKeyOrder(values), enteredAt, saved, averaged, surplus, guest];
+}
+
+/** The same text for facts that say the same, on any device. Inherited ids hang on it, so it must not change. */
+export const spell = (fact: Fact): string =>
+  JSON.stringify([fact.kind, subjectOf(fact), fact.categoryId, fact.teamId, detailOf(fact)]);
+
+function cardFact(contest: Contest, { categoryId, teamId }: EntryRef, card: Card): Fact {
+  const { id: cardId, judgeId, enteredAt, saved, averaged, surplus, guest } = card;
+  const ref = { categoryId, teamId };
+  // A file's own idea of an average is kept, so that its totals stay as they were.
+  const average = averaged && averageOf(entryOf(contest, ref), rulesOf(contest, ref));
+  const isDerived = average && textOf(average) === textOf(card.values);
+  const values = isDerived ? null : card.values;
+  return { kind: 'card', ...ref, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest };
+}
+
+export type Stamper = (fact: Fact, replaces: readonly string[]) => EntryChange;
+
+/** The changes that it takes for the contest's record to say what these of its entries hold. */
+export function changesToRecord(contest: Contest, refs: readonly EntryRef[], stamp: Stamper): EntryChange[] {
+  const unmatched = new Map<string, EntryChange[]>();
+  for (const change of refs.flatMap((ref) => inForceOn(contest, ref))) addToGroup(unmatched, subjectOf(change), change);
+  const made: EntryChange[] = [];
+
+  /** Returns the id of the change that now says so. */
+  function state(fact: Fact): string {
+    const held = unmatched.get(subjectOf(fact)) ?? [];
+    unmatched.delete(subjectOf(fact));
+    const [only, ...others] = held;
+    if (only && others.length === 0 && spell(only) === spell(fact)) return only.id;
+    const change = stamp(
+      fact,
+      held.map(({ id }) => id),
+    );
+    made.push(change);
+    for (const { id } of held) unmatched.delete(`verification ${id}`);
+    return change.id;
+  }
+
+  for (const { categoryId, teamId } of refs) {
+    const ref = { categoryId, teamId };
+    const { cards, rulings, checked } = entryOf(contest, ref);
+    for (const card of cards) {
+      const id = state(cardFact(contest, ref, card));
+      if (card.verified !== 'no') state({ kind: 'verification', ...ref, checked: id, outcome: card.verified });
+    }
+    for (const ruling of rulings) state({ kind: 'ruling', ...ref, ruling });
+    for (const key of new Set(checked)) state({ kind: 'tick', ...ref, key });
+  }
+  // A card comes before its verification here, and takes that with it.
+  for (const [subject, [first]] of unmatched) {
+    if (first) state({ kind: 'withdrawal', categoryId: first.categoryId, teamId: first.teamId, subject });
+  }
+  return made;
+}

@@ -1,0 +1,58 @@
+import { type EntryDifference, rulesChanged } from '../differences';
+import { findById } from '../lookup';
+import { scoringHasStarted } from '../progress';
+import { numbersAreOnPaper } from '../teams/turnInNumbers';
+import type { Contest } from '../types';
+import type { Happening, Remark, Removal } from './types';
+
+/** Each distinct change of a number, among the items that are on both sides. */
+function changedNumbers<Item extends { id: string }>(
+  was: readonly Item[],
+  is: readonly Item[],
+  of: (item: Item) => number,
+) {
+  if (was === is) return [];
+  const pairs = was.map((item) => [of(item), of(findById(is, item.id) ?? item)] as const);
+  return [...new Map(pairs.filter(([from, to]) => from !== to).map((pair) => [pair.join(), pair])).values()];
+}
+
+/** Not noted before there is paper to disagree with, when the note would only give a shuffle away. */
+function numberNotes(before: Contest, after: Contest): Happening[] {
+  const notes = [
+    { kind: 'renumbered', numbers: changedNumbers(before.teams, after.teams, (team) => team.turnInNumber) },
+    { kind: 'reseated', numbers: changedNumbers(before.judges, after.judges, (judge) => judge.seat) },
+  ] as const;
+  return notes.filter(({ numbers }) => numbers.length > 0 && numbersAreOnPaper(before));
+}
+
+/** One line of History stands for all the cards that a rule change sets aside, since there may be thousands. */
+function ruleNotes(before: Contest, after: Contest, entries: readonly EntryDifference[]): Happening[] {
+  if (!rulesChanged(before, after) || !scoringHasStarted(before)) return [];
+  const turned = entries.flatMap((entry) =>
+    entry.after.cards.filter(({ id, surplus }) =>
+      entry.before.cards.some((was) => was.id === id && was.surplus !== surplus),
+    ),
+  );
+  const setAside = turned.filter(({ surplus }) => surplus).length;
+  return [{ kind: 'rulesChanged', setAside, countedAgain: turned.length - setAside }];
+}
+
+const lockNotes = (before: Contest, after: Contest): Happening[] =>
+  before.finalized === after.finalized ? [] : [{ kind: after.finalized ? 'finalized' : 'reopened' }];
+
+const missingFrom = <Item extends { id: string }>(is: readonly Item[], was: readonly Item[]) =>
+  was === is ? [] : was.filter(({ id }) => !findById(is, id));
+
+function removals(before: Contest, after: Contest): Removal[] {
+  const categories = missingFrom(after.categories, before.categories).map(({ id, name }) => ({ id, name }));
+  const teams = missingFrom(after.teams, before.teams).map(({ id, turnInNumber }) => ({ id, turnInNumber }));
+  const judges = missingFrom(after.judges, before.judges).map(({ id, table, seat }) => ({ id, table, seat }));
+  const mayBeNamed = before.changes.length > 0 && categories.length + teams.length + judges.length > 0;
+  return mayBeNamed ? [{ kind: 'removal', categories, teams, judges }] : [];
+}
+
+/** What an edit did beyond its cards and rulings. */
+export function remarksOn(before: Contest, after: Contest, entries: readonly EntryDifference[]): Remark[] {
+  const notes = [...ruleNotes(before, after, entries), ...numberNotes(before, after), ...lockNotes(before, after)];
+  return [...notes.map((note) => ({ kind: 'note', note }) as const), ...removals(before, after)];
+}
