@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ifRoom, type Outcome } from './problems';
-import { safeName, type Shelf } from './shelf';
+import { freeName, holdsId, type Shelf } from './shelf';
 import { slotOn } from './slots';
 
 /** Small records that are stored one by one, so that damage to one leaves the others. */
@@ -20,7 +20,11 @@ export function collectionOn<Item extends { id: string }>(
   schema: z.ZodType<Item>,
   report: (outcome: Outcome) => void,
 ): Collection<Item> {
-  const keyOf = (id: string) => `${name}.${safeName(id)}`;
+  const prefix = `${name}.`;
+  const keys = () => [...new Set([...shelf.main.keys(), ...shelf.copy.keys()])].filter((key) => key.startsWith(prefix));
+  const keysHolding = (id: string) => keys().filter((key) => holdsId(shelf, key, id));
+  // Of two keys that hold one id, the last is the one that is read.
+  const keyOf = (id: string) => keysHolding(id).at(-1) ?? freeName(prefix, id, (key) => !keys().includes(key));
   const slotAt = (key: string) => slotOn(shelf, key, schema, report);
   // Earlier versions kept them all in one record.
   const together = slotOn(shelf, name, z.array(z.unknown()), report);
@@ -38,9 +42,8 @@ export function collectionOn<Item extends { id: string }>(
   return {
     read() {
       ifRoom(separate);
-      const keys = [...new Set([...shelf.main.keys(), ...shelf.copy.keys()])];
       const items = [
-        ...keys.flatMap((key) => (key.startsWith(`${name}.`) ? (slotAt(key).read() ?? []) : [])),
+        ...keys().flatMap((key) => slotAt(key).read() ?? []),
         ...(together.read() ?? []).flatMap((item) => schema.safeParse(item).data ?? []),
       ];
       return [...new Map(items.map((item) => [item.id, item])).values()];
@@ -51,7 +54,7 @@ export function collectionOn<Item extends { id: string }>(
     },
     remove(id) {
       separate();
-      slotAt(keyOf(id)).clear();
+      for (const key of keysHolding(id)) slotAt(key).clear();
     },
   };
 }

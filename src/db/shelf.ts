@@ -1,6 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
+import { digestOf } from '../base/hash';
 import type { KeyValueStore, Storage } from './storage';
 
 /** The three places that one contest, the directory or the settings are kept in. */
@@ -12,8 +10,23 @@ export interface Shelf {
   readonly aside: KeyValueStore;
 }
 
-/** An imported id can be any text, and a store's name or a key becomes a file name. */
-export const safeName = (id: string): string => bytesToHex(sha256(utf8ToBytes(id))).slice(0, 20);
+/**
+ * An imported id can be any text, and a store's name or a key becomes a file name. The name does not say which id is
+ * there: two ids can share a digest, and earlier versions used another.
+ */
+export function freeName(prefix: string, id: string, isFree: (name: string) => boolean): string {
+  const first = prefix + digestOf(id);
+  for (let count = 1; ; count += 1) {
+    const name = count === 1 ? first : `${first}-${count}`;
+    if (isFree(name)) return name;
+  }
+}
+
+const FIRST_ID = /"id":("(?:[^"\\]|\\.)*")/;
+
+/** Goes by the record's text, so it also answers for one that is damaged or from a newer version. */
+export const holdsId = ({ main, copy }: Shelf, key: string, id: string): boolean =>
+  [main, copy].some((store) => FIRST_ID.exec(store.get(key) ?? '')?.[1] === JSON.stringify(id));
 
 export const asideName = (name: string): string => `aside-${name}`;
 

@@ -1,4 +1,4 @@
-import murmurHash from 'imurmurhash';
+import { hashOf } from '../base/hash';
 
 /** Gives a team's lot. The higher lot wins. */
 export type LotDrawer = (teamId: string) => number;
@@ -8,6 +8,6 @@ export type LotDrawer = (teamId: string) => number;
  * Changing this function would change the winners of stored contests.
  */
 export function drawFor(drawSeed: string, categoryId: string | null): LotDrawer {
-  const key = murmurHash(JSON.stringify([drawSeed, categoryId])).result();
-  return (teamId) => murmurHash(teamId, key).result();
+  const key = hashOf(JSON.stringify([drawSeed, categoryId]));
+  return (teamId) => hashOf(teamId, key);
 }
