@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { seriousFindings } from './support/accessibility';
 import { expect, test } from './support/app';
 import { tour, WINDOWS } from './support/tour';
 
@@ -14,10 +13,7 @@ for (const [size, colorScheme, largeDigits] of [
       test.setTimeout(600_000);
       const findings: string[] = [];
       const check = async (screen: string) => {
-        // A report's preview runs no script, so axe cannot enter it.
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        findings.push(...serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html.slice(0, 200)}`));
+        findings.push(...(await seriousFindings(page)).map((finding) => `${screen}: ${finding}`));
       };
       await tour(page, check, { largeDigits });
       expect(findings).toEqual([]);

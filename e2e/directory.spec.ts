@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { contestOf, times } from '../testing/contests';
+import { seriousFindings } from './support/accessibility';
 import { button, dialog, download, expect, importContest, openTab, reopen, test, text } from './support/app';
 import { field } from './support/setup';
 import { exportContest, importFile } from './support/sharing';
@@ -99,10 +99,7 @@ test('a merge keeps the history, and a deletion can be undone', async ({ page })
 });
 
 test('the team screens have no serious accessibility finding', async ({ page }) => {
-  const check = async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-  };
+  const check = async () => expect(await seriousFindings(page)).toEqual([]);
   await importContest(page, contest);
   await openTab(page, 'teams');
   await check();

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { times, unscoredContest, withCards } from '../testing/contests';
+import { seriousFindings } from './support/accessibility';
 import { button, dialog, expect, importContest, reopen, test, text } from './support/app';
 import { actOnCard, expectCard } from './support/corrections';
 import * as entry from './support/entry';
@@ -130,15 +130,13 @@ test('a card can be edited by way of the menu, and entry then carries on', async
 });
 
 test('the chooser and the sheet have no serious accessibility fault', async ({ page }) => {
-  const faults = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact));
   await importContest(page, withCards(unscoredContest(2), 'Chicken', 101, '999'));
   await entry.openEntry(page);
   await expect(entry.box(page, 101)).toBeVisible();
-  expect(await faults()).toEqual([]);
+  expect(await seriousFindings(page)).toEqual([]);
   await entry.chooseBox(page, 101);
   await entry.tapCards(page, '919 9');
-  expect(await faults()).toEqual([]);
+  expect(await seriousFindings(page)).toEqual([]);
 });
 
 test('a contest without judges says so before any keying, and leads to them', async ({ page }) => {

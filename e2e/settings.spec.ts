@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { scoredContest, unscoredContest } from '../testing/contests';
+import { seriousFindings } from './support/accessibility';
 import { button, expect, importContest, openTab, test, text } from './support/app';
 
 const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
@@ -71,7 +71,6 @@ test("the info icon opens its screen's topic, and every other topic is a tap awa
 test('Settings, the Paywall and Help have no serious accessibility finding', async ({ page }) => {
   for (const step of ['Settings', /^Subscription/, 'Help', 'All topics', 'Totals and ties']) {
     await button(page, step).click();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+    expect(await seriousFindings(page)).toEqual([]);
   }
 });

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { jest } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
+import type { FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
 /** The phone's font size setting, in percent. */
@@ -15,7 +16,7 @@ export const printedFiles: string[] = [];
 /** What the system called each print job. */
 export const printJobNames: string[] = [];
 
-export const printToFileAsync = jest.fn(async ({ html, textZoom }: { html: string; textZoom?: number }) => {
+export const printToFileAsync = jest.fn(async ({ html, textZoom }: FilePrintOptions) => {
   const zoom = Platform.OS === 'android' ? (textZoom ?? SYSTEM_TEXT_ZOOM) : 100;
   const pdf = new File(Paths.cache, `${randomUUID()}.pdf`);
   pdf.create();

@@ -1,10 +1,10 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { Platform } from 'react-native';
 
 import { scoredContest } from '../../../testing/contests';
+import { printAsync, printedFiles, printToFileAsync } from '../../../testing/phone/expoPrint';
 import { A4, withTeamNames } from '../../../testing/reports';
 import { boxLabels } from '../../reports/kit/boxLabels';
 import { judgesSlips } from '../../reports/kit/judgesSlips';
@@ -17,35 +17,30 @@ import { usePrompts } from '../prompts';
 import { shareTeamZip } from './exportResults';
 import { printReport, shareReport } from './reports';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///font.ttf' }) }) },
 }));
 jest.mock('../../services/shareFile');
 
 const report = winnersReport(scoredContest(3), A4);
-const PDF = new Uint8Array([37, 80, 68, 70]);
-const RENDERED = { uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 };
 
-const render = jest.mocked(printToFileAsync);
+const render = printToFileAsync;
+const renderNow = render.getMockImplementation();
 const sharedFiles = () => jest.mocked(shareFile).mock.calls.map(([file]) => file);
 const pass = (ms = 1000) => jest.advanceTimersByTimeAsync(ms);
 
 /** Leaves the next render unfinished until the function it returns is called. */
 function holdRender() {
-  let finish: (result: typeof RENDERED) => void;
-  render.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
-  return () => finish(RENDERED);
+  let finish: () => void;
+  const finished = new Promise<void>((resolve) => (finish = resolve));
+  render.mockImplementationOnce((options) => finished.then(() => renderNow(options)));
+  return finish;
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render.mockReset().mockResolvedValue(RENDERED);
-  jest.mocked(printAsync).mockReset().mockResolvedValue();
-  jest.mocked(shareFile).mockClear();
+  jest.clearAllMocks();
   jest.spyOn(File.prototype, 'arrayBuffer').mockResolvedValue(new Uint8Array([1, 2, 3]).buffer);
-  jest.spyOn(File.prototype, 'bytes').mockResolvedValue(PDF);
-  jest.spyOn(File.prototype, 'delete').mockReturnValue();
 });
 
 afterEach(() => {
@@ -59,12 +54,14 @@ test('Share renders the report on its paper, with the fonts, and names the file'
   expect([width, height]).toEqual([595, 842]);
   expect(html).toContain('Grand Champion');
   expect(html.match(/base64,AQID/g)).toHaveLength(2);
-  expect(sharedFiles()).toEqual([{ name: 'Spring Smoke - Winners.pdf', type: 'pdf', contents: PDF }]);
+  expect(sharedFiles()).toEqual([{ name: 'Spring Smoke - Winners.pdf', type: 'pdf', contents: expect.anything() }]);
+  expect(strFromU8(sharedFiles()[0].contents as Uint8Array)).toBe(`Text at 100%\n${html}`);
 });
 
 test('a double tap prints once, and nothing claims that it was printed', async () => {
   await Promise.all([printReport(report), printReport(report), pass()]);
-  expect(jest.mocked(printAsync).mock.calls).toEqual([[{ uri: expect.stringMatching(/winners\.pdf$/i) }]]);
+  expect(printAsync.mock.calls).toEqual([[{ uri: expect.stringMatching(/winners\.pdf$/i) }]]);
+  expect(printedFiles.at(-1)).toContain('Grand Champion');
   expect(usePrompts.getState().notice).toBeNull();
 });
 
@@ -72,7 +69,7 @@ test.each([
   { answer: true, shared: 1 },
   { answer: undefined, shared: 0 },
 ])('printing that does not go through offers Share: answered $answer', async ({ answer, shared }) => {
-  jest.mocked(printAsync).mockRejectedValue(new Error('Printing did not complete'));
+  printAsync.mockRejectedValueOnce(new Error('Printing did not complete'));
   const printing = printReport(report);
   await pass();
   const [question] = usePrompts.getState().questions;
