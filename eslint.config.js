@@ -31,7 +31,20 @@ const zones = LEVELS.flatMap((level, depth) =>
     })),
 );
 
-const missingOnHermes = ['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' }));
+// These pass TypeScript, Node and the browser tests, and would first fail on a phone.
+const MISSING_ON_HERMES = {
+  properties: [
+    { property: 'toSorted' },
+    { property: 'groupBy' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  ].map((ban) => ({ ...ban, message: 'Hermes lacks it.' })),
+  syntax: [
+    {
+      selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]:not([arguments.0.value=/^utf-?8$/i])',
+      message: 'A phone decodes only UTF-8. Use @exodus/bytes.',
+    },
+  ],
+};
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'test-results', 'ios', 'android'] },
@@ -58,11 +71,32 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
       'no-restricted-properties': [
         'error',
-        ...missingOnHermes,
+        ...MISSING_ON_HERMES.properties,
         { object: 'StyleSheet', property: 'create', message: 'Use classes.' },
         { object: 'Alert', property: 'alert', message: 'It does nothing in a browser. Use stores/prompts.' },
+      ],
+      'no-restricted-syntax': ['error', ...MISSING_ON_HERMES.syntax],
+    },
+  },
+  {
+    files: ['src/{navigation,screens,components,hooks,stores}/**'],
+    ignores: [...TESTS, 'src/stores/contests/commit.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...MISSING_ON_HERMES.syntax,
+        {
+          selector: 'MemberExpression[object.name="repository"][property.name=/^(commit|restoreDeleted)$/]',
+          message: 'Every change goes through the gate in stores/contests/commit.ts.',
+        },
       ],
     },
   },
@@ -76,6 +110,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        ...MISSING_ON_HERMES.syntax,
         {
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"], MemberExpression[object.name="Math"][property.name="random"]',
