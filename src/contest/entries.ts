@@ -42,8 +42,13 @@ export function updateEntry(contest: Contest, ref: EntryRef, change: (entry: Ent
 }
 
 /** Whether every criterion has an allowed value. */
-export const valuesFit = (values: CardValues, { criteria, allowedValues }: RuleSet): boolean =>
-  criteria.every(({ key }) => allowedValues.includes(values[key] ?? NaN));
+export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet): boolean {
+  for (const { key } of criteria) {
+    const value = values[key];
+    if (value === undefined || !allowedValues.includes(value)) return false;
+  }
+  return true;
+}
 
 /** A card that does not fit is kept, but counts for nothing and leaves a gap. */
 export const cardFits = (card: Card, rules: RuleSet): boolean =>

@@ -33,9 +33,11 @@ export interface EntryScore extends Score {
 
 const weightsOf = remember((rules: RuleSet) => rules.criteria.map(({ weight }) => pointsOf(weight)));
 
+const weighWith = (weights: readonly Points[], values: readonly number[]): Points =>
+  weights.reduce((total, weight, index) => total + weight * (values[index] ?? 0), 0);
+
 /** Weighs one value per criterion, in the rules' order. */
-export const weigh = (values: readonly number[], rules: RuleSet): Points =>
-  weightsOf(rules).reduce((total, weight, index) => total + weight * (values[index] ?? 0), 0);
+export const weigh = (values: readonly number[], rules: RuleSet): Points => weighWith(weightsOf(rules), values);
 
 export function perfectScore(rules: RuleSet): Points {
   const perfectCard = rules.criteria.map(() => highestValue(rules));
@@ -47,11 +49,12 @@ export function scoredCards(entry: Entry, rules: RuleSet): ScoredCard[] {
   if (isNoTurnIn(entry)) return [];
   const cards = needsCards(entry, rules) ? fittingCards(entry, rules) : Array<null>(rules.judgesPerEntry).fill(null);
   const penalised = penaltyOn(entry)?.criteria;
+  const weights = weightsOf(rules);
   return cards.map((card) => {
     const values = rules.criteria.map(({ key }) =>
       penalised?.includes(key) ? lowestValue(rules) : (card?.values[key] ?? 0),
     );
-    return { card, values, total: weigh(values, rules) };
+    return { card, values, total: weighWith(weights, values) };
   });
 }
 

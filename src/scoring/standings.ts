@@ -1,10 +1,10 @@
 import { remember } from '../base/remember';
-import { BLANK_ENTRY } from '../contest/entries';
+import { BLANK_ENTRY, entryOf, isNoTurnIn } from '../contest/entries';
 import { rulesOf } from '../contest/lookup';
 import { type Gap, gapsOf } from '../contest/progress';
 import type { Category, Contest } from '../contest/types';
 import { drawFor } from './draw';
-import { addScores, type Score, sumEntry } from './entryScore';
+import { addScores, sumEntry } from './entryScore';
 import { type Contender, type Placing, rank } from './ranking';
 
 export interface CategoryStanding {
@@ -27,28 +27,52 @@ export interface Standings extends Rankings {
 export const rankIn = (contest: Contest, categoryId: string | null, contenders: readonly Contender[]) =>
   rank(contenders, rulesOf(contest, { categoryId }), drawFor(contest.drawSeed, categoryId));
 
-/** Ranks the entries that are complete so far. It previews a rule change, and is never shown as results. */
-export function rankSoFar(contest: Contest): Rankings {
-  const overall = contest.teams.map(({ id }) => ({ teamId: id, score: null as Score | null }));
-  const categories = contest.categories.map((category) => {
+interface CategoryScores {
+  readonly category: Category;
+  /** In the order of the contest's teams. */
+  readonly contenders: readonly Contender[];
+}
+
+const scoresOf = (contest: Contest): CategoryScores[] =>
+  contest.categories.map((category) => {
     const rules = rulesOf(contest, { categoryId: category.id });
     const entries = contest.entries.get(category.id);
-    const contenders = overall.map((team) => {
-      const { teamId } = team;
-      const score = sumEntry(entries?.get(teamId) ?? BLANK_ENTRY, rules);
-      if (score && category.countsForOverall) team.score = team.score ? addScores(team.score, score) : score;
-      return { teamId, score };
-    });
-    return { category, placings: rankIn(contest, category.id, contenders) };
+    const contenders = contest.teams.map(({ id }) => ({
+      teamId: id,
+      score: sumEntry(entries?.get(id) ?? BLANK_ENTRY, rules),
+    }));
+    return { category, contenders };
   });
-  return { categories, overall: rankIn(contest, null, overall) };
+
+function rankScores(contest: Contest, scores: readonly CategoryScores[]): Rankings {
+  const counting = scores.filter(({ category }) => category.countsForOverall);
+  const overall = contest.teams.map(({ id }, index) => {
+    const parts = counting.map(({ contenders }) => contenders[index]?.score).filter((score) => !!score);
+    return { teamId: id, score: parts.length > 0 ? parts.reduce(addScores) : null };
+  });
+  return {
+    categories: scores.map(({ category, contenders }) => ({
+      category,
+      placings: rankIn(contest, category.id, contenders),
+    })),
+    overall: rankIn(contest, null, overall),
+  };
 }
+
+/** Ranks the entries that are complete so far. It previews a rule change, and is never shown as results. */
+export const rankSoFar = (contest: Contest): Rankings => rankScores(contest, scoresOf(contest));
 
 /** The one source of results, for the screen, the reports and the command line. */
 export const standingsOf = remember((contest: Contest): Standings => {
-  const gaps = gapsOf(contest);
+  const scores = scoresOf(contest);
+  // Only a box without a score can be a gap, so a complete contest is spared a second pass over its cards.
+  const isWhole = scores.every(({ category, contenders }) =>
+    contenders.every(({ teamId, score }) => score ?? isNoTurnIn(entryOf(contest, { categoryId: category.id, teamId }))),
+  );
   const hasField = contest.teams.length > 0 && contest.categories.length > 0;
-  return gaps.length === 0 && hasField ? { gaps, ...rankSoFar(contest) } : { gaps, categories: [], overall: [] };
+  return isWhole && hasField
+    ? { gaps: [], ...rankScores(contest, scores) }
+    : { gaps: gapsOf(contest), categories: [], overall: [] };
 });
 
 export interface Champions {
