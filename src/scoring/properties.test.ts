@@ -14,7 +14,8 @@ import { standingsOf } from './standings';
 const holds = (check) => fc.assert(fc.property(arbitraryContest, fc.nat(), check), { seed: 2027, numRuns: 400 });
 
 const rankingsOf = (contest) => {
-  const { categories, overall } = standingsOf(contest);
+  const { gaps, categories, overall } = standingsOf(contest);
+  assert.deepEqual(gaps, []);
   return [
     ...categories.map(({ category, placings }) => ({ categoryId: category.id, placings })),
     { categoryId: null, placings: overall },
@@ -40,21 +41,29 @@ function figuresByHand({ cards, rulings: [ruling] }, rules) {
   );
   const dropped = counted.splice(0, rules.dropLowest ? 1 : 0);
   const summed = rules.tieSumsIncludeDropped ? cards : counted;
-  const figure = (step) => sum(keys.includes(step) ? summed.map((card) => value(card, step)) : dropped.map(total));
+  const figure = (step) => {
+    if (step === 'dropped') return sum(dropped.map(total));
+    return keys.includes(step) ? sum(summed.map((card) => value(card, step))) : 0n;
+  };
   return { total: sum(counted.map(total)), figure };
 }
 
+const rulesByHand = ({ rules, categories }, categoryId) => ({
+  ...rules,
+  ...categories.find(({ id }) => id === categoryId)?.scorecard,
+});
+
 function placingsByHand(contest, categoryId) {
-  const { rules } = contest;
+  const rules = rulesByHand(contest, categoryId);
   const steps = rules.tieBreakOn ? rules.tieBreakOrder : [];
   const categories = contest.categories.filter(({ id, countsForOverall }) =>
     categoryId ? id === categoryId : countsForOverall,
   );
   const teams = contest.teams.flatMap(({ id: teamId }) => {
     const parts = categories
-      .map(({ id }) => entryOf(contest, { categoryId: id, teamId }))
-      .filter(({ rulings: [ruling] }) => ruling?.kind !== 'noTurnIn')
-      .map((entry) => figuresByHand(entry, rules));
+      .map(({ id }) => [entryOf(contest, { categoryId: id, teamId }), rulesByHand(contest, id)])
+      .filter(([{ rulings }]) => rulings[0]?.kind !== 'noTurnIn')
+      .map(([entry, own]) => figuresByHand(entry, own));
     const figure = (step) =>
       step === 'random' ? drawFor(contest.drawSeed, categoryId)(teamId) : sum(parts.map((part) => part.figure(step)));
     return parts.length > 0 ? [{ teamId, key: [sum(parts.map(({ total }) => total)), ...steps.map(figure)] }] : [];
@@ -103,9 +112,10 @@ test('the order of seats, cards and teams changes nothing', () =>
 
 test('raising a score never lowers a total', () =>
   holds((contest, pick) => {
-    const { rules } = contest;
-    const { key } = rules.criteria[pick % rules.criteria.length];
-    for (const { entry } of storedEntries(contest).filter((placed) => sumEntry(placed.entry, rules))) {
+    for (const { categoryId, entry } of storedEntries(contest)) {
+      const rules = rulesByHand(contest, categoryId);
+      if (!sumEntry(entry, rules)) continue;
+      const { key } = rules.criteria[pick % rules.criteria.length];
       const card = entry.cards[pick % entry.cards.length];
       const higher = rules.allowedValues.find((value) => value > card.values[key]) ?? card.values[key];
       const cards = entry.cards.map((each) =>
