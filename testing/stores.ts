@@ -12,6 +12,7 @@ const STORES = Object.entries({
   cards: ['lostCards', 'rulings'],
   contests: ['contests', 'finalize'],
   files: ['exportContest'],
+  teams: ['turnInNumbers'],
   keying: ['choosing', 'drafts', 'moves', 'opening', 'questions', 'saving', 'state', 'trays', 'values'],
 }).flatMap(([subject, names]) => names.map((name) => `${subject}/${name}`));
 

@@ -14,12 +14,16 @@ test('a second touch is stray only when it is both soon and near', () => {
   assert.equal(isStray(FIRST, { x: 148, y: 500, at: 1100 }), false);
 });
 
-test('the wheel and the choosers count every touch, but what follows them need not', () => {
+test('the wheel and the choosers count every touch of keying, but what follows them need not', () => {
   for (const first of [undefined, 'wheel', 'chooser', 'after wheel', 'repeat Undo'] as const) {
-    assert.equal(isIgnored(first, 'wheel'), false);
+    assert.equal(isIgnored(first, 'wheel'), first === undefined);
     assert.equal(isIgnored(first, 'chooser'), false);
     assert.equal(isIgnored(first, undefined), true);
   }
+});
+
+test('after a menu or a dialog, the wheel counts a touch that was aimed anew', () => {
+  assert.equal(isStray(FIRST, { x: 120, y: 500, at: 1100, pace: 'wheel' }), false);
 });
 
 test('Save may follow the wheel, but not a chooser or itself', () => {

@@ -1,13 +1,15 @@
 export const DOUBLE_TAP_MS = 400;
 /** Less than a target, so that the middle of a neighbour is never within it. */
 export const FINGER_WIDTH = 40;
+/** A finger that comes down again this near has not been aimed anew. */
+const SAME_SPOT = 16;
 
 /**
  * Which quick second touches a control counts. Without a pace it counts none, since nothing can tell whether it still
  * means what it did: a row is recycled, a dialog asks its next question, a form is already sent.
  */
 export type Pace =
-  /** All of them, because keying must not wait. */
+  /** All of them, because keying must not wait. A numeral that has just come up under the finger is the exception. */
   | 'wheel'
   | 'chooser'
   /** One that follows the wheel, as Save follows the last value. */
@@ -44,7 +46,10 @@ function mayFollow(first: Pace | undefined, second: Pace | undefined): boolean {
 }
 
 /** Whether a touch is only the second half of a double tap, and so must do nothing. */
-export const isStray = (first: Touch, second: Touch): boolean =>
-  Math.abs(second.at - first.at) < DOUBLE_TAP_MS &&
-  Math.hypot(second.x - first.x, second.y - first.y) < FINGER_WIDTH &&
-  !mayFollow(first.pace, second.pace);
+export function isStray(first: Touch, second: Touch): boolean {
+  if (Math.abs(second.at - first.at) >= DOUBLE_TAP_MS) return false;
+  const distance = Math.hypot(second.x - first.x, second.y - first.y);
+  // A menu or a dialog has closed over the wheel, and nobody has read the paper yet.
+  if (second.pace === 'wheel' && first.pace === undefined) return distance < SAME_SPOT;
+  return distance < FINGER_WIDTH && !mayFollow(first.pace, second.pace);
+}

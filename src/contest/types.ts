@@ -94,6 +94,8 @@ export interface Card {
 export interface Penalty {
   readonly kind: 'penalty';
   readonly criteria: readonly string[];
+  /** It covers every criterion only because the ones that it spared have been removed. */
+  readonly partial?: boolean;
 }
 
 export type Ruling = { readonly kind: 'noTurnIn' } | Penalty;

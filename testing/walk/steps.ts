@@ -1,7 +1,7 @@
 // What a careless scorekeeper and organizer might do next. Each step tells the paper what the person meant by it.
 import { deleteCard } from '../../src/contest/cards/cardEdits';
 import { liftRuling, NO_TURN_IN, setRuling } from '../../src/contest/cards/rulings';
-import { entryOf, isSameCard } from '../../src/contest/entries';
+import { cardAt, entryOf, isSameCard } from '../../src/contest/entries';
 import { addTables, nameJudge, removeJudges } from '../../src/contest/judges/judgeEdits';
 import { judgeAt } from '../../src/contest/judges/seating';
 import { awaitedCriterion, cursorCard, trayOf } from '../../src/contest/keying/batch';
@@ -27,18 +27,20 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
 
   async function startTray() {
     const { tray, was } = step();
-    const before =
-      was ??
-      app()
-        .tappedTrays(contest(), tray)
-        .find(({ teamIds }) => teamIds.some((id) => tray.teamIds.includes(id)));
+    const known = [was, ...app().tappedTrays(contest(), tray)];
+    const before = known.find((each) => each?.teamIds.some((id) => tray.teamIds.includes(id))) ?? was;
+    const keyedOnIt = keyedIn(contest()).filter((card) => !before?.settled?.includes(cardAt(contest(), card).id));
     await app().startTray(step());
     if (!app().usePrompts.getState().notice) return;
     const rowOf = ({ categoryId, teamId, judgeId }) =>
       categoryId === tray.categoryId && judgeOf(contest(), judgeId).table === tray.table
         ? before.teamIds.indexOf(teamId)
         : -1;
-    paper.saved = paper.saved.map((card) => ({ ...card, teamId: tray.teamIds[rowOf(card)] ?? card.teamId }));
+    paper.saved = paper.saved.map((card) =>
+      keyedOnIt.some((each) => isSameCard(each, card))
+        ? { ...card, teamId: tray.teamIds[rowOf(card)] ?? card.teamId }
+        : card,
+    );
   }
 
   function choose() {

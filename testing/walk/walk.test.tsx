@@ -6,6 +6,7 @@ import { writeContestFile } from '../../src/contest/file/write';
 import { historyOf } from '../../src/contest/history/events';
 import { findById } from '../../src/contest/lookup';
 import { rulesWith, seededRandom, unscoredContest } from '../contests';
+import { shufflerFrom } from '../random';
 import { runs } from '../soak';
 import { deviceWith } from '../stores';
 import { keyedIn, Paper, spell } from './paper';
@@ -51,11 +52,7 @@ function contentOf(contest) {
 async function walk(seed, taken) {
   const random = seededRandom(seed);
   const pick = (items) => items[Math.floor(random() * items.length)];
-  const shuffled = (items) =>
-    items
-      .map((item) => [random(), item])
-      .sort(([a], [b]) => a - b)
-      .map(([, item]) => item);
+  const shuffled = shufflerFrom(random);
   const rules = rulesWith({ judgesPerEntry: 3, allowedValues: [7, 8, 9] }, ['Ribs', 'Pork']);
   const device = deviceWith(
     unscoredContest(7, { rules, seed }),

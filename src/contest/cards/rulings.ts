@@ -27,16 +27,16 @@ export const liftRuling = (contest: Contest, ref: EntryRef, kind: Ruling['kind']
 export function withRulingAdded(entry: Entry, added: Ruling): Entry {
   if (added.kind !== 'penalty') return withRuling(entry, NO_TURN_IN);
   const criteria = [...new Set([...(penaltyOn(entry)?.criteria ?? []), ...added.criteria])];
-  return withRuling(entry, { kind: 'penalty', criteria });
+  return withRuling(entry, { kind: 'penalty', criteria, ...(added.partial && { partial: true }) });
 }
 
-/** A penalty on every criterion stays one, and a penalty on a criterion that is gone goes with it. */
+/** A penalty on every criterion stays one, any other never grows, and one on a criterion that is gone goes with it. */
 export function refitRuling(ruling: Ruling, before: RuleSet, after: RuleSet): Ruling[] {
   if (ruling.kind !== 'penalty') return [ruling];
-  const onAll = before.criteria.every(({ key }) => ruling.criteria.includes(key));
+  const onAll = !ruling.partial && before.criteria.every(({ key }) => ruling.criteria.includes(key));
   const criteria = after.criteria.map(({ key }) => key).filter((key) => onAll || ruling.criteria.includes(key));
-  if (criteria.join() === ruling.criteria.join()) return [ruling];
-  return criteria.length > 0 ? [{ kind: 'penalty', criteria }] : [];
+  const partial = !onAll && criteria.length === after.criteria.length;
+  return criteria.length > 0 ? [{ kind: 'penalty', criteria, ...(partial && { partial }) }] : [];
 }
 
 /** Takes each box's penalty to where its cards have gone, as far as the criteria there allow. */

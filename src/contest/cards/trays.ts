@@ -8,6 +8,8 @@ export interface Tray {
   readonly categoryId: string;
   readonly table: number;
   readonly teamIds: readonly string[];
+  /** The ids of cards that were on these boxes before they were tapped in, and so owe nothing to this order. */
+  readonly settled?: readonly string[];
 }
 
 /** More boxes than this at one table are taken to have come on several trays. */
@@ -36,9 +38,12 @@ function evenRuns(teamIds: readonly string[]): string[][] {
  */
 export function trayHolding(contest: Contest, { categoryId, teamId, judgeId }: CardRef, tapped: readonly Tray[]): Tray {
   const { table } = judgeOf(contest, judgeId);
-  const known = tapped.map(({ teamIds }) => teamIds);
-  const others = boxesAt(contest, categoryId, table).filter((id) => !known.some((teamIds) => teamIds.includes(id)));
-  const teamIds = [...known, ...evenRuns(others)].find((each) => each.includes(teamId));
+  const own = tapped.find(({ teamIds }) => teamIds.includes(teamId));
+  if (own) return own;
+  const others = boxesAt(contest, categoryId, table).filter(
+    (id) => !tapped.some(({ teamIds }) => teamIds.includes(id)),
+  );
+  const teamIds = evenRuns(others).find((each) => each.includes(teamId));
   return { categoryId, table, teamIds: teamIds ?? [teamId] };
 }
 
@@ -53,3 +58,5 @@ export const withTray = (trays: readonly Tray[], tray: Tray): Tray[] => [
 /** Whether a tray is only some of another's boxes, still in their order. */
 export const isPartOf = (part: Tray, whole: Tray): boolean =>
   whole.teamIds.filter((id) => part.teamIds.includes(id)).join() === part.teamIds.join();
+
+export const sharesBoxes = (a: Tray, b: Tray): boolean => a.teamIds.some((id) => b.teamIds.includes(id));

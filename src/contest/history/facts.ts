@@ -18,7 +18,7 @@ function subjectOf(fact: Fact): string {
 const inKeyOrder = (values: CardValues | null) => values && Object.entries(values).sort(([a], [b]) => (a < b ? -1 : 1));
 
 function detailOf(fact: Fact): unknown {
-  if (fact.kind === 'ruling') return fact.ruling.kind === 'penalty' && fact.ruling.criteria;
+  if (fact.kind === 'ruling') return fact.ruling.kind === 'penalty' && [fact.ruling.criteria, fact.ruling.partial];
   if (fact.kind !== 'card') return fact.kind === 'verification' && fact.outcome;
   const { judgeId, values, enteredAt, saved, averaged, surplus, guest } = fact;
   return [judgeId, inKeyOrder(values), enteredAt, saved, averaged, surplus, guest];

@@ -22,7 +22,7 @@ function numberNotes(before: Contest, after: Contest): Happening[] {
     { kind: 'renumbered', numbers: changedNumbers(before.teams, after.teams, (team) => team.turnInNumber) },
     { kind: 'reseated', numbers: changedNumbers(before.judges, after.judges, (judge) => judge.seat) },
   ] as const;
-  return notes.filter(({ numbers }) => numbers.length > 0 && numbersAreOnPaper(before));
+  return notes.filter(({ numbers }) => numbers.length > 0 && [before, after].some(numbersAreOnPaper));
 }
 
 /** One line of History stands for all the cards that a rule change sets aside, since there may be thousands. */

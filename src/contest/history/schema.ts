@@ -6,7 +6,11 @@ import type { Happening } from './types';
 export const valuesSchema = z.record(z.string(), z.number());
 
 export const noTurnInSchema = z.object({ kind: z.literal('noTurnIn') });
-export const penaltySchema = z.object({ kind: z.literal('penalty'), criteria: z.array(z.string()).min(1) });
+export const penaltySchema = z.object({
+  kind: z.literal('penalty'),
+  criteria: z.array(z.string()).min(1),
+  partial: z.boolean().optional(),
+});
 
 const ruling = z.union([noTurnInSchema, penaltySchema]);
 const namedBox = z.object({ category: z.string(), turnInNumber: z.int() });

@@ -34,6 +34,8 @@ export const batchSchema = z.object({
   surplusTap: z.boolean(),
   /** Its saved cards were opened on purpose, so going to one is no duplicate. */
   opened: z.boolean().optional(),
+  /** As on its tray. */
+  settled: z.array(z.string()).readonly().optional(),
 });
 
 export type Order = z.output<typeof orderSchema>;
@@ -100,14 +102,15 @@ export function boxBatch(contest: Contest, box: EntryRef, table: number): Batch 
   return cursorFrom(contest, { order: 'box', categoryId, table, cards, cursor: null, surplusTap: false }, 0);
 }
 
-export function slipBatch(contest: Contest, { categoryId, table, teamIds }: Tray, judgeId: string): Batch {
+export function slipBatch(contest: Contest, { categoryId, table, teamIds, settled }: Tray, judgeId: string): Batch {
   const cards = teamIds.map((teamId) => blankCard({ categoryId, teamId }, judgeId));
-  return cursorFrom(contest, { order: 'judge', categoryId, table, cards, cursor: null, surplusTap: false }, 0);
+  return cursorFrom(contest, { order: 'judge', categoryId, table, settled, cards, cursor: null, surplusTap: false }, 0);
 }
 
-export const trayOf = ({ categoryId, table, cards }: Batch): Tray => ({
+export const trayOf = ({ categoryId, table, cards, settled }: Batch): Tray => ({
   categoryId,
   table,
+  settled,
   teamIds: cards.map(({ teamId }) => teamId),
 });
 

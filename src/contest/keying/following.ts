@@ -1,11 +1,11 @@
 import { UnsavedInTheWay } from '../../base/refusal';
 import { boxMate, type Move } from '../cards/cardMoves';
 import type { Tray } from '../cards/trays';
-import { isSameBox } from '../entries';
+import { cardAt, isSameBox, tableOfEntry } from '../entries';
 import { hasRepeats } from '../fields';
 import { judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
-import { type Batch, boxBatch, cursorFrom, trayOf, unsavedCards } from './batch';
+import { type Batch, boxBatch, cursorFrom, replacesSaved, trayOf, unsavedCards } from './batch';
 import { type Place, placeOn } from './place';
 import { withCursorOn } from './values';
 import { describeUnsaved, unsavedOn } from './wording';
@@ -18,11 +18,11 @@ export interface MadeMove extends Move {
   readonly swaps: boolean;
 }
 
-/** A box that moves within its table and category was the wrong row of its tray. */
-export function trayAfter({ scope, from, to, contest }: MadeMove, tray: Tray): Tray {
-  const isHere = ({ categoryId, judgeId }: CardRef) =>
-    categoryId === tray.categoryId && judgeOf(contest, judgeId).table === tray.table;
-  if (scope !== 'box' || !isHere(from) || !isHere(to)) return tray;
+/** A box that moves within its table and category was the wrong row of its tray. A swap can mend two trays. */
+export function trayAfter({ scope, from, to, contest, swaps }: MadeMove, tray: Tray): Tray {
+  const isHere = ({ judgeId }: CardRef) => judgeOf(contest, judgeId).table === tray.table;
+  const staysHere = (isHere(from) && isHere(to)) || (swaps && tableOfEntry(contest, from) === tray.table);
+  if (scope !== 'box' || !staysHere || [from, to].some(({ categoryId }) => categoryId !== tray.categoryId)) return tray;
   const exchanged = (id: string) => (id === from.teamId ? to.teamId : id === to.teamId ? from.teamId : id);
   return { ...tray, teamIds: tray.teamIds.map(exchanged) };
 }
@@ -52,7 +52,7 @@ function slipFollowing(move: MadeMove, batch: Batch, first: CardRef): Batch {
 }
 
 /** Refuses where unsaved values belong with the moved cards but cannot go with them on this batch. */
-export function batchAfter(move: MadeMove, batch: Batch): Batch {
+function batchFollowing(move: MadeMove, batch: Batch): Batch {
   const { contest, scope, from, to, swaps } = move;
   const rows = trayOf(batch);
   const tray = batch.order === 'judge' ? trayAfter(move, rows) : rows;
@@ -71,6 +71,16 @@ export function batchAfter(move: MadeMove, batch: Batch): Batch {
   const stranded = unsavedCards(batch).find(isLeaving);
   if (stranded) throw unsavedOn(contest, stranded);
   return batch;
+}
+
+/** Refuses too where a moved card would land beneath unsaved values, which a Save would then put over it. */
+export function batchAfter(move: MadeMove, batch: Batch): Batch {
+  const followed = batchFollowing(move, batch);
+  const covering = unsavedCards(followed).find(
+    (card) => cardAt(move.contest, card) && !replacesSaved(move.contest, card),
+  );
+  if (covering) throw unsavedOn(move.contest, covering);
+  return followed;
 }
 
 export function placeAfterMove(move: MadeMove, place: Place): Place {

@@ -8,7 +8,14 @@ import { type Batch, batchSchema, blanked, type Order, orderSchema, trayOf } fro
 import { nextSlip, unfinishedCategory } from './saving';
 import { refit } from './values';
 
-const traySchema = z.object({ categoryId: z.string(), table: z.number(), teamIds: z.array(z.string()).readonly() });
+const ids = z.array(z.string()).readonly();
+
+export const traySchema = z.object({
+  categoryId: z.string(),
+  table: z.number(),
+  teamIds: ids,
+  settled: ids.optional(),
+});
 
 /** A batch, or one of the steps that lead to one. */
 const stepSchema = z.discriminatedUnion('kind', [

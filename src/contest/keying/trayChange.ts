@@ -16,11 +16,21 @@ export function planTrayChange(contest: Contest, was: Tray, { categoryId, table,
       { categoryId, teamId },
       { categoryId, teamId: teamIds[row] ?? teamId },
     ];
-    const cards = entryOf(contest, from).cards.filter(({ judgeId }) => judgeOf(contest, judgeId).table === table);
+    const cards = entryOf(contest, from).cards.filter(
+      ({ id, judgeId }) => judgeOf(contest, judgeId).table === table && !was.settled?.includes(id),
+    );
     return to.teamId === teamId || cards.length === 0 ? [] : { from, to, cards };
   });
   const going = rows.flatMap(({ from, to, cards }) =>
     cards.map(({ judgeId }) => ({ from: { ...from, judgeId }, to: { ...to, judgeId } })),
   );
   return { boxes: rows, going, returning: [] };
+}
+
+/** Notes the cards that are on a tray's boxes as it starts, but for those of `was`, whose rows it carries on. */
+export function withSettledCards(contest: Contest, tray: Tray, was?: Tray): Tray {
+  const cardsOn = ({ categoryId, teamIds }: Tray) =>
+    teamIds.flatMap((teamId) => entryOf(contest, { categoryId, teamId }).cards.map(({ id }) => id));
+  const carriedOn = was ? cardsOn(was).filter((id) => !was.settled?.includes(id)) : [];
+  return { ...tray, settled: cardsOn(tray).filter((id) => !carriedOn.includes(id)) };
 }

@@ -1,7 +1,7 @@
 import { checkCards } from '../checks/checkCards';
 import type { Finding } from '../checks/finding';
 import { cardAt, isSameCard } from '../entries';
-import { findById, rulesOf } from '../lookup';
+import { findById, judgeOf, rulesOf } from '../lookup';
 import type { Contest } from '../types';
 import {
   awaitedCriterion,
@@ -58,8 +58,10 @@ function usableValues(contest: Contest, card: BatchCard): [string, number][] {
 
 /** Keeps what still makes sense of a batch after the contest has changed beneath it. */
 export function refit(contest: Contest, batch: Batch): Batch | null {
+  const scores = (card: BatchCard) => judgeOf(contest, card.judgeId).seat <= rulesOf(contest, card).judgesPerEntry;
   const cards = batch.cards
     .filter(({ teamId, judgeId }) => findById(contest.teams, teamId) && findById(contest.judges, judgeId))
+    .filter((card) => scores(card) || (!isBegun(card) && cardAt(contest, card)))
     .map((card) => {
       const usable = usableValues(contest, card);
       // The app can be killed between storing a Save and clearing the draft.

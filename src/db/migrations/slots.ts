@@ -9,8 +9,14 @@ function placeFromVersion1(place: unknown): unknown {
   return data ? { ...data, step: { kind: 'key', batch: data.step.sheet } } : place;
 }
 
-/** At first, only a table's latest tray was kept. */
-const traysFromVersion1 = (trays: unknown) => (z.array(z.string()).safeParse(trays).success ? [trays] : trays);
+const boxes = z.array(z.string());
+
+/** A table's latest tray, or later all of its trays, each as a bare list of boxes. */
+const traysFromVersion1 = (trays: unknown) =>
+  z
+    .union([z.array(boxes), boxes.transform((latest) => [latest])])
+    .parse(trays)
+    .map((teamIds) => ({ teamIds }));
 
 /** A slot is upgraded as it is read, and stays as it was until it is next written. */
 export function slotSteps(key: string): Steps<(data: unknown) => unknown> {

@@ -4,6 +4,7 @@ import type { Contest, Edit, EditContext } from '../../contest/types';
 import type { DirectoryTeam } from '../../directory/types';
 import { repository } from '../../services/deviceRepository';
 import { editContext } from '../../services/editContext';
+import { withPaperNoted } from '../keying/drafts';
 import { notify } from '../prompts';
 import { directoryTeams } from '../teams/directory';
 import { accessTo, earnAllowance } from './access';
@@ -33,7 +34,7 @@ export function createContest(make: (context: EditContext) => Contest, directory
 /** Puts an edit to the open contest through the gate, or throws with nothing changed. */
 export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
   const [before, context] = [currentContest(), editContext()];
-  const after = { ...withFreedNumbersRetired(before, edit(before, context)), updatedAt: context.now };
+  const after = { ...withFreedNumbersRetired(withPaperNoted(before), edit(before, context)), updatedAt: context.now };
   earnAllowance(after, accessTo(before.id));
   commitContest({ before, after, directory });
 }

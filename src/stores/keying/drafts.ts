@@ -9,8 +9,9 @@ import {
   orderSchema,
   unsavedCards,
 } from '../../contest/keying/batch';
-import { type Place, placeOn, placeSchema, refitTray, resumedPlace } from '../../contest/keying/place';
+import { type Place, placeOn, placeSchema, refitTray, resumedPlace, traySchema } from '../../contest/keying/place';
 import { refit } from '../../contest/keying/values';
+import { numbersAreOnPaper } from '../../contest/teams/turnInNumbers';
 import type { Contest } from '../../contest/types';
 import type { Slot } from '../../db/repository';
 import { onTurn, repository } from '../../services/deviceRepository';
@@ -77,9 +78,9 @@ export function nextUp(contest: Contest): Place {
   return draft ? placeOn(draft) : placeToTakeUp(contest);
 }
 
-const traysSchema = z.array(z.array(z.string()).readonly());
+const traysSchema = z.array(traySchema.pick({ teamIds: true, settled: true }));
 
-type AtTable = Omit<Tray, 'teamIds'>;
+type AtTable = Pick<Tray, 'categoryId' | 'table'>;
 
 const traysAid = (contest: Contest, { categoryId, table }: AtTable) =>
   contestAid(contest, `tray.${table}.${categoryId}`, traysSchema);
@@ -87,8 +88,12 @@ const traysAid = (contest: Contest, { categoryId, table }: AtTable) =>
 /** The trays that were tapped in on this device for a table and category, the latest last. */
 export const tappedTrays = (contest: Contest, { categoryId, table }: AtTable): Tray[] =>
   (traysAid(contest, { categoryId, table }).read() ?? [])
-    .map((teamIds) => refitTray(contest, { categoryId, table, teamIds }))
+    .map((tray) => refitTray(contest, { categoryId, table, ...tray }))
     .filter(({ teamIds }) => teamIds.length > 0);
 
 export const keepTrays = (contest: Contest, at: AtTable, trays: readonly Tray[]): boolean =>
-  traysAid(contest, at).keep(trays.map(({ teamIds }) => teamIds));
+  traysAid(contest, at).keep(trays.map(({ teamIds, settled }) => ({ teamIds, settled })));
+
+/** Unsaved cards came from paper too, so the contest's numbers are on paper from the first of them. */
+export const withPaperNoted = (contest: Contest): Contest =>
+  !numbersAreOnPaper(contest) && readDraft(contest) ? { ...contest, retiredNumbers: [] } : contest;

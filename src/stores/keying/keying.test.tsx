@@ -7,7 +7,9 @@ import { thingsToCheck } from '../../contest/checks/thingsToCheck';
 import { describeCard, entryOf } from '../../contest/entries';
 import { removeJudges } from '../../contest/judges/judgeEdits';
 import { cursorCard } from '../../contest/keying/batch';
+import { changeRules } from '../../contest/rules/ruleEdits';
 import { removeTeam } from '../../contest/teams/teamEdits';
+import { nextTurnInNumber } from '../../contest/teams/turnInNumbers';
 
 const FULL = times(6, '999');
 const PENALTY = { kind: 'penalty', criteria: ['taste'] };
@@ -111,6 +113,17 @@ describe('a tray that was tapped in wrongly', () => {
     expect(firstCards(keeper, [101, 102, 103, 104])).toEqual(AS_KEYED);
   });
 
+  test('leaves alone the cards that were there before it was tapped in', async () => {
+    const keeper = scorekeeper(contestOf({ Chicken: ['999', '777', '555'] }), 'Move 2 cards');
+    await keeper.openTray('Chicken', [101, 102, 103]);
+    await keeper.saveSlips('556 998');
+    keeper.restart();
+    await keeper.openKeying();
+    keeper.changeTray();
+    await keeper.tapTray([103, 101, 102]);
+    expect(firstCards(keeper, [101, 102, 103])).toEqual(['999 998', '777 - -', '555 556']);
+  });
+
   test('keeps a re-tapped order through a correction and a restart', async () => {
     const keeper = await changed([103, 101, 104, 102]);
     const { step } = keeper.state();
@@ -181,6 +194,16 @@ describe('a table with two trays', () => {
     expect(firstCards(keeper, SECOND)).toEqual(SECOND.map(() => '888 777'));
   });
 
+  test('goes back to the first for a late slip without a question', async () => {
+    const keeper = scorekeeper(unscoredContest(7), 'No, this is another tray');
+    await keeper.openTray('Chicken', FIRST);
+    await keeper.saveSlips(times(4, '555'));
+    await keeper.openTray('Chicken', SECOND);
+    await keeper.saveSlips(times(3, '777'));
+    await keeper.openTray('Chicken', FIRST);
+    expect([keeper.titles().length, keeper.cursor()]).toEqual([1, 'Chicken, box 101, table 1, seat 2']);
+  });
+
   test('is taken to be six and six where the boxes came another way', async () => {
     const keeper = scorekeeper(contestOf({ Chicken: Array(12).fill('555 666') }));
     await keeper.move('slip', ['Chicken', 108, 1], ['Chicken', 108, 2]);
@@ -224,6 +247,22 @@ describe('unsaved values and a move', () => {
     await keeper.saveSlips('7 666');
     expect(firstCards(keeper, [106, 101])).toEqual(['999 777', '888 666']);
     expect(keeper.cursor()).toBe('Chicken, box 106, table 1, seat 3');
+  });
+
+  test('stop a move that would land beneath them', async () => {
+    const keeper = await partKeyed(withCards(unscoredContest(12), 'Chicken', 106, FULL));
+    await expect(keeper.move('card', ['Chicken', 106, 4], ['Chicken', 105, 4])).rejects.toThrow(
+      /box 105, table 1, seat 4 has scores/,
+    );
+  });
+
+  test("follow a swap that was made from another table's box", async () => {
+    const keeper = scorekeeper(withCards(unscoredContest(12), 'Chicken', 107, FULL, 2));
+    await keeper.openTray('Chicken', [101, 102]);
+    await keeper.saveSlips('555 666');
+    await keeper.move('box', ['Chicken', 107, 1, 2], ['Chicken', 101, 1, 2]);
+    expect(keeper.cursor()).toBe('Chicken, box 107, table 1, seat 2');
+    expect(keeper.app.slipHolding(keeper.contest(), keeper.batch().cards[0]).teamIds).toHaveLength(2);
   });
 
   test('stop a move that would leave them behind', async () => {
@@ -324,6 +363,16 @@ describe('values that a restart left unsaved', () => {
     expect([keeper.contest().finalized, keeper.unsaved().length]).toEqual([false, 1]);
   });
 
+  test('put the numbers on paper, as a saved card does', async () => {
+    const keeper = await interrupted(unscoredContest(5));
+    await keeper.app.askToShuffle();
+    keeper.app.editContest((contest) => removeTeam(contest, contest.teams[4].id));
+    expect([keeper.titles(), nextTurnInNumber(keeper.contest())]).toEqual([
+      ['Shuffle numbers that are on paper?'],
+      106,
+    ]);
+  });
+
   test('are named before the contest is shared', async () => {
     const keeper = await interrupted(contestOf({ Ribs: [FULL] }), undefined, 'Share anyway');
     await keeper.app.exportContest(keeper.contest());
@@ -343,6 +392,9 @@ describe('values that a restart left unsaved', () => {
       () => keeper.app.editContest((contest) => removeTeam(contest, teams[0].id)),
       () => keeper.app.averageLostCards(cardRef(keeper.contest(), 'Ribs', 101, 6), [teams[0].id]),
     ];
+    attempts.push(() =>
+      keeper.app.editContest((contest) => changeRules(contest, { ...contest.rules, judgesPerEntry: 5 })),
+    );
     for (const attempt of attempts) expect(attempt).toThrow('Unsaved scores would be lost');
     expect(keeper.unsaved()).toEqual(['Ribs, box 101, table 1, seat 6: 777']);
   });

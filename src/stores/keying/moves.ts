@@ -1,5 +1,5 @@
 import { boxLegs, boxWithTwoTables, type Move, moveCards, planMove } from '../../contest/cards/cardMoves';
-import { describeBox, isSameBox } from '../../contest/entries';
+import { describeBox, isSameBox, tableOfEntry } from '../../contest/entries';
 import { batchAfter, type MadeMove, placeAfterMove, trayAfter } from '../../contest/keying/following';
 import { type Place, refitPlace } from '../../contest/keying/place';
 import { judgeOf } from '../../contest/lookup';
@@ -14,10 +14,13 @@ import { useKeyingStore } from './state';
 export const MOVED_PLURALS = { card: 'cards', box: 'boxes', slip: 'slips' };
 
 /** All that score entry holds about the paper in hand, as it stands or as a move leaves it. Returns a way to set it. */
-function keyingAfter(contest: Contest, { from }: Move, made?: MadeMove): () => void {
+function keyingAfter(contest: Contest, { from, to }: Move, made?: MadeMove): () => void {
   const followed = <Held extends Place>(place: Held): Held => ({ ...place, ...(made && placeAfterMove(made, place)) });
-  const atTable = { categoryId: from.categoryId, table: judgeOf(contest, from.judgeId).table };
-  const trays = tappedTrays(contest, atTable).map((tray) => (made ? trayAfter(made, tray) : tray));
+  const tables = new Set([judgeOf(contest, from.judgeId).table, tableOfEntry(contest, to) ?? []].flat());
+  const traysByTable = [...tables].map((table) => {
+    const at = { categoryId: from.categoryId, table };
+    return { at, trays: tappedTrays(contest, at).map((tray) => (made ? trayAfter(made, tray) : tray)) };
+  });
   const [draft, place] = [readDraft(contest), placeAid(contest).read()];
   const batch = draft && made ? batchAfter(made, draft) : draft;
   const resumed = place && followed(refitPlace(contest, place));
@@ -25,7 +28,7 @@ function keyingAfter(contest: Contest, { from }: Move, made?: MadeMove): () => v
   const keying = store.keying && followed(store.keying);
   const covered = new Map([...store.covered].map(([owner, left]) => [owner, followed(left)]));
   return () => {
-    keepTrays(contest, atTable, trays);
+    for (const { at, trays } of traysByTable) keepTrays(contest, at, trays);
     keepDraft(contest, batch);
     placeAid(contest).keep(resumed);
     useKeyingStore.setState({ keying, covered });

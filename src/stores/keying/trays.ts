@@ -1,15 +1,15 @@
 import { Refusal } from '../../base/refusal';
 import { moveCards, rehearse } from '../../contest/cards/cardMoves';
-import { isPartOf, type Tray, trayHolding, withTray } from '../../contest/cards/trays';
+import { isPartOf, sharesBoxes, type Tray, trayHolding, withTray } from '../../contest/cards/trays';
 import { checkCards } from '../../contest/checks/checkCards';
 import { scoringJudges } from '../../contest/judges/seating';
 import { blankCard } from '../../contest/keying/batch';
 import { chooserIn, placeOn, type Step } from '../../contest/keying/place';
 import { nextSlip } from '../../contest/keying/saving';
-import { planTrayChange, type TrayChange } from '../../contest/keying/trayChange';
+import { planTrayChange, type TrayChange, withSettledCards } from '../../contest/keying/trayChange';
 import { judgeOf, teamOf } from '../../contest/lookup';
 import type { CardRef, Contest, Judge } from '../../contest/types';
-import { countOf } from '../../text/wording';
+import { countOf, listOf } from '../../text/wording';
 import { settleRulings } from '../cards/rulings';
 import { currentContest, editContest, withUndo } from '../contests/contests';
 import { ask } from '../prompts';
@@ -70,11 +70,12 @@ function askToMove(contest: Contest, was: Tray, tray: Tray, plan: TrayChange): P
     });
   }
   const move = { label: `Move ${countOf(plan.going.length, 'card')}`, answer: 'move' } as const;
-  const sharesBoxes = was.teamIds.some((id) => tray.teamIds.includes(id));
+  const seats = [...new Set(plan.going.map(({ from }) => judgeOf(contest, from.judgeId).seat))];
+  const slips = seats.length === 1 ? `seat ${listOf(seats)}'s slip was` : `the slips of seats ${listOf(seats)} were`;
   return ask({
     title: 'Move the saved cards with their rows?',
-    message: `If the slips were keyed under the wrong boxes, this puts them right:\n${rows.join('\n')}`,
-    choices: sharesBoxes ? [move, leave] : [{ ...leave, label: 'No, this is another tray' }, move],
+    message: `If ${slips} keyed under the wrong boxes, this puts them right:\n${rows.join('\n')}`,
+    choices: sharesBoxes(was, tray) ? [move, leave] : [{ ...leave, label: 'No, this is another tray' }, move],
   });
 }
 
@@ -108,18 +109,21 @@ async function moveWithRows(was: Tray, tray: Tray, plan: TrayChange): Promise<vo
 }
 
 /** Opens the tray's first slip. Where its rows have changed beneath saved cards, it offers to move those first. */
-export async function startTray({ tray, was: changed }: Filling): Promise<void> {
+export async function startTray({ tray: tapping, was: changed }: Filling): Promise<void> {
   const { contest } = keyingState();
-  const tapped = tappedTrays(contest, tray);
-  const was = changed ?? tapped.find(({ teamIds }) => teamIds.some((id) => tray.teamIds.includes(id)));
-  const plan = was && planTrayChange(contest, was, tray);
-  const answer = plan && plan.going.length > 0 ? await askToMove(contest, was, tray, plan) : 'leave';
-  if (answer === 'move' && plan) return moveWithRows(was, tray, plan);
-  if (answer !== 'leave') return;
+  const tapped = tappedTrays(contest, tapping);
+  const was = [...(changed ? [changed] : []), ...tapped].find((each) => sharesBoxes(each, tapping)) ?? changed;
+  const plan = was && planTrayChange(contest, was, tapping);
+  const hasMoved = was !== undefined && plan !== undefined && plan.going.length > 0;
+  const answer = hasMoved ? await askToMove(contest, was, tapping, plan) : 'leave';
+  if (!answer) return;
+  const tray = withSettledCards(contest, tapping, hasMoved && answer === 'leave' ? undefined : was);
+  if (hasMoved && answer === 'move') return moveWithRows(was, tray, plan);
   if (!changed && !nextSlip(contest, tray)) {
     throw new Refusal('Nothing to key', `Every judge at table ${tray.table} has a card on these boxes.`);
   }
   // Tapping in only the boxes that still lack a card does not make them a tray of their own.
-  if (changed || !was || !isPartOf(tray, was)) keepTrays(contest, tray, withTray(tapped, tray));
+  const isLateCard = was && was !== changed && isPartOf(tray, was) && !isPartOf(was, tray);
+  if (!isLateCard) keepTrays(contest, tray, withTray(tapped, tray));
   keyTray(tray);
 }

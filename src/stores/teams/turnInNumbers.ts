@@ -2,16 +2,17 @@ import { numberQuestion, shuffleQuestion } from '../../contest/teams/numberQuest
 import { shuffleNumbers } from '../../contest/teams/teamEdits';
 import { numbersAreOnPaper } from '../../contest/teams/turnInNumbers';
 import { currentContest, editContest, editContestWithUndo } from '../contests/contests';
+import { withPaperNoted } from '../keying/drafts';
 import { confirm } from '../prompts';
 
 /** Whether a team may take `wanted` in place of `held`. It asks where another team or some paper is in the way. */
 export async function confirmNumber(wanted: number, held: number): Promise<boolean> {
-  const question = numberQuestion(currentContest(), wanted, held);
+  const question = numberQuestion(withPaperNoted(currentContest()), wanted, held);
   return !question || confirm(question);
 }
 
 export async function askToShuffle(): Promise<void> {
-  const question = shuffleQuestion(currentContest());
+  const question = shuffleQuestion(withPaperNoted(currentContest()));
   if (question && !(await confirm({ ...question, tone: 'danger' }))) return;
   editContestWithUndo('Shuffled the turn-in numbers', shuffleNumbers);
 }
