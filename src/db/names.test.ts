@@ -123,7 +123,7 @@ test('finding a contest opens no other contest’s store', () => {
 });
 
 test('two ids with one digest are kept apart', () => {
-  const ids = ['Ābcd', '\u0000ccd'];
+  const ids = ['Ā', '\\u256;'];
   assert.equal(digestOf(ids[0]), digestOf(ids[1]));
   const storage = memoryStorage();
   const repository = createRepository(storage);

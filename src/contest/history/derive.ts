@@ -24,7 +24,7 @@ function inForceAfter(before: InForce, added: readonly Change[], touched: readon
     copied.set(categoryId, byTeam.set(teamId, [...(byTeam.get(teamId) ?? []), ...more].filter(stands)));
   };
   for (const ref of touched) update(ref, []);
-  for (const change of added.filter(isOfEntry)) update(change, [change]);
+  for (const change of added) if (isOfEntry(change)) update(change, [change]);
   return new Map([...before, ...copied]);
 }
 

@@ -3,7 +3,7 @@ import { averageOf } from '../cards/lostCard';
 import { textOf } from '../differences';
 import { entryOf } from '../entries';
 import { rulesOf } from '../lookup';
-import type { Card, CardValues, Contest, EntryRef } from '../types';
+import type { Card, Contest, EntryRef } from '../types';
 import { inForceOn } from './derive';
 import type { EntryChange, Fact } from './types';
 
@@ -15,18 +15,28 @@ function subjectOf(fact: Fact): string {
   return JSON.stringify([fact.categoryId, fact.teamId, fact.kind === 'tick' ? fact.key : fact.ruling.kind]);
 }
 
-const inKeyOrder = (values: CardValues | null) => values && Object.entries(values).sort(([a], [b]) => (a < b ? -1 : 1));
-
-function detailOf(fact: Fact): unknown {
-  if (fact.kind === 'ruling') return fact.ruling.kind === 'penalty' && [fact.ruling.criteria, fact.ruling.partial];
-  if (fact.kind !== 'card') return fact.kind === 'verification' && fact.outcome;
+function detailsOf(fact: Fact): unknown[] {
+  if (fact.kind === 'ruling')
+    return fact.ruling.kind === 'penalty' ? [fact.ruling.partial, ...fact.ruling.criteria] : [];
+  if (fact.kind !== 'card') return fact.kind === 'verification' ? [fact.outcome] : [];
   const { judgeId, values, enteredAt, saved, averaged, surplus, guest } = fact;
-  return [judgeId, inKeyOrder(values), enteredAt, saved, averaged, surplus, guest];
+  const keys = Object.keys(values ?? {}).sort();
+  return [judgeId, enteredAt, saved, averaged, surplus, guest, !values, ...keys, ...keys.map((key) => values?.[key])];
 }
 
-/** The same text for facts that say the same, on any device. Inherited ids hang on it, so it must not change. */
-export const spell = (fact: Fact): string =>
-  JSON.stringify([fact.kind, subjectOf(fact), fact.categoryId, fact.teamId, detailOf(fact)]);
+/** Equal for facts that say the same, on any device. Inherited ids hang on it, so it must not change. */
+export const partsOf = (fact: Fact): unknown[] => [
+  fact.kind,
+  subjectOf(fact),
+  fact.categoryId,
+  fact.teamId,
+  ...detailsOf(fact),
+];
+
+function saySame(a: Fact, b: Fact): boolean {
+  const [ours, theirs] = [partsOf(a), partsOf(b)];
+  return ours.length === theirs.length && ours.every((part, index) => part === theirs[index]);
+}
 
 function cardFact(contest: Contest, { categoryId, teamId }: EntryRef, card: Card): Fact {
   const { id: cardId, judgeId, enteredAt, saved, averaged, surplus, guest } = card;
@@ -35,7 +45,7 @@ function cardFact(contest: Contest, { categoryId, teamId }: EntryRef, card: Card
   const average = averaged && averageOf(entryOf(contest, ref), rulesOf(contest, ref));
   const isDerived = average && textOf(average) === textOf(card.values);
   const values = isDerived ? null : card.values;
-  return { kind: 'card', ...ref, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest };
+  return { kind: 'card', categoryId, teamId, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest };
 }
 
 export type Stamper = (fact: Fact, replaces: readonly string[]) => EntryChange;
@@ -48,10 +58,11 @@ export function changesToRecord(contest: Contest, refs: readonly EntryRef[], sta
 
   /** Returns the id of the change that now says so. */
   function state(fact: Fact): string {
-    const held = unmatched.get(subjectOf(fact)) ?? [];
-    unmatched.delete(subjectOf(fact));
-    const [only, ...others] = held;
-    if (only && others.length === 0 && spell(only) === spell(fact)) return only.id;
+    const subject = subjectOf(fact);
+    const held = unmatched.get(subject) ?? [];
+    unmatched.delete(subject);
+    const [only] = held;
+    if (only && held.length === 1 && saySame(only, fact)) return only.id;
     const change = stamp(
       fact,
       held.map(({ id }) => id),

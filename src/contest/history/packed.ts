@@ -4,7 +4,7 @@ import { itemAt } from '../../base/lists';
 import { isSameBox } from '../entries';
 import { idField, instantField } from '../fields';
 import { rareChangeSchema } from './schema';
-import type { CardFact, Change, EntryChange, VerificationFact } from './types';
+import type { CardFact, Change, EntryChange, Fact, VerificationFact } from './types';
 
 // Changes as they are stored and sent. A browser holds about 5 MB, and 600 teams make 29,000 of them.
 
@@ -18,12 +18,12 @@ const flags = z.int();
 const head = [idField, flags, time, word, word, z.array(reference)] as const;
 
 export const rowSchema = z.union([
-  // Then the card's id, its judge, its criteria and their values, and when it was first keyed if that was earlier.
-  z.tuple([...head, idField, word, word, z.array(z.number()).nullable(), instantField.optional()]),
-  // Then the change that was verified.
-  z.tuple([...head, reference]),
-  // The usual verification: of a change so many rows above, and so of that change's entry.
+  // The usual verification: of the card so many rows above, and so of that card's entry.
   z.tuple([idField, flags, time, z.int()]),
+  // A card: its id, its judge, its criteria and their values, and when it was first keyed if that was earlier.
+  z.tuple([...head, idField, word, word, z.array(z.number()).nullable(), instantField.optional()]),
+  // Any other verification.
+  z.tuple([...head, reference]),
   rareChangeSchema,
 ]);
 
@@ -35,53 +35,53 @@ export interface PackedChanges {
   readonly rows: readonly (PackedRow | RareChange)[];
 }
 
-const BITS = { inherited: 1, unsaved: 2, averaged: 4, surplus: 8, guest: 16, corrected: 32 };
+const [INHERITED, UNSAVED, AVERAGED, SURPLUS, GUEST, CORRECTED] = [1, 2, 4, 8, 16, 32];
 
-type Flags = Partial<Record<keyof typeof BITS, boolean>>;
-
-const flagsFrom = (set: Flags): number =>
-  Object.entries(BITS).reduce((sum, [name, bit]) => (set[name as keyof Flags] ? sum + bit : sum), 0);
+const flag = (bit: number, isSet = false) => (isSet ? bit : 0);
 
 export function packChanges(changes: readonly Change[]): PackedChanges {
   const words = new Map<string, number>();
-  const rowsById = new Map<string, number>();
-  let clock = 0;
+  const positions = new Map<string, number>();
+  let last = { at: '', time: 0 };
   const wordFor = (text: string) => words.get(text) ?? words.set(text, words.size).size - 1;
-  const referenceTo = (id: string) => (rowsById.has(id) ? rowsById.size - (rowsById.get(id) ?? 0) : id);
+  const referenceTo = (id: string) => (positions.has(id) ? positions.size - (positions.get(id) ?? 0) : id);
 
-  function headOf({ id, at, inherited, categoryId, teamId, replaces }: EntryChange, set: Flags) {
-    const instant = new Date(at);
-    const when = instant.toJSON() === at ? instant.getTime() - clock : at;
-    if (typeof when === 'number') clock += when;
-    const bits = flagsFrom({ ...set, inherited });
-    return [id, bits, when, wordFor(categoryId), wordFor(teamId), replaces.map(referenceTo)] as const;
+  function timeOf({ at }: Change): number | string {
+    if (at === last.at) return 0;
+    const [before, instant] = [last.time, new Date(at)];
+    if (instant.toJSON() !== at) return at;
+    last = { at, time: instant.getTime() };
+    return last.time - before;
   }
 
-  function rowOf(change: Change): PackedRow | RareChange {
-    if (change.kind === 'verification') {
-      const head = headOf(change, { corrected: change.outcome === 'corrected' });
-      const checked = referenceTo(change.checked);
-      const target = changes[rowsById.get(change.checked) ?? -1];
-      const isUsual = target?.kind === 'card' && isSameBox(target, change) && change.replaces.length === 0;
-      return isUsual && typeof checked === 'number' ? [head[0], head[1], head[2], checked] : [...head, checked];
-    }
-    if (change.kind !== 'card') return change;
-    const { cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest } = change;
-    const row = [
-      ...headOf(change, { unsaved: !saved, averaged, surplus, guest }),
-      ...([
-        cardId,
-        wordFor(judgeId),
-        wordFor(JSON.stringify(Object.keys(values ?? {}))),
-        values && Object.values(values),
-      ] as const),
-    ] as const;
-    return enteredAt === change.at ? [...row] : [...row, enteredAt];
+  function headOf(change: EntryChange, bits: number) {
+    const { id, categoryId, teamId, replaces } = change;
+    return [id, bits, timeOf(change), wordFor(categoryId), wordFor(teamId), replaces.map(referenceTo)] as const;
+  }
+
+  function verificationRow(change: EntryChange & VerificationFact): PackedRow {
+    const bits = flag(INHERITED, change.inherited) + flag(CORRECTED, change.outcome === 'corrected');
+    const checked = referenceTo(change.checked);
+    const card = changes[positions.get(change.checked) ?? -1];
+    const isUsual = card?.kind === 'card' && isSameBox(card, change) && change.replaces.length === 0;
+    return isUsual && typeof checked === 'number'
+      ? [change.id, bits, timeOf(change), checked]
+      : [...headOf(change, bits), checked];
+  }
+
+  function cardRow(change: EntryChange & CardFact): PackedRow {
+    const { inherited, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest } = change;
+    const state = flag(UNSAVED, !saved) + flag(AVERAGED, averaged) + flag(SURPLUS, surplus) + flag(GUEST, guest);
+    const head = headOf(change, flag(INHERITED, inherited) + state);
+    const keys = wordFor(JSON.stringify(Object.keys(values ?? {})));
+    const card = [cardId, wordFor(judgeId), keys, values && Object.values(values)] as const;
+    return enteredAt === change.at ? [...head, ...card] : [...head, ...card, enteredAt];
   }
 
   const rows = changes.map((change, position) => {
-    const row = rowOf(change);
-    rowsById.set(change.id, position);
+    const row =
+      change.kind === 'card' ? cardRow(change) : change.kind === 'verification' ? verificationRow(change) : change;
+    positions.set(change.id, position);
     return row;
   });
   return { words: [...words.keys()], rows };
@@ -90,31 +90,48 @@ export function packChanges(changes: readonly Change[]): PackedChanges {
 /** Throws where a row refers to nothing. */
 export function unpackChanges({ words, rows }: PackedChanges): Change[] {
   const changes: Change[] = [];
-  let clock = 0;
-  const wordAt = (position: number) => itemAt(words, position);
   const keyLists: string[][] = [];
+  let last = { at: new Date(0).toISOString(), time: 0 };
+  const wordAt = (position: number) => itemAt(words, position);
   const keysAt = (position: number) => (keyLists[position] ??= z.array(z.string()).parse(JSON.parse(wordAt(position))));
-  const idOf = (target: string | number) =>
-    typeof target === 'string' ? target : itemAt(changes, changes.length - target).id;
+  const above = (distance: number) => itemAt(changes, changes.length - distance);
+  const idOf = (target: string | number) => (typeof target === 'string' ? target : above(target).id);
+
+  function instantOf(when: number | string): string {
+    if (typeof when === 'string') return when;
+    if (when !== 0) last = { at: new Date(last.time + when).toISOString(), time: last.time + when };
+    return last.at;
+  }
+
+  function factOf(row: PackedRow, at: string): Fact {
+    const has = (bit: number) => (row[1] & bit) !== 0;
+    const outcome = has(CORRECTED) ? 'corrected' : 'ok';
+    if (row.length === 4) {
+      const card = above(row[3]);
+      if (card.kind !== 'card') throw new Error('It verifies something that is no card.');
+      return { kind: 'verification', categoryId: card.categoryId, teamId: card.teamId, checked: card.id, outcome };
+    }
+    const [categoryId, teamId] = [wordAt(row[3]), wordAt(row[4])];
+    if (row.length === 7) return { kind: 'verification', categoryId, teamId, checked: idOf(row[6]), outcome };
+    const [, , , , , , cardId, judge, keys, scores, enteredAt = at] = row;
+    return {
+      kind: 'card',
+      categoryId,
+      teamId,
+      cardId,
+      judgeId: wordAt(judge),
+      values: scores && Object.fromEntries(keysAt(keys).map((key, index) => [key, itemAt(scores, index)])),
+      enteredAt,
+      saved: !has(UNSAVED),
+      averaged: has(AVERAGED),
+      surplus: has(SURPLUS),
+      guest: has(GUEST),
+    };
+  }
 
   function changeOf(row: PackedRow): Change {
-    const [id, bits, when] = row;
-    const has = (flag: keyof Flags) => (bits & BITS[flag]) !== 0;
-    const at = typeof when === 'string' ? when : new Date((clock += when)).toISOString();
-    const outcome = has('corrected') ? 'corrected' : 'ok';
-    const basics = { id, at, ...(has('inherited') && { inherited: true }) };
-    if (row.length === 4) {
-      const card = itemAt(changes, changes.length - row[3]);
-      if (card.kind !== 'card') throw new Error('It verifies something that is no card.');
-      const { categoryId, teamId } = card;
-      return { ...basics, replaces: [], categoryId, teamId, kind: 'verification', checked: card.id, outcome };
-    }
-    const stamp = { ...basics, categoryId: wordAt(row[3]), teamId: wordAt(row[4]), replaces: row[5].map(idOf) };
-    if (row.length === 7) return { ...stamp, kind: 'verification', checked: idOf(row[6]), outcome };
-    const [, , , , , , cardId, judge, keys, scores, enteredAt = at] = row;
-    const values = scores && Object.fromEntries(keysAt(keys).map((key, index) => [key, itemAt(scores, index)]));
-    const state = { saved: !has('unsaved'), averaged: has('averaged'), surplus: has('surplus'), guest: has('guest') };
-    return { ...stamp, kind: 'card', cardId, judgeId: wordAt(judge), values, enteredAt, ...state };
+    const stamp = { id: row[0], at: instantOf(row[2]), replaces: row.length === 4 ? [] : row[5].map(idOf) };
+    return Object.assign(factOf(row, stamp.at), stamp, row[1] & INHERITED ? { inherited: true } : null);
   }
 
   for (const row of rows) changes.push(Array.isArray(row) ? changeOf(row) : row);

@@ -4,7 +4,7 @@ import { storedEntries } from '../entries';
 import { findById } from '../lookup';
 import type { Contest, EditContext, Judge } from '../types';
 import { changedRefs, withChanges } from './derive';
-import { changesToRecord, spell, type Stamper } from './facts';
+import { changesToRecord, partsOf, type Stamper } from './facts';
 import { remarksOn } from './remarks';
 import type { Change, Happening, Milestone, Stamp } from './types';
 
@@ -38,7 +38,7 @@ export function inheritEntries(contest: Contest): Contest {
   // An id is taken only in a file whose changes were altered by hand.
   const freeId = (id: string): string => (findById(contest.changes, id) ? freeId(digestOf(id)) : id);
   const stamp: Stamper = (fact, replaces) => ({
-    id: freeId(digestOf([spell(fact), ...replaces].join())),
+    id: freeId(digestOf(JSON.stringify([partsOf(fact), replaces]))),
     at: fact.kind === 'card' ? fact.enteredAt : contest.createdAt,
     replaces,
     inherited: true,
