@@ -7,6 +7,7 @@ import { standingsAsData } from '../../../scripts/standingsOutput';
 import { cardRef, context } from '../../../testing/contests';
 import { expectedOf, fileOf, RELEASES, storageOf } from '../../../testing/fixtures/releases';
 import { dump, watched } from '../../../testing/storage';
+import { digestOf } from '../../base/hash';
 import { deleteCard } from '../../contest/cards/cardEdits';
 import { readContestFile } from '../../contest/file/read';
 import { writeContestFile } from '../../contest/file/write';
@@ -143,4 +144,18 @@ test('the slip that was open is still there', () => {
   const repository = createRepository(storageOf('extended-v1'));
   const { id } = repository.listContests().find(({ name }) => name === 'Fall Classic');
   assert.equal(repository.contestSlot(id, 'place', placeSchema).read().step.batch.cards.length, 2);
+});
+
+// Phones upgrade on different days, to different versions of the app.
+test('the ids that version 1 data is given never change', () => {
+  const { changes } = readContestFile(fileOf('released-v1', 'contest.bbq.json'));
+  assert.equal(
+    digestOf(
+      changes
+        .map(({ id }) => id)
+        .sort()
+        .join(),
+    ),
+    'bfy8922tbyd8',
+  );
 });
