@@ -43,7 +43,7 @@ test('a malformed or newer file is refused with its cause, and changes nothing',
   const good = writeContestFile(fullyScored);
   for (const [contents, cause] of [
     [good.slice(0, 500), /damaged/],
-    [good.replace('"schemaVersion":1', '"schemaVersion":2'), /newer version/],
+    [good.replace(/"schemaVersion":\d+/, '"schemaVersion":999'), /newer version/],
   ] as const) {
     await importFile(page, contents);
     await expect(dialog(page)).toContainText("This file can't be read");
