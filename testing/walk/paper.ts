@@ -37,7 +37,7 @@ export class Paper {
   }
 
   /** The scorekeeper says that the paper at `from` was really for `to` and, in a swap, the other way round. */
-  rehead({ scope, from, to, tray }, swaps, judgeAtTableOf) {
+  rehead({ scope, from, to, tray }, swaps, judgeAtTableOf, isKeyingSlip) {
     const slipOf = (side, card) => card.categoryId === side.categoryId && card.judgeId === side.judgeId;
     const holds = {
       card: isSameCard,
@@ -50,11 +50,12 @@ export class Paper {
       teamId: scope === 'slip' ? card.teamId : side.teamId,
       judgeId: scope === 'box' ? judgeId : side.judgeId,
     });
-    const moved = (exchanges) => (card) => {
-      if (holds(from, card)) return headed(card, to, judgeAtTableOf(card.judgeId));
+    const moved = (exchanges, judgeOf) => (card) => {
+      if (holds(from, card)) return headed(card, to, judgeOf(card.judgeId));
       return exchanges && holds(to, card) ? headed(card, from, card.judgeId) : card;
     };
-    this.saved = this.saved.map(moved(swaps.saved));
-    this.unsaved = this.unsaved.map(moved(swaps.unsaved));
+    this.saved = this.saved.map(moved(swaps.saved, judgeAtTableOf));
+    // The slip in hand is its judge's, whichever table a box goes to.
+    this.unsaved = this.unsaved.map(moved(swaps.unsaved, isKeyingSlip ? (judgeId) => judgeId : judgeAtTableOf));
   }
 }

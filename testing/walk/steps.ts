@@ -83,8 +83,12 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
       batch?.order === 'judge' &&
       from.categoryId === to.categoryId &&
       [fromTable, toTable].every((table) => table === batch.table);
-    paper.rehead(asked, { saved: swaps, unsaved: swaps || swapsRows }, (judgeId) =>
-      fromTable === toTable ? judgeId : judgeAt(before, { table: toTable, seat: judgeOf(before, judgeId).seat })?.id,
+    paper.rehead(
+      asked,
+      { saved: swaps, unsaved: swaps || swapsRows },
+      (judgeId) =>
+        fromTable === toTable ? judgeId : judgeAt(before, { table: toTable, seat: judgeOf(before, judgeId).seat })?.id,
+      batch?.order === 'judge',
     );
   }
 
