@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useWindowClass } from '../hooks/useWindowClass';
 import { usePrompts } from '../stores/prompts';
@@ -11,6 +11,7 @@ import { Text } from './Text';
 export function DialogHost() {
   const question = usePrompts(({ questions }) => questions[0]);
   const { isSideways } = useWindowClass();
+  const { height } = useWindowDimensions();
   if (!question) return null;
   const { title, message, choices, dismissLabel = 'Cancel', settle } = question;
   const dismiss = () => settle(undefined);
@@ -21,7 +22,8 @@ export function DialogHost() {
         className={`flex-1 items-center justify-center px-6 ${isSideways ? 'py-6' : 'py-12'}`}
       >
         <Panel className={`max-h-full w-full ${isSideways ? 'max-w-[560px]' : 'max-w-[400px]'}`}>
-          <ScrollView contentContainerClassName="gap-2 p-2">
+          {/* A long message scrolls by itself, so that the answers stay in sight. */}
+          <ScrollView className="shrink grow-0" contentContainerClassName="gap-2 p-2">
             <Text role="heading" variant="headline">
               {title}
             </Text>
@@ -30,17 +32,21 @@ export function DialogHost() {
                 {message}
               </Text>
             )}
-            <View className="mt-4 gap-2">
-              {choices.map(({ label, answer, tone }, index) => (
-                <Button
-                  key={index}
-                  label={label}
-                  tone={tone ?? (index === 0 ? 'primary' : 'tonal')}
-                  onPress={() => settle(answer)}
-                />
-              ))}
-              <Button label={dismissLabel} tone={choices.length > 0 ? 'plain' : 'primary'} onPress={dismiss} />
-            </View>
+          </ScrollView>
+          <ScrollView
+            className="shrink-0 grow-0"
+            style={{ maxHeight: height * 0.6 }}
+            contentContainerClassName="gap-2 p-2 pt-4"
+          >
+            {choices.map(({ label, answer, tone }, index) => (
+              <Button
+                key={index}
+                label={label}
+                tone={tone ?? (index === 0 ? 'primary' : 'tonal')}
+                onPress={() => settle(answer)}
+              />
+            ))}
+            <Button label={dismissLabel} tone={choices.length > 0 ? 'plain' : 'primary'} onPress={dismiss} />
           </ScrollView>
         </Panel>
       </View>

@@ -24,11 +24,11 @@ export function deletedContests(stores: ContestStores, reserve: Reserve) {
     return store.name;
   }
 
-  /** The contest is written before its mark goes, so that it is never back without its line in the history. */
+  /** The contest is written before its mark goes, so that it comes back with its line of History if that fits. */
   function restoreInPlace(store: ContestStore, stored: StoredContest, at: string): void {
     const { id } = stored.contest;
     const rival = stores.live(id);
-    evenIfFull(() => store.write(stored));
+    ifRoom(() => evenIfFull(() => store.write(stored)));
     remove(id, at);
     try {
       store.unmark();

@@ -126,20 +126,21 @@ export class Log<Value> {
     loaded.unmended = undefined;
   }
 
-  /** One write takes the place of the old snapshot, and the old patches go only after it. */
+  /** A newer version may be larger, so a browser's room is spent on it only when the value is next changed. */
   private upgrade({ outdated, value, revision }: Loaded<Value>): void {
-    if (!outdated || value === undefined) return;
-    this.writeSnapshot(value, revision);
-    // A browser tab that still runs version 1 looks again when this goes, and then leaves the contest alone.
-    this.shelf.main.remove('epoch');
+    if (outdated && value !== undefined && this.shelf.hasCopy) this.writeSnapshot(value, revision);
   }
 
+  /** One write takes the place of the old snapshot, and the old patches go only after it. */
   private writeSnapshot(value: Value, revision: number): void {
+    const wasOutdated = this.loaded?.outdated;
     const text = seal({ revision, value: this.format.pack(value) });
     this.set(SNAPSHOT_KEY, text);
     this.loaded = { value, problem: undefined, revision, headroom: headroomAfter(text), unmended: undefined };
     const folded = patchRevisions(this.shelf.main).filter((each) => each <= revision);
     ifRoom(() => {
+      // A browser tab that still runs version 1 looks again when this goes, and then leaves the contest alone.
+      if (wasOutdated) this.shelf.main.remove('epoch');
       for (const key of folded.map(patchKey)) {
         this.shelf.main.remove(key);
         this.touch(key);
@@ -149,7 +150,7 @@ export class Log<Value> {
 
   private fold(): void {
     const { loaded } = this;
-    if (!loaded?.value || loaded.headroom > 0 || loaded.unmended) return;
+    if (!loaded?.value || loaded.headroom > 0 || loaded.unmended || loaded.outdated) return;
     // So that a full store is not asked again after every Save.
     loaded.headroom = FOLD_AT_LEAST;
     this.writeSnapshot(loaded.value, loaded.revision);

@@ -1,11 +1,13 @@
 import { digestOf } from '../base/hash';
-import type { KeyValueStore, Storage } from './storage';
+import { type KeyValueStore, NO_STORAGE, type Storage } from './storage';
 
 /** The three places that one contest, the directory or the settings are kept in. */
 export interface Shelf {
   readonly name: string;
   readonly main: KeyValueStore;
   readonly copy: KeyValueStore;
+  /** False in a browser, which has no files and little room. */
+  readonly hasCopy: boolean;
   /** Unreadable records. */
   readonly aside: KeyValueStore;
 }
@@ -34,5 +36,6 @@ export const shelfOf = (storage: Storage, copies: Storage, name: string): Shelf 
   name,
   main: storage.open(name),
   copy: copies.open(name),
+  hasCopy: copies !== NO_STORAGE,
   aside: storage.open(asideName(name)),
 });

@@ -6,13 +6,13 @@ import { z } from 'zod';
 import { standingsAsData } from '../../../scripts/standingsOutput';
 import { cardRef, context } from '../../../testing/contests';
 import { expectedOf, fileOf, RELEASES, storageOf } from '../../../testing/fixtures/releases';
-import { dump, watched } from '../../../testing/storage';
+import { dump, watched, withQuota } from '../../../testing/storage';
 import { digestOf } from '../../base/hash';
 import { deleteCard } from '../../contest/cards/cardEdits';
 import { readContestFile } from '../../contest/file/read';
 import { writeContestFile } from '../../contest/file/write';
 import { historyOf } from '../../contest/history/events';
-import { recordEdit } from '../../contest/history/record';
+import { recordEdit, withMilestone } from '../../contest/history/record';
 import { describeEvent } from '../../contest/history/wording';
 import { placeSchema } from '../../contest/keying/place';
 import { contestProgress } from '../../contest/progress';
@@ -54,7 +54,7 @@ for (const release of RELEASES) {
 
   test(`${release}: the stored contest and its file give the results, draws and History that they did`, () => {
     const storage = storageOf(release);
-    const upgraded = createRepository(storage).readContest(id);
+    const upgraded = createRepository(storage, memoryStorage()).readContest(id);
     const again = createRepository(storage).readContest(id);
     for (const contest of [exported, upgraded, again, readContestFile(Buffer.from(writeContestFile(again)))]) {
       assert.deepEqual(resultsOf(contest), expected.tally);
@@ -103,6 +103,27 @@ for (const release of RELEASES) {
     });
   }
 
+  test(`${release}: a browser spends room only on the contest that is changed`, () => {
+    const storage = storageOf(release);
+    const before = oldRecords(storage);
+    const repository = createRepository(storage);
+    everythingIn(repository);
+    repository.upkeep();
+    assert.deepEqual(oldRecords(storage), before);
+    const changed = withCardDeleted(repository, id);
+    assert.deepEqual(createRepository(storage).readContest(id), changed);
+    assert.ok(oldRecords(storage).length > 0 && !oldRecords(storage).some(([, text]) => text.includes('Spring Smoke')));
+  });
+
+  test(`${release}: a delete is undone where there is no room to upgrade`, () => {
+    const { storage, fill } = withQuota(storageOf(release));
+    const repository = createRepository(storage);
+    const key = repository.deleteContest(id, context.now);
+    fill();
+    repository.restoreDeleted(key, withMilestone(repository.readDeleted(key), 'restored', context), context.now);
+    assert.deepEqual(resultsOf(createRepository(storage).readContest(id)), expected.tally);
+  });
+
   test(`${release}: with no room to upgrade, the contest opens and exports, and is left as it was`, () => {
     const inner = storageOf(release);
     const before = oldRecords(inner);
@@ -137,6 +158,7 @@ test('a version 1 patch that cannot be applied is set aside, and the rest is upg
     repository.upkeep().map(({ outcome }) => outcome),
     ['shortened'],
   );
+  withCardDeleted(repository, id);
   assert.equal(store.get('epoch'), undefined);
 });
 

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { scoredContest, unscoredContest } from '../../../testing/contests';
 import { answer, clearDevice, keyUnsaved, milestonesOf, question } from '../../../testing/phone/stores';
 import { sampleContest } from '../../contest/setup/generate';
+import { StorageFull } from '../../db/problems';
 import { DAY_MS } from '../../entitlement/entitlement';
 import { standingsOf } from '../../scoring/standings';
 import { repository } from '../../services/deviceRepository';
@@ -105,4 +106,16 @@ test('a deleted contest is kept for 30 days and no longer', async () => {
     eraseExpired();
     expect(repository.listAll().deleted).toHaveLength(left);
   }
+});
+
+test('a restore that finds no room does not offer to empty Recently deleted', async () => {
+  await importContest(scored);
+  await answer('Delete', deleteFirst());
+  const restoring = jest.spyOn(repository, 'restoreDeleted').mockImplementationOnce(() => {
+    throw new StorageFull('It is full.');
+  });
+  const failure = await restoreDeleted(list().deleted[0].key).catch((error) => error);
+  restoring.mockRestore();
+  expect(failure).not.toBeInstanceOf(StorageFull);
+  expect(failure.reason).toMatch(/still under Recently deleted/);
 });

@@ -1,5 +1,7 @@
+import { Refusal } from '../../base/refusal';
 import { withMilestone } from '../../contest/history/record';
 import type { Contest } from '../../contest/types';
+import { ifRoom } from '../../db/problems';
 import type { DeletedContest } from '../../db/repository';
 import { DAY_MS } from '../../entitlement/entitlement';
 import { repository } from '../../services/deviceRepository';
@@ -17,7 +19,11 @@ export const daysLeft = ({ deletedAt }: DeletedContest): number =>
   Math.min(DAYS_KEPT, Math.ceil(DAYS_KEPT - (Date.now() - Date.parse(deletedAt)) / DAY_MS));
 
 function restoreAs(key: string, contest: Contest): void {
-  commitRestored(key, withMilestone(contest, 'restored', editContext()));
+  // The usual way to make room, emptying Recently deleted, would erase this very contest.
+  if (!ifRoom(() => commitRestored(key, withMilestone(contest, 'restored', editContext())))) {
+    const advice = 'Choose Replace, which needs no room, or delete another contest for good.';
+    throw new Refusal('No room to restore it', `${contest.name} is still under Recently deleted. ${advice}`);
+  }
   returnTeams(contest);
   if (useOpenContest.getState().contest?.id === contest.id) useOpenContest.setState({ contest: null });
   notify({ message: `${contest.name} restored` });

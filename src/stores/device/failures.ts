@@ -7,13 +7,15 @@ import { useContestList } from '../contests/contestList';
 import { askToDeleteForGood } from '../contests/recentlyDeleted';
 import { exportContest } from '../files/exportContest';
 import { ask, inform, notify } from '../prompts';
+import { directoryTeams } from '../teams/directory';
 
 /** Names only what is there to delete. */
 function wayToMakeRoom(): string {
   const { contests, deleted } = useContestList.getState();
   if (deleted.length > 0) return 'Emptying Recently deleted makes room.';
   if (!storageHasQuota) return '';
-  if (contests.length === 0) return 'To make room, delete teams that you no longer need from the directory.';
+  if (contests.length === 0)
+    return directoryTeams().length > 0 ? 'To make room, delete teams that you no longer need from the directory.' : '';
   return 'To make room, share a contest that you no longer need, delete it, and empty Recently deleted.';
 }
 

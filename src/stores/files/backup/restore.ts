@@ -45,7 +45,9 @@ function failureAt({ title }: RestoreStep, error: unknown, left: readonly Done[]
       : `${listOf(left.map((done) => done.title))} had been restored by then. Import the backup again for the rest.`;
   const cause = error instanceof Refusal ? error.reason : messageOf(error);
   const reason = `The restore stopped at ${title}. ${outcome}\n\n${cause}`;
-  return error instanceof StorageFull ? new StorageFull(reason) : new Refusal('The backup was not restored', reason);
+  return error instanceof StorageFull
+    ? new StorageFull(`${reason} Untick some contests to restore fewer.`)
+    : new Refusal('The backup was not restored', reason);
 }
 
 /** Makes every step or, after a failure, takes back those that were made. */
