@@ -16,14 +16,16 @@ export interface ContestChange {
   readonly swapsBack?: boolean;
 }
 
-const unpackReplaced = remember((replaced: NonNullable<StoredContest['replaced']>) => {
+const unpackOnce = remember(unpackContest);
+
+function unpackReplaced(stored?: StoredContest): Contest | undefined {
   try {
-    return unpackContest(replaced);
+    return stored?.replaced ? unpackOnce(stored.replaced) : undefined;
   } catch {
     // A damaged spare must not take the contest with it.
     return undefined;
   }
-});
+}
 
 /** The contests that are not deleted, by id. */
 export function storedContests(stores: ContestStores, index: ContestIndex) {
@@ -50,10 +52,7 @@ export function storedContests(stores: ContestStores, index: ContestIndex) {
       return stored?.contest;
     },
     readIntact: (id: string) => storedAs(id)?.contest,
-    readReplaced(id: string): Contest | undefined {
-      const replaced = storedAs(id)?.replaced;
-      return replaced ? unpackReplaced(replaced) : undefined;
-    },
+    readReplaced: (id: string) => unpackReplaced(storedAs(id)),
     rosterOf: (id: string): readonly string[] =>
       index.roster(stores.liveName(id)) ?? rosterOf(storedAs(id)?.contest ?? { teams: [] }),
     revisionOf: (id: string) => stores.live(id).log.read().revision,
