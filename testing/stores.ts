@@ -26,7 +26,7 @@ export function deviceWith(contest, answer) {
     app: undefined,
     asked: [],
     shared: [],
-    /** The keys of the score entry screens that are open, the one in front last. */
+    /** The keys of the keying screens that are open, the one in front last. */
     screens: [],
 
     launch() {
@@ -59,7 +59,7 @@ export function deviceWith(contest, answer) {
       return device.returnToKeying(target);
     },
 
-    /** What the entry screen in front does whenever it shows again, or the contest changes. */
+    /** What the keying screen in front does whenever it shows again, or the contest changes. */
     returnToKeying: (target?) => device.app.showKeying(device.screens.at(-1), device.app.currentContest(), target),
 
     async leaveKeying() {

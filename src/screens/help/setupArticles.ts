@@ -39,7 +39,7 @@ export const SETUP_ARTICLES = {
       },
       {
         heading: 'Turn-in numbers',
-        text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Once the kit is printed or a card is saved, a change asks first and a freed number is not given out again, since paper may still carry it.',
+        text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Once the kit is printed or a card is keyed, a change asks first and a freed number is not given out again, since paper may still carry it.',
       },
       {
         heading: 'Editing a team',

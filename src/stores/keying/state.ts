@@ -29,10 +29,10 @@ export interface KeyingState extends Place {
 }
 
 interface KeyingStore {
-  /** The key of the screen that shows it. A box's corrections can open a second entry screen above the first. */
+  /** The key of the screen that shows it. A box's corrections can open a second keying screen above the first. */
   readonly owner: string | null;
   readonly keying: KeyingState | null;
-  /** Where each entry screen beneath was when it was covered, by its key. */
+  /** Where each keying screen beneath was when it was covered, by its key. */
   readonly covered: ReadonlyMap<string, Place & Pick<KeyingState, 'onErrand'>>;
 }
 
