@@ -18,6 +18,7 @@ import { WaitingScreen } from './src/screens/recovery/WaitingScreen';
 import { noteLaunch } from './src/services/incomingFiles';
 import { useTurn } from './src/services/tabs/turn';
 import { watchStorage } from './src/stores/device/storageWatch';
+import { reportFailure } from './src/stores/device/failures';
 import { watchSubscription } from './src/stores/device/subscription';
 import { watchOtherTabs } from './src/stores/device/tabs';
 import { ThemeProvider } from './src/theme/ThemeProvider';
@@ -29,7 +30,7 @@ void SplashScreen.preventAutoHideAsync();
 /** All that reads or writes stored data. In a browser it runs in one tab at a time. */
 function Workspace() {
   useEffect(watchStorage, []);
-  useEffect(watchSubscription, []);
+  useEffect(() => watchSubscription(reportFailure), []);
   return (
     <CrashBoundary>
       <RootStack />

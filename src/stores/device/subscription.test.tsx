@@ -10,6 +10,7 @@ import {
   YEAR_MS,
 } from '../../../testing/phone/iapModule';
 import { DAY_MS } from '../../entitlement/entitlement';
+import { reportFailure } from './failures';
 import { fetchOffer, isSubscribed, purchaseSubscription, restoreSubscription, watchSubscription } from './subscription';
 
 jest.mock('../../services/billing/deviceBilling', () => jest.requireActual('../../../testing/phone/releaseBilling'));
@@ -24,7 +25,7 @@ const settle = () => jest.advanceTimersByTimeAsync(0);
 async function launchAt(time: number) {
   stopWatching();
   jest.setSystemTime(time);
-  stopWatching = watchSubscription();
+  stopWatching = watchSubscription(reportFailure);
   await settle();
 }
 

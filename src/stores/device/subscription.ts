@@ -5,7 +5,6 @@ import { type Entitlement, entitlementSchema, NO_ENTITLEMENT, trustedOffline } f
 import { billing } from '../../services/billing/deviceBilling';
 import type { Offer, PurchaseOutcome } from '../../services/billing/types';
 import { createStored, repository } from '../../services/deviceRepository';
-import { reportFailure } from './failures';
 
 export interface Subscription {
   /** The store's last word. */
@@ -43,8 +42,8 @@ async function checkWithStore(): Promise<void> {
 }
 
 /** Checks now, on each return to the app, and whenever the store has news. Returns a way to stop. */
-export function watchSubscription(): () => void {
-  const check = () => void checkWithStore().catch(reportFailure);
+export function watchSubscription(onFailure: (error: unknown) => unknown): () => void {
+  const check = () => void checkWithStore().catch(onFailure);
   const stopListening = billing.onChange(check);
   const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
   check();
