@@ -21,3 +21,6 @@ export class UnsavedInTheWay extends Refusal {
 export const unreadableFile = (reason: string) => new Refusal("This file can't be read", reason);
 
 export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
+/** The cause without a refusal's title, for use inside another message. */
+export const reasonOf = (error: unknown): string => (error instanceof Refusal ? error.reason : messageOf(error));

@@ -1,3 +1,4 @@
+import { listOf } from '../text/wording';
 import { categoryOf, judgeOf, rulesOf, teamOf } from './lookup';
 import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, Penalty, RuleSet } from './types';
 
@@ -103,3 +104,7 @@ export function describeCard(contest: Contest, ref: CardRef): string {
   const { table, seat } = judgeOf(contest, ref.judgeId);
   return `${describeBox(contest, ref)}, table ${table}, seat ${seat}`;
 }
+
+/** "101, 102 and 105". */
+export const boxNumbers = (contest: Contest, teamIds: readonly string[]): string =>
+  listOf(teamIds.map((id) => teamOf(contest, id).turnInNumber));

@@ -1,3 +1,4 @@
+import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { cardAt, entryOf, missingCards, needsCards, tableOfEntry } from '../entries';
 import { scoringJudges } from '../judges/seating';
@@ -9,11 +10,7 @@ import { averageOf } from './lostCard';
 const teamsByJudge = remember((byTeam: ReadonlyMap<string, Entry>) => {
   const slips = new Map<string, string[]>();
   byTeam.forEach(({ cards }, teamId) => {
-    for (const { judgeId } of cards) {
-      const slip = slips.get(judgeId);
-      if (slip) slip.push(teamId);
-      else slips.set(judgeId, [teamId]);
-    }
+    for (const { judgeId } of cards) addToGroup(slips, judgeId, teamId);
   });
   return slips;
 });

@@ -1,3 +1,4 @@
+import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { tableOfEntry } from '../../contest/entries';
 import type { Points } from '../../contest/points';
@@ -64,9 +65,7 @@ function byTable(contest: Contest, categoryId: string, placings: readonly Placin
   const tables = new Map<number, Placing[]>();
   for (const placing of placedIn(placings)) {
     const number = tableOfEntry(contest, { categoryId, teamId: placing.teamId });
-    if (number === undefined) continue;
-    if (!tables.has(number)) tables.set(number, []);
-    tables.get(number)?.push(placing);
+    if (number !== undefined) addToGroup(tables, number, placing);
   }
   return tables;
 }

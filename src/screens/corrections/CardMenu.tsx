@@ -4,14 +4,13 @@ import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { deleteCard } from '../../contest/cards/cardEdits';
 import { averageOf } from '../../contest/cards/lostCard';
 import { awaitedFromSlip, slipTeams } from '../../contest/cards/slips';
-import { cardAt, describeCard, entryOf } from '../../contest/entries';
+import { boxNumbers, cardAt, describeCard, entryOf } from '../../contest/entries';
 import { BOXES_PER_TABLE } from '../../contest/judges/seating';
 import { rulesOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { averageLostCards } from '../../stores/cards/lostCards';
 import { slipHolding } from '../../stores/keying/trays';
-import { boxNumbers } from './TraySheet';
 import { useCorrect } from './useCorrect';
 
 interface CardMenuProps {

@@ -8,16 +8,16 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { type Move, moveCards, planMove, rehearse } from '../../contest/cards/cardMoves';
 import { slipTeams } from '../../contest/cards/slips';
-import { isSameCard } from '../../contest/entries';
+import { boxNumbers, isSameCard } from '../../contest/entries';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useContest } from '../../hooks/useContest';
+import { useContestOnArrival } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { makeMove, MOVED_PLURALS } from '../../stores/keying/moves';
 import { slipHolding } from '../../stores/keying/trays';
 import { DestinationRows } from './DestinationRows';
 import { MovingCards } from './MovingCards';
-import { boxNumbers, TraySheet } from './TraySheet';
+import { TraySheet } from './TraySheet';
 
 function preview(contest: Contest, move: Move): { canMove?: boolean; swaps?: boolean; refusal?: Refusal } {
   if (isSameCard(move.from, move.to)) return {};
@@ -33,7 +33,7 @@ export function MoveScreen({ route }: RouteProps<'Move'>) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   // Held as it was on opening, so that the preview stays put while the screen closes over the finished move.
-  const [contest] = useState(useContest());
+  const contest = useContestOnArrival();
   const [move, setMove] = useState<Move>(() => ({ scope, from, to: from, tray: slipHolding(contest, from).teamIds }));
   const [ticking, setTicking] = useState(false);
   const { canMove, swaps, refusal } = preview(contest, move);

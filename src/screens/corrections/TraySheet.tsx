@@ -5,12 +5,7 @@ import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { Sheet } from '../../components/Sheet';
 import { ToggleRow } from '../../components/ToggleRow';
-import { teamOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
-import { listOf } from '../../text/wording';
-
-export const boxNumbers = (contest: Contest, teamIds: readonly string[]): string =>
-  listOf(teamIds.map((id) => teamOf(contest, id).turnInNumber));
 
 interface TraySheetProps {
   readonly contest: Contest;

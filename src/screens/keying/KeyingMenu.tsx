@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
+import { boxNumbers } from '../../contest/entries';
 import { cursorCard, trayOf } from '../../contest/keying/batch';
 import { batchOf } from '../../contest/keying/place';
 import { teamOf } from '../../contest/lookup';
@@ -11,7 +12,6 @@ import { leaveBatch } from '../../stores/keying/questions';
 import { moveOn } from '../../stores/keying/saving';
 import { type KeyingState } from '../../stores/keying/state';
 import { changeTray } from '../../stores/keying/trays';
-import { listOf } from '../../text/wording';
 
 interface KeyingMenuProps {
   readonly keying: KeyingState;
@@ -59,7 +59,7 @@ export function KeyingMenu({ keying, onPickBox, onClose }: KeyingMenuProps) {
         },
         ...earlierTrays.map((tray): MenuItem => ({
           icon: 'format-list-numbered',
-          title: `Change the tray of ${listOf(tray.teamIds.map((id) => teamOf(contest, id).turnInNumber))}`,
+          title: `Change the tray of ${boxNumbers(contest, tray.teamIds)}`,
           detail: 'Its boxes, their order, or a late slip',
           onPress: () => changeTray(tray),
         })),

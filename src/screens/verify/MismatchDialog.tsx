@@ -51,7 +51,7 @@ export function MismatchDialog({ contest, card, values }: BlindCardProps) {
         className={`flex-1 px-4 ${isSideways ? '' : 'items-center'}`}
         style={{ paddingTop: top + 8, paddingBottom: bottom + 8, marginLeft: left }}
       >
-        <Panel className="max-h-full max-w-[400px]" style={{ width: width }}>
+        <Panel className="max-h-full max-w-[400px]" style={{ width }}>
           <ScrollView contentContainerClassName="gap-2">
             <Text role="heading" variant="title">
               {TITLE}

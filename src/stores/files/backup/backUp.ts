@@ -1,4 +1,4 @@
-import { messageOf, Refusal } from '../../../base/refusal';
+import { reasonOf, Refusal } from '../../../base/refusal';
 import { readJson } from '../../../contest/file/json';
 import { CONTEST_FILE_LIMIT } from '../../../contest/limits';
 import type { Contest } from '../../../contest/types';
@@ -17,8 +17,6 @@ import { unsavedIn } from '../../keying/drafts';
 import { confirm } from '../../prompts';
 import { savedRuleSets } from '../../rules/ruleSets';
 import { directoryTeams } from '../../teams/directory';
-
-const reasonOf = (error: unknown) => (error instanceof Refusal ? error.reason : messageOf(error));
 
 /** A contest that could not be imported again is left out, so that it cannot spoil the file for the others. */
 function gather({ id, name }: ContestSummary): { contest?: Contest; omission?: string } {

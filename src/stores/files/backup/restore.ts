@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { messageOf, Refusal } from '../../../base/refusal';
+import { reasonOf, Refusal } from '../../../base/refusal';
 import type { Backup } from '../../../db/backup/file';
 import { ifRoom, StorageFull } from '../../../db/problems';
 import { listOf } from '../../../text/wording';
@@ -43,8 +43,7 @@ function failureAt({ title }: RestoreStep, error: unknown, left: readonly Done[]
     left.length === 0
       ? 'Nothing was changed.'
       : `${listOf(left.map((done) => done.title))} had been restored by then. Import the backup again for the rest.`;
-  const cause = error instanceof Refusal ? error.reason : messageOf(error);
-  const reason = `The restore stopped at ${title}. ${outcome}\n\n${cause}`;
+  const reason = `The restore stopped at ${title}. ${outcome}\n\n${reasonOf(error)}`;
   return error instanceof StorageFull
     ? new StorageFull(`${reason} Untick some contests to restore fewer.`)
     : new Refusal('The backup was not restored', reason);
