@@ -1,6 +1,6 @@
 import { listOf } from '../text/wording';
 import { categoryOf, judgeOf, rulesOf, teamOf } from './lookup';
-import type { Card, CardRef, CardValues, Contest, Entry, EntryRef, Penalty, RuleSet } from './types';
+import type { Absence, Card, CardRef, CardValues, Contest, Entry, EntryRef, Penalty, RuleSet } from './types';
 
 export const BLANK_ENTRY: Entry = { cards: [], rulings: [], checked: [] };
 
@@ -24,6 +24,9 @@ export const storedEntries = (contest: Contest): PlacedEntry[] =>
     [...byTeam].map(([teamId, entry]) => ({ categoryId, teamId, entry })),
   );
 
+const isBlank = ({ cards, rulings, checked, count, arrivedAt }: Entry) =>
+  cards.length + rulings.length + checked.length === 0 && count === undefined && arrivedAt === undefined;
+
 /** Sets many entries while copying each touched category only once. A blank entry is removed. */
 export function withEntries(contest: Contest, changes: readonly PlacedEntry[]): Contest {
   if (changes.length === 0) return contest;
@@ -31,7 +34,7 @@ export function withEntries(contest: Contest, changes: readonly PlacedEntry[]): 
   for (const { categoryId, teamId, entry } of changes) {
     const byTeam = copied.get(categoryId) ?? new Map(contest.entries.get(categoryId));
     copied.set(categoryId, byTeam);
-    if (entry.cards.length === 0 && entry.rulings.length === 0 && entry.checked.length === 0) byTeam.delete(teamId);
+    if (isBlank(entry)) byTeam.delete(teamId);
     else byTeam.set(teamId, entry);
   }
   return { ...contest, entries: new Map([...contest.entries, ...copied]) };
@@ -44,9 +47,9 @@ export function updateEntry(contest: Contest, ref: EntryRef, change: (entry: Ent
 
 /** Whether every criterion has an allowed value. */
 export function valuesFit(values: CardValues, { criteria, allowedValues }: RuleSet): boolean {
-  for (const { key } of criteria) {
+  for (const { key, allowedValues: own = allowedValues } of criteria) {
     const value = values[key];
-    if (value === undefined || !allowedValues.includes(value)) return false;
+    if (value === undefined || !own.includes(value)) return false;
   }
   return true;
 }
@@ -58,7 +61,13 @@ export const cardFits = (card: Card, rules: RuleSet): boolean =>
 export const fittingCards = (entry: Entry, rules: RuleSet): Card[] =>
   entry.cards.filter((card) => cardFits(card, rules));
 
-export const isNoTurnIn = ({ rulings }: Entry): boolean => rulings[0]?.kind === 'noTurnIn';
+export const absenceOf = ({ rulings: [first] }: Entry): Absence | undefined =>
+  first?.kind === 'penalty' ? undefined : first;
+
+/** No turn-in, Disqualified or Not entered. */
+export const isAbsent = (entry: Entry): boolean => absenceOf(entry) !== undefined;
+
+export const isEntered = (entry: Entry): boolean => absenceOf(entry)?.kind !== 'notEntered';
 
 export const penaltyOn = ({ rulings }: Entry): Penalty | undefined => rulings.find((each) => each.kind === 'penalty');
 
@@ -67,7 +76,7 @@ export const isPenalised = (entry: Entry, criterionKey: string): boolean =>
 
 /** False where a ruling settles the entry's score whatever the cards say. */
 export const needsCards = (entry: Entry, rules: RuleSet): boolean =>
-  entry.rulings.length === 0 || !(isNoTurnIn(entry) || rules.criteria.every(({ key }) => isPenalised(entry, key)));
+  entry.rulings.length === 0 || !(isAbsent(entry) || rules.criteria.every(({ key }) => isPenalised(entry, key)));
 
 export const missingCards = (entry: Entry, rules: RuleSet): number =>
   needsCards(entry, rules) ? rules.judgesPerEntry - fittingCards(entry, rules).length : 0;
@@ -80,7 +89,7 @@ export function roomOn(contest: Contest, ref: EntryRef): number {
 
 /** The cards that were keyed from paper, and so can be verified against it. */
 export const keyedCards = (entry: Entry, rules: RuleSet): Card[] =>
-  isNoTurnIn(entry) ? [] : fittingCards(entry, rules).filter((card) => !card.averaged);
+  isAbsent(entry) ? [] : fittingCards(entry, rules).filter((card) => !card.averaged);
 
 /** The card that ties an entry to its table: one that is no guest, whatever the order that the cards are held in. */
 export function hostCard(contest: Contest, ref: EntryRef): Card | undefined {

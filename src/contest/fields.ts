@@ -16,6 +16,8 @@ export const wholeNumber = (min: number, max: number, subject: string) => {
   return z.int(message).min(min, message).max(max, message);
 };
 
+export const countField = wholeNumber(0, LIMITS.count, 'A count');
+
 /** Reads plain digits, with a decimal point or comma. Anything else is NaN, which every number schema refuses. */
 export const numberFrom = (typed: string): number =>
   /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(typed.trim()) ? Number(typed.replace(',', '.')) : NaN;

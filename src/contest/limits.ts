@@ -12,6 +12,8 @@ export const LIMITS = {
   tables: 999,
   cards: 100_000,
   value: 100,
+  /** A team's number in a vote category. */
+  count: 999_999_999,
   /** Keeps the largest possible overall total, in millionths, a safe integer. */
   weight: 10_000,
   nameLength: 80,

@@ -1,5 +1,5 @@
 import { remember } from '../base/remember';
-import type { Category, Contest, ContestTeam, Judge, RuleSet, Scorecard } from './types';
+import type { Category, Contest, ContestTeam, Division, Judge, RuleSet, Scorecard } from './types';
 
 const indexById = remember(
   (records: readonly { id: string }[]) => new Map(records.map((record) => [record.id, record])),
@@ -17,6 +17,16 @@ function getById<Item extends { id: string }>(records: readonly Item[], id: stri
 export const teamOf = (contest: Contest, id: string): ContestTeam => getById(contest.teams, id, 'team');
 export const judgeOf = (contest: Contest, id: string): Judge => getById(contest.judges, id, 'judge');
 export const categoryOf = (contest: Contest, id: string): Category => getById(contest.categories, id, 'category');
+
+export const divisionOf = ({ divisions = [] }: Contest, { divisionId = '' }: ContestTeam): Division | undefined =>
+  findById(divisions, divisionId);
+
+export const takesVotes = ({ kind }: Pick<Category, 'kind'>): boolean => kind === 'votes';
+
+const withoutVotes = remember((categories: readonly Category[]) => categories.filter((each) => !takesVotes(each)));
+
+/** The categories that have boxes and cards. */
+export const judgedCategories = ({ categories }: Contest): readonly Category[] => withoutVotes(categories);
 
 const underScorecard = remember((rules: RuleSet) => remember((scorecard: Scorecard) => ({ ...rules, ...scorecard })));
 

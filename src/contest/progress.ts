@@ -1,8 +1,8 @@
 import { Refusal } from '../base/refusal';
 import { remember } from '../base/remember';
 import { countOf } from '../text/wording';
-import { entryOf, fittingCards, keyedCards, missingCards, needsCards } from './entries';
-import { rulesOf } from './lookup';
+import { entryOf, fittingCards, isAbsent, keyedCards, missingCards, needsCards } from './entries';
+import { categoryOf, rulesOf, takesVotes } from './lookup';
 import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
 
 export interface Progress {
@@ -14,20 +14,27 @@ export interface Progress {
   /** Cards keyed from paper, and how many of them have been verified. */
   readonly keyed: number;
   readonly verified: number;
+  /** The teams' numbers that vote categories have, and that they need. */
+  readonly votesIn: number;
+  readonly votesDue: number;
 }
 
 export interface Gap extends EntryRef {
   readonly cards: number;
 }
 
+const NO_PROGRESS: Progress = { stored: 0, counted: 0, expected: 0, keyed: 0, verified: 0, votesIn: 0, votesDue: 0 };
+
 function addUp(parts: Iterable<Progress>): Progress {
-  const sum = { stored: 0, counted: 0, expected: 0, keyed: 0, verified: 0 };
+  const sum = { ...NO_PROGRESS };
   for (const part of parts) {
     sum.stored += part.stored;
     sum.counted += part.counted;
     sum.expected += part.expected;
     sum.keyed += part.keyed;
     sum.verified += part.verified;
+    sum.votesIn += part.votesIn;
+    sum.votesDue += part.votesDue;
   }
   return sum;
 }
@@ -38,6 +45,7 @@ const countersFor = remember((rules: RuleSet) => {
     const expected = needsCards(entry, rules) ? rules.judgesPerEntry : 0;
     const keyed = keyedCards(entry, rules);
     return {
+      ...NO_PROGRESS,
       stored: entry.cards.length,
       counted: expected - missingCards(entry, rules),
       expected,
@@ -53,10 +61,21 @@ const NO_ENTRIES: ReadonlyMap<string, Entry> = new Map();
 
 export const entryProgress = (entry: Entry, rules: RuleSet): Progress => countersFor(rules).ofEntry(entry);
 
+const lacksCount = (entry: Entry) => entry.count === undefined && !isAbsent(entry);
+
+const countVotes = remember((byTeam: ReadonlyMap<string, Entry>) => {
+  const present = [...byTeam.values()].filter((entry) => !isAbsent(entry));
+  return { absent: byTeam.size - present.length, keyed: present.filter((entry) => !lacksCount(entry)).length };
+});
+
 export function categoryProgress(contest: Contest, categoryId: string): Progress {
   const { teams, entries } = contest;
   const rules = rulesOf(contest, { categoryId });
   const byTeam = entries.get(categoryId) ?? NO_ENTRIES;
+  if (takesVotes(categoryOf(contest, categoryId))) {
+    const { absent, keyed } = countVotes(byTeam);
+    return { ...NO_PROGRESS, votesIn: keyed, votesDue: teams.length - absent };
+  }
   const begun = countersFor(rules).ofEntries(byTeam);
   return { ...begun, expected: begun.expected + (teams.length - byTeam.size) * rules.judgesPerEntry };
 }
@@ -64,7 +83,8 @@ export function categoryProgress(contest: Contest, categoryId: string): Progress
 export const contestProgress = (contest: Contest): Progress =>
   addUp(contest.categories.map(({ id }) => categoryProgress(contest, id)));
 
-export const hasGap = ({ counted, expected }: Progress): boolean => counted < expected;
+export const hasGap = ({ counted, expected, votesIn, votesDue }: Progress): boolean =>
+  counted < expected || votesIn < votesDue;
 
 export const scoringHasStarted = (contest: Contest): boolean => contestProgress(contest).stored > 0;
 
@@ -74,24 +94,28 @@ export const isComplete = (contest: Contest): boolean =>
 
 /** Rounded down, so that it reads 100 only with no gap. */
 export function percentComplete(contest: Contest): number {
-  const { counted, expected } = contestProgress(contest);
-  if (expected === 0) return isComplete(contest) ? 100 : 0;
-  return Math.floor((counted * 100) / expected);
+  const { counted, expected, votesIn, votesDue } = contestProgress(contest);
+  if (expected + votesDue === 0) return isComplete(contest) ? 100 : 0;
+  return Math.floor(((counted + votesIn) * 100) / (expected + votesDue));
 }
 
 export function gapsOf(contest: Contest): Gap[] {
-  return contest.categories.flatMap(({ id: categoryId }) => {
+  return contest.categories.flatMap((category) => {
+    const categoryId = category.id;
     const rules = rulesOf(contest, { categoryId });
     return contest.teams.flatMap(({ id: teamId }) => {
       const entry = entryOf(contest, { categoryId, teamId });
-      return missingCards(entry, rules) > 0 ? [{ categoryId, teamId, cards: fittingCards(entry, rules).length }] : [];
+      const isGap = takesVotes(category) ? lacksCount(entry) : missingCards(entry, rules) > 0;
+      return isGap ? [{ categoryId, teamId, cards: fittingCards(entry, rules).length }] : [];
     });
   });
 }
 
 /** "4 of 6 cards". */
 export const describeGap = (contest: Contest, gap: Gap): string =>
-  `${gap.cards} of ${countOf(rulesOf(contest, gap).judgesPerEntry, 'card')}`;
+  takesVotes(categoryOf(contest, gap.categoryId))
+    ? 'No count'
+    : `${gap.cards} of ${countOf(rulesOf(contest, gap).judgesPerEntry, 'card')}`;
 
 export function statusOf(contest: Contest): ContestStatus {
   if (contest.finalized) return 'final';

@@ -8,6 +8,8 @@ export interface Criterion {
   readonly key: string;
   readonly label: string;
   readonly weight: number;
+  /** In place of the rules'. Read them through `valuesFor`. */
+  readonly allowedValues?: readonly number[];
 }
 
 export interface RuleSet {
@@ -42,6 +44,23 @@ export interface Category {
   readonly countsForOverall: boolean;
   /** In place of the contest's. Read it through `rulesOf`. */
   readonly scorecard?: Scorecard;
+  /** It takes one number a team and no cards, and never counts overall. */
+  readonly kind?: 'votes';
+  /** The whole field is ranked together. Only for a category that does not count overall. */
+  readonly acrossDivisions?: boolean;
+  readonly turnIn?: TurnInWindow;
+}
+
+export interface TurnInWindow {
+  /** On the wall clock, `HH:MM`. */
+  readonly time: string;
+  readonly minutesBefore: number;
+  readonly minutesAfter: number;
+}
+
+export interface Division {
+  readonly id: string;
+  readonly name: string;
 }
 
 export interface TeamDetails {
@@ -63,6 +82,11 @@ export interface ContestTeam extends TeamDetails {
   /** The directory's edits up to this revision were turned down on reopening, so they do not arrive by themselves. */
   readonly declinedRevision?: number;
   readonly turnInNumber: number;
+  /** The only number that the team knows, where numbers are double-blind. */
+  readonly teamNumber?: number;
+  readonly divisionId?: string;
+  /** Where it cooks, as the organizer writes it. */
+  readonly site?: string;
 }
 
 export interface Judge {
@@ -96,17 +120,28 @@ export interface Penalty {
   readonly criteria: readonly string[];
   /** It covers every criterion only because the ones that it spared have been removed. */
   readonly partial?: boolean;
+  readonly reason?: string;
 }
 
-export type Ruling = { readonly kind: 'noTurnIn' } | Penalty;
+/** A ruling that leaves a box with no score and no place. */
+export interface Absence {
+  readonly kind: 'noTurnIn' | 'disqualified' | 'notEntered';
+  readonly reason?: string;
+}
+
+export type Ruling = Absence | Penalty;
 
 /** One team's turn-in in one category: a box. */
 export interface Entry {
   readonly cards: readonly Card[];
-  /** At most one of a kind. A no turn-in overrides a penalty, and comes first. */
+  /** At most one absence and one penalty. The absence overrides the penalty, and comes first. */
   readonly rulings: readonly Ruling[];
   /** Keys of the warnings on this entry that a person has marked as checked. */
   readonly checked: readonly string[];
+  /** The team's number in a vote category. */
+  readonly count?: number;
+  /** When the desk checked the box in. */
+  readonly arrivedAt?: string;
 }
 
 export interface EntryRef {
@@ -116,6 +151,15 @@ export interface EntryRef {
 
 export interface CardRef extends EntryRef {
   readonly judgeId: string;
+}
+
+/** Boxes that the table plan sends to one table together, in order. */
+export interface PlannedTray {
+  readonly categoryId: string;
+  readonly table: number;
+  readonly teamIds: readonly string[];
+  /** Paper carries this order. */
+  readonly printed?: boolean;
 }
 
 /** Immutable. An edit shares every part that it leaves alone, and storage and caches rely on that. */
@@ -137,7 +181,15 @@ export interface Contest {
   readonly retiredNumbers?: readonly number[];
   /** The kit was printed or shared, which put the numbers on paper before any card did. */
   readonly kitPrinted?: boolean;
+  /** What each printed part of the kit said, as a digest by part, to tell which are out of date. */
+  readonly kitParts?: Readonly<Record<string, string>>;
+  /** Every team has a `teamNumber`. */
+  readonly doubleBlind?: boolean;
+  /** In the order that they are listed. Where there are any, every team is in one. */
+  readonly divisions?: readonly Division[];
   readonly judges: readonly Judge[];
+  /** The table plan. A table's trays are in the order that they are served. */
+  readonly trays?: readonly PlannedTray[];
   /** By category id, then team id. An entry with nothing on it may be absent. They follow from `changes`. */
   readonly entries: ReadonlyMap<string, ReadonlyMap<string, Entry>>;
   /** The record of what was done, oldest first. An edit leaves it to the gate to add to. */

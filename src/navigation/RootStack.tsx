@@ -7,10 +7,12 @@ import { BoxScreen } from '../screens/corrections/BoxScreen';
 import { ChecksScreen } from '../screens/corrections/ChecksScreen';
 import { HistoryScreen } from '../screens/corrections/HistoryScreen';
 import { MoveScreen } from '../screens/corrections/MoveScreen';
+import { DeskScreen } from '../screens/desk/DeskScreen';
 import { DirectoryFormScreen } from '../screens/directory/DirectoryFormScreen';
 import { DirectoryScreen } from '../screens/directory/DirectoryScreen';
 import { DirectoryTeamScreen } from '../screens/directory/DirectoryTeamScreen';
 import { DuplicatesScreen } from '../screens/directory/DuplicatesScreen';
+import { MergeTeamsScreen } from '../screens/directory/MergeTeamsScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { ContestDetailsScreen } from '../screens/home/ContestDetailsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -20,20 +22,27 @@ import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
 import { KeyingScreen } from '../screens/keying/KeyingScreen';
+import { TablePlanScreen } from '../screens/plan/TablePlanScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
 import { TeamReportsScreen } from '../screens/reports/TeamReportsScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
 import { PlacingScreen } from '../screens/results/PlacingScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
+import { ScorecardScreen } from '../screens/rules/ScorecardScreen';
 import { BoxMapScreen } from '../screens/scoring/BoxMapScreen';
+import { SeasonReportScreen } from '../screens/season/SeasonReportScreen';
+import { SeasonScreen } from '../screens/season/SeasonScreen';
 import { RestoreBackupScreen } from '../screens/settings/RestoreBackupScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 import { ImportTeamsScreen } from '../screens/teamList/ImportTeamsScreen';
+import { DivisionsScreen } from '../screens/teams/DivisionsScreen';
 import { EditTeamScreen } from '../screens/teams/EditTeamScreen';
 import { NewTeamScreen } from '../screens/teams/NewTeamScreen';
 import { PickTeamsScreen } from '../screens/teams/PickTeamsScreen';
 import { VerifyScreen } from '../screens/verify/VerifyScreen';
+import { VotesScreen } from '../screens/votes/VotesScreen';
 import { useTheme } from '../theme/useTheme';
 import { Coverable, KEEP_LAID_OUT } from './coveredScreens';
 import { HubTabs } from './HubTabs';
@@ -66,19 +75,28 @@ export function RootStack() {
         <Stack.Screen name="PasteJudges" component={PasteJudgesScreen} />
         <Stack.Screen name="Category" component={CategoryScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
+        <Stack.Screen name="Scorecard" component={ScorecardScreen} />
+        <Stack.Screen name="TablePlan" component={TablePlanScreen} />
 
         {/* Teams and the directory */}
         <Stack.Screen name="NewTeam" component={NewTeamScreen} />
         <Stack.Screen name="EditTeam" component={EditTeamScreen} />
         <Stack.Screen name="PickTeams" component={PickTeamsScreen} />
+        <Stack.Screen name="Divisions" component={DivisionsScreen} />
+        <Stack.Screen name="Roster" component={RosterScreen} />
         <Stack.Screen name="ImportTeams" component={ImportTeamsScreen} />
         <Stack.Screen name="Directory" component={DirectoryScreen} />
         <Stack.Screen name="DirectoryTeam" component={DirectoryTeamScreen} />
         <Stack.Screen name="DirectoryForm" component={DirectoryFormScreen} />
         <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+        <Stack.Screen name="MergeTeams" component={MergeTeamsScreen} />
+        <Stack.Screen name="Season" component={SeasonScreen} />
+        <Stack.Screen name="SeasonReport" component={SeasonReportScreen} />
 
         {/* Score entry */}
         <Stack.Screen name="Keying" component={KeyingScreen} options={HAS_WHEEL} />
+        <Stack.Screen name="Votes" component={VotesScreen} />
+        <Stack.Screen name="Desk" component={DeskScreen} />
 
         {/* Checking and correcting */}
         <Stack.Screen name="Box" component={BoxScreen} />

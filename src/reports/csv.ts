@@ -1,4 +1,4 @@
-import { entryOf, isNoTurnIn } from '../contest/entries';
+import { entryOf, isAbsent } from '../contest/entries';
 import { judgeOf, rulesOf, teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
 import type { Category, Contest, ContestTeam, Criterion, Verification } from '../contest/types';
@@ -49,7 +49,7 @@ function cardRows(contest: Contest, category: Category, team: ContestTeam, colum
   const entry = entryOf(contest, { categoryId: category.id, teamId: team.id });
   const counting = scoredCards(entry, rules);
   const dropped = scoreEntry(entry, rules)?.dropped?.card;
-  const rulings = [isNoTurnIn(entry) && unplacedReason(category.id), describePenalty(entry, rules)].filter(Boolean);
+  const rulings = [isAbsent(entry) && unplacedReason(category.id), describePenalty(entry, rules)].filter(Boolean);
   return entry.cards
     .map((card) => ({ card, judge: judgeOf(contest, card.judgeId) }))
     .sort((a, b) => a.judge.table - b.judge.table || a.judge.seat - b.judge.seat)

@@ -4,7 +4,12 @@ export type HelpTopic =
   | 'judges'
   | 'categories'
   | 'rules'
+  | 'divisions'
+  | 'plan'
+  | 'kit'
+  | 'desk'
   | 'scoring'
+  | 'votes'
   | 'corrections'
   | 'checks'
   | 'verifying'
@@ -12,6 +17,7 @@ export type HelpTopic =
   | 'reports'
   | 'directory'
   | 'teamList'
+  | 'season'
   | 'sharing'
   | 'settings'
   | 'subscription';
@@ -45,21 +51,31 @@ export type StackRoutes = {
   Category: { categoryId: string } | undefined;
   /** The open contest's rules, or a saved rule set's. */
   Rules: { ruleSetId: string } | undefined;
+  Scorecard: { categoryId: string };
+  TablePlan: { categoryId: string } | undefined;
 
   // Teams and the directory
   NewTeam: { name: string } | undefined;
   EditTeam: { teamId: string };
   PickTeams: undefined;
+  Divisions: undefined;
+  Roster: undefined;
   ImportTeams: { into: 'contest' | 'directory' };
   Directory: undefined;
   DirectoryTeam: { recordId: string };
   /** Edits a team of the directory, or makes one. */
   DirectoryForm: { recordId: string } | undefined;
   Duplicates: undefined;
+  /** Without the other team, it asks for one. */
+  MergeTeams: { recordId: string; otherId?: string };
+  Season: undefined;
+  SeasonReport: undefined;
 
   // Score entry
   /** Without params it continues where scoring stands. With a judge, it opens that card, saved or not. */
   Keying: { categoryId: string; teamId?: string; judgeId?: string } | undefined;
+  Votes: { categoryId: string };
+  Desk: { categoryId: string } | undefined;
 
   // Checking and correcting
   Box: BoxParams;

@@ -1,5 +1,5 @@
 import { remember } from '../base/remember';
-import { fittingCards, isNoTurnIn, needsCards, penaltyOn } from '../contest/entries';
+import { fittingCards, isAbsent, needsCards, penaltyOn } from '../contest/entries';
 import { type Points, pointsOf } from '../contest/points';
 import { countedCardsPerEntry, highestValue, lowestValue } from '../contest/rules/rules';
 import type { Card, Entry, RuleSet } from '../contest/types';
@@ -46,7 +46,7 @@ export function perfectScore(rules: RuleSet): Points {
 
 /** The cards that count so far, even where the entry has a gap and so no dropped card or total yet. */
 export function scoredCards(entry: Entry, rules: RuleSet): ScoredCard[] {
-  if (isNoTurnIn(entry)) return [];
+  if (isAbsent(entry)) return [];
   const cards = needsCards(entry, rules) ? fittingCards(entry, rules) : Array<null>(rules.judgesPerEntry).fill(null);
   const penalised = penaltyOn(entry)?.criteria;
   const weights = weightsOf(rules);

@@ -1,5 +1,5 @@
 import { remember } from '../base/remember';
-import { BLANK_ENTRY, entryOf, isNoTurnIn } from '../contest/entries';
+import { BLANK_ENTRY, entryOf, isAbsent } from '../contest/entries';
 import { rulesOf } from '../contest/lookup';
 import { type Gap, gapsOf } from '../contest/progress';
 import type { Category, Contest } from '../contest/types';
@@ -67,7 +67,7 @@ export const standingsOf = remember((contest: Contest): Standings => {
   const scores = scoresOf(contest);
   // Only a box without a score can be a gap, so a complete contest is spared a second pass over its cards.
   const isWhole = scores.every(({ category, contenders }) =>
-    contenders.every(({ teamId, score }) => score ?? isNoTurnIn(entryOf(contest, { categoryId: category.id, teamId }))),
+    contenders.every(({ teamId, score }) => score ?? isAbsent(entryOf(contest, { categoryId: category.id, teamId }))),
   );
   const hasField = contest.teams.length > 0 && contest.categories.length > 0;
   return isWhole && hasField

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { fittingCards, isNoTurnIn, penaltyOn } from '../../contest/entries';
+import { fittingCards, isAbsent, penaltyOn } from '../../contest/entries';
 import { entryProgress } from '../../contest/progress';
 import type { ContestTeam, Entry, RuleSet } from '../../contest/types';
 import { ordinal } from '../../text/wording';
@@ -22,7 +22,7 @@ function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
   const { counted, expected } = entryProgress(entry, rules);
   if (placeInTray > 0) return { spoken: `${ordinal(placeInTray)} in the tray`, caption: ordinal(placeInTray) };
   const penalised = penaltyOn(entry) ? ', penalty' : '';
-  if (isNoTurnIn(entry)) {
+  if (isAbsent(entry)) {
     const hasCards = entry.cards.length > 0;
     return {
       spoken: hasCards ? 'no turn-in, with cards' : 'no turn-in',

@@ -1,16 +1,18 @@
-import { entryOf, penaltyOn, updateEntry } from '../entries';
-import { rulesOf } from '../lookup';
+import { absenceOf, entryOf, penaltyOn, storedEntries, updateEntry, withEntries } from '../entries';
+import { findById, rulesOf } from '../lookup';
 import type { Contest, Entry, EntryRef, RuleSet, Ruling } from '../types';
 import type { Leg } from './cardMoves';
 
 export const NO_TURN_IN: Ruling = { kind: 'noTurnIn' };
+export const NOT_ENTERED: Ruling = { kind: 'notEntered' };
 
+/** Any kind of absence stands for all three, since an entry has only one. */
 export const withoutRuling = (entry: Entry, kind: Ruling['kind']): Entry => ({
   ...entry,
-  rulings: entry.rulings.filter((ruling) => ruling.kind !== kind),
+  rulings: entry.rulings.filter((ruling) => (ruling.kind === 'penalty') !== (kind === 'penalty')),
 });
 
-/** In place of any of its kind, and beside one of the other kind. */
+/** A penalty takes the place of a penalty, and an absence that of an absence. */
 export function withRuling(entry: Entry, ruling: Ruling): Entry {
   const others = withoutRuling(entry, ruling.kind).rulings;
   return { ...entry, rulings: ruling.kind === 'penalty' ? [...others, ruling] : [ruling, ...others] };
@@ -23,11 +25,19 @@ export const setRuling = (contest: Contest, ref: EntryRef, ruling: Ruling): Cont
 export const liftRuling = (contest: Contest, ref: EntryRef, kind: Ruling['kind']): Contest =>
   updateEntry(contest, ref, (entry) => withoutRuling(entry, kind));
 
+const reasonIn = (ruling?: Ruling) => (ruling?.reason ? { reason: ruling.reason } : {});
+
 /** Like `withRuling`, but a penalty joins the one that is there. */
 export function withRulingAdded(entry: Entry, added: Ruling): Entry {
-  if (added.kind !== 'penalty') return withRuling(entry, NO_TURN_IN);
+  if (added.kind !== 'penalty') return withRuling(entry, { kind: added.kind, ...reasonIn(added) });
   const criteria = [...new Set([...(penaltyOn(entry)?.criteria ?? []), ...added.criteria])];
-  return withRuling(entry, { kind: 'penalty', criteria, ...(added.partial && { partial: true }) });
+  return withRuling(entry, {
+    kind: 'penalty',
+    criteria,
+    ...(added.partial && { partial: true }),
+    ...reasonIn(penaltyOn(entry)),
+    ...reasonIn(added),
+  });
 }
 
 /** A penalty on every criterion stays one, any other never grows, and one on a criterion that is gone goes with it. */
@@ -36,7 +46,7 @@ export function refitRuling(ruling: Ruling, before: RuleSet, after: RuleSet): Ru
   const onAll = !ruling.partial && before.criteria.every(({ key }) => ruling.criteria.includes(key));
   const criteria = after.criteria.map(({ key }) => key).filter((key) => onAll || ruling.criteria.includes(key));
   const partial = !onAll && criteria.length === after.criteria.length;
-  return criteria.length > 0 ? [{ kind: 'penalty', criteria, ...(partial && { partial }) }] : [];
+  return criteria.length > 0 ? [{ kind: 'penalty', criteria, ...(partial && { partial }), ...reasonIn(ruling) }] : [];
 }
 
 /** Takes each box's penalty to where its cards have gone, as far as the criteria there allow. */
@@ -50,5 +60,19 @@ export function carryPenalties(contest: Contest, steps: readonly Leg<EntryRef>[]
       return updateEntry(next, to, (entry) => carried.reduce(withRulingAdded, entry));
     },
     steps.reduce((next, { from }) => liftRuling(next, from, 'penalty'), contest),
+  );
+}
+
+/** Version 1 had only No turn-in to say that a team did not enter a side category. */
+export function withNonEntrantsMarked(contest: Contest): Contest {
+  const nonEntrants = storedEntries(contest).filter(
+    ({ categoryId, entry }) =>
+      absenceOf(entry) &&
+      entry.cards.length === 0 &&
+      findById(contest.categories, categoryId)?.countsForOverall === false,
+  );
+  return withEntries(
+    contest,
+    nonEntrants.map((placed) => ({ ...placed, entry: withRuling(placed.entry, NOT_ENTERED) })),
   );
 }

@@ -1,5 +1,5 @@
 import { type KeyedCard, obstacleTo, oneTooMany } from '../cards/cardEdits';
-import { describeBox, entryOf, isNoTurnIn, isSameBox, isSameCard, roomOn, tableOfEntry } from '../entries';
+import { describeBox, entryOf, isAbsent, isSameBox, isSameCard, roomOn, tableOfEntry } from '../entries';
 import { isBegun, isFilled } from '../keying/batch';
 import { judgeOf, rulesOf, teamOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
@@ -45,7 +45,7 @@ function skippedCards(contest: Contest, cards: readonly KeyedCard[], isSlip: boo
 }
 
 function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCard[]): Finding[] {
-  if (isNoTurnIn(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
+  if (isAbsent(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
   const box = papersWith(contest, card, begun);
   const isLastOfBox = card === box.at(-1);
   return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, card, box) : [])];

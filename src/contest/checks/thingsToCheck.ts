@@ -1,7 +1,7 @@
 import { remember } from '../../base/remember';
 import { countOf, listOf } from '../../text/wording';
 import { emptySeats, slipTeams } from '../cards/slips';
-import { cardFits, entryOf, isNoTurnIn, missingCards, updateEntry, valuesFit } from '../entries';
+import { cardFits, entryOf, isAbsent, missingCards, updateEntry, valuesFit } from '../entries';
 import { judgeOf, rulesOf } from '../lookup';
 import { categoryProgress } from '../progress';
 import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
@@ -66,7 +66,7 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   }
   const { length } = entry.cards;
   if (length === 0) return [];
-  if (isNoTurnIn(entry)) {
+  if (isAbsent(entry)) {
     const message = `Ruled No turn-in, so it scores 0, but it has ${countOf(length, 'card')}.`;
     return [finding('noTurnIn', ref, message, String(length))];
   }

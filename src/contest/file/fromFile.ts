@@ -1,6 +1,6 @@
 import { unreadableFile } from '../../base/refusal';
 import { countOf } from '../../text/wording';
-import { withRulingAdded } from '../cards/rulings';
+import { withNonEntrantsMarked, withRulingAdded } from '../cards/rulings';
 import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
 import { packChanges, unpackChanges } from '../history/packed';
 import { inheritEntries } from '../history/record';
@@ -14,6 +14,8 @@ interface GrowingEntry {
   cards: Card[];
   rulings: readonly Ruling[];
   checked: string[];
+  count?: number;
+  arrivedAt?: string;
 }
 
 function entriesOf(file: ContestFile): Contest['entries'] {
@@ -40,6 +42,8 @@ function entriesOf(file: ContestFile): Contest['entries'] {
   }
   for (const ruling of file.rulings) entryAt(ruling).rulings = withRulingAdded(entryAt(ruling), ruling).rulings;
   for (const checked of file.checkedWarnings) entryAt(checked).checked = checked.keys;
+  for (const vote of file.votes) entryAt(vote).count = vote.count;
+  for (const arrival of file.arrivals) entryAt(arrival).arrivedAt = arrival.arrivedAt;
   return entries;
 }
 
@@ -68,20 +72,23 @@ function checkCards(contest: Contest): void {
 }
 
 /** Builds the contest from a file whose references have been checked. */
-export function contestFromFile(file: ContestFile): Contest {
+export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
   const { status, ruleSetSnapshot: rules, ...basics } = file.contest;
-  const numbers = new Map(file.contestTeams.map(({ teamId, turnInNumber }) => [teamId, turnInNumber]));
+  const entered = new Map(file.contestTeams.map(({ contestId, teamId, ...entry }) => [teamId, entry]));
   const teams = file.teams.flatMap((team) => {
-    const turnInNumber = numbers.get(team.id);
-    return turnInNumber === undefined ? [] : [{ ...team, directoryId: team.id, revision: 0, turnInNumber }];
+    const entry = entered.get(team.id);
+    return entry ? [{ ...team, directoryId: team.id, revision: 0, ...entry }] : [];
   });
   const contest: Contest = {
     ...basics,
+    ...(teams.some(({ teamNumber }) => teamNumber !== undefined) && { doubleBlind: true }),
+    ...(file.divisions.length > 0 && { divisions: file.divisions }),
+    ...(file.trays.length > 0 && { trays: file.trays }),
     finalized: false,
     rules,
     categories: [...file.categories]
       .sort((a, b) => a.order - b.order)
-      .map(({ id, name, countsForOverall }) => ({ id, name, countsForOverall })),
+      .map(({ contestId, order, ...category }) => category),
     teams: inTurnInOrder(teams),
     judges: file.judges.map(({ id, name, table, seat }) => ({ id, name, table, seat })),
     entries: entriesOf(file),
@@ -91,5 +98,5 @@ export function contestFromFile(file: ContestFile): Contest {
   // A file's word that it is final must never hide a gap.
   const finalized = status === 'final' && isComplete(contest);
   // The cards and rulings that the file lists are what counts, since it may have been made or mended elsewhere.
-  return inheritEntries({ ...contest, finalized });
+  return inheritEntries({ ...(writtenAs === 1 ? withNonEntrantsMarked(contest) : contest), finalized });
 }

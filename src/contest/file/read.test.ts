@@ -17,14 +17,29 @@ function readChanged(change: (file) => unknown) {
 }
 
 const rules = (file) => file.contest.ruleSetSnapshot;
+const firstBox = (file) => ({ categoryId: file.categories[0].id, teamId: file.teams[0].id });
+const VOTES = { kind: 'votes', countsForOverall: false };
 const refusal = (reason: RegExp) => ({ title: "This file can't be read", reason });
 
 const REFUSALS: [RegExp, (file) => unknown][] = [
   [/^It is from a newer version/, (file) => (file.schemaVersion = 3)],
-  [/^It uses divisions, which needs a newer/, (file) => (file.divisions = [{ id: 'pro', name: 'Pro' }])],
-  [/^Category 1, kind: It uses votes/, (file) => (file.categories[0].kind = 'votes')],
-  [/^Category 1, scorecard: It uses a scorecard/, (file) => (file.categories[0].scorecard = {})],
-  [/allowedValues: It uses a scale/, (file) => (file.contest.ruleSetSnapshot.criteria[0].allowedValues = [1, 2])],
+  [/^It uses prizes, which needs a newer/, (file) => (file.prizes = [{ cents: [100] }])],
+  [/is in no division/, (file) => (file.divisions = [{ id: 'pro', name: 'Pro' }])],
+  [/refers to a division/, (file) => (file.contestTeams[0].divisionId = 'x')],
+  [/^Chicken takes votes, so it cannot count overall/, (file) => (file.categories[0].kind = 'votes')],
+  [/^Chicken is ranked across divisions, so/, (file) => (file.categories[0].acrossDivisions = true)],
+  [/^Chicken takes votes, so it cannot have cards/, (file) => Object.assign(file.categories[0], VOTES)],
+  [/^Chicken has votes, but is a judged/, (file) => file.votes.push({ ...firstBox(file), count: 1 })],
+  [/count: A count must be a whole number from 0/, (file) => file.votes.push({ ...firstBox(file), count: -1 })],
+  [/^Category 1, scorecard.scaleMin: A score must be/, (file) => (file.categories[0].scorecard = {})],
+  [/at most one decimal place/, (file) => (rules(file).criteria[0].allowedValues = [1, 2.25])],
+  [/has no team number/, (file) => (file.contestTeams[0].teamNumber = 1)],
+  [/^101 is both a team number and/, (file) => file.contestTeams.forEach((team, at) => (team.teamNumber = 95 + at))],
+  [/^A tray refers to a team/, (file) => (file.trays = [{ ...firstBox(file), table: 1, teamIds: ['x'] }])],
+  [
+    /is on trays twice/,
+    (file) => (file.trays = [1, 2].map((table) => ({ ...firstBox(file), table, teamIds: [file.teams[0].id] }))),
+  ],
   [/^Its record of changes is damaged/, (file) => (file.changes.words = [])],
   [/^Two changes have the same id/, (file) => file.changes.rows.push(file.changes.rows[0])],
   [/^It is not a contest file/, (file) => delete file.schemaVersion],

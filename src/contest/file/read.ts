@@ -33,9 +33,10 @@ const envelopeSchema = z.object(
     judges: fewerThanCards('judges'),
     rulings: fewerThanCards('rulings'),
     checkedWarnings: fewerThanCards('checked warnings'),
-    divisions: notYet('divisions'),
-    votes: notYet('votes'),
-    trays: notYet('a table plan'),
+    divisions: listOfAtMost(LIMITS.teams, 'It lists more divisions than a contest can have teams.'),
+    votes: fewerThanCards('votes'),
+    trays: fewerThanCards('trays'),
+    arrivals: fewerThanCards('arrivals'),
     prizes: notYet('prizes'),
   },
   NOT_A_CONTEST,
@@ -51,7 +52,7 @@ export function contestFromJson(json: unknown): Contest {
   validate(envelopeSchema, json, ({ message }) => message);
   const file = validate(contestFileSchema, json);
   checkReferences(file);
-  return contestFromFile(upgraded(file));
+  return contestFromFile(upgraded(file), file.schemaVersion);
 }
 
 export const readContestFile = (bytes: Uint8Array): Contest => contestFromJson(readJson(bytes));

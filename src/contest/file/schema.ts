@@ -1,23 +1,16 @@
 import { z } from 'zod';
 
-import { dateField, idField, instantField, nameField } from '../fields';
+import { countField, dateField, idField, instantField, nameField } from '../fields';
 import { type PackedChanges, rowSchema } from '../history/packed';
-import { happeningSchema, noTurnInSchema, penaltySchema, valuesSchema } from '../history/schema';
-import { ruleSetSchema } from '../rules/rules';
+import { absenceSchema, happeningSchema, penaltySchema, valuesSchema } from '../history/schema';
+import { categoryFields, ruleSetSchema } from '../rules/rules';
 import { oneRecord, records } from './firstFault';
-import { notYet } from './versions';
 
 export const SCHEMA_VERSION = 2;
 
 const text = z.string().default('');
 const filledText = z.string().refine((name) => name.trim() !== '', 'A name cannot be blank.');
 const entryRef = { categoryId: idField, teamId: idField };
-const ruled = { ...entryRef, reason: notYet('a reason for a ruling') };
-
-const rulesSchema = z
-  .looseObject({ criteria: z.array(z.looseObject({ allowedValues: notYet('a scale of its own') })) })
-  .transform((rules): unknown => rules)
-  .pipe(ruleSetSchema);
 
 const changesSchema: z.ZodType<PackedChanges> = z.object({ words: records(idField), rows: records(rowSchema) });
 
@@ -32,9 +25,11 @@ export const contestFileSchema = z.object({
       createdAt: instantField,
       updatedAt: instantField,
       drawSeed: z.string(),
-      ruleSetSnapshot: rulesSchema,
+      ruleSetSnapshot: ruleSetSchema,
       retiredNumbers: z.array(z.int().nonnegative()).optional(),
       kitPrinted: z.boolean().optional(),
+      kitParts: z.record(z.string(), z.string()).optional(),
+      doubleBlind: z.boolean().optional(),
     }),
   ),
   categories: records(
@@ -43,11 +38,10 @@ export const contestFileSchema = z.object({
       contestId: idField,
       name: filledText,
       order: z.int(),
-      countsForOverall: z.boolean(),
-      scorecard: notYet('a scorecard of its own'),
-      kind: notYet('votes', (kind) => kind !== 'votes'),
+      ...categoryFields,
     }),
   ),
+  divisions: records(z.object({ id: idField, name: filledText })).default([]),
   teams: records(
     z.object({
       id: idField,
@@ -64,7 +58,9 @@ export const contestFileSchema = z.object({
       contestId: idField,
       teamId: idField,
       turnInNumber: z.int().nonnegative(),
-      teamNumber: notYet('double-blind numbers'),
+      teamNumber: z.int().nonnegative().optional(),
+      divisionId: idField.optional(),
+      site: z.string().optional(),
     }),
   ),
   judges: records(
@@ -85,9 +81,19 @@ export const contestFileSchema = z.object({
       guest: z.boolean().optional(),
     }),
   ),
-  rulings: records(z.discriminatedUnion('kind', [noTurnInSchema.extend(ruled), penaltySchema.extend(ruled)])).default(
-    [],
-  ),
+  rulings: records(
+    z.discriminatedUnion('kind', [absenceSchema.extend(entryRef), penaltySchema.extend(entryRef)]),
+  ).default([]),
+  votes: records(z.object({ ...entryRef, count: countField })).default([]),
+  trays: records(
+    z.object({
+      categoryId: idField,
+      table: z.int().nonnegative(),
+      teamIds: z.array(idField),
+      printed: z.boolean().optional(),
+    }),
+  ).default([]),
+  arrivals: records(z.object({ ...entryRef, arrivedAt: instantField })).default([]),
   checkedWarnings: records(z.object({ ...entryRef, keys: z.array(z.string()) })).default([]),
   /** Version 1's log, which `changes` replaces. */
   history: records(z.intersection(z.object({ at: instantField }), happeningSchema)).default([]),

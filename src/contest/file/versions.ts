@@ -22,5 +22,5 @@ export const upgraded = (file: ContestFile): ContestFile =>
 const isUnused = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
 
 /** A key of version 2 that the app cannot act on yet. Passing over it would change results, or lose what it holds. */
-export const notYet = (feature: string, isAbsent = isUnused) =>
-  z.custom(isAbsent, `It uses ${feature}, which needs a newer version of the app.`).optional();
+export const notYet = (feature: string) =>
+  z.custom(isUnused, `It uses ${feature}, which needs a newer version of the app.`).optional();

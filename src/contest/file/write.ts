@@ -10,7 +10,8 @@ export const contestFileName = (contest: Contest): string => fileName(contest.na
 
 /** The contest file, ready for `JSON.stringify`. */
 export function contestAsJson(contest: Contest) {
-  const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules, retiredNumbers, kitPrinted } = contest;
+  const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules } = contest;
+  const { retiredNumbers, kitPrinted, kitParts, doubleBlind, divisions, trays } = contest;
   const entries = storedEntries(contest);
   return {
     schemaVersion: SCHEMA_VERSION,
@@ -25,10 +26,20 @@ export function contestAsJson(contest: Contest) {
       ruleSetSnapshot: rules,
       retiredNumbers,
       kitPrinted,
+      kitParts,
+      doubleBlind,
     },
     categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
+    divisions,
     teams: contest.teams.map((team) => ({ id: team.id, ...detailsOf(team) })),
-    contestTeams: contest.teams.map(({ id, turnInNumber }) => ({ contestId, teamId: id, turnInNumber })),
+    contestTeams: contest.teams.map(({ id: teamId, turnInNumber, teamNumber, divisionId, site }) => ({
+      contestId,
+      teamId,
+      turnInNumber,
+      teamNumber,
+      divisionId,
+      site,
+    })),
     judges: contest.judges.map((judge) => ({ ...judge, contestId })),
     scoreCards: entries.flatMap(({ categoryId, teamId, entry }) =>
       entry.cards.map((card) => ({
@@ -48,6 +59,9 @@ export function contestAsJson(contest: Contest) {
       })),
     ),
     rulings: entries.flatMap(({ entry, ...ref }) => entry.rulings.map((ruling) => ({ ...ref, ...ruling }))),
+    votes: entries.flatMap(({ entry: { count }, ...ref }) => (count === undefined ? [] : { ...ref, count })),
+    trays,
+    arrivals: entries.flatMap(({ entry: { arrivedAt }, ...ref }) => (arrivedAt ? { ...ref, arrivedAt } : [])),
     checkedWarnings: entries.flatMap(({ entry, ...ref }) =>
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
     ),

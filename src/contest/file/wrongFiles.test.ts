@@ -64,8 +64,8 @@ function refuseWith(reason: RegExp, change: (file) => unknown) {
 
 test('a list of faulty records is read no further than the first', () => {
   const lists = Object.entries(contestAsJson(contest)).filter(([, value]) => Array.isArray(value));
-  assert.equal(lists.length, 7);
-  for (const name of [...lists.map(([key]) => key), 'history']) {
+  assert.equal(lists.length, 9);
+  for (const name of [...lists.map(([key]) => key), 'divisions', 'trays', 'history']) {
     for (const record of [0, {}, { kind: 'reopened', at: 'noon' }]) {
       const { list, watch } = watchedList(name === 'history' ? 1_000_000 : 20, record);
       refuseWith(/^[\w -]+ 1\b/, (file) => (file[name] = list));

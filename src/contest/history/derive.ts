@@ -65,7 +65,10 @@ function entryFrom(contest: Contest, ref: EntryRef): Entry {
   const cards = cardsFrom(contest, ref, changes);
   const checked = changes.flatMap((change) => (change.kind === 'tick' ? change.key : [])).sort();
   const rulings = changes.flatMap((change) => (change.kind === 'ruling' ? change.ruling : []));
-  return rulings.reduce(withRuling, { cards, rulings: [], checked });
+  const vote = changes.find((change) => change.kind === 'count');
+  const arrival = changes.find((change) => change.kind === 'arrival');
+  const marks = { ...(vote && { count: vote.count }), ...(arrival && { arrivedAt: arrival.arrivedAt }) };
+  return rulings.reduce<Entry>(withRuling, { cards, rulings: [], checked, ...marks });
 }
 
 const withDerived = (contest: Contest, refs: readonly EntryRef[]): Contest =>

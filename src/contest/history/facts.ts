@@ -12,12 +12,19 @@ function subjectOf(fact: Fact): string {
   if (fact.kind === 'withdrawal') return fact.subject;
   if (fact.kind === 'card') return `card ${fact.cardId}`;
   if (fact.kind === 'verification') return `verification ${fact.checked}`;
+  if (fact.kind === 'count' || fact.kind === 'arrival')
+    return `${fact.kind} ${JSON.stringify([fact.categoryId, fact.teamId])}`;
   return JSON.stringify([fact.categoryId, fact.teamId, fact.kind === 'tick' ? fact.key : fact.ruling.kind]);
 }
 
 function detailsOf(fact: Fact): unknown[] {
-  if (fact.kind === 'ruling')
-    return fact.ruling.kind === 'penalty' ? [fact.ruling.partial, ...fact.ruling.criteria] : [];
+  if (fact.kind === 'ruling') {
+    const { ruling } = fact;
+    const reason = ruling.reason ? [null, ruling.reason] : [];
+    return ruling.kind === 'penalty' ? [ruling.partial, ...ruling.criteria, ...reason] : reason;
+  }
+  if (fact.kind === 'count') return [fact.count];
+  if (fact.kind === 'arrival') return [fact.arrivedAt];
   if (fact.kind !== 'card') return fact.kind === 'verification' ? [fact.outcome] : [];
   const { judgeId, values, enteredAt, saved, averaged, surplus, guest } = fact;
   const keys = Object.keys(values ?? {}).sort();
@@ -74,13 +81,15 @@ export function changesToRecord(contest: Contest, refs: readonly EntryRef[], sta
 
   for (const { categoryId, teamId } of refs) {
     const ref = { categoryId, teamId };
-    const { cards, rulings, checked } = entryOf(contest, ref);
+    const { cards, rulings, checked, count, arrivedAt } = entryOf(contest, ref);
     for (const card of cards) {
       const id = state(cardFact(contest, ref, card));
       if (card.verified !== 'no') state({ kind: 'verification', ...ref, checked: id, outcome: card.verified });
     }
     for (const ruling of rulings) state({ kind: 'ruling', ...ref, ruling });
     for (const key of new Set(checked)) state({ kind: 'tick', ...ref, key });
+    if (count !== undefined) state({ kind: 'count', ...ref, count });
+    if (arrivedAt !== undefined) state({ kind: 'arrival', ...ref, arrivedAt });
   }
   // A card comes before its verification here, and takes that with it.
   for (const [subject, [first]] of unmatched) {

@@ -5,14 +5,17 @@ import type { Happening } from './types';
 
 export const valuesSchema = z.record(z.string(), z.number());
 
-export const noTurnInSchema = z.object({ kind: z.literal('noTurnIn') });
+const reason = z.string().optional();
+
+export const absenceSchema = z.object({ kind: z.enum(['noTurnIn', 'disqualified', 'notEntered']), reason });
 export const penaltySchema = z.object({
   kind: z.literal('penalty'),
   criteria: z.array(z.string()).min(1),
   partial: z.boolean().optional(),
+  reason,
 });
 
-const ruling = z.union([noTurnInSchema, penaltySchema]);
+const ruling = z.union([absenceSchema, penaltySchema]);
 const namedBox = z.object({ category: z.string(), turnInNumber: z.int() });
 const namedCard = namedBox
   .extend({ table: z.int(), seat: z.int(), values: valuesSchema, averaged: z.boolean().optional() })
@@ -37,6 +40,8 @@ const ofEntry = stamp.extend({ categoryId: idField, teamId: idField });
 /** Every change but cards and verifications, which come by the thousand and have rows of their own. */
 export const rareChangeSchema = z.discriminatedUnion('kind', [
   ofEntry.extend({ kind: z.literal('ruling'), ruling }),
+  ofEntry.extend({ kind: z.literal('count'), count: z.int() }),
+  ofEntry.extend({ kind: z.literal('arrival'), arrivedAt: instantField }),
   ofEntry.extend({ kind: z.literal('tick'), key: z.string() }),
   ofEntry.extend({ kind: z.literal('withdrawal'), subject: z.string() }),
   stamp.extend({ kind: z.literal('note'), note: happeningSchema }),

@@ -26,6 +26,8 @@ export interface VerificationFact {
 
 type OtherFact =
   | { readonly kind: 'ruling'; readonly ruling: Ruling }
+  | { readonly kind: 'count'; readonly count: number }
+  | { readonly kind: 'arrival'; readonly arrivedAt: string }
   /** A warning was marked as checked. */
   | { readonly kind: 'tick'; readonly key: string }
   /** The mark that a deleted card or a lifted ruling leaves. */

@@ -1,5 +1,5 @@
 import { countOf, listOf } from '../../text/wording';
-import type { CardValues, Contest, RuleSet, Ruling } from '../types';
+import type { Absence, CardValues, Contest, RuleSet, Ruling } from '../types';
 import type { Happening, NamedBox, NamedCard } from './types';
 
 export interface Account {
@@ -13,8 +13,14 @@ type Labels = Pick<RuleSet, 'criteria'>;
 const labelOf = (key: string, { criteria }: Labels) =>
   (criteria.find((criterion) => criterion.key === key)?.label ?? key).toLowerCase();
 
+export const ABSENCE_LABELS: Record<Absence['kind'], string> = {
+  noTurnIn: 'No turn-in',
+  disqualified: 'Disqualified',
+  notEntered: 'Not entered',
+};
+
 export function describeRuling(ruling: Ruling, rules: Labels): string {
-  if (ruling.kind === 'noTurnIn') return 'No turn-in';
+  if (ruling.kind !== 'penalty') return ABSENCE_LABELS[ruling.kind];
   return `Penalty on ${listOf(ruling.criteria.map((key) => labelOf(key, rules)))}`;
 }
 

@@ -4,7 +4,7 @@ import { formatCount } from '../../text/wording';
 import { hasRepeats, idField, nameField, wholeNumber } from '../fields';
 import { limitMessage, LIMITS } from '../limits';
 import { POINT, pointsOf } from '../points';
-import type { RuleSet } from '../types';
+import type { RuleSet, Scorecard } from '../types';
 import { KANSAS_CITY } from './presets';
 
 export const DROPPED_STEP = 'dropped';
@@ -13,7 +13,17 @@ export const DRAW_STEP = 'random';
 // The first two would be taken for tie steps, and the last cannot be an object's key.
 export const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
 
-const score = wholeNumber(0, LIMITS.value, 'A score');
+const SCORE_MESSAGE = `A score must be from 0 to ${LIMITS.value}, with at most one decimal place.`;
+
+const score = z
+  .number(SCORE_MESSAGE)
+  .refine((value) => value >= 0 && value <= LIMITS.value && Math.round(value * 10) / 10 === value, SCORE_MESSAGE);
+
+const allowedValues = z
+  .array(score)
+  .min(2, 'Allow at least two values.')
+  .refine((values) => !hasRepeats(values), 'A value is listed twice.')
+  .overwrite((values) => [...values].sort((a, b) => a - b));
 
 const criterionSchema = z.object({
   key: idField.refine((key) => !RESERVED_KEYS.includes(key), {
@@ -25,7 +35,60 @@ const criterionSchema = z.object({
     .min(0, 'A weight cannot be negative.')
     .max(LIMITS.weight, `A weight can be at most ${formatCount(LIMITS.weight)}.`)
     .refine((weight) => pointsOf(weight) / POINT === weight, 'A weight can have at most six decimal places.'),
+  allowedValues: allowedValues.readonly().optional(),
 });
+
+const scorecardFields = {
+  scaleMin: score,
+  scaleMax: score,
+  allowedValues,
+  criteria: z
+    .array(criterionSchema)
+    .min(1, 'Add at least one criterion.')
+    .max(LIMITS.criteria, `Rules can have at most ${LIMITS.criteria} criteria.`)
+    .refine((criteria) => !hasRepeats(criteria.map(({ key }) => key)), 'Two criteria have the same key.')
+    .refine((criteria) => criteria.some(({ weight }) => weight > 0), 'At least one weight must be above 0.'),
+  judgesPerEntry: wholeNumber(1, LIMITS.judgesPerEntry, 'Judges per entry'),
+  dropLowest: z.boolean(),
+  tieBreakOrder: z.array(z.string()).refine((steps) => !hasRepeats(steps), 'A tie step is listed twice.'),
+};
+
+function checkScorecard(rules: Scorecard, context: z.RefinementCtx): void {
+  const refuse = (field: keyof Scorecard, message: string) => {
+    context.addIssue({ code: 'custom', path: [field], message });
+  };
+  const offScale = rules.allowedValues.find((value) => value < rules.scaleMin || value > rules.scaleMax);
+  const steps = [...rules.criteria.map(({ key }) => key), DROPPED_STEP, DRAW_STEP];
+  const unknownStep = rules.tieBreakOrder.find((step) => !steps.includes(step));
+
+  if (rules.scaleMin >= rules.scaleMax) refuse('scaleMax', 'The highest score must be above the lowest.');
+  else if (offScale !== undefined) {
+    refuse('allowedValues', `${offScale} is outside the scale of ${rules.scaleMin} to ${rules.scaleMax}.`);
+  }
+  if (rules.dropLowest && rules.judgesPerEntry < 2) {
+    refuse('dropLowest', 'Dropping the lowest card needs at least two judges per entry.');
+  }
+  if (unknownStep !== undefined) refuse('tieBreakOrder', `The tie step "${unknownStep}" is not a criterion.`);
+}
+
+const scorecardSchema: z.ZodType<Scorecard, Scorecard> = z.object(scorecardFields).superRefine(checkScorecard);
+
+const windowMinutes = wholeNumber(0, 720, 'The minutes of a turn-in window');
+
+/** What a category holds beside its id and name, in a rule set and in a contest file alike. */
+export const categoryFields = {
+  countsForOverall: z.boolean(),
+  scorecard: scorecardSchema.optional(),
+  kind: z.literal('votes').optional(),
+  acrossDivisions: z.boolean().optional(),
+  turnIn: z
+    .object({
+      time: z.iso.time({ precision: -1, error: 'Enter a real time, as HH:MM.' }),
+      minutesBefore: windowMinutes,
+      minutesAfter: windowMinutes,
+    })
+    .optional(),
+};
 
 /** What makes rules possible, for the rules editor and for files alike. Each issue's path is its field. */
 export const ruleSetSchema = z
@@ -33,47 +96,16 @@ export const ruleSetSchema = z
     id: idField,
     name: nameField,
     preset: z.enum(['kc', 'pnw', 'custom']),
-    scaleMin: score,
-    scaleMax: score,
-    allowedValues: z
-      .array(score)
-      .min(2, 'Allow at least two values.')
-      .refine((values) => !hasRepeats(values), 'A value is listed twice.')
-      .overwrite((values) => [...values].sort((a, b) => a - b)),
-    criteria: z
-      .array(criterionSchema)
-      .min(1, 'Add at least one criterion.')
-      .max(LIMITS.criteria, `Rules can have at most ${LIMITS.criteria} criteria.`)
-      .refine((criteria) => !hasRepeats(criteria.map(({ key }) => key)), 'Two criteria have the same key.')
-      .refine((criteria) => criteria.some(({ weight }) => weight > 0), 'At least one weight must be above 0.'),
-    judgesPerEntry: wholeNumber(1, LIMITS.judgesPerEntry, 'Judges per entry'),
-    dropLowest: z.boolean(),
+    ...scorecardFields,
     tieBreakOn: z.boolean().default(true),
-    tieBreakOrder: z.array(z.string()).refine((steps) => !hasRepeats(steps), 'A tie step is listed twice.'),
     tieSumsIncludeDropped: z.boolean().default(false),
     showTieMethod: z.boolean().default(false),
     defaultCategories: z
-      .array(z.object({ name: nameField, countsForOverall: z.boolean() }))
+      .array(z.object({ name: nameField, ...categoryFields }))
       .max(LIMITS.categories, limitMessage('categories'))
-      .default([...KANSAS_CITY.defaultCategories]),
+      .default(KANSAS_CITY.defaultCategories.map(({ name, countsForOverall }) => ({ name, countsForOverall }))),
   })
-  .superRefine((rules, context) => {
-    const refuse = (field: keyof RuleSet, message: string) => {
-      context.addIssue({ code: 'custom', path: [field], message });
-    };
-    const offScale = rules.allowedValues.find((value) => value < rules.scaleMin || value > rules.scaleMax);
-    const steps = [...rules.criteria.map(({ key }) => key), DROPPED_STEP, DRAW_STEP];
-    const unknownStep = rules.tieBreakOrder.find((step) => !steps.includes(step));
-
-    if (rules.scaleMin >= rules.scaleMax) refuse('scaleMax', 'The highest score must be above the lowest.');
-    else if (offScale !== undefined) {
-      refuse('allowedValues', `${offScale} is outside the scale of ${rules.scaleMin} to ${rules.scaleMax}.`);
-    }
-    if (rules.dropLowest && rules.judgesPerEntry < 2) {
-      refuse('dropLowest', 'Dropping the lowest card needs at least two judges per entry.');
-    }
-    if (unknownStep !== undefined) refuse('tieBreakOrder', `The tie step "${unknownStep}" is not a criterion.`);
-  }) satisfies z.ZodType<RuleSet>;
+  .superRefine(checkScorecard) satisfies z.ZodType<RuleSet>;
 
 export const lowestValue = (rules: RuleSet): number => Math.min(...rules.allowedValues);
 export const highestValue = (rules: RuleSet): number => Math.max(...rules.allowedValues);

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { shifted } from '../../base/lists';
 import { Refusal } from '../../base/refusal';
-import { NO_TURN_IN, withoutRuling, withRuling } from '../cards/rulings';
-import { entryOf, isNoTurnIn, withEntries } from '../entries';
+import { NOT_ENTERED, withoutRuling, withRuling } from '../cards/rulings';
+import { entryOf, isEntered, withEntries } from '../entries';
 import { uniqueNameField } from '../fields';
 import { findById } from '../lookup';
 import { scoringHasStarted } from '../progress';
@@ -53,18 +53,20 @@ export const countAllOverall = (contest: Contest): Contest =>
     contest.categories.map((category) => ({ ...category, countsForOverall: true })),
   );
 
-/** The ids of the teams that enter a category: all but those ruled No turn-in. */
+/** The ids of the teams that enter a category: all but those ruled Not entered. */
 export const entrantsOf = (contest: Contest, categoryId: string): string[] =>
-  contest.teams.map(({ id }) => id).filter((teamId) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
+  contest.teams.map(({ id }) => id).filter((teamId) => isEntered(entryOf(contest, { categoryId, teamId })));
 
-/** Rules every other team No turn-in. Cards and penalties are left alone. */
+/** Rules every other team Not entered. Cards and penalties are left alone. */
 export function setEntrants(contest: Contest, categoryId: string, teamIds: readonly string[]): Contest {
   const entrants = new Set(teamIds);
   const changes = contest.teams.flatMap(({ id: teamId }) => {
     const entry = entryOf(contest, { categoryId, teamId });
     const enters = entrants.has(teamId);
-    if (enters !== isNoTurnIn(entry)) return [];
-    return [{ categoryId, teamId, entry: enters ? withoutRuling(entry, 'noTurnIn') : withRuling(entry, NO_TURN_IN) }];
+    if (enters === isEntered(entry)) return [];
+    return [
+      { categoryId, teamId, entry: enters ? withoutRuling(entry, 'notEntered') : withRuling(entry, NOT_ENTERED) },
+    ];
   });
   return withEntries(contest, changes);
 }

@@ -1,3 +1,4 @@
+import { withNonEntrantsMarked } from '../../contest/cards/rulings';
 import { entryOf } from '../../contest/entries';
 import { packChanges } from '../../contest/history/packed';
 import { inheritEntries, inheritNotes, withGuestsMarked } from '../../contest/history/record';
@@ -37,7 +38,7 @@ function upgradeContest({ setup, scores }: PackedContest, later: readonly Patch[
       entries.set(categoryId, (entries.get(categoryId) ?? new Map<string, Entry>()).set(teamId, marked));
     }
   }
-  return { setup, scores: { updatedAt, changes: packChanges(inheritEntries(contest).changes) } };
+  return { setup, scores: { updatedAt, changes: packChanges(inheritEntries(withNonEntrantsMarked(contest)).changes) } };
 }
 
 function upgradeSpare(replaced: PackedContest) {

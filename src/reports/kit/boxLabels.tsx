@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-import { entryOf, isNoTurnIn } from '../../contest/entries';
+import { entryOf, isAbsent } from '../../contest/entries';
 import type { Category, Contest } from '../../contest/types';
 import { heightOf, widthOf } from '../layout/measure';
 import { CUT_LINE } from '../layout/pageStyle';
@@ -15,7 +15,7 @@ const LABEL_STYLE = `
 .labels b { line-height: 1.1; white-space: nowrap }`;
 
 function labelsOf(contest: Contest, { id: categoryId, name }: Category, area: Area): Chapter {
-  const teams = contest.teams.filter(({ id: teamId }) => !isNoTurnIn(entryOf(contest, { categoryId, teamId })));
+  const teams = contest.teams.filter(({ id: teamId }) => !isAbsent(entryOf(contest, { categoryId, teamId })));
   const width = area.width / LABEL.across - 2 * LABEL.padding;
   const sizeOf = (number: number) => Math.min(LABEL.numberSize, Math.floor(width / widthOf(String(number), 1)));
   const nameHeight = heightOf(name, LABEL.nameSize, width);

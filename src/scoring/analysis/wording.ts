@@ -1,4 +1,4 @@
-import { isNoTurnIn, penaltyOn } from '../../contest/entries';
+import { isAbsent, penaltyOn } from '../../contest/entries';
 import { formatPoints } from '../../contest/points';
 import { lowestValue } from '../../contest/rules/rules';
 import type { Entry, RuleSet } from '../../contest/types';
@@ -33,7 +33,7 @@ export function describePenalty(entry: Entry, rules: RuleSet): string | null {
   if (!ruling) return null;
   const labels = rules.criteria.filter(({ key }) => ruling.criteria.includes(key)).map(({ label }) => label);
   const which = labels.length === rules.criteria.length ? 'every criterion' : listOf(labels).toLowerCase();
-  if (isNoTurnIn(entry)) return `Penalty on ${which}, overridden by No turn-in`;
+  if (isAbsent(entry)) return `Penalty on ${which}, overridden by No turn-in`;
   return `Penalty: every card counts as ${lowestValue(rules)} on ${which}`;
 }
 

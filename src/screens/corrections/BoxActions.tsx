@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { entryOf, hostCard, isNoTurnIn, penaltyOn } from '../../contest/entries';
+import { entryOf, hostCard, isAbsent, penaltyOn } from '../../contest/entries';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest, EntryRef } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -27,7 +27,7 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
           onPress={() => navigation.navigate('Move', { scope: 'box', from: { ...box, judgeId: host.judgeId } })}
         />
       )}
-      {!isNoTurnIn(entry) && (
+      {!isAbsent(entry) && (
         <Row
           icon="block"
           title="No turn-in"

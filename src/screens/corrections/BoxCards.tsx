@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Section } from '../../components/Section';
 import { emptySeats } from '../../contest/cards/slips';
 import type { Finding } from '../../contest/checks/finding';
-import { cardAt, cardFits, entryOf, isNoTurnIn, missingCards, tableOfEntry } from '../../contest/entries';
+import { cardAt, cardFits, entryOf, isAbsent, missingCards, tableOfEntry } from '../../contest/entries';
 import { describeSeat } from '../../contest/judges/seating';
 import { judgeOf, rulesOf } from '../../contest/lookup';
 import type { Card, CardRef, Contest, Entry, EntryRef, Judge, RuleSet } from '../../contest/types';
@@ -16,7 +16,7 @@ const VERIFICATION = { no: '', ok: 'verified', corrected: 'corrected' };
 
 function stateOf(card: Card | undefined, entry: Entry, rules: RuleSet): string {
   if (!card) return 'missing';
-  if (!cardFits(card, rules) || isNoTurnIn(entry)) return 'not counting';
+  if (!cardFits(card, rules) || isAbsent(entry)) return 'not counting';
   return card.averaged ? 'averaged' : VERIFICATION[card.verified];
 }
 

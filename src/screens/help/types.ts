@@ -1,5 +1,4 @@
 import type { IconName } from '../../components/Icon';
-import type { HelpTopic } from '../../routes/routes';
 
 export interface Passage {
   readonly heading: string;
@@ -13,5 +12,3 @@ export interface Article {
   readonly icon: IconName;
   readonly passages: readonly Passage[];
 }
-
-export type Articles = Partial<Record<HelpTopic, Article>>;

@@ -1,6 +1,6 @@
 import type { Leg } from '../../contest/cards/cardMoves';
 import { carryPenalties, liftRuling, NO_TURN_IN, setRuling } from '../../contest/cards/rulings';
-import { describeBox, entryOf, isNoTurnIn, isSameBox, penaltyOn } from '../../contest/entries';
+import { describeBox, entryOf, isAbsent, isSameBox, penaltyOn } from '../../contest/entries';
 import { describeRuling } from '../../contest/history/wording';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest, EntryRef, Ruling } from '../../contest/types';
@@ -71,7 +71,7 @@ export async function settleRulings(
 ): Promise<Settlement | undefined> {
   const contest = currentContest();
   const ruled = arrivals.filter(
-    (box, index) => isNoTurnIn(entryOf(contest, box)) && arrivals.findIndex((each) => isSameBox(each, box)) === index,
+    (box, index) => isAbsent(entryOf(contest, box)) && arrivals.findIndex((each) => isSameBox(each, box)) === index,
   );
   const lifted: EntryRef[] = [];
   for (const box of ruled) {

@@ -1,4 +1,4 @@
-import { cardAt, entryOf, isNoTurnIn, isSameBox, withEntries } from '../../contest/entries';
+import { cardAt, entryOf, isAbsent, isSameBox, withEntries } from '../../contest/entries';
 import { type Batch, unsavedCards } from '../../contest/keying/batch';
 import { batchOf, placeAfter } from '../../contest/keying/place';
 import { afterSave, filledCards, saveBatch } from '../../contest/keying/saving';
@@ -63,9 +63,7 @@ export async function save(): Promise<boolean> {
   // Any other stop is refused by the edit itself.
   for (const doubt of findings.filter(({ level }) => level === 'ask')) if (!(await agreesTo(doubt))) return false;
   // Only a question may come between the touch and the write, so that a second touch finds the cards saved.
-  const settle = cards.some((card) => isNoTurnIn(entryOf(state.contest, card)))
-    ? await settleRulings(cards)
-    : NO_CHANGE;
+  const settle = cards.some((card) => isAbsent(entryOf(state.contest, card))) ? await settleRulings(cards) : NO_CHANGE;
   if (!settle) return false;
   store(batch, settle);
   return !hasUnsaved(keyingState());

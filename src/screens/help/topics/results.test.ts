@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { contestOf, times } from '../../../testing/contests';
-import { formatPoints } from '../../contest/points';
-import { KANSAS_CITY } from '../../contest/rules/presets';
-import { weigh } from '../../scoring/entryScore';
-import { tieTrail } from '../../scoring/ranking';
-import { standingsOf } from '../../scoring/standings';
-import { RESULTS_ARTICLES } from './resultsArticles';
+import { contestOf, times } from '../../../../testing/contests';
+import { formatPoints } from '../../../contest/points';
+import { KANSAS_CITY } from '../../../contest/rules/presets';
+import { weigh } from '../../../scoring/entryScore';
+import { tieTrail } from '../../../scoring/ranking';
+import { standingsOf } from '../../../scoring/standings';
+import { RESULTS_HELP } from './results';
 
-const [card, box, tie] = RESULTS_ARTICLES.results.passages.map(({ example }) => example);
+const [card, box, tie] = RESULTS_HELP.passages.map(({ example }) => example);
 
 const figures = (example) => example.map(([, figure]) => figure);
 const worth = (values: number[]) => formatPoints(weigh(values, KANSAS_CITY));

@@ -1,0 +1,3 @@
+export function MergeTeamsScreen() {
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { Article } from '../types';
+
+export const CORRECTIONS_HELP: Article = {
+  title: 'Putting things right',
+  icon: 'edit',
+  passages: [
+    {
+      heading: 'The map of boxes',
+      text: 'On the Scoring tab, tap a category to see its boxes. A tick is a complete box, 5/6 is one that lacks a card, and a barred circle is No turn-in. A gavel marks a penalty, and Σ an averaged card.',
+    },
+    {
+      heading: 'A wrong card',
+      text: 'Tap the box, then the card to edit or delete it. Move or swap puts a card, a box or one tray’s slip where it belongs without retyping, and asks whether a penalty goes along. History lists every change to a saved card or ruling.',
+    },
+    {
+      heading: 'No turn-in',
+      text: 'For a box that was late or never came. It scores 0, is listed last without a place, and needs no cards. The app never assumes it: a missing card is a gap, not a zero.',
+    },
+    {
+      heading: 'Penalty',
+      text: 'For one criterion or all, every card of the box counts as the lowest allowed value. The cards stay as the judges wrote them. A box can have both rulings, and No turn-in then overrides the penalty.',
+    },
+    {
+      heading: 'Lifting a ruling',
+      text: 'Open the box and tap Undo ruling. Keying or moving a card onto a No turn-in box asks at once whether to lift the ruling.',
+    },
+    {
+      heading: 'Lost card',
+      text: 'Fills a missing card with the average of the box’s other cards, rounded to an allowed value. It is marked as averaged, here and on the team’s report. Lost slip does the same for the boxes of that judge’s tray.',
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+export function TablePlanScreen() {
+  return null;
+}

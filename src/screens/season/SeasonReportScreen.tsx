@@ -1,0 +1,3 @@
+export function SeasonReportScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeasonScreen() {
+  return null;
+}

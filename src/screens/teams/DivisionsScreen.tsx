@@ -1,0 +1,3 @@
+export function DivisionsScreen() {
+  return null;
+}

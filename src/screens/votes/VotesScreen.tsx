@@ -1,0 +1,3 @@
+export function VotesScreen() {
+  return null;
+}
