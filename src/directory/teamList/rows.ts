@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { unreadableFile } from '../../base/refusal';
 import { unguarded } from '../csv';
 
-export interface ListRow {
+export interface SheetRow {
   /** As a spreadsheet counts it: from 1, with blank rows. */
   readonly number: number;
   readonly cells: readonly string[];
@@ -21,14 +21,14 @@ function mendQuotes(text: string, separator: string): string {
 
 interface Split {
   /** Without the blank ones. */
-  readonly rows: readonly ListRow[];
+  readonly rows: readonly SheetRow[];
   /** The first row on which a quote is never closed. */
   readonly brokenRow?: number;
 }
 
 /** Stops after `mostRows` that are not blank. */
 export function splitRows(text: string, separator: string, mostRows: number): Split {
-  const rows: ListRow[] = [];
+  const rows: SheetRow[] = [];
   let number = 0;
   let brokenRow: number | undefined;
   Papa.parse<string[]>(mendQuotes(text, separator), {

@@ -2,11 +2,11 @@ import { Refusal } from '../../base/refusal';
 import { LIMITS } from '../../contest/limits';
 import { formatCount } from '../../text/wording';
 import { countMapped, type Mapping, mappingOf } from './columns';
-import { type ListRow, splitRows, unclosedQuote } from './rows';
+import { type SheetRow, splitRows, unclosedQuote } from './rows';
 
 /** A team list's cells, and how they are to be read. The user can correct the last two. */
 export interface ListTable {
-  readonly rows: readonly ListRow[];
+  readonly rows: readonly SheetRow[];
   /** Where the headings were found, or else the first row. */
   readonly likelyHeadingsAt: number;
   /** The position in `rows` of the headings, or null where there are none. */
@@ -23,7 +23,7 @@ const MOST_COLUMNS = 200;
 export const tooManyTeams = () =>
   new Refusal('Too many teams', `A list can have at most ${formatCount(LIMITS.directoryTeams)} teams.`);
 
-function findHeadings(rows: readonly ListRow[]) {
+function findHeadings(rows: readonly SheetRow[]) {
   const candidates = rows.slice(0, SAMPLE.rows).map(({ cells }, at) => {
     const mapping = mappingOf(cells.slice(0, MOST_COLUMNS));
     return { at, mapping, known: countMapped(mapping), width: cells.length };
@@ -35,7 +35,7 @@ function findHeadings(rows: readonly ListRow[]) {
   return likely.sort((a, b) => b.known - a.known || b.width - a.width)[0];
 }
 
-const isMostlySplit = (rows: readonly ListRow[]) =>
+const isMostlySplit = (rows: readonly SheetRow[]) =>
   rows.length === 0 || rows.filter(({ cells }) => cells.length > 1).length > rows.length / 2;
 
 /** The one that shows the most headings. Counting cells is misled by title rows and by commas in addresses. */
@@ -48,7 +48,7 @@ function findSeparator(text: string): string {
   return trials.sort((a, b) => b.known - a.known || b.width - a.width)[0]?.separator ?? SEPARATORS[0];
 }
 
-function readRows(typed: string): readonly ListRow[] {
+function readRows(typed: string): readonly SheetRow[] {
   const whole = typed.replace(/^\uFEFF+|\u001a/g, '').replace(/\r\n?/g, '\n');
   // Excel obeys this line and does not show it.
   const [separatorLine = '', named] = SEPARATOR_LINE.exec(whole) ?? [];
@@ -65,7 +65,7 @@ function readRows(typed: string): readonly ListRow[] {
 export function readTable(text: string): ListTable {
   const rows = readRows(text);
   const headings = findHeadings(rows);
-  const lastFilled = (last: number, { cells }: ListRow) => Math.max(last, cells.findLastIndex(Boolean));
+  const lastFilled = (last: number, { cells }: SheetRow) => Math.max(last, cells.findLastIndex(Boolean));
   const width = Math.min(MOST_COLUMNS, rows.reduce(lastFilled, 0) + 1);
   const known: Mapping = headings?.mapping ?? (width === 1 ? ['name'] : []);
   const mapping = Array.from({ length: width }, (_, position) => known[position] ?? null);

@@ -6,8 +6,10 @@ import { matchKey } from '../../text/fold';
 import { storedDetails } from '../details';
 import { couldShareCaptain, createMatcher, fillBlanks } from '../matching';
 import type { Column, Mapping } from './columns';
-import { excerpt, type ListRow } from './rows';
+import { columnsOf } from './mapping';
+import { excerpt, type SheetRow } from './rows';
 import { headingsOf, type ListTable, tooManyTeams } from './table';
+import type { ListRow, ReadList } from './types';
 
 export interface ListedTeam extends TeamDetails {
   readonly row: number;
@@ -35,7 +37,7 @@ const TOTAL_LINE = /^((grand |sub)?totals?( teams| entries)?:? ?\d*( teams| entr
 
 const joined = (parts: readonly string[], between: string) => parts.filter(Boolean).join(between);
 
-function teamIn({ number, cells }: ListRow, mapping: Mapping, region: string): ListedTeam {
+function teamIn({ number, cells }: SheetRow, mapping: Mapping, region: string): ListedTeam {
   const all = (column: Column) => cells.filter((cell, position) => cell !== '' && mapping[position] === column);
   const first = (column: Column) => all(column)[0] ?? '';
   const stateAndZip = joined([first('state'), first('zip')], ' ');
@@ -52,7 +54,7 @@ function teamIn({ number, cells }: ListRow, mapping: Mapping, region: string): L
 }
 
 /** `headings` are as `matchKey` gives them. */
-function faultIn({ cells }: ListRow, team: ListedTeam, headings: readonly string[] | undefined): string | undefined {
+function faultIn({ cells }: SheetRow, team: ListedTeam, headings: readonly string[] | undefined): string | undefined {
   if (headings?.every((heading, at) => heading === matchKey(cells[at] ?? ''))) return 'Repeats the headings';
   if (headings && cells.slice(headings.length).some(Boolean)) {
     return 'Has more cells than there are headings. Put quotes around text that holds a comma';
@@ -88,7 +90,7 @@ export function teamsIn(table: ListTable, region: string): TeamList {
   const headings = headingsOf(table)?.slice(0, mapping.length).map(matchKey);
   const found = createTeamSet();
 
-  function take(row: ListRow): string | undefined {
+  function take(row: SheetRow): string | undefined {
     const team = teamIn(row, mapping, region);
     const fault = faultIn(row, team, headings);
     const repeated = fault ? undefined : found.add(team);
@@ -101,4 +103,20 @@ export function teamsIn(table: ListTable, region: string): TeamList {
     return reason ? [{ row: row.number, text: excerpt(joined(row.cells, ', ')), reason }] : [];
   });
   return { teams: found.teams(), skipped };
+}
+
+export function readList(table: ListTable, region: string): ReadList {
+  const { headingsAt, mapping } = table;
+  if (!mapping.includes('name')) throw noTeamColumn();
+  const headings = headingsOf(table)?.slice(0, mapping.length).map(matchKey);
+  const rows = table.rows.flatMap((sheetRow, at): ListRow[] => {
+    if (at === headingsAt) return [];
+    const team = teamIn(sheetRow, mapping, region);
+    const { row: line, wantedNumber, ...details } = team;
+    const skipped = at < (headingsAt ?? 0) ? 'Above the headings' : faultIn(sheetRow, team, headings);
+    const text = excerpt(joined(sheetRow.cells, ', '));
+    return [{ line, text, details, wantedNumber, flags: [], skipped, usable: nameField.safeParse(team.name).success }];
+  });
+  const leftOut = columnsOf(table).flatMap(({ heading, example, holds }) => (example && !holds ? [heading] : []));
+  return { rows, leftOut, doubts: [] };
 }
