@@ -16,6 +16,8 @@ export const LIMITS = {
   count: 999_999_999,
   /** Keeps the largest possible overall total, in millionths, a safe integer. */
   weight: 10_000,
+  /** In points. Keeps the float error in the largest overall total far below a tenth of a millionth. */
+  fractionalBox: 1_000_000,
   nameLength: 80,
   directoryTeams: 20_000,
   freeTeams: 5,

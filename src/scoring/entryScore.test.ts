@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { boxRef, contestOf, EQUAL_WEIGHTS, times } from '../../testing/contests';
+import { boxRef, contestOf, context, EQUAL_WEIGHTS, rulesWith, times } from '../../testing/contests';
+import { newCard } from '../contest/cards/cardEdits';
+import { averageOf } from '../contest/cards/lostCard';
 import { setRuling } from '../contest/cards/rulings';
-import { entryOf } from '../contest/entries';
-import { formatPoints } from '../contest/points';
+import { BLANK_ENTRY, entryOf } from '../contest/entries';
+import { addExactly, formatPoints, formatValue } from '../contest/points';
+import { checkExactTotals } from '../contest/rules/exactTotals';
 import { KANSAS_CITY, PACIFIC_NORTHWEST } from '../contest/rules/presets';
-import { perfectScore, scoreEntry, weigh } from './entryScore';
+import { addScores, perfectScore, scoreEntry, weigh } from './entryScore';
 
 function score(cards, rules = {}, ruling = null) {
   const contest = contestOf({ Brisket: [cards] }, rules);
@@ -72,4 +75,44 @@ test('totals are shown to four decimals, rounded half up', () => {
     [1_000_049, 1_000_050, 999_950, 0].map((points) => formatPoints(points)),
     ['1.0000', '1.0001', '1.0000', '0.0000'],
   );
+});
+
+const TENTHS = rulesWith({
+  allowedValues: [7.1, 7.2, 7.3, 7.4, 9.9],
+  criteria: [
+    { key: 'taste', label: 'Taste', weight: 0.000003 },
+    { key: 'look', label: 'Look', weight: 1, allowedValues: [0.5, 1, 5] },
+  ],
+  judgesPerEntry: 3,
+  dropLowest: false,
+});
+
+const tasting = (...tastes: number[]) => ({
+  ...BLANK_ENTRY,
+  cards: tastes.map((taste, seat) => newCard(`seat ${seat}`, { taste, look: 5 }, context)),
+});
+
+test('tenths that add up to the same amount give the very same total and sums', () => {
+  const [a, b] = [tasting(7.1, 7.1, 7.4), tasting(7.2, 7.2, 7.2)].map((entry) => scoreEntry(entry, TENTHS));
+  assert.deepEqual([a.total, a.sums[0].counted], [15_000_064.8, 21.6]);
+  assert.deepEqual([a.total, a.sums], [b.total, b.sums]);
+  assert.equal(addScores(addScores(a, b), a).sums[0].all, 64.8);
+  assert.equal(addExactly([0.1, 0.2]), 0.3);
+  assert.deepEqual([8, 7.1 * 3].map(formatValue), ['8', '21.3']);
+});
+
+test("a penalty, the perfect score and a lost card's average use each criterion's own values", () => {
+  const rulings = [{ kind: 'penalty', criteria: ['taste', 'look'] }] as const;
+  assert.deepEqual(scoreEntry({ ...BLANK_ENTRY, rulings }, TENTHS).cards[0].values, [7.1, 0.5]);
+  assert.equal(perfectScore(TENTHS), 15_000_089.1);
+  assert.deepEqual(averageOf(tasting(7.1, 7.2), TENTHS), { taste: 7.2, look: 5 });
+  assert.deepEqual(averageOf(tasting(7.3, 7.4), TENTHS), { taste: 7.4, look: 5 });
+});
+
+test('huge weights are refused only where some scorecard has fractions', () => {
+  const criteria = EQUAL_WEIGHTS.map((criterion) => ({ ...criterion, weight: 10_000 }));
+  const rules = rulesWith({ criteria, allowedValues: [0, 100], judgesPerEntry: 12 });
+  const steak = { id: 'steak', name: 'Steak', countsForOverall: true, scorecard: TENTHS };
+  assert.doesNotThrow(() => checkExactTotals({ rules, categories: [] }));
+  assert.throws(() => checkExactTotals({ rules, categories: [steak] }), { reason: /at most 1,000,000 points/ });
 });

@@ -1,8 +1,9 @@
 import { remember } from '../base/remember';
 import { fittingCards, isAbsent, needsCards, penaltyOn } from '../contest/entries';
-import { type Points, pointsOf } from '../contest/points';
-import { countedCardsPerEntry, highestValue, lowestValue } from '../contest/rules/rules';
-import type { Card, Entry, RuleSet } from '../contest/types';
+import { exact, type Points, pointsOf } from '../contest/points';
+import { countedCardsPerEntry } from '../contest/rules/rules';
+import { lowestFor, perfectCard } from '../contest/rules/scale';
+import type { Card, Entry, RuleSet, Scorecard } from '../contest/types';
 
 export interface ScoredCard {
   /** Null on an entry penalised on every criterion, which is scored without its cards. */
@@ -31,18 +32,16 @@ export interface EntryScore extends Score {
   readonly dropped: ScoredCard | null;
 }
 
-const weightsOf = remember((rules: RuleSet) => rules.criteria.map(({ weight }) => pointsOf(weight)));
+const weightsOf = remember((rules: Scorecard) => rules.criteria.map(({ weight }) => pointsOf(weight)));
 
 const weighWith = (weights: readonly Points[], values: readonly number[]): Points =>
-  weights.reduce((total, weight, index) => total + weight * (values[index] ?? 0), 0);
+  exact(weights.reduce((total, weight, index) => total + weight * (values[index] ?? 0), 0));
 
 /** Weighs one value per criterion, in the rules' order. */
-export const weigh = (values: readonly number[], rules: RuleSet): Points => weighWith(weightsOf(rules), values);
+export const weigh = (values: readonly number[], rules: Scorecard): Points => weighWith(weightsOf(rules), values);
 
-export function perfectScore(rules: RuleSet): Points {
-  const perfectCard = rules.criteria.map(() => highestValue(rules));
-  return weigh(perfectCard, rules) * countedCardsPerEntry(rules);
-}
+export const perfectScore = (rules: Scorecard): Points =>
+  exact(weigh(perfectCard(rules), rules) * countedCardsPerEntry(rules));
 
 /** The cards that count so far, even where the entry has a gap and so no dropped card or total yet. */
 export function scoredCards(entry: Entry, rules: RuleSet): ScoredCard[] {
@@ -52,7 +51,7 @@ export function scoredCards(entry: Entry, rules: RuleSet): ScoredCard[] {
   const weights = weightsOf(rules);
   return cards.map((card) => {
     const values = rules.criteria.map(({ key }) =>
-      penalised?.includes(key) ? lowestValue(rules) : (card?.values[key] ?? 0),
+      penalised?.includes(key) ? lowestFor(rules, key) : (card?.values[key] ?? 0),
     );
     return { card, values, total: weighWith(weights, values) };
   });
@@ -71,17 +70,18 @@ function isLower(card: ScoredCard, other: ScoredCard, rules: RuleSet): boolean {
   return index !== undefined && (card.values[index] ?? 0) < (other.values[index] ?? 0);
 }
 
-/** Null for a no turn-in and for an entry with a gap: neither has a score, and neither is a zero. */
+/** Null for an absent box and for an entry with a gap: neither has a score, and neither is a zero. */
 export function scoreEntry(entry: Entry, rules: RuleSet): EntryScore | null {
   const cards = scoredCards(entry, rules);
   if (cards.length !== rules.judgesPerEntry) return null;
   const dropped = rules.dropLowest ? cards.reduce((low, card) => (isLower(card, low, rules) ? card : low)) : null;
   const droppedTotal = dropped?.total ?? 0;
   const sums = rules.criteria.map(({ key }, index) => {
-    const all = cards.reduce((sum, { values }) => sum + (values[index] ?? 0), 0);
-    return { key, counted: all - (dropped?.values[index] ?? 0), all };
+    const all = exact(cards.reduce((sum, { values }) => sum + (values[index] ?? 0), 0));
+    return { key, counted: exact(all - (dropped?.values[index] ?? 0)), all };
   });
-  return { cards, dropped, sums, droppedTotal, total: cards.reduce((sum, { total }) => sum + total, 0) - droppedTotal };
+  const total = exact(cards.reduce((sum, card) => sum + card.total, 0) - droppedTotal);
+  return { cards, dropped, sums, droppedTotal, total };
 }
 
 /** The score without its cards, which the standings would otherwise hold for every box. */
@@ -98,8 +98,12 @@ export const sumFor = (score: Score | null, key: string): CriterionSum =>
 export function addScores(a: Score, b: Score): Score {
   const added = a.sums.map(({ key, counted, all }) => {
     const other = sumFor(b, key);
-    return { key, counted: counted + other.counted, all: all + other.all };
+    return { key, counted: exact(counted + other.counted), all: exact(all + other.all) };
   });
   const onlyInB = b.sums.filter(({ key }) => !added.some((sum) => sum.key === key));
-  return { total: a.total + b.total, sums: added.concat(onlyInB), droppedTotal: a.droppedTotal + b.droppedTotal };
+  return {
+    total: exact(a.total + b.total),
+    sums: added.concat(onlyInB),
+    droppedTotal: exact(a.droppedTotal + b.droppedTotal),
+  };
 }

@@ -1,10 +1,12 @@
 import { cardFits, entryOf, fittingCards, updateEntry } from '../entries';
 import { rulesOf } from '../lookup';
+import { exact } from '../points';
+import { valuesFor } from '../rules/scale';
 import type { Card, CardValues, Contest, Entry, EntryRef, RuleSet } from '../types';
 
-/** The allowed value nearest to `sum / count`, half up. Distances are compared times `count`, so they stay whole. */
-function nearestAllowed(sum: number, count: number, { allowedValues }: RuleSet): number {
-  const distance = (value: number) => Math.abs(value * count - sum);
+/** The allowed value nearest to `sum / count`, half up. Distances are compared times `count`, so they stay exact. */
+function nearestAllowed(sum: number, count: number, allowedValues: readonly number[]): number {
+  const distance = (value: number) => exact(Math.abs(value * count - sum));
   return allowedValues.reduce((nearest, value) => (distance(value) <= distance(nearest) ? value : nearest));
 }
 
@@ -13,7 +15,9 @@ export function averageOf(entry: Entry, rules: RuleSet): CardValues | null {
   const cards = fittingCards(entry, rules).filter((card) => !card.averaged);
   if (cards.length === 0) return null;
   const sumOf = (key: string) => cards.reduce((sum, { values }) => sum + (values[key] ?? 0), 0);
-  return Object.fromEntries(rules.criteria.map(({ key }) => [key, nearestAllowed(sumOf(key), cards.length, rules)]));
+  return Object.fromEntries(
+    rules.criteria.map(({ key }) => [key, nearestAllowed(sumOf(key), cards.length, valuesFor(rules, key))]),
+  );
 }
 
 /**

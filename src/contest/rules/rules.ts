@@ -5,7 +5,9 @@ import { hasRepeats, idField, nameField, wholeNumber } from '../fields';
 import { limitMessage, LIMITS } from '../limits';
 import { POINT, pointsOf } from '../points';
 import type { RuleSet, Scorecard } from '../types';
+import { INEXACT_TOTALS, staysExact } from './exactTotals';
 import { KANSAS_CITY } from './presets';
+import { valuesFor } from './scale';
 
 export const DROPPED_STEP = 'dropped';
 export const DRAW_STEP = 'random';
@@ -105,11 +107,15 @@ export const ruleSetSchema = z
       .max(LIMITS.categories, limitMessage('categories'))
       .default(KANSAS_CITY.defaultCategories.map(({ name, countsForOverall }) => ({ name, countsForOverall }))),
   })
-  .superRefine(checkScorecard) satisfies z.ZodType<RuleSet>;
+  .superRefine(checkScorecard)
+  .refine((rules) => staysExact(rules, rules.defaultCategories), {
+    path: ['criteria'],
+    error: INEXACT_TOTALS,
+  }) satisfies z.ZodType<RuleSet>;
 
 export const lowestValue = (rules: RuleSet): number => Math.min(...rules.allowedValues);
 export const highestValue = (rules: RuleSet): number => Math.max(...rules.allowedValues);
-export const countedCardsPerEntry = (rules: RuleSet): number => rules.judgesPerEntry - (rules.dropLowest ? 1 : 0);
+export const countedCardsPerEntry = (rules: Scorecard): number => rules.judgesPerEntry - (rules.dropLowest ? 1 : 0);
 
 /** "taste", "dropped score" or "random draw", to follow "Tie broken by". */
 export function tieStepName(rules: RuleSet, step: string): string {
@@ -122,8 +128,7 @@ export function tieStepName(rules: RuleSet, step: string): string {
 export function scoresAlike(a: RuleSet, b: RuleSet): boolean {
   const essence = (rules: RuleSet) =>
     JSON.stringify([
-      rules.allowedValues,
-      rules.criteria.map(({ key, weight }) => [key, weight]),
+      rules.criteria.map(({ key, weight }) => [key, weight, valuesFor(rules, key)]),
       rules.judgesPerEntry,
       rules.dropLowest,
       rules.tieBreakOn,

@@ -9,3 +9,9 @@ export const lowestFor = (rules: Scorecard, criterionKey: string): number =>
 
 export const highestFor = (rules: Scorecard, criterionKey: string): number =>
   Math.max(...valuesFor(rules, criterionKey));
+
+/** Each criterion's highest value, in the rules' order. */
+export const perfectCard = (rules: Scorecard): number[] => rules.criteria.map(({ key }) => highestFor(rules, key));
+
+export const hasFractions = (rules: Scorecard): boolean =>
+  rules.criteria.some(({ key }) => !valuesFor(rules, key).every(Number.isInteger));

@@ -1,0 +1,22 @@
+import { Refusal } from '../../base/refusal';
+import { formatCount } from '../../text/wording';
+import { LIMITS } from '../limits';
+import type { Category, Scorecard } from '../types';
+import { hasFractions, highestFor } from './scale';
+
+export const INEXACT_TOTALS =
+  `Where scores have halves or tenths, a box's cards can add up to at most ${formatCount(LIMITS.fractionalBox)} points. ` +
+  'Use smaller weights.';
+
+const mostPoints = (rules: Scorecard) =>
+  rules.judgesPerEntry * rules.criteria.reduce((sum, { key, weight }) => sum + weight * highestFor(rules, key), 0);
+
+/** Whole scores are exact at any weight. One scorecard with fractions bounds them all, since overall adds them up. */
+export function staysExact(rules: Scorecard, categories: readonly Pick<Category, 'scorecard'>[]): boolean {
+  const scorecards = [rules, ...categories.flatMap(({ scorecard }) => scorecard ?? [])];
+  return scorecards.every((each) => mostPoints(each) <= LIMITS.fractionalBox) || !scorecards.some(hasFractions);
+}
+
+export function checkExactTotals(contest: { rules: Scorecard; categories: readonly Category[] }): void {
+  if (!staysExact(contest.rules, contest.categories)) throw new Refusal('Weights too large', INEXACT_TOTALS);
+}
