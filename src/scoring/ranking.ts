@@ -1,7 +1,7 @@
 import { remember } from '../base/remember';
 import type { Points } from '../contest/points';
 import { DRAW_STEP, DROPPED_STEP } from '../contest/rules/rules';
-import type { RuleSet } from '../contest/types';
+import type { Absence, RuleSet } from '../contest/types';
 import type { LotDrawer } from './draw';
 import { type Score, sumFor } from './entryScore';
 
@@ -9,6 +9,8 @@ export interface Contender {
   readonly teamId: string;
   /** Null for a team that takes no place. */
   readonly score: Score | null;
+  /** The ruling that left it without a score in this category. */
+  readonly absence?: Absence['kind'];
 }
 
 /** One tie step's figures for a team and its rival. The higher figure wins. */
@@ -24,6 +26,9 @@ export interface TieBreak extends TieComparison {
 }
 
 export interface Placing extends Contender {
+  /** The division that it is ranked in, or null for the whole field. */
+  readonly divisionId: string | null;
+  /** In a vote category, the count. Write it with `formatTotal`. */
   readonly total: Points;
   readonly place: number | null;
   /** Another team has the same place. */
@@ -69,11 +74,18 @@ function noteTie(teams: readonly OpenPlacing[], rivals: readonly Placing[], { st
 }
 
 /** Teams that nothing separates, and teams without a place, keep the order they were given in. */
-export function rank(contenders: readonly Contender[], rules: RuleSet, lotOf: LotDrawer): Placing[] {
+export function rank(
+  contenders: readonly Contender[],
+  rules: RuleSet,
+  lotOf: LotDrawer,
+  divisionId: string | null = null,
+): Placing[] {
   const steps = tieStepsOf(rules);
-  const teams = contenders.map(({ teamId, score }): OpenPlacing => ({
+  const teams = contenders.map(({ teamId, score, absence }): OpenPlacing => ({
     teamId,
     score,
+    absence,
+    divisionId,
     total: score?.total ?? 0,
     place: null,
     shared: false,

@@ -78,6 +78,7 @@ test('a missing card withholds every result and names the entry', () => {
   assert.deepEqual(standingsOf(contest), {
     gaps: [{ ...boxRef(contest, 'Ribs', 102), cards: 5 }],
     categories: [],
+    divisions: [],
     overall: [],
   });
 });
