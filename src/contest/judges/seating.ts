@@ -1,9 +1,12 @@
 import { countOf } from '../../text/wording';
-import { type Table, tablesOf } from '../lookup';
+import { judgedCategories, rulesOf, type Table, tablesOf } from '../lookup';
 import type { Contest, Judge, RuleSet } from '../types';
 
 /** How many boxes one table tastes in a category. */
 export const BOXES_PER_TABLE = 6;
+
+/** One panel can taste this many boxes of a category, and a slip can list them. */
+const MOST_FOR_ONE_PANEL = 30;
 
 export type Seat = Pick<Judge, 'table' | 'seat'>;
 
@@ -37,10 +40,25 @@ export const nextFreeSeat = (contest: Contest): Seat =>
 export const tablesNeeded = (contest: Contest): number =>
   Math.max(1, Math.ceil(contest.teams.length / BOXES_PER_TABLE));
 
+export const fitsOnePanel = ({ teams }: Contest): boolean => teams.length <= MOST_FOR_ONE_PANEL;
+
+/** A single table that tastes everything, as is usual at small events. */
+export const isOnePanel = (contest: Contest): boolean => tablesOf(contest).length === 1 && fitsOnePanel(contest);
+
 export const tablesMissing = (contest: Contest): number =>
   Math.max(0, tablesNeeded(contest) - tablesOf(contest).length);
 
-export const scoringJudges = (contest: Contest, table: number): Judge[] =>
-  tablesOf(contest)
-    .find(({ number }) => number === table)
-    ?.judges.filter(({ seat }) => seat <= contest.rules.judgesPerEntry) ?? [];
+/** The seats that score in some category: the rules', or more where a category's scorecard takes more judges. */
+export const seatsPerTable = (contest: Contest): number =>
+  Math.max(contest.rules.judgesPerEntry, ...judgedCategories(contest).map(({ id }) => seatsFor(contest, id)));
+
+/** Where a category takes fewer judges than the contest's rules, any of the contest's seats may fill it. */
+const seatsFor = (contest: Contest, categoryId: string) =>
+  Math.max(contest.rules.judgesPerEntry, rulesOf(contest, { categoryId }).judgesPerEntry);
+
+/** The judges of a table who may score a category, or with none given, who may score any. */
+export function scoringJudges(contest: Contest, table: number, categoryId?: string): Judge[] {
+  const seats = categoryId === undefined ? seatsPerTable(contest) : seatsFor(contest, categoryId);
+  const judges = tablesOf(contest).find(({ number }) => number === table)?.judges ?? [];
+  return judges.filter(({ seat }) => seat <= seats);
+}

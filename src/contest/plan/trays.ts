@@ -1,0 +1,89 @@
+import { addToGroup } from '../../base/lists';
+import { remember } from '../../base/remember';
+import { entryOf, tableOfEntry } from '../entries';
+import type { Contest, EntryRef, PlannedTray } from '../types';
+
+export interface TrayPlace {
+  readonly tray: PlannedTray;
+  /** From 1. It is the box's row on the tray's slips. */
+  readonly place: number;
+}
+
+const NO_TRAYS: readonly PlannedTray[] = [];
+
+/** A tray's boxes by place, with null where one has left a place that paper still shows. */
+export function rowsOf({ teamIds }: PlannedTray): (string | null)[] {
+  return [...teamIds];
+}
+
+const byCategory = remember((trays: readonly PlannedTray[]) => {
+  const groups = new Map<string, PlannedTray[]>();
+  for (const tray of [...trays].sort((a, b) => a.table - b.table)) addToGroup(groups, tray.categoryId, tray);
+  return groups;
+});
+
+const byTable = remember((trays: readonly PlannedTray[]) => {
+  const groups = new Map<number, PlannedTray[]>();
+  for (const tray of trays) addToGroup(groups, tray.table, tray);
+  return groups;
+});
+
+const byTeam = remember((trays: readonly PlannedTray[]) => {
+  const places = new Map<string, TrayPlace>();
+  for (const tray of trays) {
+    rowsOf(tray).forEach((teamId, index) => teamId !== null && places.set(teamId, { tray, place: index + 1 }));
+  }
+  return places;
+});
+
+export const hasPlan = ({ trays = NO_TRAYS }: Contest): boolean => trays.length > 0;
+
+/** By table, and then as they are served. None where the category has no plan. */
+export const traysOf = ({ trays = NO_TRAYS }: Contest, categoryId: string): readonly PlannedTray[] =>
+  byCategory(trays).get(categoryId) ?? NO_TRAYS;
+
+export const traysAt = (contest: Contest, categoryId: string, table: number): readonly PlannedTray[] =>
+  byTable(traysOf(contest, categoryId)).get(table) ?? NO_TRAYS;
+
+export const placeOf = (contest: Contest, { categoryId, teamId }: EntryRef): TrayPlace | undefined =>
+  byTeam(traysOf(contest, categoryId)).get(teamId);
+
+/** Where a box was judged, or else where it is planned to be. */
+export const tableOfBox = (contest: Contest, box: EntryRef): number | undefined =>
+  tableOfEntry(contest, box) ?? placeOf(contest, box)?.tray.table;
+
+/** From 1, among its table's trays. */
+export const trayNumber = (contest: Contest, tray: PlannedTray): number =>
+  traysAt(contest, tray.categoryId, tray.table).indexOf(tray) + 1;
+
+/** "Table 2", or "Table 2, tray 2" where that table takes several. */
+export const trayName = (contest: Contest, tray: PlannedTray): string =>
+  traysAt(contest, tray.categoryId, tray.table).length > 1
+    ? `Table ${tray.table}, tray ${trayNumber(contest, tray)}`
+    : `Table ${tray.table}`;
+
+export const hasCards = (contest: Contest, { categoryId, teamIds }: PlannedTray): boolean =>
+  teamIds.some((teamId) => entryOf(contest, { categoryId, teamId }).cards.length > 0);
+
+/** A box of it is checked in or has a card. */
+export const isUnderWay = (contest: Contest, tray: PlannedTray): boolean =>
+  hasCards(contest, tray) ||
+  tray.teamIds.some((teamId) => entryOf(contest, { categoryId: tray.categoryId, teamId }).arrivedAt !== undefined);
+
+/** Its order is on paper or in the room, so only a person may change it. */
+export const isFixed = (contest: Contest, tray: PlannedTray): boolean =>
+  tray.printed === true || isUnderWay(contest, tray);
+
+/** Notes that paper now carries these trays. */
+export function markPrinted(contest: Contest, printed: readonly PlannedTray[]): Contest {
+  const fresh = new Set(printed.filter((tray) => !tray.printed));
+  if (fresh.size === 0) return contest;
+  return { ...contest, trays: contest.trays?.map((tray) => (fresh.has(tray) ? { ...tray, printed: true } : tray)) };
+}
+
+/** Sets the whole plan. A tray with no box is left out. */
+export function withTrays(contest: Contest, trays: readonly PlannedTray[]): Contest {
+  const { trays: _replaced, ...unplanned } = contest;
+  const loaded = trays.filter(({ teamIds }) => teamIds.length > 0);
+  return loaded.length > 0 ? { ...unplanned, trays: loaded } : unplanned;
+}
