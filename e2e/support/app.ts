@@ -13,17 +13,21 @@ export const TIMED_PRESSURE = 0.25;
 
 /**
  * A test clicks faster than a person, which the app would take for a double tap. The app goes by the events' own times,
- * so the pause is put into those, and neither a test nor a benchmark waits. No pause comes before the wheel or a
- * chooser, in a `dblclick`, or before a touch that keeps its own time.
+ * so the pause is put into those, and neither a test nor a benchmark waits. No pause comes before a chooser, before
+ * the wheel unless it follows one, in a `dblclick`, or before a touch that keeps its own time.
  */
 function pauseBeforeClicks({ pause, timed }: { pause: number; timed: number }) {
-  const keying = '[data-testid^="wheel"], [data-testid^="box-"], [data-testid^="table-"]';
+  const chooser = '[data-testid^="box-"], [data-testid^="table-"]';
+  let wasChoosing = false;
   let paused = 0;
   let isTimed = false;
   addEventListener('pointerdown', ({ pressure }) => (isTimed = pressure === timed), true);
   const restamp = (click: PointerEvent) => {
     const isDoubleClick = click.pointerType === 'mouse' && click.detail > 1;
-    if (!isTimed && !isDoubleClick && !(click.target as Element).closest(keying)) paused += pause;
+    const isOn = (controls: string) => (click.target as Element).closest(controls) !== null;
+    const isKeying = isOn(chooser) || (isOn('[data-testid^="wheel"]') && !wasChoosing);
+    wasChoosing = isOn(chooser);
+    if (!isTimed && !isDoubleClick && !isKeying) paused += pause;
     Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + paused });
   };
   addEventListener('click', restamp, true);

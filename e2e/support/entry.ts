@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { touchesFor } from '../../src/components/wheel/ring';
+import { valuesFor } from '../../src/contest/rules/scale';
+import type { Scorecard } from '../../src/contest/types';
 import { button, dialog, expect, openTab } from './app';
 
 export const cursor = (page: Page) => page.getByTestId('entry-cursor');
@@ -26,11 +29,31 @@ export async function chooseBox(page: Page, number: number, table?: number) {
   if (table) await page.getByTestId(`table-${table}`).tap();
 }
 
-/** By judge, from the table chooser to the first slip. */
-export async function chooseTray(page: Page, table: number, boxes: number[]) {
-  await page.getByTestId(`table-${table}`).tap();
+/** Taps boxes into the tray that is showing, or out of it, and opens its first slip. */
+export async function tapTray(page: Page, boxes: number[] = []) {
   for (const number of boxes) await box(page, number).tap();
   await page.getByTestId('start-tray').tap();
+}
+
+/** By judge with no plan, from the table chooser to the first slip. The only table is never asked for. */
+export async function chooseTray(page: Page, table: number, boxes: number[]) {
+  const chip = page.getByTestId(`table-${table}`);
+  await expect(chip.or(page.getByRole('textbox', { name: 'Find a box number' }))).toBeVisible();
+  if (await chip.isVisible()) await chip.tap();
+  await tapTray(page, boxes);
+}
+
+/** By judge with one table, to the first slip of every box. */
+export const chooseAllBoxes = (page: Page) => button(page, 'All boxes').tap();
+
+/** By judge with a plan, to the first slip of a table's next tray, or of the one that is named. */
+export const choosePlannedTray = (page: Page, table: number, tray?: number) =>
+  (tray ? button(page, new RegExp(`^Table ${table}, tray ${tray},`)) : page.getByTestId(`table-${table}`)).tap();
+
+/** From a slip: taps boxes out of its tray, or onto its end. */
+export async function changeTray(page: Page, boxes: number[]) {
+  await runMenuItem(page, 'Change the tray');
+  await tapTray(page, boxes);
 }
 
 export const keyByJudge = (page: Page) => page.getByRole('radio', { name: 'By judge' }).tap();
@@ -47,6 +70,18 @@ const digitsOf = (cards: string) => [...cards.replaceAll(' ', '')];
 export async function tapCards(page: Page, cards: string) {
   for (const value of digitsOf(cards)) await numeral(page, value).tap();
 }
+
+/** Keys cards on any scale by tapping numerals, such as `[[7.5, 10, 9]]`, each in the order of the criteria. */
+export async function tapScores(page: Page, rules: Scorecard, cards: readonly (readonly number[])[]) {
+  const touches = cards.flatMap((card) =>
+    card.flatMap((value, position) => touchesFor(valuesFor(rules, rules.criteria[position].key), value)),
+  );
+  for (const touch of touches) await numeral(page, touch).tap();
+}
+
+/** The same on a keyboard, which is much quicker in a test and needs no rules. */
+export const typeScores = (page: Page, cards: readonly (readonly number[])[]) =>
+  page.keyboard.type(cards.flatMap((card) => card.map((value) => value.toFixed(1))).join(''));
 
 export async function centreOf(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();

@@ -16,14 +16,15 @@ test('a second touch is stray only when it is both soon and near', () => {
 
 test('the wheel and the choosers count every touch of keying, but what follows them need not', () => {
   for (const first of [undefined, 'wheel', 'chooser', 'after wheel', 'repeat Undo'] as const) {
-    assert.equal(isIgnored(first, 'wheel'), first === undefined);
+    assert.equal(isIgnored(first, 'wheel'), first === undefined || first === 'chooser');
     assert.equal(isIgnored(first, 'chooser'), false);
     assert.equal(isIgnored(first, undefined), true);
   }
 });
 
-test('after a menu or a dialog, the wheel counts a touch that was aimed anew', () => {
-  assert.equal(isStray(FIRST, { x: 120, y: 500, at: 1100, pace: 'wheel' }), false);
+test('after a menu, a dialog or a chooser, the wheel counts a touch that was aimed anew', () => {
+  for (const pace of [undefined, 'chooser'] as const)
+    assert.equal(isStray({ ...FIRST, pace }, { x: 120, y: 500, at: 1100, pace: 'wheel' }), false);
 });
 
 test('Save may follow the wheel, but not a chooser or itself', () => {

@@ -49,7 +49,7 @@ function mayFollow(first: Pace | undefined, second: Pace | undefined): boolean {
 export function isStray(first: Touch, second: Touch): boolean {
   if (Math.abs(second.at - first.at) >= DOUBLE_TAP_MS) return false;
   const distance = Math.hypot(second.x - first.x, second.y - first.y);
-  // A menu or a dialog has closed over the wheel, and nobody has read the paper yet.
-  if (second.pace === 'wheel' && first.pace === undefined) return distance < SAME_SPOT;
+  // A menu, a dialog or a chooser has given way to the wheel, and nobody has read the paper yet.
+  if (second.pace === 'wheel' && (first.pace === undefined || first.pace === 'chooser')) return distance < SAME_SPOT;
   return distance < FINGER_WIDTH && !mayFollow(first.pace, second.pace);
 }

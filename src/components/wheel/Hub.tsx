@@ -5,12 +5,14 @@ import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { fitLabel } from './labelFit';
+import { figureEms, fitLabel } from './labelFit';
 import type { Prompt } from './prompt';
 import type { Marker } from './useMarker';
 
 /** A share of the wheel's width. */
 const HUB = 0.47;
+/** A share of the hub's width. */
+const WIDEST_VALUE = 0.78;
 /** In a smaller hub, the full hint would run over the rim. */
 const FULL_HINT_FROM = 130;
 
@@ -22,8 +24,9 @@ interface HubProps {
   readonly onPress: (event?: GestureResponderEvent) => void;
 }
 
-function hintFor({ value, refused }: Marker, size: number): string {
+function hintFor({ value, refused, stem }: Marker, size: number): string {
   if (refused) return `${refused} is not allowed`;
+  if (stem) return 'Now the rest';
   if (value === undefined) return 'Turn or tap';
   return size < FULL_HINT_FROM ? 'Confirm' : 'Tap to confirm';
 }
@@ -35,7 +38,9 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
   const inset = (wheelSize - size) / 2;
   const color = prompt ? criterionColor(scheme, prompt.position) : colors.outline;
   const label = fitLabel(prompt?.label ?? '', size, useWindowDimensions().fontScale);
-  const fontSize = size * (largeDigits ? 0.42 : 0.36) * (label.wraps ? 0.75 : 1);
+  const shown = marker.digits || (marker.value ?? marker.stem ?? '–');
+  const fontSize =
+    size * Math.min((largeDigits ? 0.42 : 0.36) * (label.wraps ? 0.75 : 1), WIDEST_VALUE / figureEms(shown));
   return (
     <Touchable
       testID="wheel-confirm"
@@ -55,7 +60,7 @@ export function Hub({ wheelSize, prompt, restLabel, marker, onPress }: HubProps)
             {prompt.label}
           </Text>
           <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.05 }}>
-            {marker.value ?? (marker.digits || '–')}
+            {shown}
           </Text>
           <Text variant="caption" color={marker.refused ? 'warning' : 'muted'} allowFontScaling={false}>
             {hintFor(marker, size)}

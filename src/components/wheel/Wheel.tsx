@@ -5,10 +5,12 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { IconButton } from '../IconButton';
 import { TouchPace } from '../TouchPace';
 import { Face } from './Face';
+import { useOfferToUndo } from './halfMade';
 import { Hub } from './Hub';
 import { Numeral } from './Numeral';
 import type { Prompt } from './prompt';
-import { type Marker, useMarker } from './useMarker';
+import type { RingKey } from './ring';
+import { useMarker } from './useMarker';
 import { useTouches } from './useTouches';
 import { useWheelKeys } from './useWheelKeys';
 import { useWheelSize } from './useWheelSize';
@@ -31,21 +33,24 @@ interface WheelProps {
   readonly onEnter?: () => void;
 }
 
-/** Turn to a value and tap the hub, or tap a numeral to do both at once. */
+/** Turn to a value and tap the hub, or tap a numeral to do both at once. A long scale takes a tap or two more. */
 export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfirm, onBackspace, onEnter }: WheelProps) {
   const size = useWheelSize(reservedHeight);
   const marker = useMarker(values, prompt?.id, onConfirm);
   const { turn, isTap } = useTouches(marker, size);
-  const { dial, windowStart } = marker;
-  const isBlank = marker.value === undefined && marker.digits === '';
+  const { dial, start, keys } = marker.face;
+  const isBlank = marker.value === undefined && marker.digits === '' && !marker.stem;
   const confirmMarked = () => marker.value !== undefined && marker.confirm(marker.value);
 
   const tapNumeral = useStableCallback(
-    (value: number, event?: GestureResponderEvent) => isTap(value, event) && marker.confirm(value),
+    (key: RingKey, event?: GestureResponderEvent) => isTap(key.numeral, event) && marker.tap(key),
   );
+
+  useOfferToUndo(marker.stem !== undefined, marker.clear);
 
   useWheelKeys({
     digit: marker.type,
+    point: () => marker.type('.'),
     step: marker.step,
     enter: () => (isBlank ? onEnter?.() : confirmMarked()),
     backspace: () => (isBlank ? onBackspace() : marker.clear()),
@@ -75,14 +80,14 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
             >
               <Face dial={dial} />
             </View>
-            {values.slice(windowStart, windowStart + dial.shown).map((value, offset) => (
+            {keys.map((key, offset) => (
               <Numeral
-                key={value}
+                key={key.label}
                 dial={dial}
                 wheelSize={size}
-                index={windowStart + offset}
-                value={value}
-                marked={value === marker.value}
+                index={start + offset}
+                ringKey={key}
+                marked={key.numeral === marker.value}
                 onTap={tapNumeral}
               />
             ))}
@@ -95,19 +100,12 @@ export function Wheel({ values, prompt, restLabel = '', reservedHeight, onConfir
             />
           </View>
         </GestureDetector>
-        {dial.shown < dial.count && <Pager marker={marker} />}
+        {marker.isNarrowed && (
+          <View className="absolute -left-2 bottom-0">
+            <IconButton icon="close" label="Back to all values" onPress={marker.clear} />
+          </View>
+        )}
       </TouchPace>
-    </View>
-  );
-}
-
-function Pager({ marker: { dial, windowStart, page } }: { readonly marker: Marker }) {
-  const atTop = windowStart + dial.shown === dial.count;
-  const direction = dial.sense === 1 ? 'flex-row' : 'flex-row-reverse';
-  return (
-    <View pointerEvents="box-none" className={`absolute -inset-x-2 bottom-0 justify-between ${direction}`}>
-      <IconButton icon="remove" label="Lower values" disabled={windowStart === 0} onPress={() => page(-1)} />
-      <IconButton icon="add" label="Higher values" disabled={atTop} onPress={() => page(1)} />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export interface Grip {
 }
 
 const TURN = 360;
-const MOST_AT_ONCE = 11;
+export const MOST_AT_ONCE = 11;
 const WINDOW = 10;
 const WIDEST_STEP = 45;
 const WIDEST_ARC = 300;
@@ -33,7 +33,7 @@ const LOOK_AHEAD = 2;
 
 export const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
-/** A long scale winds round the dial, so that each value still has one fixed place. */
+/** A long scale winds round the dial as it is turned, with a window of its values in sight. */
 export function dialFor(count: number, sense: Dial['sense']): Dial {
   const isLong = count > MOST_AT_ONCE;
   const shown = isLong ? WINDOW : count;
@@ -42,6 +42,12 @@ export function dialFor(count: number, sense: Dial['sense']): Dial {
 }
 
 export const angleOf = (dial: Dial, index: number): number => dial.firstAngle + index * dial.step;
+
+/** The same dial, turned to put one of its values at an angle. */
+export const withValueAt = (dial: Dial, index: number, angle: number): Dial => ({
+  ...dial,
+  firstAngle: angle - index * dial.step,
+});
 
 /** Relative to the centre, with y running down the screen. */
 export function pointAt(dial: Dial, angle: number, radius: number): Point {

@@ -3,12 +3,16 @@ const BOUNCE_MS = 25;
 
 export interface Tap {
   readonly target: number | 'hub';
+  /** The numerals that were in sight. Where a tap changes them, its bounce lands on another. */
+  readonly ring?: unknown;
   /** The event's own time, which a busy app cannot squeeze closer to the next. */
   readonly at: number;
 }
 
 export const isBounce = (previous: Tap | null, tap: Tap): boolean =>
-  previous?.target === tap.target && tap.at - previous.at < BOUNCE_MS;
+  previous !== null &&
+  (previous.target === tap.target || previous.ring !== tap.ring) &&
+  tap.at - previous.at < BOUNCE_MS;
 
 export type Typing =
   | { readonly kind: 'whole'; readonly value: number }
@@ -17,14 +21,17 @@ export type Typing =
   | { readonly kind: 'refused' };
 
 export function readDigits(values: readonly number[], digits: string): Typing {
-  const candidates = values.filter((value) => String(value).startsWith(digits));
+  // A point that follows a finished value waits for its digit, which must not be taken for the next score.
+  if (digits === '.') return { kind: 'partial', index: -1 };
+  const candidates = values.filter((value) => value.toFixed(1).startsWith(digits));
   if (candidates.length === 0) return { kind: 'refused' };
-  if (candidates.every((value) => String(value) === digits)) return { kind: 'whole', value: Number(digits) };
+  if (candidates.every((value) => value === Number(digits))) return { kind: 'whole', value: Number(digits) };
   return { kind: 'partial', index: values.indexOf(Number(digits)) };
 }
 
 export interface WheelKeys {
   readonly digit: (digit: string) => void;
+  readonly point?: () => void;
   readonly step?: (by: 1 | -1) => void;
   readonly enter: () => void;
   readonly backspace: () => void;

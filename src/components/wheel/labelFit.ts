@@ -17,3 +17,10 @@ export function fitLabel(label: string, hubSize: number, fontScale: number) {
   const longestLine = Math.max(emsOf(label) / 2, ...label.split(' ').map(emsOf));
   return { width, fontSize: Math.max(SIZES.smallest, Math.min(SIZES.wrapped, width / longestLine)), wraps: true };
 }
+
+/** Of a tabular digit and of a decimal point, as shares of the font size. */
+const FIGURE_WIDTHS = { digit: 0.68, point: 0.3 };
+
+/** The width of a number, as a share of its font size. */
+export const figureEms = (figure: number | string): number =>
+  [...String(figure)].reduce((ems, sign) => ems + FIGURE_WIDTHS[sign === '.' ? 'point' : 'digit'], 0);

@@ -1,9 +1,10 @@
+import { remember } from '../../base/remember';
+import { valuesFor } from '../../contest/rules/scale';
 import type { RuleSet } from '../../contest/types';
+import { figureEms } from './labelFit';
 
 const PADDING = 10;
 const BETWEEN_VALUES = 4;
-/** The width of a tabular digit, as a share of its font size. */
-const DIGIT_WIDTH = 0.68;
 const TITLE = { letter: 6.5, paddingAndMark: 30 };
 /** The height of a tile, less its digits. */
 const FRAME = 32;
@@ -26,12 +27,16 @@ export interface TileFit {
 
 const fullDigitSize = ({ largeDigits }: TileRoom): number => (largeDigits ? 36 : 24);
 
+const widestValue = remember((rules: RuleSet) =>
+  Math.max(...rules.criteria.flatMap(({ key }) => valuesFor(rules, key).map(figureEms))),
+);
+
 /** With the largest digits at which any card under the rules fits on one line. */
 function inColumns(room: TileRoom, columns: number): TileFit {
-  const { criteria, allowedValues } = room.rules;
+  const { criteria } = room.rules;
   const width = Math.floor((room.across - GAP * (columns - 1)) / columns);
   const perValue = (width - PADDING - BETWEEN_VALUES * (criteria.length - 1)) / criteria.length;
-  const digitSize = Math.floor(perValue / (String(allowedValues.at(-1)).length * DIGIT_WIDTH));
+  const digitSize = Math.floor(perValue / widestValue(room.rules));
   return { columns, width, digitSize: Math.min(fullDigitSize(room), digitSize) };
 }
 

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { type Grip, gripAt, type Point, turnGrip } from './dial';
+import { type Point, turnGrip } from './dial';
 import { isBounce, type Tap } from './input';
-import type { Marker } from './useMarker';
+import type { Marker, Turn } from './useMarker';
 import { useNoFling } from './useNoFling';
 
 /** A tap may slide this far. */
@@ -13,8 +13,8 @@ const DRAG_FROM = 12;
 const DEAD_CENTRE = 0.12;
 
 /** Tells the three kinds of touch apart: a drag turns the marker, a tap counts, and a bounce does not. */
-export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
-  const grip = useRef<Grip | null>(null);
+export function useTouches({ face, grab, mark }: Marker, size: number) {
+  const held = useRef<Turn | null>(null);
   const dragged = useRef(false);
   const lastTap = useRef<Tap | null>(null);
   useNoFling(dragged);
@@ -23,9 +23,10 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
     dragged.current = true;
     const point = { x: x - size / 2, y: y - size / 2 };
     if (Math.hypot(point.x, point.y) < size * DEAD_CENTRE) return;
-    const before = grip.current;
-    grip.current = before ? turnGrip(dial, before, point) : gripAt(dial, point, windowStart);
-    if (grip.current && grip.current.index !== before?.index) mark(grip.current.index);
+    const before = held.current;
+    const now = before ? { ...before, grip: turnGrip(before.dial, before.grip, point) } : grab(point);
+    held.current = now;
+    if (now && now.grip.index !== before?.grip.index) mark(now.grip.index, '', now.dial);
   }
 
   /* eslint-disable react-hooks/refs -- the builder keeps these callbacks, and calls none while rendering */
@@ -35,7 +36,7 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
     .maxPointers(1)
     .minDistance(DRAG_FROM)
     .onBegin(() => {
-      grip.current = null;
+      held.current = null;
       dragged.current = false;
     })
     .onStart(follow)
@@ -47,7 +48,7 @@ export function useTouches({ dial, windowStart, mark }: Marker, size: number) {
     // Only a mouse sends a click at the end of a drag, and only a finger bounces.
     if (pointerType === 'mouse') return !dragged.current;
     const previous = lastTap.current;
-    lastTap.current = { target, at: event?.timeStamp ?? NaN };
+    lastTap.current = { target, ring: face, at: event?.timeStamp ?? NaN };
     return !isBounce(previous, lastTap.current);
   }
 

@@ -10,6 +10,7 @@ function actionFor({ key, repeat }: KeyboardEvent, { step, ...keys }: WheelKeys)
   if (repeat) return null;
   if (key === 'Enter') return keys.enter;
   if (key === 'Backspace') return keys.backspace;
+  if (key === '.' || key === ',') return keys.point ?? null;
   return /^\d$/.test(key) ? () => keys.digit(key) : null;
 }
 

@@ -2,6 +2,7 @@ import { checkCards } from '../checks/checkCards';
 import type { Finding } from '../checks/finding';
 import { cardAt, isSameCard } from '../entries';
 import { findById, judgeOf, rulesOf } from '../lookup';
+import { valuesFor } from '../rules/scale';
 import type { Contest } from '../types';
 import {
   awaitedCriterion,
@@ -52,13 +53,13 @@ function usableValues(contest: Contest, card: BatchCard): [string, number][] {
   const rules = rulesOf(contest, card);
   return rules.criteria.flatMap(({ key }) => {
     const value = card.values[key];
-    return value !== undefined && rules.allowedValues.includes(value) ? [[key, value]] : [];
+    return value !== undefined && valuesFor(rules, key).includes(value) ? [[key, value]] : [];
   });
 }
 
 /** Keeps what still makes sense of a batch after the contest has changed beneath it. */
 export function refit(contest: Contest, batch: Batch): Batch | null {
-  const scores = (card: BatchCard) => judgeOf(contest, card.judgeId).seat <= rulesOf(contest, card).judgesPerEntry;
+  const scores = (card: BatchCard) => judgeOf(contest, card.judgeId).seat <= contest.rules.judgesPerEntry;
   const cards = batch.cards
     .filter(({ teamId, judgeId }) => findById(contest.teams, teamId) && findById(contest.judges, judgeId))
     .filter((card) => scores(card) || (!isBegun(card) && cardAt(contest, card)))

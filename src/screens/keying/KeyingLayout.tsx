@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Frame } from '../../components/Screen';
 import { Snackbar } from '../../components/Snackbar';
-import { UndoButton } from '../../components/UndoButton';
 import { usePanes } from '../../components/wheel/usePanes';
+import { WheelUndo } from '../../components/wheel/WheelUndo';
 import { unsavedCards } from '../../contest/keying/batch';
 import { batchOf } from '../../contest/keying/place';
 import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
@@ -69,7 +69,7 @@ export function KeyingLayout({ keying, target }: KeyingLayoutProps) {
       help="scoring"
       actions={
         <>
-          <UndoButton disabled={!canUndo} onPress={() => attempt(undo)} />
+          <WheelUndo canUndo={canUndo} onUndo={() => attempt(undo)} />
           <IconButton icon="more-vert" label="Score entry menu" onPress={() => setPicker('menu')} />
         </>
       }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Snackbar } from '../../components/Snackbar';
 import { TouchPace } from '../../components/TouchPace';
-import { promptFor } from '../../components/wheel/prompt';
+import { promptFor, valuesOnWheel } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { cursorCard, type Batch } from '../../contest/keying/batch';
 import { filledCards } from '../../contest/keying/saving';
@@ -41,7 +41,7 @@ export function KeyingPane({ keying, batch, onSave }: KeyingProps) {
       <View className="mb-2">
         <CursorReadout contest={contest} batch={batch} awaited={prompt?.label} />
         <Wheel
-          values={rules.allowedValues}
+          values={valuesOnWheel(rules, prompt)}
           prompt={prompt}
           restLabel={isIdle(keying, batch) ? 'Tap a card to edit it' : 'Read back, then Save'}
           reservedHeight={useReservedHeight(rules)}

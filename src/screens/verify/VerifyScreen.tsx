@@ -6,8 +6,8 @@ import { CannotScore, useScoringBar } from '../../components/CannotScore';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Frame } from '../../components/Screen';
 import { Snackbar } from '../../components/Snackbar';
-import { UndoButton } from '../../components/UndoButton';
 import { usePanes } from '../../components/wheel/usePanes';
+import { WheelUndo } from '../../components/wheel/WheelUndo';
 import { categoryProgress, contestProgress } from '../../contest/progress';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
@@ -47,7 +47,7 @@ function Verifying() {
     <Frame
       {...SCREEN}
       subtitle={`${formatCount(verified)} of ${formatCount(keyed)} verified`}
-      actions={<UndoButton disabled={!canUndo} onPress={() => attempt(undoVerifying)} />}
+      actions={<WheelUndo canUndo={canUndo} onUndo={() => attempt(undoVerifying)} />}
     >
       <View className={`flex-1 self-center pb-4 ${hasTwoPanes ? 'flex-row items-center' : ''}`}>
         <View className={hasTwoPanes ? 'h-full max-h-[440px]' : 'flex-1'} style={{ width: cardsWidth }}>

@@ -1,4 +1,4 @@
-import { promptFor } from '../../components/wheel/prompt';
+import { promptFor, valuesOnWheel } from '../../components/wheel/prompt';
 import { Wheel } from '../../components/wheel/Wheel';
 import { rulesOf } from '../../contest/lookup';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -21,7 +21,7 @@ export function VerifyWheel({ contest, card, values }: BlindCardProps) {
   return (
     <>
       <Wheel
-        values={rules.allowedValues}
+        values={valuesOnWheel(rules, prompt)}
         prompt={prompt}
         restLabel="Mismatch"
         reservedHeight={hasTwoPanes ? RESERVED.twoPanes : RESERVED.onePane}

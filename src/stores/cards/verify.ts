@@ -5,7 +5,8 @@ import { amendCard } from '../../contest/cards/cardEdits';
 import { cardsToVerify, differingCriteria, verifyCard, type VerifyPlan } from '../../contest/cards/verification';
 import { cardAt, isSameCard } from '../../contest/entries';
 import { valuesSchema } from '../../contest/history/schema';
-import { findById, rulesOf } from '../../contest/lookup';
+import { findById, judgedCategories, rulesOf } from '../../contest/lookup';
+import { valuesFor } from '../../contest/rules/scale';
 import type { Card, CardRef, CardValues, RuleSet } from '../../contest/types';
 import { repository } from '../../services/deviceRepository';
 import { currentContest, editContest } from '../contests/contests';
@@ -56,7 +57,7 @@ const toFront = (card: CardRef, queue: readonly CardRef[]) => [card, ...queue.fi
 
 /** The bookmarked values that the rules still allow, short of the last, which is what sets off the comparison. */
 function valuesToResume(values: CardValues, rules: RuleSet): CardValues {
-  const kept = rules.criteria.slice(0, -1).filter(({ key }) => rules.allowedValues.includes(values[key] ?? NaN));
+  const kept = rules.criteria.slice(0, -1).filter(({ key }) => valuesFor(rules, key).includes(values[key] ?? NaN));
   return Object.fromEntries(Object.entries(values).filter(([name]) => kept.some(({ key }) => key === name)));
 }
 
@@ -64,7 +65,7 @@ function valuesToResume(values: CardValues, rules: RuleSet): CardValues {
 export function resumeVerifying(): void {
   const contest = currentContest();
   const { plan: left = DEFAULT_PLAN, card, values = {} } = bookmark().read() ?? {};
-  const plan = { ...left, categoryId: findById(contest.categories, left.categoryId ?? '')?.id ?? null };
+  const plan = { ...left, categoryId: findById(judgedCategories(contest), left.categoryId ?? '')?.id ?? null };
   const queue = cardsToVerify(contest, plan, Math.random);
   const resumed =
     card && queue.some((ref) => isSameCard(ref, card))
