@@ -4,11 +4,15 @@ import { formatCount } from '../../text/wording';
 
 const RECORDS = new Map<PropertyKey | undefined, string>([
   ['categories', 'Category'],
+  ['divisions', 'Division'],
   ['teams', 'Team'],
   ['contestTeams', 'Turn-in number'],
   ['judges', 'Judge'],
   ['scoreCards', 'Score card'],
   ['rulings', 'Ruling'],
+  ['votes', 'Vote'],
+  ['trays', 'Tray'],
+  ['arrivals', 'Arrival'],
   ['checkedWarnings', 'Checked warning'],
   ['history', 'History line'],
   ['contests', 'Contest'],
