@@ -41,7 +41,7 @@ const aid = <Value>(slot: Slot<Value>) => ({
   },
 });
 
-const contestAid = <Value>({ id }: Contest, name: string, schema: z.ZodType<Value>) =>
+export const contestAid = <Value>({ id }: Contest, name: string, schema: z.ZodType<Value>) =>
   aid(repository.contestSlot(id, name, schema));
 
 const orderAid = aid(repository.appSlot('entryOrder', orderSchema));
