@@ -2,6 +2,7 @@ import { Refusal, SubscriptionNeeded } from '../base/refusal';
 import { changedBeyond, rulesChanged, setupChanged } from './differences';
 import { checkCardsNeeded, checkLimit, LIMITS } from './limits';
 import { contestProgress } from './progress';
+import { checkExactTotals } from './rules/exactTotals';
 import type { Contest } from './types';
 
 export interface Access {
@@ -39,6 +40,7 @@ export function checkChange({ before, after, bringsBack }: Proposal, access: Acc
   if (bringsBack) return;
 
   checkCardsNeeded(after, before);
+  if (!before || setupChanged(before, after)) checkExactTotals(after);
   const addsTeams = after.teams.length > (before?.teams.length ?? 0);
   if (addsTeams && after.teams.length > LIMITS.freeTeams && !access.subscribed) {
     throw new SubscriptionNeeded(

@@ -160,6 +160,8 @@ export interface PlannedTray {
   readonly teamIds: readonly string[];
   /** Paper carries this order. */
   readonly printed?: boolean;
+  /** Places, from 1, whose box has left since the order was fixed. The others keep the rows that paper gives them. */
+  readonly vacant?: readonly number[];
 }
 
 /** Immutable. An edit shares every part that it leaves alone, and storage and caches rely on that. */
@@ -188,6 +190,8 @@ export interface Contest {
   /** In the order that they are listed. Where there are any, every team is in one. */
   readonly divisions?: readonly Division[];
   readonly judges: readonly Judge[];
+  /** Tables that keep their judges and cards, but are sent no more boxes. */
+  readonly closedTables?: readonly number[];
   /** The table plan. A table's trays are in the order that they are served. */
   readonly trays?: readonly PlannedTray[];
   /** By category id, then team id. An entry with nothing on it may be absent. They follow from `changes`. */

@@ -1,4 +1,4 @@
-import { unreadableFile } from '../../base/refusal';
+import { reasonOf, unreadableFile } from '../../base/refusal';
 import { countOf } from '../../text/wording';
 import { withNonEntrantsMarked, withRulingAdded } from '../cards/rulings';
 import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
@@ -7,6 +7,7 @@ import { inheritEntries } from '../history/record';
 import type { Change } from '../history/types';
 import { inTurnInOrder, rulesOf } from '../lookup';
 import { isComplete } from '../progress';
+import { checkExactTotals } from '../rules/exactTotals';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
 import type { ContestFile } from './schema';
 
@@ -71,6 +72,14 @@ function checkCards(contest: Contest): void {
   }
 }
 
+function checkTotals(contest: Contest): void {
+  try {
+    checkExactTotals(contest);
+  } catch (error) {
+    throw unreadableFile(reasonOf(error));
+  }
+}
+
 /** Builds the contest from a file whose references have been checked. */
 export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
   const { status, ruleSetSnapshot: rules, ...basics } = file.contest;
@@ -95,6 +104,7 @@ export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
     changes: changesOf(file),
   };
   checkCards(contest);
+  checkTotals(contest);
   // A file's word that it is final must never hide a gap.
   const finalized = status === 'final' && isComplete(contest);
   // The cards and rulings that the file lists are what counts, since it may have been made or mended elsewhere.

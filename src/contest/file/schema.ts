@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countField, dateField, idField, instantField, nameField } from '../fields';
 import { type PackedChanges, rowSchema } from '../history/packed';
 import { absenceSchema, happeningSchema, penaltySchema, valuesSchema } from '../history/schema';
+import { LIMITS } from '../limits';
 import { categoryFields, ruleSetSchema } from '../rules/rules';
 import { oneRecord, records } from './firstFault';
 
@@ -30,6 +31,7 @@ export const contestFileSchema = z.object({
       kitPrinted: z.boolean().optional(),
       kitParts: z.record(z.string(), z.string()).optional(),
       doubleBlind: z.boolean().optional(),
+      closedTables: z.array(z.int().nonnegative()).optional(),
     }),
   ),
   categories: records(
@@ -91,6 +93,7 @@ export const contestFileSchema = z.object({
       table: z.int().nonnegative(),
       teamIds: z.array(idField),
       printed: z.boolean().optional(),
+      vacant: z.array(z.int().min(1).max(LIMITS.teams)).optional(),
     }),
   ).default([]),
   arrivals: records(z.object({ ...entryRef, arrivedAt: instantField })).default([]),

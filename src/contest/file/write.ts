@@ -11,7 +11,7 @@ export const contestFileName = (contest: Contest): string => fileName(contest.na
 /** The contest file, ready for `JSON.stringify`. */
 export function contestAsJson(contest: Contest) {
   const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules } = contest;
-  const { retiredNumbers, kitPrinted, kitParts, doubleBlind, divisions, trays } = contest;
+  const { retiredNumbers, kitPrinted, kitParts, doubleBlind, closedTables, divisions, trays } = contest;
   const entries = storedEntries(contest);
   return {
     schemaVersion: SCHEMA_VERSION,
@@ -28,6 +28,7 @@ export function contestAsJson(contest: Contest) {
       kitPrinted,
       kitParts,
       doubleBlind,
+      closedTables,
     },
     categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
     divisions,
