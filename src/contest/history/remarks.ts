@@ -1,4 +1,4 @@
-import { type EntryDifference, rulesChanged } from '../differences';
+import { type EntryDifference, rulesChanged, textOf } from '../differences';
 import { findById } from '../lookup';
 import { scoringHasStarted } from '../progress';
 import { numbersAreOnPaper } from '../teams/turnInNumbers';
@@ -25,9 +25,12 @@ function numberNotes(before: Contest, after: Contest): Happening[] {
   return notes.filter(({ numbers }) => numbers.length > 0 && [before, after].some(numbersAreOnPaper));
 }
 
+export const scorecardsChanged = ({ categories: was }: Contest, { categories: is }: Contest): boolean =>
+  was !== is && was.some((old) => textOf(old.scorecard) !== textOf((findById(is, old.id) ?? old).scorecard));
+
 /** One line of History stands for all the cards that a rule change sets aside, since there may be thousands. */
 function ruleNotes(before: Contest, after: Contest, entries: readonly EntryDifference[]): Happening[] {
-  if (!rulesChanged(before, after) || !scoringHasStarted(before)) return [];
+  if (!(rulesChanged(before, after) || scorecardsChanged(before, after)) || !scoringHasStarted(before)) return [];
   const turned = entries.flatMap((entry) =>
     entry.after.cards.filter(({ id, surplus }) =>
       entry.before.cards.some((was) => was.id === id && was.surplus !== surplus),

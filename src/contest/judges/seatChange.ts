@@ -1,4 +1,5 @@
-import { type Table, tablesOf } from '../lookup';
+import { fittingCards } from '../entries';
+import { judgeOf, rulesOf, type Table, tablesOf } from '../lookup';
 import type { Contest, Judge } from '../types';
 
 /** What happens at one table when the rules take fewer judges. */
@@ -11,11 +12,31 @@ export interface TableChange {
 
 const scoringAt = ({ judges }: Table, { rules }: Contest) => judges.filter(({ seat }) => seat <= rules.judgesPerEntry);
 
-/** How many seats must stop scoring, and which there are to choose from. A table that is short gives up its free seats. */
-export function seatChoice(contest: Contest, judgesPerEntry: number): { count: number; seats: number[] } {
-  const overfull = tablesOf(contest)
-    .map((table) => scoringAt(table, contest))
-    .filter(({ length }) => length > judgesPerEntry);
+/** The judges of each box in a category, among the seats that would still score it. */
+function panelsIn(contest: Contest, categoryId: string, judgesPerEntry: number): Judge[][] {
+  const seats = Math.max(contest.rules.judgesPerEntry, judgesPerEntry);
+  const rules = rulesOf(contest, { categoryId });
+  return [...(contest.entries.get(categoryId)?.values() ?? [])].map((entry) =>
+    fittingCards(entry, rules)
+      .map(({ judgeId }) => judgeOf(contest, judgeId))
+      .filter(({ seat }) => seat <= seats),
+  );
+}
+
+/**
+ * How many seats must stop scoring, in one category or in the whole contest, and which there are to choose from.
+ * A table that is short gives up its free seats.
+ */
+export function seatChoice(
+  contest: Contest,
+  judgesPerEntry: number,
+  categoryId: string | null = null,
+): { count: number; seats: number[] } {
+  const panels =
+    categoryId === null
+      ? tablesOf(contest).map((table) => scoringAt(table, contest))
+      : panelsIn(contest, categoryId, judgesPerEntry);
+  const overfull = panels.filter(({ length }) => length > judgesPerEntry);
   return {
     count: Math.max(0, ...overfull.map(({ length }) => length - judgesPerEntry)),
     seats: [...new Set(overfull.flat().map(({ seat }) => seat))].sort((a, b) => a - b),

@@ -1,8 +1,8 @@
 import { fold } from '../../text/fold';
-import { storedEntries } from '../entries';
+import { type PlacedEntry, storedEntries } from '../entries';
 import { sameName } from '../fields';
-import { categoryOf } from '../lookup';
-import type { Contest, Criterion, RuleSet } from '../types';
+import { categoryOf, rulesOf } from '../lookup';
+import type { Contest, Criterion, Scorecard } from '../types';
 import { RESERVED_KEYS } from './rules';
 
 /** A criterion that saved scores are filed under. */
@@ -25,12 +25,16 @@ const meaningOf = (label: string) => keyFor(label).replace(/^texture$/, 'tendern
 // A card keeps no labels, so a removed criterion is known only by its key.
 const labelFor = (key: string) => key.replace(/-/g, ' ').replace(/^./, (first) => first.toUpperCase());
 
-/** Under the contest's rules. A category with its own scorecard files its scores under that. */
-export function scoredCriteria(contest: Contest): ScoredCriterion[] {
-  const { criteria } = contest.rules;
+/** The boxes that a category's scorecard bears on or, with null, those that follow the contest's rules. */
+export const boxesUnder = (contest: Contest, categoryId: string | null): PlacedEntry[] =>
+  storedEntries(contest).filter((box) =>
+    categoryId === null ? !categoryOf(contest, box.categoryId).scorecard : box.categoryId === categoryId,
+  );
+
+export function scoredCriteria(contest: Contest, categoryId: string | null = null): ScoredCriterion[] {
+  const { criteria } = rulesOf(contest, { categoryId });
   const onCards = new Set<string>();
-  for (const { categoryId, entry } of storedEntries(contest)) {
-    if (categoryOf(contest, categoryId).scorecard) continue;
+  for (const { entry } of boxesUnder(contest, categoryId)) {
     for (const { values } of entry.cards) for (const key of Object.keys(values)) onCards.add(key);
   }
   for (const { key } of criteria) onCards.delete(key);
@@ -60,7 +64,7 @@ export function likelyMatches(scored: readonly ScoredCriterion[], criteria: read
 export const withMatch = (matches: CriterionMatches, index: number, key: string | undefined): CriterionMatches =>
   matches.map((held, at) => (at === index ? key : key !== undefined && held === key ? matches[index] : held));
 
-export const sameCriteria = (a: RuleSet, b: RuleSet): boolean =>
+export const sameCriteria = (a: Scorecard, b: Scorecard): boolean =>
   a.criteria.length === b.criteria.length &&
   a.criteria.every(({ label }, index) => sameName(label, b.criteria[index]?.label ?? ''));
 
@@ -68,11 +72,11 @@ export const sameCriteria = (a: RuleSet, b: RuleSet): boolean =>
  * Gives each criterion its match's key, so that no card, penalty or unsaved value needs rewriting.
  * The others are keyed by their labels, clear of the `scored` keys, whose scores they must not pick up.
  */
-export function withKeys(
-  rules: RuleSet,
+export function withKeys<Rules extends Scorecard>(
+  rules: Rules,
   matches: CriterionMatches = [],
   scored: readonly ScoredCriterion[] = [],
-): RuleSet {
+): Rules {
   // Every object has a `constructor`, so a card would seem to hold a score for it.
   const taken = new Set([...RESERVED_KEYS, 'constructor', ...matches, ...scored.map(({ key }) => key)]);
   const freeKey = (label: string) => {
@@ -91,8 +95,12 @@ export function withKeys(
 }
 
 /** For rules that no score hangs on yet. A key stays only with its label, since results print it as `tieBrokenBy`. */
-export const withFittingKeys = (rules: RuleSet, before: RuleSet): RuleSet =>
+export const withFittingKeys = <Rules extends Scorecard>(rules: Rules, before: Scorecard): Rules =>
   withKeys(
     rules,
     rules.criteria.map(({ label }) => before.criteria.find((old) => sameName(old.label, label))?.key),
   );
+
+/** Overall ties add a criterion up by its key, so a scorecard that starts afresh shares the keys of the rules' names. */
+export const withKeysOf = <Held extends { scorecard?: Scorecard }>(rules: Scorecard, category: Held): Held =>
+  category.scorecard ? { ...category, scorecard: withFittingKeys(category.scorecard, rules) } : category;

@@ -1,7 +1,7 @@
 import { Refusal } from '../../base/refusal';
 import { formatCount } from '../../text/wording';
 import { LIMITS } from '../limits';
-import type { Category, Scorecard } from '../types';
+import type { Category, Contest, Scorecard } from '../types';
 import { hasFractions, highestFor } from './scale';
 
 export const INEXACT_TOTALS =
@@ -17,6 +17,7 @@ export function staysExact(rules: Scorecard, categories: readonly Pick<Category,
   return scorecards.every((each) => mostPoints(each) <= LIMITS.fractionalBox) || !scorecards.some(hasFractions);
 }
 
-export function checkExactTotals(contest: { rules: Scorecard; categories: readonly Category[] }): void {
-  if (!staysExact(contest.rules, contest.categories)) throw new Refusal('Weights too large', INEXACT_TOTALS);
+export function checkExactTotals({ rules, categories }: Pick<Contest, 'rules' | 'categories'>): void {
+  if (!staysExact(rules, [...categories, ...rules.defaultCategories]))
+    throw new Refusal('Weights too large', INEXACT_TOTALS);
 }

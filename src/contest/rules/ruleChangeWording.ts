@@ -3,23 +3,24 @@ import { countOf, listOf } from '../../text/wording';
 import { penaltyOn, storedEntries } from '../entries';
 import { sameName } from '../fields';
 import { type TableChange, tableChanges } from '../judges/seatChange';
+import { rulesOf } from '../lookup';
 import type { Contest, RuleSet } from '../types';
 import { scoredCriteria } from './criterionKeys';
 
 const penaltiesIn = (contest: Contest) => storedEntries(contest).filter(({ entry }) => penaltyOn(entry)).length;
 
 /** Where saved scores end up under another name, or under none. */
-export function describeCriteriaChange(before: Contest, after: Contest): string {
-  const scored = scoredCriteria(before);
-  const { criteria } = after.rules;
+export function describeCriteriaChange(before: Contest, after: Contest, categoryId: string | null = null): string {
+  const scored = scoredCriteria(before, categoryId);
+  const { criteria } = rulesOf(after, { categoryId });
   const arrivals = criteria.map(({ key, label }) => {
     const old = scored.find((each) => each.key === key);
     if (!old) return `No saved card has a score for ${label}.`;
     if (!sameName(old.label, label)) return `Saved ${old.label} scores become ${label}.`;
     return old.removed && `Saved ${label} scores count again.`;
   });
-  const departures = before.rules.criteria
-    .filter((old) => !criteria.some(({ key }) => key === old.key))
+  const departures = rulesOf(before, { categoryId })
+    .criteria.filter((old) => !criteria.some(({ key }) => key === old.key))
     .map(({ label }) => `Saved ${label} scores are kept, but stop counting.`);
   const lifted = penaltiesIn(before) - penaltiesIn(after);
   const penalties = lifted > 0 && `That lifts ${countOf(lifted, 'penalty', 'penalties')}.`;
@@ -54,3 +55,21 @@ export function describeSeatChange(contest: Contest, { judgesPerEntry }: RuleSet
   const paper = renumbers && 'Saved cards follow their judge. Paper that is already written has the old seat numbers.';
   return [...sentences, paper].filter(Boolean).join(' ');
 }
+
+/** The categories whose own scorecards shrink with the contest's tables. */
+export function describeShrunkScorecards(before: Contest, after: Contest): string {
+  const shrunk = after.categories.filter(
+    ({ id: categoryId, scorecard }) =>
+      scorecard && scorecard.judgesPerEntry < rulesOf(before, { categoryId }).judgesPerEntry,
+  );
+  const judges = countOf(after.rules.judgesPerEntry, 'judge');
+  return shrunk.length > 0 ? `${listOf(shrunk.map(({ name }) => name))} will take ${judges} too.` : '';
+}
+
+export const describeSpareCards = (judgesPerEntry: number, stopping: readonly number[]): string =>
+  stopping.length === 0
+    ? ''
+    : `Where a box has more than ${countOf(judgesPerEntry, 'card')}, those of ${numbered(
+        'seat',
+        [...stopping].sort((a, b) => a - b),
+      )} are set aside first. Nobody changes seat.`;

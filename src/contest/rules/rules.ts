@@ -17,12 +17,12 @@ export const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
 
 const SCORE_MESSAGE = `A score must be from 0 to ${LIMITS.value}, with at most one decimal place.`;
 
-const score = z
+export const scoreField = z
   .number(SCORE_MESSAGE)
   .refine((value) => value >= 0 && value <= LIMITS.value && Math.round(value * 10) / 10 === value, SCORE_MESSAGE);
 
 const allowedValues = z
-  .array(score)
+  .array(scoreField)
   .min(2, 'Allow at least two values.')
   .refine((values) => !hasRepeats(values), 'A value is listed twice.')
   .overwrite((values) => [...values].sort((a, b) => a - b));
@@ -41,8 +41,8 @@ const criterionSchema = z.object({
 });
 
 const scorecardFields = {
-  scaleMin: score,
-  scaleMax: score,
+  scaleMin: scoreField,
+  scaleMax: scoreField,
   allowedValues,
   criteria: z
     .array(criterionSchema)
@@ -75,7 +75,9 @@ function checkScorecard(rules: Scorecard, context: z.RefinementCtx): void {
 
 const scorecardSchema: z.ZodType<Scorecard, Scorecard> = z.object(scorecardFields).superRefine(checkScorecard);
 
-const windowMinutes = wholeNumber(0, 720, 'The minutes of a turn-in window');
+export const windowMinutes = wholeNumber(0, 720, 'The minutes of a turn-in window');
+
+export const timeField = z.iso.time({ precision: -1, error: 'Enter a real time, as HH:MM.' });
 
 /** What a category holds beside its id and name, in a rule set and in a contest file alike. */
 export const categoryFields = {
@@ -85,7 +87,7 @@ export const categoryFields = {
   acrossDivisions: z.boolean().optional(),
   turnIn: z
     .object({
-      time: z.iso.time({ precision: -1, error: 'Enter a real time, as HH:MM.' }),
+      time: timeField,
       minutesBefore: windowMinutes,
       minutesAfter: windowMinutes,
     })
@@ -116,6 +118,11 @@ export const ruleSetSchema = z
 export const lowestValue = (rules: RuleSet): number => Math.min(...rules.allowedValues);
 export const highestValue = (rules: RuleSet): number => Math.max(...rules.allowedValues);
 export const countedCardsPerEntry = (rules: Scorecard): number => rules.judgesPerEntry - (rules.dropLowest ? 1 : 0);
+
+export function scorecardOf(rules: Scorecard): Scorecard {
+  const { scaleMin, scaleMax, allowedValues, criteria, judgesPerEntry, dropLowest, tieBreakOrder } = rules;
+  return { scaleMin, scaleMax, allowedValues, criteria, judgesPerEntry, dropLowest, tieBreakOrder };
+}
 
 /** "taste", "dropped score" or "random draw", to follow "Tie broken by". */
 export function tieStepName(rules: RuleSet, step: string): string {

@@ -6,14 +6,9 @@ import { setRuling } from '../cards/rulings';
 import { entryOf } from '../entries';
 import { gapsOf, statusOf } from '../progress';
 import type { Contest } from '../types';
-import {
-  categoryFormSchema,
-  entrantsOf,
-  moveCategory,
-  putCategory,
-  removeCategory,
-  setEntrants,
-} from './categoryEdits';
+import { moveCategory, putCategory, removeCategory } from './categoryEdits';
+import { categoryDraft, categoryFormSchema } from './categoryForm';
+import { entrantsOf, setEntrants } from './entrants';
 
 const DESSERT = { id: 'dessert', name: 'Dessert', countsForOverall: false };
 
@@ -27,7 +22,7 @@ test('categories are added, renamed and reordered', () => {
 
 test('a name may not repeat another category, but may keep its own', () => {
   const contest = unscoredContest(1);
-  const values = { name: ' ribs ', countsForOverall: true, entrants: [] };
+  const values = { ...categoryDraft(contest, 'new'), name: ' ribs ' };
   assert.equal(categoryFormSchema(contest, 'new').safeParse(values).success, false);
   assert.equal(categoryFormSchema(contest, contest.categories[1].id).safeParse(values).success, true);
 });

@@ -1,72 +1,91 @@
-import { z } from 'zod';
-
 import { shifted } from '../../base/lists';
 import { Refusal } from '../../base/refusal';
-import { NOT_ENTERED, withoutRuling, withRuling } from '../cards/rulings';
-import { entryOf, isEntered, withEntries } from '../entries';
-import { uniqueNameField } from '../fields';
-import { findById } from '../lookup';
+import { countOf, listOf } from '../../text/wording';
+import { withoutRuling } from '../cards/rulings';
+import { BLANK_ENTRY, entryOf, withEntries } from '../entries';
+import { findById, takesVotes } from '../lookup';
 import { scoringHasStarted } from '../progress';
-import type { Category, Contest } from '../types';
+import { changeScorecard } from '../rules/ruleEdits';
+import type { Category, Contest, TurnInWindow } from '../types';
+import { setEntrants } from './entrants';
 
 export const CATEGORY_LOCK_NOTICE = 'Categories lock when the first card is saved.';
 
-export const categoryFormSchema = ({ categories }: Contest, categoryId: string) =>
-  z.object({
-    name: uniqueNameField(
-      categories.filter(({ id }) => id !== categoryId),
-      'Another category has this name.',
-    ),
-    countsForOverall: z.boolean(),
-    entrants: z.array(z.string()),
-  });
+function withoutTrays(contest: Contest, categoryId: string): Contest {
+  const trays = contest.trays?.filter((tray) => tray.categoryId !== categoryId);
+  return trays?.length === contest.trays?.length ? contest : { ...contest, trays };
+}
 
-function withCategories(contest: Contest, categories: readonly Category[]): Contest {
+/** Votes have no trays, arrivals or penalties, and boxes have no counts. Who takes part holds for both. */
+function withOnlyAbsences(contest: Contest, categoryId: string): Contest {
+  const emptied = [...(contest.entries.get(categoryId)?.keys() ?? [])].map((teamId) => {
+    const { rulings } = withoutRuling(entryOf(contest, { categoryId, teamId }), 'penalty');
+    return { categoryId, teamId, entry: { ...BLANK_ENTRY, rulings } };
+  });
+  return withoutTrays(withEntries(contest, emptied), categoryId);
+}
+
+/** Brings what the contest holds for `old` into line with what the category has become. */
+function refitted(contest: Contest, old: Category, next: Category | undefined): Contest {
+  if (!next) {
+    const entries = new Map([...contest.entries].filter(([id]) => id !== old.id));
+    return withoutTrays({ ...contest, entries }, old.id);
+  }
+  const cleared = takesVotes(old) === takesVotes(next) ? contest : withOnlyAbsences(contest, old.id);
+  const rescored = old.scorecard === next.scorecard ? cleared : changeScorecard(cleared, old.id, next.scorecard);
+  // A team that stayed out would lose a whole category's points overall.
+  const everyone = contest.teams.map(({ id }) => id);
+  return next.countsForOverall && !old.countsForOverall ? setEntrants(rescored, old.id, everyone) : rescored;
+}
+
+/** The one way that the list changes. A category that is already there is known by its id. */
+export function setCategories(contest: Contest, categories: readonly Category[]): Contest {
   if (scoringHasStarted(contest)) throw new Refusal('Categories are locked', CATEGORY_LOCK_NOTICE);
-  return { ...contest, categories };
+  const fitted = contest.categories.reduce((next, old) => refitted(next, old, findById(categories, old.id)), contest);
+  return { ...fitted, categories };
 }
 
 /** Adds a category at the end, or changes the one with its id. */
 export function putCategory(contest: Contest, category: Category): Contest {
   const old = findById(contest.categories, category.id);
-  if (!old) return withCategories(contest, [...contest.categories, category]);
-  return withCategories(
+  if (!old) return setCategories(contest, [...contest.categories, category]);
+  return setCategories(
     contest,
     contest.categories.map((each) => (each === old ? category : each)),
   );
 }
 
 export const moveCategory = (contest: Contest, index: number, by: -1 | 1): Contest =>
-  withCategories(contest, shifted(contest.categories, index, by));
+  setCategories(contest, shifted(contest.categories, index, by));
 
-export function removeCategory(contest: Contest, categoryId: string): Contest {
-  const kept = withCategories(
+export const removeCategory = (contest: Contest, categoryId: string): Contest =>
+  setCategories(
     contest,
     contest.categories.filter(({ id }) => id !== categoryId),
   );
-  return { ...kept, entries: new Map([...contest.entries].filter(([id]) => id !== categoryId)) };
-}
+
+export const mayCountOverall = (category: Pick<Category, 'kind' | 'acrossDivisions'>): boolean =>
+  !takesVotes(category) && !category.acrossDivisions;
 
 export const countAllOverall = (contest: Contest): Contest =>
-  withCategories(
+  setCategories(
     contest,
-    contest.categories.map((category) => ({ ...category, countsForOverall: true })),
+    contest.categories.map((category) => ({ ...category, countsForOverall: mayCountOverall(category) })),
   );
 
-/** The ids of the teams that enter a category: all but those ruled Not entered. */
-export const entrantsOf = (contest: Contest, categoryId: string): string[] =>
-  contest.teams.map(({ id }) => id).filter((teamId) => isEntered(entryOf(contest, { categoryId, teamId })));
+/** Never locked: a day that runs late moves its times, and no result hangs on them. */
+export function setTurnIn(contest: Contest, categoryId: string, turnIn: TurnInWindow | undefined): Contest {
+  const timed = ({ turnIn: _old, ...category }: Category) => ({ ...category, ...(turnIn && { turnIn }) });
+  return { ...contest, categories: contest.categories.map((each) => (each.id === categoryId ? timed(each) : each)) };
+}
 
-/** Rules every other team Not entered. Cards and penalties are left alone. */
-export function setEntrants(contest: Contest, categoryId: string, teamIds: readonly string[]): Contest {
-  const entrants = new Set(teamIds);
-  const changes = contest.teams.flatMap(({ id: teamId }) => {
-    const entry = entryOf(contest, { categoryId, teamId });
-    const enters = entrants.has(teamId);
-    if (enters === isEntered(entry)) return [];
-    return [
-      { categoryId, teamId, entry: enters ? withoutRuling(entry, 'notEntered') : withRuling(entry, NOT_ENTERED) },
-    ];
-  });
-  return withEntries(contest, changes);
+/** "12 counts", for the work that goes when a category is removed or changes its kind. */
+export function describeHeld({ entries, trays = [] }: Contest, categoryId: string): string {
+  const boxes = [...(entries.get(categoryId)?.values() ?? [])];
+  const held = [
+    [boxes.filter(({ count }) => count !== undefined).length, 'count'],
+    [trays.filter((tray) => tray.categoryId === categoryId).length, 'tray'],
+    [boxes.filter(({ arrivedAt }) => arrivedAt !== undefined).length, 'arrival'],
+  ] as const;
+  return listOf(held.filter(([count]) => count > 0).map(([count, noun]) => countOf(count, noun)));
 }

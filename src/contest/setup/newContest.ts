@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dateField, nameField } from '../fields';
+import { withKeysOf } from '../rules/criterionKeys';
 import type { Contest, EditContext, RuleSet } from '../types';
 
 export const nameAndDateSchema = z.object({ name: nameField, date: dateField });
@@ -21,7 +22,7 @@ export function newContest({ name, date, rules }: ContestBasics, { now, newId }:
     drawSeed: newId(),
     finalized: false,
     rules,
-    categories: rules.defaultCategories.map((category) => ({ ...category, id: newId() })),
+    categories: rules.defaultCategories.map((category) => ({ ...withKeysOf(rules, category), id: newId() })),
     teams: [],
     judges: [],
     entries: new Map(),

@@ -9,13 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { findById } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
-import {
-  categoryFormSchema,
-  entrantsOf,
-  putCategory,
-  removeCategory,
-  setEntrants,
-} from '../../contest/setup/categoryEdits';
+import { removeCategory } from '../../contest/setup/categoryEdits';
+import { categoryDraft, categoryFormSchema, saveCategory } from '../../contest/setup/categoryForm';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContestOnArrival } from '../../hooks/useContest';
@@ -31,22 +26,12 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
   const category = findById(contest.categories, id);
   const locked = scoringHasStarted(contest);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      name: category?.name ?? '',
-      countsForOverall: category?.countsForOverall ?? true,
-      entrants: entrantsOf(contest, id),
-    },
+    defaultValues: categoryDraft(contest, id),
     resolver: zodResolver(categoryFormSchema(contest, id)),
   });
   const leave = useGuardedExit(formState.isDirty);
   const leaveAfter = (action: () => void) => attempt(action) && leave();
-  const save = handleSubmit(({ entrants, ...fields }) =>
-    leaveAfter(() =>
-      editContest((current) =>
-        setEntrants(locked ? current : putCategory(current, { ...category, id, ...fields }), id, entrants),
-      ),
-    ),
-  );
+  const save = handleSubmit((filled) => leaveAfter(() => editContest((current) => saveCategory(current, filled))));
   const remove = (name: string) =>
     leaveAfter(() => editContestWithUndo(`${name} removed`, (current) => removeCategory(current, id)));
 

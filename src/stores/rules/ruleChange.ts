@@ -1,11 +1,14 @@
 import { checkChange } from '../../contest/access';
 import { rulesChanged } from '../../contest/differences';
-import { penaltyOn, storedEntries } from '../../contest/entries';
+import { penaltyOn } from '../../contest/entries';
+import { scorecardsChanged } from '../../contest/history/remarks';
 import { fillSeats } from '../../contest/judges/judgeEdits';
 import { seatChoice } from '../../contest/judges/seatChange';
 import { freeSeats } from '../../contest/judges/seating';
-import { scoringHasStarted } from '../../contest/progress';
+import { categoryOf, findById, rulesOf } from '../../contest/lookup';
+import { categoryProgress, scoringHasStarted } from '../../contest/progress';
 import {
+  boxesUnder,
   type CriterionMatches,
   likelyMatches,
   sameCriteria,
@@ -13,9 +16,16 @@ import {
   withFittingKeys,
   withKeys,
 } from '../../contest/rules/criterionKeys';
-import { describeCriteriaChange, describeSeatChange } from '../../contest/rules/ruleChangeWording';
-import { changeRulesAndSeats } from '../../contest/rules/ruleEdits';
-import type { Contest, RuleSet } from '../../contest/types';
+import {
+  describeCriteriaChange,
+  describeSeatChange,
+  describeShrunkScorecards,
+  describeSpareCards,
+} from '../../contest/rules/ruleChangeWording';
+import { changeRulesAndSeats, changeScorecard } from '../../contest/rules/ruleEdits';
+import { seatsPerTable } from '../../contest/rules/seats';
+import { setCategories } from '../../contest/setup/categoryEdits';
+import type { Category, Contest, RuleSet } from '../../contest/types';
 import { describeEffect, effectOfChange } from '../../scoring/ruleChange';
 import { countOf } from '../../text/wording';
 import { accessTo } from '../contests/access';
@@ -30,58 +40,97 @@ export interface CardDecisions {
   readonly stopping: readonly number[];
 }
 
+// A `categoryId` means that category's scorecard, and null the contest's rules.
+
+const hasCards = (contest: Contest, categoryId: string | null): boolean =>
+  categoryId === null ? scoringHasStarted(contest) : categoryProgress(contest, categoryId).stored > 0;
+
 /** Whether anything hangs on the criteria's keys. Unsaved values and penalties can come before the first card. */
-const holdsScores = (contest: Contest): boolean =>
-  scoringHasStarted(contest) ||
-  unsavedIn(contest).length > 0 ||
-  storedEntries(contest).some(({ entry }) => penaltyOn(entry));
+const holdsScores = (contest: Contest, categoryId: string | null): boolean =>
+  hasCards(contest, categoryId) ||
+  unsavedIn(contest).some((card) => categoryId === null || card.categoryId === categoryId) ||
+  boxesUnder(contest, categoryId).some(({ entry }) => penaltyOn(entry));
 
-export const needsDecisions = (contest: Contest, rules: RuleSet): boolean =>
-  holdsScores(contest) && (!sameCriteria(contest.rules, rules) || seatChoice(contest, rules.judgesPerEntry).count > 0);
+export const needsDecisions = (contest: Contest, rules: RuleSet, categoryId: string | null = null): boolean =>
+  holdsScores(contest, categoryId) &&
+  (!sameCriteria(rulesOf(contest, { categoryId }), rules) ||
+    seatChoice(contest, rules.judgesPerEntry, categoryId).count > 0);
 
-function keyedFor(contest: Contest, rules: RuleSet, matches?: CriterionMatches): RuleSet {
-  if (!holdsScores(contest)) return withFittingKeys(rules, contest.rules);
-  const scored = scoredCriteria(contest);
+function keyedFor(contest: Contest, categoryId: string | null, rules: RuleSet, matches?: CriterionMatches): RuleSet {
+  if (!holdsScores(contest, categoryId)) return withFittingKeys(rules, contest.rules);
+  const scored = scoredCriteria(contest, categoryId);
   return withKeys(rules, matches ?? likelyMatches(scored, rules.criteria), scored);
 }
 
-/** Answers whether to seat the missing judges too, or undefined where the user backs out. */
-function askAboutChange(before: Contest, after: Contest, stopping: readonly number[], missing: number) {
-  const paragraphs = [
-    ...(holdsScores(before)
-      ? [describeCriteriaChange(before, after), describeSeatChange(before, after.rules, stopping)]
-      : []),
-    scoringHasStarted(before) && describeEffect(effectOfChange(before, after)),
-    missing > 0 && `${countOf(missing, 'seat has', 'seats have')} no judge, and a box needs a card from every seat.`,
-  ];
-  const seating: Choice<boolean> = { label: `Change rules and seat ${countOf(missing, 'judge')}`, answer: true };
-  return ask({
-    title: 'Change the rules?',
-    message: paragraphs.filter(Boolean).join('\n\n'),
-    choices: [...(missing > 0 ? [seating] : []), { label: 'Change rules', answer: false }],
-  });
+interface RuleChange {
+  readonly categoryId: string | null;
+  readonly title: string;
+  readonly change: (contest: Contest) => Contest;
+  readonly describeSeats: (before: Contest, after: Contest) => string[];
 }
 
-/** Gives the open contest these rules, asking first where that bears on its cards or seats. False where the user backs out. */
-export async function askToChangeRules(
-  edited: RuleSet,
-  { matches, stopping = [] }: Partial<CardDecisions> = {},
-): Promise<boolean> {
+/** Asks first where the change bears on cards or seats. False where the user backs out. */
+async function askToMake({ categoryId, title, change, describeSeats }: RuleChange): Promise<boolean> {
   const before = currentContest();
-  const rules = keyedFor(before, edited, matches);
-  const change = (contest: Contest) => changeRulesAndSeats(contest, rules, stopping);
   const after = change(before);
   // A change that would be refused is not worth a question.
   checkChange({ before, after }, accessTo(before.id));
-  const missing = rules.judgesPerEntry > before.rules.judgesPerEntry ? freeSeats(after).length : 0;
-  if (missing === 0 && (!rulesChanged(before, after) || !scoringHasStarted(before))) {
-    editContest(change);
+  const missing = seatsPerTable(after) > seatsPerTable(before) ? freeSeats(after).length : 0;
+  const rescores = hasCards(before, categoryId) && (rulesChanged(before, after) || scorecardsChanged(before, after));
+  if (missing === 0 && !rescores) {
+    if (before.categories.every(({ id }) => findById(after.categories, id))) editContest(change);
+    else editContestWithUndo('Rules and categories changed', change);
     return true;
   }
-  const seatsJudges = await askAboutChange(before, after, stopping, missing);
+  const paragraphs = [
+    ...(holdsScores(before, categoryId)
+      ? [describeCriteriaChange(before, after, categoryId), ...describeSeats(before, after)]
+      : []),
+    rescores && describeEffect(effectOfChange(before, after)),
+    missing > 0 && `${countOf(missing, 'seat has', 'seats have')} no judge, and a box needs a card from every seat.`,
+  ];
+  const seating: Choice<boolean> = { label: `Change rules and seat ${countOf(missing, 'judge')}`, answer: true };
+  const seatsJudges = await ask({
+    title,
+    message: paragraphs.filter(Boolean).join('\n\n'),
+    choices: [...(missing > 0 ? [seating] : []), { label: 'Change rules', answer: false }],
+  });
   if (seatsJudges === undefined) return false;
   editContestWithUndo('Rules changed', (contest, context) =>
     seatsJudges ? fillSeats(change(contest), context) : change(contest),
   );
   return true;
+}
+
+/** Gives the open contest these rules and, until scoring starts, these categories. */
+export function askToChangeRules(
+  edited: RuleSet,
+  { matches, stopping = [] }: Partial<CardDecisions> = {},
+  categories?: readonly Category[],
+): Promise<boolean> {
+  const rules = keyedFor(currentContest(), null, edited, matches);
+  return askToMake({
+    categoryId: null,
+    title: 'Change the rules?',
+    change: (contest) =>
+      changeRulesAndSeats(categories ? setCategories(contest, categories) : contest, rules, stopping),
+    describeSeats: (before, after) => [
+      describeSeatChange(before, rules, stopping),
+      describeShrunkScorecards(before, after),
+    ],
+  });
+}
+
+export function askToChangeScorecard(
+  categoryId: string,
+  edited: RuleSet,
+  { matches, stopping = [] }: Partial<CardDecisions> = {},
+): Promise<boolean> {
+  const rules = keyedFor(currentContest(), categoryId, edited, matches);
+  return askToMake({
+    categoryId,
+    title: `Change the rules for ${categoryOf(currentContest(), categoryId).name}?`,
+    change: (contest) => changeScorecard(contest, categoryId, rules, stopping),
+    describeSeats: () => [describeSpareCards(rules.judgesPerEntry, stopping)],
+  });
 }

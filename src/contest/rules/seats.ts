@@ -1,0 +1,15 @@
+import { rulesOf } from '../lookup';
+import type { Category, Contest, Scorecard } from '../types';
+
+/** Seats up to this one may score a category. Where it takes fewer judges than that, any of them may fill it. */
+export const seatsIn = (contest: Contest, ref: { categoryId: string | null }): number =>
+  Math.max(contest.rules.judgesPerEntry, rulesOf(contest, ref).judgesPerEntry);
+
+/** How many judges make a full table: the most that the rules or any category's scorecard take. */
+export const seatsPerTable = ({
+  rules,
+  categories,
+}: {
+  rules: Scorecard;
+  categories: readonly Pick<Category, 'scorecard'>[];
+}): number => Math.max(rules.judgesPerEntry, ...categories.map(({ scorecard }) => scorecard?.judgesPerEntry ?? 0));
