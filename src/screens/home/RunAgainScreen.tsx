@@ -32,7 +32,7 @@ export function RunAgainScreen() {
           onChange={setWithTeams}
         />
       )}
-      <Note>{`The rules, categories and judges are copied from ${past.name}. Its scores stay with it.`}</Note>
+      <Note>{`The rules, categories${past.divisions?.length ? ', divisions' : ''} and judges are copied from ${past.name}. Its scores stay with it.`}</Note>
     </ContestForm>
   );
 }
