@@ -1,17 +1,17 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { installedFonts } from '../scripts/writeReports';
+import { setRuling } from '../src/contest/cards/rulings';
+import { LIMITS } from '../src/contest/limits';
 import type { Contest } from '../src/contest/types';
 import { documentOf } from '../src/reports/document';
-import { boxLabels } from '../src/reports/kit/boxLabels';
-import { judgesSlips } from '../src/reports/kit/judgesSlips';
-import { organizersKey } from '../src/reports/kit/organizersKey';
 import { PAGE } from '../src/reports/layout/pageStyle';
 import type { Report } from '../src/reports/layout/report';
 import { pixelsOf } from '../src/reports/paper';
 import { teamReport } from '../src/reports/team/teamReport';
 import { announcerReport, winnersReport } from '../src/reports/winners/winnersReport';
-import { rulesWith, scoredContest } from '../testing/contests';
+import { boxRef, rulesWith, scoredContest } from '../testing/contests';
+import { countyFair, withCount } from '../testing/countyFair';
 import {
   A4,
   contestJudgedOn,
@@ -29,19 +29,23 @@ const longNames = (contest: Contest) => ({ ...withTeamNames(contest, LONGEST_NAM
 const longRules = rulesWith({ criteria: criteriaNamed(LONGEST_NAMES), tieBreakOrder: ['c0'] }, LONGEST_NAMES);
 const twentyCategories = Array.from({ length: 20 }, (_, index) => `Category ${index + 1}`);
 
-const longNumbers = (contest: Contest) => ({
-  ...contest,
-  teams: contest.teams.map((team, index) => ({ ...team, turnInNumber: Number('8'.repeat(index + 3)) })),
-});
 const penalised = (contest: Contest) =>
   contest.categories.reduce((each, { name }) => withPenalty(each, name, 101, ['appearance', 'taste']), contest);
+
+function longestFair(): Contest {
+  const fair = withCount(longNames(countyFair()), 101, LIMITS.count);
+  const divisions = fair.divisions.map((division, index) => ({ ...division, name: LONGEST_NAMES[index] }));
+  const reason = LONGEST_NAMES.join(' ');
+  return setRuling({ ...fair, divisions }, boxRef(fair, 'Steak', 102), { kind: 'disqualified', reason });
+}
 
 const CASES = [
   { name: '1 team on 1 criterion', contest: contestJudgedOn(1, 1), pagesEach: 1 },
   { name: '30 teams', contest: contestJudgedOn(30, 3), pagesEach: 1 },
   { name: '8 criteria, 12 judges and the longest names', contest: longNames(contestJudgedOn(7, 8, 12)), pagesEach: 1 },
   { name: 'the longest categories and criteria', contest: longNames(scoredContest(5, { rules: longRules })) },
-  { name: 'numbers of 3 to 15 digits', contest: longNumbers(scoredContest(13)), pagesEach: 1 },
+  { name: 'divisions, a vote and mixed scales', contest: countyFair(), pagesEach: 1 },
+  { name: 'the longest divisions, reasons and counts', contest: longestFair() },
   { name: 'a penalty in every category', contest: penalised(scoredContest(12)), pagesEach: 1 },
   { name: 'nothing counting overall', contest: withNoOverall(longNames(scoredContest(5))), pagesEach: 1 },
   { name: '20 categories', contest: scoredContest(2, { rules: rulesWith({}, twentyCategories) }) },
@@ -69,11 +73,7 @@ for (const { name, contest, pagesEach } of CASES) {
     for (const setting of [LETTER, A4]) {
       const teams = teamReport(contest, setting);
       if (pagesEach) expect(teams.pages).toHaveLength(contest.teams.length * pagesEach);
-      const reports = [
-        teams,
-        ...[winnersReport, announcerReport].map((make) => make(contest, setting, null)),
-        ...[judgesSlips, boxLabels, organizersKey].map((make) => make(contest, setting)),
-      ];
+      const reports = [teams, ...[winnersReport, announcerReport].map((make) => make(contest, setting, null))];
       for (const report of reports) expect(await overflowing(page, report), report.title).toEqual([]);
     }
   });

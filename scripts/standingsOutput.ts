@@ -1,19 +1,25 @@
 import { describeBox } from '../src/contest/entries';
-import { categoryOf, rulesOf, teamOf } from '../src/contest/lookup';
-import { formatPoints } from '../src/contest/points';
-import { describeGap } from '../src/contest/progress';
-import type { Contest, RuleSet } from '../src/contest/types';
-import { nameInResults } from '../src/scoring/placingWording';
+import { categoryOf, findById, rulesOf, takesVotes, teamOf } from '../src/contest/lookup';
+import { describeGap, type Gap } from '../src/contest/progress';
+import type { Category, Contest } from '../src/contest/types';
+import { formatTotal, nameInResults, plainTotal, rankingTitle, unplacedReason } from '../src/scoring/placingWording';
 import type { Placing } from '../src/scoring/ranking';
-import { rankingsOf, standingsOf } from '../src/scoring/standings';
+import { everyRankingOf, type Ranking, standingsOf } from '../src/scoring/standings';
 import { tieFigures, tieMethod } from '../src/scoring/tieWording';
 import { withoutDirectionControls } from '../src/text/direction';
 
 export function standingsAsData(contest: Contest) {
-  const { gaps, categories, overall } = standingsOf(contest);
-  const placingData = ({ teamId, total, place, tie }: Placing) => {
+  const { gaps, divisions, categories, overall } = standingsOf(contest);
+  const placingData = (category: Category | null, { teamId, divisionId, total, place, tie }: Placing) => {
     const { turnInNumber, name } = teamOf(contest, teamId);
-    return { turnInNumber, team: name, total: formatPoints(total), place, tieBrokenBy: tie?.step ?? null };
+    return {
+      turnInNumber,
+      team: name,
+      division: divisionId === null ? null : findById(divisions, divisionId)?.name,
+      total: plainTotal(category, total),
+      place,
+      tieBrokenBy: tie?.step ?? null,
+    };
   };
   return {
     gaps: gaps.map(({ categoryId, teamId, cards }) => ({
@@ -21,36 +27,48 @@ export function standingsAsData(contest: Contest) {
       turnInNumber: teamOf(contest, teamId).turnInNumber,
       cards,
     })),
+    // A contest has no prizes, so no team is owed any.
+    payouts: [],
     categories: categories.map(({ category, placings }) => ({
       name: category.name,
-      placings: placings.map(placingData),
+      placings: placings.map((placing) => placingData(category, placing)),
     })),
-    overall: overall.map(placingData),
+    overall: overall.map((placing) => placingData(null, placing)),
   };
 }
 
-function placingLine(contest: Contest, rules: RuleSet, { teamId, total, place, shared, tie }: Placing): string {
-  const team = `#${teamOf(contest, teamId).turnInNumber} ${nameInResults(contest, teamId)}`;
+const teamLabel = (contest: Contest, teamId: string) =>
+  `#${teamOf(contest, teamId).turnInNumber} ${nameInResults(contest, teamId)}`;
+
+function placingLine(contest: Contest, ranking: Ranking, placing: Placing): string {
+  const { teamId, total, place, shared, tie } = placing;
   const notes = [
-    place === null && 'No place',
+    place === null && unplacedReason(placing),
     shared && 'Shared place',
-    tie && `${tieMethod(rules, tie)}, ${tieFigures(tie)}`,
+    tie && `${tieMethod(rulesOf(contest, ranking), tie)}, ${tieFigures(tie)}`,
   ].filter(Boolean);
-  const figures = `${String(place ?? '-').padStart(4)} ${formatPoints(total).padStart(11)}`;
-  return `${figures}  ${team}${notes.length > 0 ? `  (${notes.join('. ')})` : ''}`;
+  const figures = `${String(place ?? '-').padStart(4)} ${formatTotal(ranking.category, total).padStart(11)}`;
+  return `${figures}  ${teamLabel(contest, teamId)}${notes.length > 0 ? `  (${notes.join('. ')})` : ''}`;
+}
+
+function gapLine(contest: Contest, gap: Gap): string {
+  const category = categoryOf(contest, gap.categoryId);
+  const where = takesVotes(category)
+    ? `${category.name}, ${teamLabel(contest, gap.teamId)}`
+    : describeBox(contest, gap);
+  return `  ${where}: ${describeGap(contest, gap)}`;
 }
 
 function bodyLines(contest: Contest): string[] {
   const standings = standingsOf(contest);
   if (standings.gaps.length > 0) {
-    const missing = standings.gaps.map((gap) => `  ${describeBox(contest, gap)}: ${describeGap(contest, gap)}`);
-    return ['', 'No results yet. Scores are missing:', ...missing];
+    return ['', 'No results yet. Scores are missing:', ...standings.gaps.map((gap) => gapLine(contest, gap))];
   }
   if (standings.categories.length === 0) return ['', 'No results yet. The contest needs teams and categories.'];
-  return rankingsOf(standings).flatMap(({ categoryId, name, placings }) => [
+  return everyRankingOf(standings).flatMap((ranking) => [
     '',
-    name,
-    ...placings.map((placing) => placingLine(contest, rulesOf(contest, { categoryId }), placing)),
+    rankingTitle(ranking),
+    ...[...ranking.placings, ...ranking.notEntered].map((placing) => placingLine(contest, ranking, placing)),
   ]);
 }
 

@@ -1,10 +1,16 @@
 import { setRuling } from '../src/contest/cards/rulings';
 import type { Contest } from '../src/contest/types';
+import type { Report } from '../src/reports/layout/report';
 import { paperFor } from '../src/reports/paper';
 import { boxRef, context, rulesWith, scoredContest } from './contests';
 
 export const LETTER = { now: context.now, locale: 'en-US', paper: paperFor('US') };
 export const A4 = { now: context.now, locale: 'en-GB', paper: paperFor('GB') };
+
+export const htmlOf = ({ pages }: Pick<Report, 'pages'>) => pages.map((draw) => draw()).join('');
+
+/** A report's words, with a space wherever a tag was. */
+export const textOf = (report: Pick<Report, 'pages'>) => htmlOf(report).replace(/(<[^>]*>\s*)+/g, ' ');
 
 export const criteriaNamed = (labels: string[]) =>
   labels.map((label, index) => ({ key: `c${index}`, label, weight: 0.5 + index * 0.2857 }));

@@ -32,6 +32,14 @@ export async function readStandings(page: Page, ranking = 'Overall'): Promise<St
   );
 }
 
+/** Opens Results on one division. */
+export async function showDivision(page: Page, name: string) {
+  await openTab(page, 'results');
+  const choice = page.getByRole('radiogroup', { name: 'Division' }).getByRole('radio', { name, exact: true });
+  await choice.click();
+  await expect(choice).toBeChecked();
+}
+
 export const champions = (page: Page) => shown(page, 'champions');
 
 /** Each reads like "Brisket, box 101" and "5 of 6 cards". */

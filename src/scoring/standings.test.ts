@@ -8,7 +8,7 @@ import { teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
 import { changeRules } from '../contest/rules/ruleEdits';
 import { tieTrail } from './ranking';
-import { championsOf, standingsOf } from './standings';
+import { championsAmong, standingsOf } from './standings';
 import { tieFigures } from './tieWording';
 
 const lines = (contest, placings) =>
@@ -107,15 +107,9 @@ test('a team scored only in a side category has no overall place', () => {
 
 test('co-Grand Champions leave no Reserve, and a shared second makes co-Reserves', () => {
   const champions = (cards) => {
-    const { grand, reserve } = championsOf(
-      standingsOf(
-        brisket(
-          cards.map((card) => times(6, card)),
-          { tieBreakOn: false },
-        ),
-      ),
-    );
-    return [grand.length, reserve.length];
+    const boxes = cards.map((card) => times(6, card));
+    const { overall } = standingsOf(brisket(boxes, { tieBreakOn: false }));
+    return [1, 2].map((title) => championsAmong(overall).filter(({ place }) => place === title).length);
   };
   assert.deepEqual(champions(['999', '999', '888']), [2, 0]);
   assert.deepEqual(champions(['999', '888', '888']), [1, 2]);

@@ -114,22 +114,12 @@ export const standingsOf = remember((contest: Contest): Standings => {
     : { gaps: gapsOf(contest), divisions: [], categories: [], overall: [] };
 });
 
-export interface Champions {
-  readonly grand: readonly Placing[];
-  /** Empty where first place is shared, since second is then skipped. */
-  readonly reserve: readonly Placing[];
-}
+/** Whether an overall placing is Grand or Reserve. Where first is shared, second is skipped and there is no Reserve. */
+export const isChampion = ({ place, divisionId }: Placing): boolean =>
+  (place === 1 || place === 2) && divisionId !== NO_DIVISION.id;
 
-/** Grand and Reserve among overall placings: one division's, or every division's. */
-export const championsAmong = (overall: readonly Placing[]): Placing[] =>
-  overall.filter(({ place, divisionId }) => (place === 1 || place === 2) && divisionId !== NO_DIVISION.id);
-
-export function championsOf({ overall }: Rankings): Champions {
-  const champions = championsAmong(overall);
-  return { grand: champions.filter(({ place }) => place === 1), reserve: champions.filter(({ place }) => place === 2) };
-}
-
-export const championPlacings = ({ overall }: Rankings): Placing[] => championsAmong(overall);
+/** Among overall placings, one division's or every division's. */
+export const championsAmong = (overall: readonly Placing[]): Placing[] => overall.filter(isChampion);
 
 /** One list of places: a category or overall, in one division or over the whole field. */
 export interface Ranking {
@@ -169,3 +159,13 @@ export const everyRankingOf = remember((rankings: Rankings): readonly Ranking[] 
 /** The rankings that screens and reports show: those that a team entered. */
 export const rankingsOf = (rankings: Rankings): Ranking[] =>
   everyRankingOf(rankings).filter(({ placings }) => placings.length > 0);
+
+export const ranksVotes = ({ category }: Pick<Ranking, 'category'>): boolean =>
+  category !== null && takesVotes(category);
+
+/** The contest has divisions, and this ranking sets them aside. */
+export const spansDivisions = (contest: Contest, { division }: Ranking): boolean =>
+  division === null && standingsOf(contest).divisions.length > 1;
+
+/** Empty for a category. */
+export const championsIn = ({ category, placings }: Ranking): Placing[] => (category ? [] : championsAmong(placings));

@@ -1,4 +1,4 @@
-import { formatPoints } from '../contest/points';
+import { formatPoints, formatValue } from '../contest/points';
 import { DRAW_STEP, DROPPED_STEP, tieStepName } from '../contest/rules/rules';
 import type { RuleSet } from '../contest/types';
 import type { TieComparison } from './ranking';
@@ -10,5 +10,7 @@ export const tieMethod = (rules: RuleSet, { step }: TieComparison): string =>
 /** "35.4400 to 33.7028", the team's own figure first. A lot's number would mean nothing, so the draw gives its order. */
 export function tieFigures({ step, own, rival }: TieComparison): string {
   if (step === DRAW_STEP) return own === rival ? 'drawn level' : own > rival ? 'drawn ahead' : 'drawn behind';
-  return [own, rival].map((figure) => (step === DROPPED_STEP ? formatPoints(figure) : String(figure))).join(' to ');
+  return [own, rival]
+    .map((figure) => (step === DROPPED_STEP ? formatPoints(figure) : formatValue(figure)))
+    .join(' to ');
 }

@@ -44,23 +44,26 @@ interface Contents extends Pick<Report, 'style' | 'oneSided'> {
   readonly sections: (area: Area) => Chapter[];
 }
 
+/** What heads each page: a contest, or anything else with a name and a date. */
+export type Occasion = Pick<Contest, 'name' | 'date' | 'finalized'>;
+
 const LONGEST_TITLE_PREFIX = 40;
 
 /** The contest's name is cut short, so that a file name always has room for the subject. */
-export const titleOf = (contest: Contest, subject: string): string =>
+export const titleOf = (contest: Pick<Occasion, 'name'>, subject: string): string =>
   withoutDirectionControls(`${[...contest.name].slice(0, LONGEST_TITLE_PREFIX).join('').trim()} - ${subject}`);
 
 /** Every page passes through here, so nothing that a user typed can become markup or reorder a figure. */
 const htmlOf = (page: VNode): string => withFiguresInOrder(renderToString(page));
 
-function areaOf(contest: Contest, paper: Paper): Area {
+function areaOf(contest: Occasion, paper: Paper): Area {
   const width = pixelsOf(paper.width) - 2 * PAGE.side;
   const header = heightOf(contest.name, PAGE.nameSize, width - PAGE.kindWidth) + PAGE.headerRest;
   return { width, height: pixelsOf(paper.height) - PAGE.top - header - PAGE.footer - PAGE.bottom };
 }
 
 /** Breaks the sections into pages, each with the contest, its date, a page number and when it was made. */
-export function layOut(contest: Contest, { now, locale, paper }: ReportSetting, contents: Contents): Report {
+export function layOut(contest: Occasion, { now, locale, paper }: ReportSetting, contents: Contents): Report {
   const { kind, subject = kind, showsResults, style, oneSided, sections } = contents;
   const area = areaOf(contest, paper);
   const pages = paginate(sections(area), area.height);

@@ -1,12 +1,12 @@
 /** @jsxImportSource preact */
 import { formatPoints } from '../../contest/points';
-import { countedCardsPerEntry } from '../../contest/rules/rules';
 import type { RuleSet } from '../../contest/types';
 import type { CriterionResult } from '../../scoring/analysis/team';
 import type { EntryScore, ScoredCard } from '../../scoring/entryScore';
 import { criterionColor } from '../../theme/palette';
 import { INK } from '../layout/pageStyle';
-import { type Averages, type Axis, Chart, CHART_INSET } from './chart';
+import { averagesOf, axisOf, formatAverage, scaleOf } from './averages';
+import { Chart, CHART_INSET } from './chart';
 import { AVERAGE_WIDTH, type Grid } from './grid';
 
 export const CARDS_STYLE = `
@@ -16,23 +16,25 @@ export const CARDS_STYLE = `
 .cards .out { background: ${INK.card}; color: ${INK.faint} }
 .cards .mean { font-size: min(1em, 10px) }
 .cards svg { display: block }
+.cards .ends { font-size: 8px; fill: ${INK.faint} }
 .cards .axis { display: flex; justify-content: space-between; padding: 0 ${CHART_INSET - 2}px }`;
-
-export function averagesOf({ own, field, topQuarter }: CriterionResult, rules: RuleSet): Averages {
-  const cards = countedCardsPerEntry(rules);
-  return { own: own / cards, field: field / cards, topQuarter: topQuarter / cards };
-}
 
 interface CardsTableProps {
   readonly rules: RuleSet;
   readonly score: EntryScore;
   readonly criteria: readonly CriterionResult[];
+  /** "Field" or "Division". */
+  readonly fieldLabel: string;
   readonly grid: Grid;
-  readonly axis: Axis;
+  /** Of each scale, for its chart. */
+  readonly share: number;
 }
 
 /** The cards as the judges wrote them. A penalty is stated above the table, and never enters it. */
-export function CardsTable({ rules, score, criteria, grid, axis }: CardsTableProps) {
+export function CardsTable({ rules, score, criteria, fieldLabel, grid, share }: CardsTableProps) {
+  const axisFor = ({ criterion }: CriterionResult) => axisOf(scaleOf(rules, criterion.key), share);
+  const [first, ...others] = criteria.map(axisFor);
+  const sharedAxis = others.every(({ low, high }) => low === first?.low && high === first.high) ? first : undefined;
   // In order of total, so that no card can be traced to a seat.
   const isDropped = (card: ScoredCard) => card === score.dropped;
   const cards = [...score.cards].sort((a, b) => b.total - a.total || Number(isDropped(a)) - Number(isDropped(b)));
@@ -58,7 +60,7 @@ export function CardsTable({ rules, score, criteria, grid, axis }: CardsTablePro
           </th>
         ))}
         <td />
-        {['You', 'Field', 'Top ¼'].map((label) => (
+        {['You', fieldLabel, 'Top ¼'].map((label) => (
           <th key={label} scope="col" style={{ width: AVERAGE_WIDTH }}>
             {label}
           </th>
@@ -72,11 +74,17 @@ export function CardsTable({ rules, score, criteria, grid, axis }: CardsTablePro
             <th scope="row">{result.criterion.label}</th>
             {cells(({ values }) => values[row])}
             <td>
-              <Chart averages={averages} axis={axis} width={grid.chartWidth} color={color} />
+              <Chart
+                averages={averages}
+                axis={axisFor(result)}
+                width={grid.chartWidth}
+                color={color}
+                showsEnds={!sharedAxis}
+              />
             </td>
-            <th className="mean">{averages.own.toFixed(2)}</th>
-            <td className="mean quiet">{averages.field.toFixed(2)}</td>
-            <td className="mean quiet">{averages.topQuarter.toFixed(2)}</td>
+            <th className="mean">{formatAverage(averages.own)}</th>
+            <td className="mean quiet">{formatAverage(averages.field)}</td>
+            <td className="mean quiet">{formatAverage(averages.topQuarter)}</td>
           </tr>
         );
       })}
@@ -86,9 +94,11 @@ export function CardsTable({ rules, score, criteria, grid, axis }: CardsTablePro
         </th>
         {cells(({ total }) => formatPoints(total))}
         <td>
-          <div className="axis">
-            <span>{axis.low}</span> <span>{axis.high}</span>
-          </div>
+          {sharedAxis && (
+            <div className="axis">
+              <span>{sharedAxis.low}</span> <span>{sharedAxis.high}</span>
+            </div>
+          )}
         </td>
       </tr>
     </table>

@@ -1,22 +1,12 @@
 /** @jsxImportSource preact */
 import { INK } from '../layout/pageStyle';
-
-/** The ends of a chart, in values on the judges' scale. */
-export interface Axis {
-  readonly low: number;
-  readonly high: number;
-}
-
-/** Averages over the counted cards. */
-export interface Averages {
-  readonly own: number;
-  readonly field: number;
-  readonly topQuarter: number;
-}
+import type { Averages, Axis } from './averages';
 
 const HEIGHT = 11;
 const MIDDLE = HEIGHT / 2;
 export const CHART_INSET = 14;
+const LABELLED_INSET = 26;
+const LABEL_GAP = 7;
 
 // Each has its own shape, so that the chart reads in greyscale.
 const MARKS = {
@@ -36,16 +26,29 @@ interface ChartProps {
   readonly axis: Axis;
   readonly width: number;
   readonly color: string;
+  /** It names its own ends, since the rows around it are on other scales. */
+  readonly showsEnds: boolean;
 }
 
 /** A dot plot, since a bar would mislead on an axis that does not start at zero. Its figures stand beside it. */
-export function Chart({ averages, axis, width, color }: ChartProps) {
+export function Chart({ averages, axis, width, color, showsEnds }: ChartProps) {
+  const inset = showsEnds ? LABELLED_INSET : CHART_INSET;
   const xOf = (value: number) =>
-    Math.round(10 * (CHART_INSET + ((value - axis.low) / (axis.high - axis.low)) * (width - 2 * CHART_INSET))) / 10;
+    Math.round(10 * (inset + ((value - axis.low) / (axis.high - axis.low)) * (width - 2 * inset))) / 10;
   const [own, field] = [xOf(averages.own), xOf(averages.field)];
   return (
     <svg width={width} height={HEIGHT} aria-hidden>
-      <path d={`M${CHART_INSET} ${MIDDLE}H${width - CHART_INSET}`} stroke={INK.hairline} />
+      <path d={`M${inset} ${MIDDLE}H${width - inset}`} stroke={INK.hairline} />
+      {showsEnds && (
+        <g className="ends">
+          <text x={inset - LABEL_GAP} y={HEIGHT - 2.5} text-anchor="end">
+            {axis.low}
+          </text>
+          <text x={width - inset + LABEL_GAP} y={HEIGHT - 2.5}>
+            {axis.high}
+          </text>
+        </g>
+      )}
       <path d={`M${field} ${MIDDLE}H${own}`} stroke={color} strokeWidth="4" opacity="0.35" />
       {MARKS.field(field)}
       {MARKS.topQuarter(xOf(averages.topQuarter))}

@@ -1,6 +1,6 @@
 import { remember } from '../../base/remember';
 import { formatPoints } from '../../contest/points';
-import { highestValue } from '../../contest/rules/rules';
+import { perfectCard } from '../../contest/rules/scale';
 import type { RuleSet } from '../../contest/types';
 import { weigh } from '../../scoring/entryScore';
 import { heightOf, widthOf } from '../layout/measure';
@@ -33,14 +33,13 @@ function gridAt(pitch: number, rules: RuleSet, width: number): Grid {
   const labelWidth = Math.ceil(Math.min(LABEL_WIDTH.most, Math.max(LABEL_WIDTH.least, longestLabel)));
   const rest = width - labelWidth - 3 * AVERAGE_WIDTH;
   const cardWidth = Math.min(WIDEST_CARD, Math.floor((rest - NARROWEST_CHART) / rules.judgesPerEntry));
-  const bestCard = rules.criteria.map(() => highestValue(rules));
   const rowHeights = rules.criteria.map(({ label }) => Math.max(pitch, heightOf(label, size, labelWidth)));
   return {
     size,
     totalSize: Math.min(
       10,
       size,
-      Math.floor((10 * (cardWidth - 3)) / widthOf(formatPoints(weigh(bestCard, rules)), 1)) / 10,
+      Math.floor((10 * (cardWidth - 3)) / widthOf(formatPoints(weigh(perfectCard(rules), rules)), 1)) / 10,
     ),
     pitch,
     rowHeights,

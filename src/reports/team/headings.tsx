@@ -1,21 +1,23 @@
 /** @jsxImportSource preact */
-import { formatPoints } from '../../contest/points';
+import { divisionOf, takesVotes, teamOf } from '../../contest/lookup';
 import type { Contest, RuleSet } from '../../contest/types';
+import type { Position } from '../../scoring/analysis/field';
 import type { CategoryResult, TeamResult } from '../../scoring/analysis/team';
 import {
   describeGaps,
   describePenalty,
   describePlace,
+  describeReasons,
   describeRulingCost,
   describeTable,
 } from '../../scoring/analysis/wording';
-import { championTitle, nameInResults, unplacedReason } from '../../scoring/placingWording';
-import { hasOverall, standingsOf } from '../../scoring/standings';
+import { ALL_DIVISIONS, championTitle, formatTotal, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { hasOverall, spansDivisions, standingsOf } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';
-import type { Piece } from '../layout/paginate';
+import { type Piece, sumOf } from '../layout/paginate';
 import { tieNote } from '../tieNote';
 
 const TEXT = { facts: 10, category: 15 };
@@ -28,37 +30,49 @@ export const HEADINGS_STYLE = `
 .facts { color: ${INK.muted} }
 .category { padding-top: 6px; border-top: 1px solid ${INK.hairline} }`;
 
-function Rank({ label, placing }: { readonly label: string; readonly placing: Placing }) {
-  const medal = placing.place === null ? undefined : MEDALS[placing.place - 1];
+const totalOf = ({ ranking, placing }: Position) => formatTotal(ranking.category, placing.total);
+
+function Rank({ label, position }: { readonly label: string; readonly position: Position }) {
+  const { place } = position.placing;
+  const medal = place === null ? undefined : MEDALS[place - 1];
   return (
     <>
       <b className="rank" style={medal ? { background: medal.fill, color: medal.ink } : { background: INK.raised }}>
         {label}
       </b>
-      <b className="figure">{formatPoints(placing.total)}</b>
+      <b className="figure">{totalOf(position)}</b>
     </>
   );
 }
 
-const rankWidth = (label: string, { total }: Placing, size: number) =>
-  widthOf(label + formatPoints(total), size) + 2.2 * size;
+const rankWidth = (label: string, position: Position) =>
+  widthOf(label + totalOf(position), TEXT.category) + 2.2 * TEXT.category;
 
 const joined = (facts: readonly (string | null | undefined | false)[]) => facts.filter(Boolean).join(' · ');
 
 /** The place is already shown as shared, so only the method is left to say. */
 const methodNote = (rules: RuleSet, placing: Placing) => tieNote(rules, { ...placing, shared: false });
 
-/** The team's name and overall result, at the top of each of its pages. */
-export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, width: number): Piece {
+function overallFacts(contest: Contest, overall: Position) {
   const { placing } = overall;
+  return placing.place === null
+    ? ['No overall place', unplacedReason(placing)]
+    : [championTitle(placing), ...describeGaps(overall), methodNote(contest.rules, placing)];
+}
+
+/** The team's name and overall result, at the top of each of its pages. It never shows a turn-in number. */
+export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, width: number): Piece {
+  const team = teamOf(contest, teamId);
   const name = nameInResults(contest, teamId);
-  const place = describePlace(overall);
-  const label = place && `${place} overall`;
-  const unplaced = hasOverall(standingsOf(contest)) ? `No overall place · ${unplacedReason(null)}` : '';
-  const facts = place
-    ? joined([championTitle(placing), ...describeGaps(overall), methodNote(contest.rules, placing)])
-    : unplaced;
-  const nameWidth = width - (label ? rankWidth(label, placing, TEXT.category) : 0);
+  const division = divisionOf(contest, team);
+  const place = overall && describePlace(overall);
+  const rank = overall && place && { label: `${place} overall`, position: overall };
+  const facts = joined([
+    contest.doubleBlind && `Team ${team.teamNumber}`,
+    division && `Division: ${division.name}`,
+    ...(overall ? overallFacts(contest, overall) : []),
+  ]);
+  const nameWidth = width - (rank ? rankWidth(rank.label, rank.position) : 0);
   const size = [28, 22].find((large) => widthOf(name, large) <= nameWidth) ?? 16;
   const height = heightOf(name, size, nameWidth) + heightOf(facts, 12, width) + 10;
   return {
@@ -69,7 +83,7 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
           <h1 className="grow" style={{ fontSize: size }}>
             {name}
           </h1>
-          {label && <Rank label={label} placing={placing} />}
+          {rank && <Rank {...rank} />}
         </div>
         <p className="facts">{facts}</p>
       </div>
@@ -78,32 +92,38 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
 }
 
 export function categoryHeading(contest: Contest, result: CategoryResult, width: number): Piece {
-  const { category, rules, position, entry, score, written, table } = result;
-  const label = describePlace(position) ?? unplacedReason(category.id);
+  const { category, rules, position, entry, score, written } = result;
+  const label = describePlace(position) ?? unplacedReason(position.placing);
   const facts = joined([
+    takesVotes(category) && 'Ranked by count',
+    spansDivisions(contest, position.ranking) && ALL_DIVISIONS,
     ...describeGaps(position),
     methodNote(rules, position.placing),
-    table && describeTable(table),
+    describeTable(result),
     !category.countsForOverall && hasOverall(standingsOf(contest)) && 'Does not count overall',
     score && written?.cards.some(({ card }) => card?.averaged) && '* Lost card, averaged from the others',
   ]);
-  const rulings = joined([describePenalty(entry, rules), describeRulingCost(result)]);
-  const factsHeight = heightOf(facts, TEXT.facts, width) + (rulings ? heightOf(rulings, TEXT.facts, width) : 0);
-  const nameWidth = width - rankWidth(label, position.placing, TEXT.category);
+  const cost = joined([describePenalty(entry, rules), describeRulingCost(result)]);
+  const rulings = [cost, ...describeReasons(entry)].filter(Boolean);
+  const factsHeight = sumOf([facts, ...rulings].map((line) => heightOf(line, TEXT.facts, width)));
   return {
-    height: 7 + heightOf(category.name, TEXT.category, nameWidth) + factsHeight,
+    height: 7 + heightOf(category.name, TEXT.category, width - rankWidth(label, position)) + factsHeight,
     draw: () => (
       <>
         <div className="line category" style={{ fontSize: TEXT.category }}>
           <h2 className="grow" style={{ fontSize: 'inherit' }}>
             {category.name}
           </h2>
-          <Rank label={label} placing={position.placing} />
+          <Rank label={label} position={position} />
         </div>
         <p className="facts" style={{ fontSize: TEXT.facts }}>
           {facts}
         </p>
-        {rulings && <p style={{ fontSize: TEXT.facts, color: INK.error }}>{rulings}</p>}
+        {rulings.map((line, index) => (
+          <p key={index} style={{ fontSize: TEXT.facts, color: INK.error }}>
+            {line}
+          </p>
+        ))}
       </>
     ),
   };

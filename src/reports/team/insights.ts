@@ -1,12 +1,15 @@
+import { remember } from '../../base/remember';
 import { isPenalised, penaltyOn } from '../../contest/entries';
-import { formatPoints, type Points, pointsOf } from '../../contest/points';
-import { countedCardsPerEntry, highestValue } from '../../contest/rules/rules';
-import type { Category, Contest, Criterion, RuleSet } from '../../contest/types';
+import { addExactly, exact, formatPoints, type Points, pointsOf } from '../../contest/points';
+import { countedCardsPerEntry } from '../../contest/rules/rules';
+import { highestFor, lowestFor } from '../../contest/rules/scale';
+import type { Absence, Category, Contest, Criterion, RuleSet } from '../../contest/types';
 import { bestChange, type Climb } from '../../scoring/analysis/bestChange';
 import type { CategoryResult, CriterionResult, TeamResult } from '../../scoring/analysis/team';
-import { perfectScore } from '../../scoring/entryScore';
+import { perfectScore, weigh } from '../../scoring/entryScore';
+import { fieldName } from '../../scoring/placingWording';
 import { listOf, ordinal } from '../../text/wording';
-import { sumOf } from '../layout/paginate';
+import { averagesOf, formatAverage, scaleOf } from './averages';
 
 export interface Insights {
   readonly strengths: readonly string[];
@@ -20,6 +23,7 @@ interface Mark extends CriterionResult {
   readonly category: Category;
   readonly rules: RuleSet;
   readonly isPenalised: boolean;
+  readonly fieldName: string;
 }
 
 interface Remark {
@@ -40,28 +44,45 @@ const namesOf = (results: readonly CategoryResult[]) => listOf(results.map(({ ca
 
 const weighted = (mark: Mark, difference: number): Points => Math.round(difference * pointsOf(mark.criterion.weight));
 
-const perfectSum = ({ rules }: Mark) => highestValue(rules) * countedCardsPerEntry(rules);
+const perfectSum = ({ rules, criterion }: Mark) =>
+  exact(highestFor(rules, criterion.key) * countedCardsPerEntry(rules));
 
-/** A remark on each mark whose difference, once weighted, shows at two decimals. The largest comes first. */
-function byWeight(marks: readonly Mark[], differenceOf: (mark: Mark) => number, say: (points: string) => string) {
+/** The points between a category's worst score and its best. */
+const spreadOf = remember((rules: RuleSet) => {
+  const worstCard = rules.criteria.map(({ key }) => lowestFor(rules, key));
+  return perfectScore(rules) - weigh(worstCard, rules) * countedCardsPerEntry(rules);
+});
+
+/**
+ * A remark on each mark whose difference, once weighted, shows at two decimals. The largest share of its category's
+ * spread comes first, so that a category marked out of 100 does not crowd out one marked out of 5.
+ */
+function byWeight(
+  marks: readonly Mark[],
+  differenceOf: (mark: Mark) => number,
+  say: (points: string, mark: Mark) => string,
+) {
   return marks
     .map((mark) => ({ mark, points: weighted(mark, differenceOf(mark)) }))
     .filter(({ points }) => Number(formatPoints(points, 2)) > 0)
-    .sort((a, b) => b.points - a.points)
+    .sort((a, b) => b.points / spreadOf(b.mark.rules) - a.points / spreadOf(a.mark.rules))
     .map(({ mark, points }): Remark => {
       const opening = mark.isPenalised ? 'Before the penalty, ' : '';
-      return { mark, sentence: `${opening}${subjectOf(mark)} ${say(formatPoints(points, 2))}.` };
+      return { mark, sentence: `${opening}${subjectOf(mark)} ${say(formatPoints(points, 2), mark)}.` };
     });
 }
 
 /** For a team that beat the field nowhere. Of equal marks it takes the one that cost least. */
 function highestMark(marks: readonly Mark[]): Remark[] {
-  // Of the most that could be had, since scales and panels may differ between categories.
-  const shareOf = (mark: Mark) => mark.own / perfectSum(mark);
+  // How far up its own scale, since scales and panels may differ.
+  const shareOf = (mark: Mark) => {
+    const { low, high } = scaleOf(mark.rules, mark.criterion.key);
+    return (averagesOf(mark, mark.rules).own - low) / (high - low);
+  };
   const costOf = (mark: Mark) => weighted(mark, mark.topQuarter - mark.own);
   const [best, next] = [...marks].sort((a, b) => shareOf(b) - shareOf(a) || costOf(a) - costOf(b));
   if (!best || !next) return [];
-  const average = (best.own / countedCardsPerEntry(best.rules)).toFixed(2);
+  const average = formatAverage(averagesOf(best, best.rules).own);
   return [
     { mark: best, sentence: `Your highest marks were for ${subjectOf(best)}, averaging ${average} a counted card.` },
   ];
@@ -77,7 +98,7 @@ function strengthsOf(team: TeamResult, marks: readonly Mark[]): Remark[] {
     ...byWeight(
       marks,
       ({ own, field }) => own - field,
-      (points) => `earned you ${points} points over the field’s average`,
+      (points, mark) => `earned you ${points} points over the ${mark.fieldName}’s average`,
     ),
   ];
   return remarks.length > 0 ? remarks.slice(0, MOST_SENTENCES) : highestMark(marks);
@@ -95,16 +116,22 @@ function weaknessesOf(marks: readonly Mark[]): Remark[] {
 }
 
 function rulingsOf({ categories }: TeamResult): string[] {
-  const missed = categories.filter(({ category, score }) => !score && category.countsForOverall);
+  const lostTo = (kind: Absence['kind'], opening: string) => {
+    const lost = categories.filter(
+      ({ category, position }) => category.countsForOverall && position.placing.absence === kind,
+    );
+    return lost.length > 0 && `${opening}, ${namesOf(lost)} added nothing to your overall total.`;
+  };
   const penalised = categories.filter(({ entry, score }) => score && penaltyOn(entry));
   const judged = penalised.filter(({ written }) => written);
   const unjudged = penalised.filter(({ written }) => !written);
-  const cost = sumOf(judged.map(({ score, written }) => (written?.total ?? 0) - (score?.total ?? 0)));
+  const cost = addExactly(judged.map(({ score, written }) => (written?.total ?? 0) - (score?.total ?? 0)));
   const penalties = judged.length === 1 ? 'The penalty' : 'The penalties';
   return [
     judged.length > 0 && `${penalties} in ${namesOf(judged)} cost you ${formatPoints(cost, 2)} points.`,
     unjudged.length > 0 && `A penalty gave ${namesOf(unjudged)} the lowest score on every criterion.`,
-    missed.length > 0 && `With no turn-in, ${namesOf(missed)} added nothing to your overall total.`,
+    lostTo('noTurnIn', 'With no turn-in'),
+    lostTo('disqualified', 'Being disqualified'),
   ].filter((sentence) => sentence !== false);
 }
 
@@ -119,8 +146,14 @@ function changeOf(contest: Contest, team: TeamResult): string {
 
 /** Strengths and weaknesses in weighted points, so that a criterion matters as much here as it did in the total. */
 export function insightsOf(contest: Contest, team: TeamResult): Insights {
-  const marks = team.categories.flatMap(({ category, rules, entry, criteria }) =>
-    criteria.map((each) => ({ ...each, category, rules, isPenalised: isPenalised(entry, each.criterion.key) })),
+  const marks = team.categories.flatMap(({ category, rules, position, entry, criteria }) =>
+    criteria.map((each) => ({
+      ...each,
+      category,
+      rules,
+      isPenalised: isPenalised(entry, each.criterion.key),
+      fieldName: fieldName(position.ranking),
+    })),
   );
   const strengths = strengthsOf(team, marks);
   // A mark between the field and its top quarter would otherwise be on both lists.

@@ -18,8 +18,12 @@ export const INSIGHTS_STYLE = `
 .legend { display: flex; height: ${KEY_HEIGHT}px; padding-top: 7px; font-size: 9px; white-space: nowrap }
 .key { margin: 0 1px 0 6px; vertical-align: -3px }`;
 
-/** The sentences, over the key to the charts that follow. */
-export function insightsPanel({ strengths, weaknesses, rulings, change }: Insights, width: number): Piece {
+/** The sentences, over the key to the charts that follow. `field` is what those compare the team with. */
+export function insightsPanel(
+  { strengths, weaknesses, rulings, change }: Insights,
+  field: string,
+  width: number,
+): Piece {
   const groups = [
     { label: 'Strengths', color: INK.success, sentences: strengths },
     { label: 'Weaknesses', color: INK.warning, sentences: weaknesses },
@@ -47,8 +51,8 @@ export function insightsPanel({ strengths, weaknesses, rulings, change }: Insigh
         <p className="legend quiet">
           <span className="grow">Cards are as the judges wrote them, in order of total, not of seat.</span>
           <span>
-            Average counted card: <KeyMark of="own" /> you <KeyMark of="field" /> the field <KeyMark of="topQuarter" />{' '}
-            its top quarter
+            Average counted card: <KeyMark of="own" /> you <KeyMark of="field" /> the {field}{' '}
+            <KeyMark of="topQuarter" /> its top quarter
           </span>
         </p>
       </>

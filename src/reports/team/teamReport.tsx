@@ -1,60 +1,66 @@
 /** @jsxImportSource preact */
-import { highestValue, lowestValue } from '../../contest/rules/rules';
-import type { Contest, RuleSet } from '../../contest/types';
-import { resultOf, type TeamResult } from '../../scoring/analysis/team';
-import { nameInResults } from '../../scoring/placingWording';
+import { takesVotes } from '../../contest/lookup';
+import type { Contest } from '../../contest/types';
+import { type CategoryResult, resultOf, type TeamResult } from '../../scoring/analysis/team';
+import { fieldName, nameInResults } from '../../scoring/placingWording';
 import { type Piece, type Chapter, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
-import { averagesOf, CARDS_STYLE, CardsTable } from './CardsTable';
-import type { Axis } from './chart';
-import { type GridChooser, gridChooser } from './grid';
+import { shareToShow } from './averages';
+import { CARDS_STYLE, CardsTable } from './CardsTable';
+import { type Grid, type GridChooser, gridChooser } from './grid';
 import { categoryHeading, HEADINGS_STYLE, teamHeading } from './headings';
 import { insightsOf } from './insights';
 import { INSIGHTS_STYLE, insightsPanel } from './insightsPanel';
 
-const CATEGORIES_A_PAGE = 4;
+const TABLES_A_PAGE = 4;
 const CATEGORY_GAP = 6;
 
-/** One axis for all of a team's charts on one scale, so that its categories can be compared by eye. */
-function axisOf(team: TeamResult, rules: RuleSet): Axis {
-  const high = highestValue(rules);
-  const averages = team.categories
-    .filter((result) => lowestValue(result.rules) === lowestValue(rules) && highestValue(result.rules) === high)
-    .flatMap((result) => result.criteria.map((each) => averagesOf(each, result.rules)));
-  const lowest = Math.min(high - 1, ...averages.flatMap(({ own, field, topQuarter }) => [own, field, topQuarter]));
-  return { low: Math.floor(lowest), high };
+const hasCards = ({ criteria }: CategoryResult) => criteria.length > 0;
+
+/** The sentences and the key, for a team that entered anything judged. */
+function overview(contest: Contest, team: TeamResult, width: number): Piece[] {
+  const judged = team.categories.filter(({ category }) => !takesVotes(category));
+  const fields = new Set(judged.map(({ position }) => fieldName(position.ranking)));
+  return judged.length > 0 ? [insightsPanel(insightsOf(contest, team), [...fields].join(' or '), width)] : [];
 }
+
+function categoryPiece(result: CategoryResult, top: Piece, grid: Grid, share: number): Piece {
+  const { rules, position, written, criteria } = result;
+  const fieldLabel = position.ranking.division ? 'Division' : 'Field';
+  return {
+    height: top.height + (hasCards(result) ? grid.height : 0) + CATEGORY_GAP,
+    draw: () => (
+      <div style={{ paddingBottom: CATEGORY_GAP }}>
+        {top.draw()}
+        {written && hasCards(result) && (
+          <CardsTable score={written} {...{ rules, criteria, fieldLabel, grid, share }} />
+        )}
+      </div>
+    ),
+  };
+}
+
+const NOTHING_ENTERED: Piece = { height: 24, draw: () => <p>No category was entered.</p> };
 
 function teamSection(contest: Contest, teamId: string, area: Area, gridFor: GridChooser): Chapter {
   const team = resultOf(contest, teamId);
   const heading = teamHeading(contest, team, area.width);
-  const insights = insightsPanel(insightsOf(contest, team), area.width);
-  // A side category that the team never entered would cost it a second page with nothing on it.
-  const categories = team.categories
-    .filter(({ category, score }) => score || category.countsForOverall)
-    .map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
+  const opening = team.categories.length > 0 ? overview(contest, team, area.width) : [NOTHING_ENTERED];
+  const categories = team.categories.map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
 
-  const onFirstPage = categories.slice(0, CATEGORIES_A_PAGE);
-  const taken = heading.height + insights.height + sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
-  const share = (area.height - taken) / onFirstPage.length;
+  // A category without cards is only a heading, so it never pushes a table onto another page.
+  const tables = categories.filter(({ result }) => hasCards(result));
+  const overflow = tables[TABLES_A_PAGE];
+  const onFirstPage = overflow ? categories.slice(0, categories.indexOf(overflow)) : categories;
+  const taken =
+    sumOf([heading, ...opening].map(({ height }) => height)) +
+    sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
+  const tableHeight = (area.height - taken) / Math.min(tables.length, TABLES_A_PAGE);
 
-  const pieces: Piece[] = [
-    insights,
-    ...categories.map(({ result: { rules, score, written, criteria }, top }) => {
-      const grid = gridFor(rules, share);
-      const axis = axisOf(team, rules);
-      return {
-        height: top.height + (score && written ? grid.height : 0) + CATEGORY_GAP,
-        draw: () => (
-          <div style={{ paddingBottom: CATEGORY_GAP }}>
-            {top.draw()}
-            {score && written && (
-              <CardsTable rules={rules} score={written} criteria={criteria} grid={grid} axis={axis} />
-            )}
-          </div>
-        ),
-      };
-    }),
+  const share = shareToShow(team);
+  const pieces = [
+    ...opening,
+    ...categories.map(({ result, top }) => categoryPiece(result, top, gridFor(result.rules, tableHeight), share)),
   ];
   return {
     startsPage: true,

@@ -1,8 +1,9 @@
 /** @jsxImportSource preact */
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
-import { championTitle, nameInResults } from '../../scoring/placingWording';
+import { championLabel, nameInResults } from '../../scoring/placingWording';
 import type { Placing } from '../../scoring/ranking';
+import type { Ranking } from '../../scoring/standings';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { block, type Chapter } from '../layout/paginate';
@@ -28,19 +29,26 @@ const Cup = ({ fill, ink }: { readonly fill: string; readonly ink: string }) => 
 );
 
 /** A Grand or Reserve Champion, with the name set at `size`. */
-export function championBanner(contest: Contest, placing: Placing, size: number, area: Area): Chapter {
+export function championBanner(
+  contest: Contest,
+  overall: Ranking,
+  placing: Placing,
+  size: number,
+  area: Area,
+): Chapter {
   const medal = MEDALS[placing.place === 1 ? 0 : 1];
   const name = nameInResults(contest, placing.teamId);
+  const label = championLabel(overall, placing);
   const total = formatPoints(placing.total);
   const note = tieNote(contest.rules, placing);
   const width = area.width - 4 * PADDING - CUP_SIZE - widthOf(total, TOTAL_SIZE);
   const text = heightOf(name, size, width) + (note ? heightOf(note, LABEL_SIZE, width) : 0);
-  const height = text + LABEL_SIZE + 2 * PADDING;
+  const height = heightOf(label, LABEL_SIZE, width) + text + 2 * PADDING;
   return block(height, () => (
     <div className="banner" style={{ height, background: medal.wash }}>
       <Cup {...medal} />
       <div className="grow">
-        <b style={{ color: medal.ink }}>{championTitle(placing)}</b>
+        <b style={{ color: medal.ink }}>{label}</b>
         <h2 style={{ fontSize: size }}>{name}</h2>
         {note && <p className="quiet">{note}</p>}
       </div>

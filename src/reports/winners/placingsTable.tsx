@@ -1,9 +1,15 @@
 /** @jsxImportSource preact */
 import { rulesOf } from '../../contest/lookup';
-import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
-import { nameInResults, unplacedReason } from '../../scoring/placingWording';
-import { type Ranking } from '../../scoring/standings';
+import {
+  ALL_DIVISIONS,
+  formatTotal,
+  nameInResults,
+  rankingTitle,
+  totalLabel,
+  unplacedReason,
+} from '../../scoring/placingWording';
+import { type Ranking, spansDivisions } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
 import { MEDALS } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
@@ -37,13 +43,13 @@ interface Look {
 export function placingsTable(contest: Contest, ranking: Ranking, { size, startsPage }: Look, area: Area): Chapter {
   const placeWidth = size * 3.2;
   const highest = Math.max(0, ...ranking.placings.map(({ total }) => total));
-  const totalWidth = widthOf(formatPoints(highest), size) + size;
+  const totalWidth = Math.max(widthOf(formatTotal(ranking.category, highest), size), 3 * size) + size;
   const nameWidth = area.width - placeWidth - totalWidth;
 
   const rowOf = (placing: Placing): Piece => {
     const { teamId, place, total } = placing;
     const name = nameInResults(contest, teamId);
-    const note = place === null ? unplacedReason(ranking.categoryId) : tieNote(rulesOf(contest, ranking), placing);
+    const note = place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing);
     const medal = place === null ? undefined : MEDALS[place - 1];
     const noteHeight = note ? heightOf(note, size * 0.8, nameWidth) : 0;
     return {
@@ -60,7 +66,7 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
             {note && <p className="note quiet">{note}</p>}
           </td>
           <td className="figure" style={{ fontSize: size }}>
-            {formatPoints(total)}
+            {formatTotal(ranking.category, total)}
           </td>
         </>
       ),
@@ -70,8 +76,12 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
   const columns = [
     { label: 'Place', width: placeWidth },
     { label: 'Team' },
-    { label: 'Total', width: totalWidth, isFigure: true },
+    { label: totalLabel(ranking), width: totalWidth, isFigure: true },
   ];
   const rows = ranking.placings.map(rowOf);
-  return tableSection({ title: ranking.name, titleSize: size * TITLE_SCALE, columns, rows, startsPage }, area);
+  const subtitle = spansDivisions(contest, ranking) ? ALL_DIVISIONS : undefined;
+  return tableSection(
+    { title: rankingTitle(ranking), subtitle, titleSize: size * TITLE_SCALE, columns, rows, startsPage },
+    area,
+  );
 }

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
-import type { Contest } from '../../contest/types';
-import { championPlacings, type Ranking, rankingsOf } from '../../scoring/standings';
-import { standingsOf } from '../../scoring/standings';
+import type { Contest, Division } from '../../contest/types';
+import { rankingTitle } from '../../scoring/placingWording';
+import { championsIn, type Ranking, rankingsOf, standingsOf } from '../../scoring/standings';
 import { block, type Chapter } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, titleSection } from '../layout/table';
@@ -11,44 +11,58 @@ import { type Cut, DEFAULT_CUT, PLACINGS_STYLE, placingsTable, TITLE_SCALE, with
 const STYLE = TABLE_STYLE + PLACINGS_STYLE + BANNER_STYLE;
 const READ_ALOUD = 28;
 
-const rankingsWithin = (contest: Contest, cut: Cut) =>
-  rankingsOf(standingsOf(contest)).map((ranking) => ({ ...ranking, placings: withinCut(ranking.placings, cut) }));
+const cutTo = (ranking: Ranking, cut: Cut): Ranking => ({ ...ranking, placings: withinCut(ranking.placings, cut) });
+
+const hasRows = ({ rowHeights }: Chapter) => rowHeights.length > 0;
+
+const onNewPage = (sections: Chapter[]): Chapter[] =>
+  sections.filter(hasRows).map((section, index) => ({ ...section, startsPage: index === 0 }));
 
 /** Where nobody turned anything in, the report says so rather than having no page. */
 const orNobody = (sections: Chapter[]): Chapter[] =>
-  sections.some(({ rowHeights }) => rowHeights.length > 0) ? sections : [block(24, () => <h2>No team placed.</h2>)];
+  sections.some(hasRows) ? sections : [block(24, () => <h2>No team placed.</h2>)];
 
-/** Champions first, then overall and each category. */
+/** Champions first, then overall and each category. Each division starts a page, and what they share comes last. */
 export function winnersReport(contest: Contest, setting: ReportSetting, cut: Cut = DEFAULT_CUT): Report {
+  const standings = standingsOf(contest);
+  const sectionsOf = (ranking: Ranking, area: Area): Chapter[] => [
+    ...championsIn(ranking).map((placing) =>
+      championBanner(contest, ranking, placing, placing.place === 1 ? 32 : 24, area),
+    ),
+    placingsTable(contest, cutTo(ranking, cut), { size: 13 }, area),
+  ];
+  const sectionsIn = (division: Division | null, area: Area) =>
+    rankingsOf(standings)
+      .filter((ranking) => ranking.division === division)
+      .flatMap((ranking) => sectionsOf(ranking, area));
   return layOut(contest, setting, {
     kind: 'Winners',
     showsResults: true,
     style: STYLE,
     sections: (area) =>
       orNobody([
-        ...championPlacings(standingsOf(contest)).map((placing) =>
-          championBanner(contest, placing, placing.place === 1 ? 32 : 24, area),
-        ),
-        ...rankingsWithin(contest, cut).map((ranking) => placingsTable(contest, ranking, { size: 13 }, area)),
+        ...standings.divisions.flatMap((division) => onNewPage(sectionsIn(division, area))),
+        ...sectionsIn(null, area),
       ]),
   });
 }
 
-/** For reading aloud: each category counts down on a page of its own, and overall ends on Reserve and Grand. */
+/** For reading aloud: each ranking counts down on a page of its own, and overall ends on Reserve and Grand. */
 export function announcerReport(contest: Contest, setting: ReportSetting, cut: Cut = DEFAULT_CUT): Report {
-  const champions = championPlacings(standingsOf(contest)).reverse();
-  const rankings = rankingsWithin(contest, cut);
+  const rankings = rankingsOf(standingsOf(contest));
   const countdownOf = (ranking: Ranking, area: Area): Chapter[] => {
-    const last = ranking.categoryId === null ? champions : [];
-    const placings = ranking.placings.filter((placing) => placing.place !== null && !last.includes(placing)).reverse();
+    const last = championsIn(ranking).reverse();
+    const placings = withinCut(ranking.placings, cut)
+      .filter((placing) => placing.place !== null && !last.includes(placing))
+      .reverse();
     const opening =
       placings.length === 0 && last.length > 0
-        ? titleSection(ranking.name, READ_ALOUD * TITLE_SCALE, area)
+        ? titleSection(rankingTitle(ranking), READ_ALOUD * TITLE_SCALE, area)
         : placingsTable(contest, { ...ranking, placings }, { size: READ_ALOUD, startsPage: true }, area);
-    return [opening, ...last.map((placing) => championBanner(contest, placing, 36, area))];
+    return [opening, ...last.map((placing) => championBanner(contest, ranking, placing, 36, area))];
   };
-  const categories = rankings.filter(({ categoryId }) => categoryId !== null);
-  const overall = rankings.filter(({ categoryId }) => categoryId === null);
+  const categories = rankings.filter(({ category }) => category);
+  const overall = rankings.filter(({ category }) => !category);
   return layOut(contest, setting, {
     kind: 'Announcer’s copy',
     showsResults: true,

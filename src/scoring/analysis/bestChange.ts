@@ -1,7 +1,9 @@
+import { valuesFor } from '../../contest/rules/scale';
 import type { Category, Contest, Criterion, Entry, RuleSet } from '../../contest/types';
 import { addScores, type Score, scoreEntry } from '../entryScore';
 import type { Placing } from '../ranking';
-import { rankIn, standingsOf } from '../standings';
+import { rankIn } from '../standings';
+import type { Position } from './field';
 import type { TeamResult } from './team';
 
 export interface Climb {
@@ -18,26 +20,21 @@ export interface Improvement {
 }
 
 /** A score that is already the highest stays as it is. */
-function raised(entry: Entry, key: string, { allowedValues }: RuleSet): Entry {
+function raised(entry: Entry, key: string, rules: RuleSet): Entry {
+  const scale = valuesFor(rules, key);
   const cards = entry.cards.map((card) => {
-    const value = card.values[key];
-    const next = value === undefined ? undefined : allowedValues[allowedValues.indexOf(value) + 1];
+    const step = scale.indexOf(card.values[key] ?? NaN);
     // A card that does not fit the rules must not start to count.
-    return next === undefined || next === allowedValues[0]
-      ? card
-      : { ...card, values: { ...card.values, [key]: next } };
+    const next = step < 0 ? undefined : scale[step + 1];
+    return next === undefined ? card : { ...card, values: { ...card.values, [key]: next } };
   });
   return { ...entry, cards };
 }
 
 /** Searches the places above the team, so that a report's cost hardly grows with the field. */
-function climbWith(
-  contest: Contest,
-  categoryId: string | null,
-  placings: readonly Placing[],
-  { teamId, place }: Placing,
-  score: Score,
-): Climb | null {
+function climbWith(contest: Contest, { ranking, placing }: Position, score: Score): Climb | null {
+  const { categoryId, placings } = ranking;
+  const { teamId, place } = placing;
   if (place === null) return null;
   const staysAhead = (rival: Placing | undefined) => {
     if (rival?.total !== score.total) return (rival?.total ?? 0) > score.total;
@@ -60,17 +57,18 @@ const placesGained = ({ inCategory, overall }: Improvement): number =>
 export function bestChange(contest: Contest, team: TeamResult): Improvement | null {
   let best: Improvement | null = null;
   for (const result of team.categories) {
-    const { category, rules, entry, placings, position } = result;
+    const { category, rules, entry, position } = result;
     const others = team.categories.flatMap((other) =>
       other !== result && other.category.countsForOverall && other.score ? [other.score] : [],
     );
     for (const criterion of rules.criteria) {
       const score = scoreEntry(raised(entry, criterion.key, rules), rules);
       if (!score) continue;
-      const inCategory = climbWith(contest, category.id, placings, position.placing, score);
-      const overall = category.countsForOverall
-        ? climbWith(contest, null, standingsOf(contest).overall, team.overall.placing, others.reduce(addScores, score))
-        : null;
+      const inCategory = climbWith(contest, position, score);
+      const overall =
+        category.countsForOverall && team.overall
+          ? climbWith(contest, team.overall, others.reduce(addScores, score))
+          : null;
       const change = { category, criterion, inCategory, overall };
       if (placesGained(change) > (best ? placesGained(best) : 0)) best = change;
     }

@@ -1,14 +1,15 @@
 import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { tableOfEntry } from '../../contest/entries';
-import type { Points } from '../../contest/points';
+import { addExactly, exact, type Points } from '../../contest/points';
 import type { Contest, RuleSet } from '../../contest/types';
 import { sumFor } from '../entryScore';
 import type { Placing } from '../ranking';
-import type { CategoryStanding } from '../standings';
+import type { Ranking } from '../standings';
 
 /** A team's place, and its distance from the places that matter to it. */
 export interface Position {
+  readonly ranking: Ranking;
   readonly placing: Placing;
   /** How many teams have a place. */
   readonly fieldSize: number;
@@ -23,22 +24,25 @@ const indexOf = remember((placings: readonly Placing[]) => ({
   runnerUp: placedIn(placings).find(({ place }) => place !== 1),
 }));
 
-export function positionIn(placings: readonly Placing[], teamId: string): Position {
+/** Undefined where the team is in another division, or did not enter. */
+export function positionIn(ranking: Ranking, teamId: string): Position | undefined {
+  const { placings } = ranking;
   const { byTeam, runnerUp } = indexOf(placings);
   const placing = byTeam.get(teamId);
-  if (!placing) throw new Error(`These standings have no team with the id ${teamId}.`);
+  if (!placing) return undefined;
   const { place, total } = placing;
   const [first, above] = [placings[0], placings[(place ?? 0) - 2]];
   const rivals = place === null ? [] : place === 1 ? [runnerUp] : above?.place === 1 ? [first] : [first, above];
   return {
+    ranking,
     placing,
     fieldSize: placedIn(placings).length,
-    gaps: rivals.flatMap((rival) => (rival?.place ? [{ place: rival.place, points: total - rival.total }] : [])),
+    gaps: rivals.flatMap((rival) => (rival?.place ? [{ place: rival.place, points: exact(total - rival.total) }] : [])),
   };
 }
 
 const meanOf = (placings: readonly Placing[], figureOf: (placing: Placing) => number): number =>
-  placings.reduce((sum, placing) => sum + figureOf(placing), 0) / placings.length;
+  addExactly(placings.map(figureOf)) / placings.length;
 
 const meanTotal = (placings: readonly Placing[]) => meanOf(placings, ({ total }) => total);
 
@@ -70,17 +74,18 @@ function byTable(contest: Contest, categoryId: string, placings: readonly Placin
   return tables;
 }
 
-/** Each placed team's rank among the entries that its table judged. */
+/** Each placed team's rank among the entries that its table judged. Only its own division's are looked at. */
 export function tablePositions(
   contest: Contest,
-  { category, placings }: CategoryStanding,
+  categoryId: string,
+  placings: readonly Placing[],
   asWritten: readonly Placing[],
 ) {
   const field = placedIn(asWritten);
   const fieldMean = meanTotal(field);
-  const writtenByTable = byTable(contest, category.id, asWritten);
+  const writtenByTable = byTable(contest, categoryId, asWritten);
   const positions = new Map<string, TablePosition>();
-  byTable(contest, category.id, placings).forEach((judged, number) => {
+  byTable(contest, categoryId, placings).forEach((judged, number) => {
     const written = writtenByTable.get(number);
     if (!written) return;
     const lean = written.length === field.length ? null : Math.round(meanTotal(written) - fieldMean);

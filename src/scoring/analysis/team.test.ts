@@ -35,7 +35,7 @@ test('a team is ranked at its table, and the table is set against the field', ()
     (scored, box, index) => withCards(scored, 'Ribs', 101 + index, box, index < 4 ? 1 : 2),
     unscoredContest(8, { rules: rulesWith({ tieBreakOn: false }, ['Ribs']) }),
   );
-  const tables = results(contest).map(({ table }) => describeTable(table));
+  const tables = results(contest).map(describeTable);
   assert.equal(tables[1], '1st of 4 at table 1, which averaged 15.00 above the field');
   assert.equal(tables[2], '3rd of 4 at table 1, which averaged 15.00 above the field');
   assert.equal(tables[7], '4th of 4 at table 2, which averaged 15.00 below the field');
@@ -60,7 +60,7 @@ test('a box that a ruling settled without cards is in no average', () => {
   const contest = contestOf({ Ribs: [...boxes('999', '777'), '555', ''] });
   const [first] = results(withNoTurnIn(withPenalty(contest, 'Ribs', 103), 'Ribs', 104));
   assert.equal(first.criteria[1].field, 40);
-  assert.equal(describeTable(first.table), '1st of 3 at table 1, which judged the whole field');
+  assert.equal(describeTable(first), '1st of 3 at table 1, which judged the whole field');
 });
 
 test('a ruling’s cost is the difference from the judges’ cards', () => {

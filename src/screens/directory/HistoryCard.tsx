@@ -5,31 +5,35 @@ import { messageOf } from '../../base/refusal';
 import { Note } from '../../components/Note';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { formatPoints } from '../../contest/points';
 import { STATUS_LABELS } from '../../contest/progress';
 import type { ContestSummary } from '../../db/repository';
 import type { Finish } from '../../directory/history';
 import type { DirectoryTeam } from '../../directory/types';
-import { unplacedReason } from '../../scoring/placingWording';
+import { formatTotal } from '../../scoring/placingWording';
 import { deviceLocale } from '../../services/locale';
 import { readFinishes } from '../../stores/teams/teamUsage';
 import { formatCalendarDate } from '../../text/calendarDate';
 import { countOf, ordinal } from '../../text/wording';
 
-function FinishLine({ finish: { categoryId, name, place, total } }: { readonly finish: Finish }) {
-  const variant = categoryId === null ? 'label' : 'body';
+function FinishLine({ finish: { category, name, place, total, note } }: { readonly finish: Finish }) {
+  const variant = category ? 'body' : 'label';
   return (
     <View accessible className="flex-row gap-2">
-      <Text variant={variant} className="flex-1">
-        {name}
-      </Text>
+      <View className="flex-1">
+        <Text variant={variant}>{name}</Text>
+        {place !== null && note && (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        )}
+      </View>
       {place === null ? (
-        <Text color="muted">{unplacedReason(categoryId)}</Text>
+        <Text color="muted">{note}</Text>
       ) : (
         <>
           <Text variant={variant}>{ordinal(place)}</Text>
           <Text variant={variant} className="min-w-20 text-right">
-            {formatPoints(total)}
+            {formatTotal(category, total)}
           </Text>
         </>
       )}
@@ -58,7 +62,7 @@ export function HistoryCard({ contest, team }: { readonly contest: ContestSummar
         <Text color="muted">{facts.join(' · ')}</Text>
       </View>
       {finishes.map((finish) => (
-        <FinishLine key={finish.categoryId ?? ''} finish={finish} />
+        <FinishLine key={finish.category?.id ?? ''} finish={finish} />
       ))}
       {finishes.length === 0 && (
         <Note tone={problem ? 'error' : 'info'}>{problem ?? 'Places show once every score is in.'}</Note>

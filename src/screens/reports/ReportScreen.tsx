@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { Report } from '../../reports/layout/report';
+import type { HelpTopic } from '../../routes/routes';
 import { printReport, shareReport } from '../../stores/reports/reports';
 import { countOf } from '../../text/wording';
 import { JobDialog } from './JobDialog';
@@ -15,12 +16,13 @@ const PAPER_NAMES = { letter: 'Letter', A4: 'A4' };
 interface ReportScreenProps extends PropsWithChildren {
   readonly title: string;
   readonly report: Report;
+  readonly help?: HelpTopic;
   /** Called as the report is printed or shared. */
   readonly onSend?: () => void;
 }
 
 /** A report's real pages, under the controls that shape it and over Print and Share. */
-export function ReportScreen({ title, report, onSend, children }: ReportScreenProps) {
+export function ReportScreen({ title, report, help = 'reports', onSend, children }: ReportScreenProps) {
   const attempt = useAttempt();
   const send = (deliver: typeof printReport) => () => {
     onSend?.();
@@ -32,7 +34,7 @@ export function ReportScreen({ title, report, onSend, children }: ReportScreenPr
       scroll={false}
       title={title}
       subtitle={`${countOf(report.pages.length, 'page')} · ${PAPER_NAMES[report.paper.name]}`}
-      help="reports"
+      help={help}
       footer={
         <View className="w-full max-w-[720px] flex-row gap-2 self-center">
           <Button icon="print" label="Print" className="flex-1" onPress={send(printReport)} />

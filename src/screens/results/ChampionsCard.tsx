@@ -5,14 +5,14 @@ import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { formatPoints } from '../../contest/points';
 import type { Contest } from '../../contest/types';
-import { championTitle, nameInResults } from '../../scoring/placingWording';
-import { championPlacings, standingsOf } from '../../scoring/standings';
+import { championLabel, nameInResults } from '../../scoring/placingWording';
+import { championsIn, type Ranking } from '../../scoring/standings';
 
 /** Without a tie-break, any number of teams can share a title. The standings list them all. */
 const MOST_SHOWN = 6;
 
-export function ChampionsCard({ contest }: { readonly contest: Contest }) {
-  const champions = championPlacings(standingsOf(contest));
+export function ChampionsCard({ contest, overall }: { readonly contest: Contest; readonly overall: Ranking }) {
+  const champions = championsIn(overall);
   if (champions.length === 0) return null;
   return (
     <Panel testID="champions" className="gap-3">
@@ -20,8 +20,8 @@ export function ChampionsCard({ contest }: { readonly contest: Contest }) {
         <View key={placing.teamId} accessible>
           <View className="flex-row items-center gap-2">
             {placing.place === 1 && <Icon name="emoji-events" size={16} color="muted" />}
-            <Text variant="caption" color="muted">
-              {championTitle(placing)}
+            <Text variant="caption" color="muted" className="flex-1">
+              {championLabel(overall, placing)}
             </Text>
           </View>
           <View className="flex-row items-center gap-4">

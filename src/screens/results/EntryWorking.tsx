@@ -8,19 +8,21 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { describeBox } from '../../contest/entries';
 import { judgeOf } from '../../contest/lookup';
-import { formatPoints, pointsOf } from '../../contest/points';
+import { exact, formatPoints, formatValue, pointsOf } from '../../contest/points';
 import { countedCardsPerEntry } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
 import type { CategoryResult } from '../../scoring/analysis/team';
-import { describePenalty, describeRulingCost } from '../../scoring/analysis/wording';
+import { describePenalty, describeReasons, describeRulingCost } from '../../scoring/analysis/wording';
 import { type ScoredCard, sumFor } from '../../scoring/entryScore';
+import { unplacedReason } from '../../scoring/placingWording';
 import { countOf } from '../../text/wording';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { FigureLine } from './FigureLine';
 import { ScoredCardLine } from './ScoredCardLine';
 
-const weighed = (sum: number, weight: number) => `${sum} × ${weight} = ${formatPoints(sum * pointsOf(weight))}`;
+const weighed = (sum: number, weight: number) =>
+  `${formatValue(sum)} × ${weight} = ${formatPoints(exact(sum * pointsOf(weight)))}`;
 
 /** An entry's cards, and the arithmetic from them to its total. */
 export function EntryWorking({ contest, result }: { readonly contest: Contest; readonly result: CategoryResult }) {
@@ -34,8 +36,13 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
   return (
     <Section title={describeBox(contest, box)}>
       <Panel className="gap-2">
-        {!score && <Text color="muted">Ruled No turn-in. It scores 0 and takes no place.</Text>}
+        {!score && (
+          <Text color="muted">{`Ruled ${unplacedReason(position.placing)}. It scores 0 and takes no place.`}</Text>
+        )}
         {rulings.length > 0 && <Note tone="warning">{`${rulings.join('. ')}.`}</Note>}
+        {describeReasons(entry).map((reason) => (
+          <Note key={reason}>{reason}</Note>
+        ))}
         {score && (
           <>
             <Text variant="caption" color="muted">
@@ -48,7 +55,7 @@ export function EntryWorking({ contest, result }: { readonly contest: Contest; r
                   <ScoredCardLine
                     key={index}
                     contest={contest}
-                    criteria={criteria}
+                    rules={rules}
                     scored={scored}
                     isDropped={scored === score.dropped}
                   />

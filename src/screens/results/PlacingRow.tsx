@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { rulesOf } from '../../contest/lookup';
-import { formatPoints } from '../../contest/points';
 import type { Contest, RuleSet } from '../../contest/types';
-import { nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { formatTotal, nameInResults, unplacedReason } from '../../scoring/placingWording';
 import type { Placing } from '../../scoring/ranking';
+import type { Ranking } from '../../scoring/standings';
 import { tieFigures, tieMethod } from '../../scoring/tieWording';
 
 const tieBadge = (rules: RuleSet, { tie, shared }: Placing): string =>
@@ -15,19 +15,19 @@ const tieBadge = (rules: RuleSet, { tie, shared }: Placing): string =>
 
 interface PlacingRowProps {
   readonly contest: Contest;
-  readonly categoryId: string | null;
+  readonly ranking: Ranking;
   readonly placing: Placing;
 }
 
-export function PlacingRow({ contest, categoryId, placing }: PlacingRowProps) {
+export function PlacingRow({ contest, ranking, placing }: PlacingRowProps) {
   const navigation = useNavigation();
   const { teamId, place, total } = placing;
-  const note = place === null ? unplacedReason(categoryId) : tieBadge(rulesOf(contest, { categoryId }), placing);
+  const note = place === null ? unplacedReason(placing) : tieBadge(rulesOf(contest, ranking), placing);
   return (
     <Touchable
       testID="placing"
       accessibilityHint="Why this place?"
-      onPress={() => navigation.navigate('Placing', { categoryId, teamId })}
+      onPress={() => navigation.navigate('Placing', { categoryId: ranking.categoryId, teamId })}
       className="mx-4 min-h-14 flex-row items-center gap-2 border-t border-hairline px-1 py-2"
     >
       <Text testID="placing-place" variant="title" className="min-w-7">
@@ -44,7 +44,7 @@ export function PlacingRow({ contest, categoryId, placing }: PlacingRowProps) {
         )}
       </View>
       <Text testID="placing-total" variant="title">
-        {formatPoints(total)}
+        {formatTotal(ranking.category, total)}
       </Text>
     </Touchable>
   );

@@ -13,47 +13,66 @@ import { useContest } from '../../hooks/useContest';
 import type { RouteProps, StackRoutes } from '../../routes/routes';
 import { resultOf } from '../../scoring/analysis/team';
 import { describeGaps, describePlace } from '../../scoring/analysis/wording';
-import { nameInResults, unplacedReason } from '../../scoring/placingWording';
-import { standingsOf } from '../../scoring/standings';
+import {
+  ALL_DIVISIONS,
+  formatTotal,
+  nameInResults,
+  rankingTitle,
+  totalLabel,
+  unplacedReason,
+} from '../../scoring/placingWording';
+import { ranksVotes, spansDivisions } from '../../scoring/standings';
+import { CountWorking } from './CountWorking';
 import { EntryWorking } from './EntryWorking';
 import { FigureLine } from './FigureLine';
 import { TieWorking } from './TieWorking';
 
 function Working({ contest, categoryId, teamId }: StackRoutes['Placing'] & { readonly contest: Contest }) {
   const team = resultOf(contest, teamId);
-  const single = team.categories.find(({ category }) => category.id === categoryId);
-  const results = single ? [single] : team.categories.filter(({ category }) => category.countsForOverall);
-  const position = single?.position ?? team.overall;
-  const { placing } = position;
+  const isOverall = categoryId === null;
+  const results = team.categories.filter(({ category }) =>
+    isOverall ? category.countsForOverall : category.id === categoryId,
+  );
+  const position = isOverall ? team.overall : results[0]?.position;
+  if (!position) {
+    return (
+      <EmptyState
+        icon="emoji-events"
+        title="Not entered"
+        message="This team is no longer ranked here. Go back to Results."
+      />
+    );
+  }
+  const { ranking, placing } = position;
+  const facts = [...(spansDivisions(contest, ranking) ? [ALL_DIVISIONS] : []), ...describeGaps(position)];
   return (
     <>
       <Panel className="gap-2">
         <View>
           <Text variant="caption" color="muted">
-            {`${single?.category.name ?? 'Overall'} · ${describePlace(position) ?? unplacedReason(categoryId)}`}
+            {`${rankingTitle(ranking)} · ${describePlace(position) ?? unplacedReason(placing)}`}
           </Text>
           <Text variant="headline">{nameInResults(contest, teamId)}</Text>
-          <Text color="muted">{describeGaps(position).join(' · ')}</Text>
+          <Text color="muted">{facts.join(' · ')}</Text>
         </View>
-        {!single &&
-          results.map(({ category, score }) => (
+        {isOverall &&
+          results.map(({ category, score, position: inCategory }) => (
             <FigureLine
               key={category.id}
               label={category.name}
-              figure={score ? formatPoints(score.total) : unplacedReason(category.id)}
+              figure={score ? formatPoints(score.total) : unplacedReason(inCategory.placing)}
             />
           ))}
-        <FigureLine isResult label="Total" figure={formatPoints(placing.total)} />
+        <FigureLine isResult label={totalLabel(ranking)} figure={formatTotal(ranking.category, placing.total)} />
       </Panel>
-      <TieWorking
-        contest={contest}
-        categoryId={categoryId}
-        placings={single?.placings ?? standingsOf(contest).overall}
-        placing={placing}
-      />
-      {results.map((result) => (
-        <EntryWorking key={result.category.id} contest={contest} result={result} />
-      ))}
+      {!ranksVotes(ranking) && <TieWorking contest={contest} position={position} />}
+      {results.map((result) =>
+        ranksVotes(result) ? (
+          <CountWorking key={result.category.id} result={result} />
+        ) : (
+          <EntryWorking key={result.category.id} contest={contest} result={result} />
+        ),
+      )}
     </>
   );
 }

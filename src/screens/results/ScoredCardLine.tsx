@@ -3,25 +3,27 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { judgeOf } from '../../contest/lookup';
 import { formatPoints } from '../../contest/points';
-import type { Contest, Criterion } from '../../contest/types';
+import { hasFractions } from '../../contest/rules/scale';
+import type { Contest, RuleSet } from '../../contest/types';
 import type { ScoredCard } from '../../scoring/entryScore';
 import { criterionColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 
 interface ScoredCardLineProps {
   readonly contest: Contest;
-  readonly criteria: readonly Criterion[];
+  readonly rules: RuleSet;
   readonly scored: ScoredCard;
   readonly isDropped: boolean;
 }
 
-export function ScoredCardLine({ contest, criteria, scored, isDropped }: ScoredCardLineProps) {
+export function ScoredCardLine({ contest, rules, scored, isDropped }: ScoredCardLineProps) {
   const { card, values, total } = scored;
   const { scheme } = useTheme();
   const seat = card ? `Seat ${judgeOf(contest, card.judgeId).seat}` : 'Penalty';
   const remark = [isDropped && 'Dropped', card?.averaged && 'Averaged'].filter(Boolean).join(', ');
-  const spoken = criteria.map(({ label }, index) => `${label} ${values[index]}`);
+  const spoken = rules.criteria.map(({ label }, index) => `${label} ${values[index]}`);
   const strike = isDropped ? 'line-through' : '';
+  const width = hasFractions(rules) ? 'min-w-10' : 'min-w-8';
   return (
     <View
       accessible
@@ -42,7 +44,7 @@ export function ScoredCardLine({ contest, criteria, scored, isDropped }: ScoredC
           <Text
             key={index}
             variant="title"
-            className={`min-w-8 text-center ${strike}`}
+            className={`${width} text-center ${strike}`}
             style={{ color: criterionColor(scheme, index) }}
           >
             {value}

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { rulesOf } from '../../contest/lookup';
 import { DRAW_STEP, tieStepName } from '../../contest/rules/rules';
 import type { Contest } from '../../contest/types';
+import type { Position } from '../../scoring/analysis/field';
 import { nameInResults } from '../../scoring/placingWording';
 import { type Placing, tieTrail } from '../../scoring/ranking';
 import { tieFigures, tieMethod } from '../../scoring/tieWording';
@@ -21,21 +22,17 @@ function rivalsOf(placings: readonly Placing[], placing: Placing): Placing[] {
   );
 }
 
-interface TieWorkingProps {
-  readonly contest: Contest;
-  /** Null for overall. */
-  readonly categoryId: string | null;
-  readonly placings: readonly Placing[];
-  readonly placing: Placing;
-}
-
 /** Each tie step that was tried, with this team's figure first. */
-export function TieWorking({ contest, categoryId, placings, placing }: TieWorkingProps) {
-  const rules = rulesOf(contest, { categoryId });
-  const rivals = placing.place === null ? [] : rivalsOf(placings, placing);
+export function TieWorking({ contest, position }: { readonly contest: Contest; readonly position: Position }) {
+  const { ranking, placing } = position;
+  const rules = rulesOf(contest, ranking);
+  const rivals = placing.place === null ? [] : rivalsOf(ranking.placings, placing);
   if (rivals.length === 0) return null;
   const isDrawn = rivals.some((rival) => tieTrail(placing, rival, rules).at(-1)?.step === DRAW_STEP);
-  const sums = rules.tieSumsIncludeDropped ? 'every card, including the dropped one' : 'the counted cards';
+  const cards = rules.tieSumsIncludeDropped ? 'every card, including the dropped one' : 'the counted cards';
+  const addsScorecards =
+    !ranking.category && contest.categories.some((each) => each.countsForOverall && each.scorecard);
+  const sums = addsScorecards ? `${cards}, in the categories that are judged on it` : cards;
   return (
     <Section title="Level on points">
       {rivals.map((rival) => {

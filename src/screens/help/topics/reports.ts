@@ -6,11 +6,15 @@ export const REPORTS_HELP: Article = {
   passages: [
     {
       heading: 'The reports',
-      text: 'Winners PDF lists the champions and each category, and has an Announcer version that counts down. Team PDFs show each team its own cards, strengths and weaknesses. Those describe what the judges wrote, and the cost of a ruling is stated apart.',
+      text: 'Winners PDF lists the champions and each category, and has an Announcer version that counts down. Team PDFs show each team its own cards, strengths and weaknesses. Those describe what the judges wrote, and the cost of a ruling is stated apart. Print them on one side only, since they are handed out.',
     },
     {
-      heading: 'Contest kit',
-      text: 'In the contest menu, it prints judges’ slips, box labels and a private key to the turn-in numbers. Print these and the team reports on one side only, since they are cut up or handed out.',
+      heading: 'With divisions',
+      text: 'Each division starts a page of the Winners report, with its own champions. A team’s report compares it with its own division. Strengths and charts go by share of the scale, so a category marked out of 100 weighs no more than one out of 5.',
+    },
+    {
+      heading: 'What stays private',
+      text: 'A ruling’s reason is printed only on that team’s report. No report shows a turn-in number, and with double-blind numbers the Standings CSV gives team numbers. The All cards CSV names judges and turn-in numbers, so keep it to yourself.',
     },
     {
       heading: 'Provisional and final',

@@ -43,8 +43,16 @@ export const RESULTS_HELP: Article = {
       text: 'The random draw is like names from a hat, and no restart, correction or import changes it. With tie-break off, level teams share a place and the next place is skipped. Tap any row of the results for Why this place?, which shows its arithmetic and what a ruling cost.',
     },
     {
+      heading: 'Divisions and votes',
+      text: 'Each division has its own places and champions. Choose one at the top of Results. A vote is ranked by its count, level teams share a place, and it never counts overall.',
+    },
+    {
+      heading: 'Teams without a place',
+      text: 'No turn-in and Disqualified score 0 and are listed last. A team that is Not entered is left off that category, and is not counted in “11th of 26”.',
+    },
+    {
       heading: 'Missing scores',
-      text: 'Results wait until every box has its cards. Tap a gap to key the card, or choose Lost card or No turn-in.',
+      text: 'Results wait until every box has its cards and every vote its counts. Tap a gap to key what is missing, or choose Lost card, No turn-in or, in a side category, Not entered.',
     },
     {
       heading: 'Handing out results',
