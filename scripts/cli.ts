@@ -5,12 +5,14 @@ import type { Command } from './command';
 const USAGE = `Usage:
   bbq-contest-scoring [--port N]                            Serve the app on this computer
   bbq-contest-scoring tally FILE [--json] [--reports DIR]   Print a contest file's standings
+  bbq-contest-scoring plan FILE                             Print a contest file with its tables planned
   bbq-contest-scoring read-teams FILE                       Print the teams in a team list`;
 
 // Loaded on demand, so that no command pays for another's libraries.
 const COMMANDS = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./serve')).serve],
   ['tally', async () => (await import('./tally')).tally],
+  ['plan', async () => (await import('./plan')).plan],
   ['read-teams', async () => (await import('./readTeams')).readTeams],
 ]);
 

@@ -4,7 +4,16 @@ import { storedEntries } from '../entries';
 import { LIMITS } from '../limits';
 import { judgeOf, tablesOf } from '../lookup';
 import type { Contest, EditContext, Judge } from '../types';
-import { describeSeat, freeSeats, judgeAt, nextTableNumber, type Seat, seatNumbers } from './seating';
+import {
+  describeSeat,
+  freeSeats,
+  fullPanel,
+  judgeAt,
+  nextTableNumber,
+  type Seat,
+  seatNumbers,
+  seatsPerTable,
+} from './seating';
 
 export function cardsWrittenBy(contest: Contest, judges: readonly Judge[]): number {
   const ids = new Set(judges.map(({ id }) => id));
@@ -13,13 +22,11 @@ export function cardsWrittenBy(contest: Contest, judges: readonly Judge[]): numb
     .filter(({ judgeId }) => ids.has(judgeId)).length;
 }
 
-function checkSeat({ rules }: Contest, { table, seat }: Seat): void {
+function checkSeat(contest: Contest, { table, seat }: Seat): void {
+  const seats = seatsPerTable(contest);
   if (table > LIMITS.tables) throw new Refusal('Too many tables', `Tables are numbered up to ${LIMITS.tables}.`);
-  if (seat > rules.judgesPerEntry) {
-    throw new Refusal(
-      `Seat ${seat} does not score`,
-      `The rules take ${countOf(rules.judgesPerEntry, 'judge')} per entry.`,
-    );
+  if (seat > seats) {
+    throw new Refusal(`Seat ${seat} does not score`, `The rules take ${countOf(seats, 'judge')} per entry.`);
   }
 }
 
@@ -37,7 +44,7 @@ const unnamed = (seats: readonly Seat[]) => seats.map((seat) => ({ ...seat, name
 export function addTables(contest: Contest, count: number, context: EditContext): Contest {
   const first = nextTableNumber(contest);
   const seats = Array.from({ length: count }, (_, index) =>
-    seatNumbers(contest.rules).map((seat) => ({ table: first + index, seat })),
+    seatNumbers(fullPanel(contest)).map((seat) => ({ table: first + index, seat })),
   );
   return seatJudges(contest, unnamed(seats.flat()), context);
 }
@@ -81,13 +88,13 @@ export function removeJudges(contest: Contest, judges: readonly Judge[]): Contes
 
 /** Gives names, in order, to the unnamed and free seats, and adds tables for the rest. */
 export function seatNames(contest: Contest, names: readonly string[], context: EditContext): Contest {
+  const judgesPerEntry = seatsPerTable(contest);
   const nameless = tablesOf(contest)
     .flatMap(({ judges }) => judges)
-    .filter(({ name, seat }) => name === '' && seat <= contest.rules.judgesPerEntry);
+    .filter(({ name, seat }) => name === '' && seat <= judgesPerEntry);
   const vacancies: (Seat & { id?: string })[] = [...nameless, ...freeSeats(contest)];
   vacancies.sort((a, b) => a.table - b.table || a.seat - b.seat);
 
-  const { judgesPerEntry } = contest.rules;
   const firstNewTable = nextTableNumber(contest);
   const renamed = new Map<string, string>();
   const added: Omit<Judge, 'id'>[] = [];

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import type { RuleSet } from '../types';
 
 /** A judge whose seat has stopped scoring may stay in it. */
-export const judgeFormSchema = ({ judgesPerEntry }: RuleSet, ownSeat = 0) =>
+export const judgeFormSchema = ({ judgesPerEntry }: Pick<RuleSet, 'judgesPerEntry'>, ownSeat = 0) =>
   z.object({
     name: optionalNameField,
     table: typedNumber.pipe(wholeNumber(1, LIMITS.tables, 'The table')),

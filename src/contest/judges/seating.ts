@@ -15,7 +15,12 @@ export const describeSeat = ({ table, seat }: Seat): string => `Table ${table}, 
 export const describeSeating = (contest: Contest): string =>
   `${countOf(contest.judges.length, 'judge')} at ${countOf(tablesOf(contest).length, 'table')}`;
 
-export const seatNumbers = (rules: RuleSet): number[] =>
+type Panel = Pick<RuleSet, 'judgesPerEntry'>;
+
+/** What a table needs to score every category. */
+export const fullPanel = (contest: Contest): Panel => ({ judgesPerEntry: seatsPerTable(contest) });
+
+export const seatNumbers = (rules: Panel): number[] =>
   Array.from({ length: rules.judgesPerEntry }, (_, index) => index + 1);
 
 export const judgeAt = (contest: Contest, { table, seat }: Seat): Judge | undefined =>
@@ -23,14 +28,14 @@ export const judgeAt = (contest: Contest, { table, seat }: Seat): Judge | undefi
     .find(({ number }) => number === table)
     ?.judges.find((judge) => judge.seat === seat);
 
-export const freeSeatsAt = (table: Table, rules: RuleSet): Seat[] =>
+export const freeSeatsAt = (table: Table, rules: Panel): Seat[] =>
   seatNumbers(rules)
     .filter((seat) => !table.judges.some((judge) => judge.seat === seat))
     .map((seat) => ({ table: table.number, seat }));
 
 /** At the tables that exist, in order. */
 export const freeSeats = (contest: Contest): Seat[] =>
-  tablesOf(contest).flatMap((table) => freeSeatsAt(table, contest.rules));
+  tablesOf(contest).flatMap((table) => freeSeatsAt(table, fullPanel(contest)));
 
 export const nextTableNumber = (contest: Contest): number => (tablesOf(contest).at(-1)?.number ?? 0) + 1;
 

@@ -1,3 +1,4 @@
+import { Refusal } from '../../base/refusal';
 import { isOnePanel, scoringJudges } from '../judges/seating';
 import { judgedCategories, rulesOf, tablesOf } from '../lookup';
 import type { Category, Contest } from '../types';
@@ -10,7 +11,10 @@ export const trayCapacity = (contest: Contest): number => (isOnePanel(contest) ?
 export const countingCategories = (contest: Contest): Category[] =>
   judgedCategories(contest).filter(({ countsForOverall }) => countsForOverall);
 
-export const openTables = (contest: Contest): number[] => tablesOf(contest).map(({ number }) => number);
+export const isClosed = ({ closedTables = [] }: Contest, table: number): boolean => closedTables.includes(table);
+
+export const openTables = (contest: Contest): number[] =>
+  tablesOf(contest).flatMap(({ number }) => (isClosed(contest, number) ? [] : number));
 
 export const isShortFor = (contest: Contest, categoryId: string, table: number): boolean =>
   scoringJudges(contest, table, categoryId).length < rulesOf(contest, { categoryId }).judgesPerEntry;
@@ -29,4 +33,17 @@ export function unavoidableVisits(contest: Contest): number {
     .map(({ id }) => Math.max(1, tablesFor(contest, id).length))
     .sort((a, b) => a - b);
   return Math.max(1, ...choices.map((tables, index) => Math.ceil((index + 1) / tables)));
+}
+
+/** The table keeps its judges and its cards. Keeping the plan then moves its boxes. */
+export function closeTable(contest: Contest, table: number): Contest {
+  if (openTables(contest).every((open) => open === table)) {
+    throw new Refusal(`Table ${table} can't be closed`, 'It is the only table that is open.');
+  }
+  return { ...contest, closedTables: [...new Set([...(contest.closedTables ?? []), table])] };
+}
+
+export function reopenTable({ closedTables = [], ...contest }: Contest, table: number): Contest {
+  const still = closedTables.filter((closed) => closed !== table);
+  return still.length > 0 ? { ...contest, closedTables: still } : contest;
 }

@@ -12,8 +12,10 @@ export interface TrayPlace {
 const NO_TRAYS: readonly PlannedTray[] = [];
 
 /** A tray's boxes by place, with null where one has left a place that paper still shows. */
-export function rowsOf({ teamIds }: PlannedTray): (string | null)[] {
-  return [...teamIds];
+export function rowsOf({ teamIds, vacant = [] }: PlannedTray): (string | null)[] {
+  const rows: (string | null)[] = [...teamIds];
+  for (const place of [...vacant].sort((a, b) => a - b)) rows.splice(place - 1, 0, null);
+  return rows;
 }
 
 const byCategory = remember((trays: readonly PlannedTray[]) => {
@@ -81,9 +83,22 @@ export function markPrinted(contest: Contest, printed: readonly PlannedTray[]): 
   return { ...contest, trays: contest.trays?.map((tray) => (fresh.has(tray) ? { ...tray, printed: true } : tray)) };
 }
 
-/** Sets the whole plan. A tray with no box is left out. */
+/** Sets the whole plan, less any tray with no box. It is the same contest where nothing differs. */
 export function withTrays(contest: Contest, trays: readonly PlannedTray[]): Contest {
-  const { trays: _replaced, ...unplanned } = contest;
+  const { trays: old = NO_TRAYS, ...unplanned } = contest;
   const loaded = trays.filter(({ teamIds }) => teamIds.length > 0);
+  if (loaded.length === old.length && loaded.every((tray, index) => tray === old[index])) return contest;
   return loaded.length > 0 ? { ...unplanned, trays: loaded } : unplanned;
+}
+
+/** Takes boxes off their trays. On a fixed tray their places stay empty, so that every other box keeps its row. */
+export function offTrays(contest: Contest, leaves: (box: EntryRef, tray: PlannedTray) => boolean): Contest {
+  const trays = (contest.trays ?? NO_TRAYS).map((tray) => {
+    const teamIds = tray.teamIds.filter((teamId) => !leaves({ categoryId: tray.categoryId, teamId }, tray));
+    if (teamIds.length === tray.teamIds.length) return tray;
+    if (!isFixed(contest, tray)) return { ...tray, teamIds };
+    const vacant = rowsOf(tray).flatMap((id, index) => (id !== null && teamIds.includes(id) ? [] : index + 1));
+    return { ...tray, teamIds, vacant };
+  });
+  return withTrays(contest, trays);
 }

@@ -10,7 +10,7 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { cardsWrittenBy, removeJudges } from '../../contest/judges/judgeEdits';
 import { judgeFormSchema } from '../../contest/judges/judgeForms';
-import { describeSeat, judgeAt, nextFreeSeat, type Seat } from '../../contest/judges/seating';
+import { describeSeat, fullPanel, judgeAt, nextFreeSeat, type Seat } from '../../contest/judges/seating';
 import { findById } from '../../contest/lookup';
 import type { Judge } from '../../contest/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
@@ -30,7 +30,7 @@ export function JudgeScreen({ route: { params } }: RouteProps<'Judge'>) {
   const seat = judge ?? (params && 'seat' in params ? params : nextFreeSeat(contest));
   const form = useForm({
     defaultValues: typedAs(seat, judge?.name),
-    resolver: zodResolver(judgeFormSchema(contest.rules, judge?.seat)),
+    resolver: zodResolver(judgeFormSchema(fullPanel(contest), judge?.seat)),
   });
   const leave = useGuardedExit(form.formState.isDirty);
 
