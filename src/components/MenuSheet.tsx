@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { Row, type RowProps } from './Row';
 import { Sheet } from './Sheet';
 
@@ -5,15 +7,15 @@ export interface MenuItem extends Pick<RowProps, 'title' | 'detail' | 'icon' | '
   readonly onPress: () => void;
 }
 
-interface MenuSheetProps {
+interface MenuSheetProps extends PropsWithChildren {
   readonly title: string;
   /** A false item is left out. */
   readonly items: readonly (MenuItem | false)[];
   readonly onClose: () => void;
 }
 
-/** Runs one action, and closes. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+/** Runs one action, and closes. `children` follow the items. */
+export function MenuSheet({ title, items, onClose, children }: MenuSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
       {items
@@ -29,6 +31,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
             }}
           />
         ))}
+      {children}
     </Sheet>
   );
 }

@@ -20,12 +20,18 @@ test('a phone that E.164 cannot hold whole is kept as typed', () => {
 });
 
 test('only the name is required, and an e-mail address must look like one', () => {
-  const accepts = (name: string, email: string) => teamDetailsSchema.safeParse(team(name, { email })).success;
+  const accepts = (name: string, email: string) => teamDetailsSchema().safeParse(team(name, { email })).success;
   assert.ok(accepts('Hogs', ''));
   assert.ok(accepts('Hogs', 'josé+bbq@example.co.uk'));
   assert.ok(!accepts(' ', ''));
   for (const email of ['pat', 'pat@example', 'pat lee@example.com', 'pat@example..com'])
     assert.ok(!accepts('Hogs', email));
+});
+
+test('an odd e-mail that was already there blocks no other edit', () => {
+  const schema = teamDetailsSchema('ann at example dot com');
+  assert.ok(schema.safeParse(team('Hogs', { email: 'ann at example dot com' })).success);
+  assert.ok(!schema.safeParse(team('Hogs', { email: 'ann at example' })).success);
 });
 
 test('a mailing has each valid address once', () => {

@@ -8,14 +8,19 @@ export const isEmail = (text: string): boolean => /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[
 
 const text = z.string().trim();
 
-export const teamDetailsSchema = z.object({
-  name: nameField,
-  captainName: text,
-  address: text,
-  phone: text,
-  email: text.refine((email) => email === '' || isEmail(email), 'Enter an address such as pat@example.com.'),
-  notes: text,
-});
+/** `keptEmail` came from a list or a file. It passes however odd it is, so that it blocks no other edit. */
+export const teamDetailsSchema = (keptEmail = '') =>
+  z.object({
+    name: nameField,
+    captainName: text,
+    address: text,
+    phone: text,
+    email: text.refine(
+      (email) => email === '' || email === keptEmail.trim() || isEmail(email),
+      'Enter an address such as pat@example.com.',
+    ),
+    notes: text,
+  });
 
 const block = (typed: string) =>
   typed

@@ -1,5 +1,6 @@
 import type { Contest } from '../types';
 import { distinctName } from './namesakes';
+import type { NumberKind } from './numberRanges';
 import { teamNumbered } from './teamEdits';
 import { isRetired, numbersAreOnPaper } from './turnInNumbers';
 
@@ -21,10 +22,15 @@ export const shuffleQuestion = (contest: Contest): NumberQuestion | null =>
  * What to ask before a team takes the number `wanted` in place of `held`, if anything.
  * A team that is being added holds the next free number, which no paper carries yet.
  */
-export function numberQuestion(contest: Contest, wanted: number, held: number): NumberQuestion | null {
+export function numberQuestion(
+  contest: Contest,
+  wanted: number,
+  held: number,
+  kind: NumberKind = 'turnInNumber',
+): NumberQuestion | null {
   if (wanted === held) return null;
-  const holder = teamNumbered(contest, wanted);
-  const leavesPaper = numbersAreOnPaper(contest) && (holder ?? teamNumbered(contest, held)) !== undefined;
+  const holder = teamNumbered(contest, wanted, kind);
+  const leavesPaper = numbersAreOnPaper(contest) && (holder ?? teamNumbered(contest, held, kind)) !== undefined;
   const question = (title: string, confirmLabel: string, ...sentences: string[]) => ({
     title,
     confirmLabel,

@@ -1,6 +1,8 @@
 import type { Contest, ContestTeam } from '../types';
 
-export type NumberKind = 'teamNumber' | 'turnInNumber';
+export const NUMBER_KINDS = ['teamNumber', 'turnInNumber'] as const;
+
+export type NumberKind = (typeof NUMBER_KINDS)[number];
 
 export const NUMBER_LABELS: Record<NumberKind, string> = { teamNumber: 'Team number', turnInNumber: 'Turn-in number' };
 

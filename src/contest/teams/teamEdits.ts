@@ -2,6 +2,8 @@ import { Refusal } from '../../base/refusal';
 import { BLANK_ENTRY, entryOf, withEntries } from '../entries';
 import { checkLimit } from '../limits';
 import { findById, inTurnInOrder, teamOf } from '../lookup';
+import { offTrays } from '../plan/trays';
+import { withLatecomersEntered } from '../setup/entrants';
 import type { Contest, ContestTeam, EditContext, TeamDetails } from '../types';
 import { checkDivision } from './divisions';
 import { withBlindTeams } from './doubleBlind';
@@ -47,8 +49,10 @@ export function addTeams(contest: Contest, entrants: readonly Entrant[], context
       ...(site?.trim() && { site: site.trim() }),
     };
   });
-  if (contest.doubleBlind) return withBlindTeams(contest, added, context);
-  return { ...contest, teams: inTurnInOrder([...contest.teams, ...added]) };
+  const after = contest.doubleBlind
+    ? withBlindTeams(contest, added, context)
+    : { ...contest, teams: inTurnInOrder([...contest.teams, ...added]) };
+  return withLatecomersEntered(contest, after);
 }
 
 /** Sets the sites of many teams, by team id. A blank clears one. */
@@ -106,11 +110,6 @@ export function removeTeam(contest: Contest, teamId: string): Contest {
   const cleared = contest.categories
     .map(({ id: categoryId }) => ({ categoryId, teamId, entry: BLANK_ENTRY }))
     .filter((ref) => entryOf(contest, ref) !== BLANK_ENTRY);
-  const trays = contest.trays
-    ?.map((tray) =>
-      tray.teamIds.includes(teamId) ? { ...tray, teamIds: tray.teamIds.filter((id) => id !== teamId) } : tray,
-    )
-    .filter(({ teamIds }) => teamIds.length > 0);
-  const teams = contest.teams.filter(({ id }) => id !== teamId);
-  return { ...withEntries(contest, cleared), teams, ...(trays && { trays }) };
+  const unplaced = offTrays(contest, (box) => box.teamId === teamId);
+  return { ...withEntries(unplaced, cleared), teams: contest.teams.filter(({ id }) => id !== teamId) };
 }

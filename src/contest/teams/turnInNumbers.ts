@@ -31,8 +31,6 @@ export function nextKnownNumber(contest: Contest, taken = new Set(numbersOf(cont
   return lowest;
 }
 
-export const nextTurnInNumber = (contest: Contest): number => nextKnownNumber(contest);
-
 const heldNumbers = (contest: Contest) => [...numbersOf(contest, 'turnInNumber'), ...numbersOf(contest, 'teamNumber')];
 
 /** Retires the numbers that an edit freed, however it did so. */

@@ -1,68 +1,133 @@
 /** @jsxImportSource preact */
-import { rulesOf, tablesOf } from '../../contest/lookup';
-import { BOXES_PER_TABLE, describeSeat, seatNumbers, tablesNeeded } from '../../contest/judges/seating';
-import type { Category, Contest, RuleSet } from '../../contest/types';
+import { addToGroup } from '../../base/lists';
+import type { KitItem } from '../../contest/kit/item';
+import { type SlipContent, slipItems, type SlipSeat } from '../../contest/kit/trayItems';
+import type { Contest } from '../../contest/types';
 import { criterionColor } from '../../theme/palette';
+import { heightOf, widthOf } from '../layout/measure';
 import { CUT_LINE, INK } from '../layout/pageStyle';
-import { SECTION_GAP } from '../layout/paginate';
+import type { Chapter } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
-import { TABLE_STYLE, tableSection } from '../layout/table';
+import { BLANK, inRunsOf, widestOf } from './fitting';
 
-const SLIP_STYLE = `${TABLE_STYLE}
-section + section { margin-top: ${SECTION_GAP / 2}px; padding-top: ${SECTION_GAP / 2 - 1}px; border-top: ${CUT_LINE} }
-.list th { text-align: center }
-.list td { border: solid ${INK.outline}; border-width: 0 1px 1px 0 }
-.list td:first-child { border-width: 0 2px 1px 1px; background: ${INK.card} }`;
+const SLIP = { mostAcross: 3, padding: 9, titleSize: 12, noteSize: 9, numberSize: 15, headRest: 9 };
 
-/** Every seat that scores. Before any judge is seated, those of as many tables as the teams need. */
-function scoringSeats(contest: Contest) {
-  const seated = tablesOf(contest);
-  const tables =
-    seated.length > 0
-      ? seated
-      : Array.from({ length: tablesNeeded(contest) }, (_, index) => ({ number: index + 1, judges: [] }));
-  return tables.flatMap(({ number, judges }) =>
-    seatNumbers(contest.rules).map((seat) => ({
-      table: number,
-      seat,
-      name: judges.find((judge) => judge.seat === seat)?.name,
-    })),
+/** A score's box, in which a judge writes by hand. */
+const CELL = { narrowest: 44, lowest: 24, highest: 36 };
+
+/** Our measure of text errs on the wide side, and a head that wraps after all has its room. */
+const REAL_WIDTH = 0.88;
+
+const SLIP_STYLE = `
+.slips { display: flex }
+.slip { padding: ${SLIP.padding}px; outline: ${CUT_LINE} }
+.slip h2 { font-size: ${SLIP.titleSize}px }
+.slip p, .slip th { font-size: ${SLIP.noteSize}px }
+.slip th { padding: 5px 0 2px; text-align: center; vertical-align: bottom; border-bottom: 1px solid ${INK.outline} }
+.slip td { border: solid ${INK.outline}; border-width: 0 1px 1px 0; text-align: center }
+.slip td:first-child { border-width: 0 2px 1px 1px; font-size: ${SLIP.numberSize}px; font-weight: 600; white-space: nowrap }
+.slip .struck td { background: ${INK.raised}; color: ${INK.muted} }`;
+
+interface Slip extends SlipContent {
+  readonly title: string;
+  readonly judge: string;
+}
+
+function slipFor(content: SlipContent, { seat, name }: SlipSeat): Slip {
+  const title = `${content.categoryName} · ${content.trayName ?? `Table ${BLANK}`}, seat ${seat ?? BLANK}`;
+  return { ...content, title, judge: name || `Judge ${BLANK.repeat(4)}` };
+}
+
+/** The slips of a category are all of one size, so that a stack of pages can be cut at once. */
+function measure(slips: readonly Slip[], { criteria, scale }: SlipContent, area: Area) {
+  const numbers = new Set(slips.flatMap(({ rows }) => rows.map(({ number }) => number)));
+  const numberWidth = Math.max(CELL.narrowest, widestOf([...numbers], SLIP.numberSize) + SLIP.padding);
+  const words = criteria.flatMap((label) => label.split(' '));
+  const cellNeeds = Math.max(CELL.narrowest, ...words.map((word) => widthOf(word, SLIP.noteSize) * REAL_WIDTH));
+  const needs = numberWidth + criteria.length * cellNeeds + 2 * SLIP.padding;
+  const across = Math.max(1, Math.min(SLIP.mostAcross, Math.floor(area.width / needs)));
+  const width = Math.floor(area.width / across);
+  const inner = width - 2 * SLIP.padding;
+  const tallest = (texts: readonly string[], size: number, room = inner) =>
+    Math.max(...[...new Set(texts)].map((text) => heightOf(text, size, room)));
+  const head =
+    tallest(
+      slips.map(({ title }) => title),
+      SLIP.titleSize,
+    ) +
+    tallest(
+      slips.map(({ judge }) => judge),
+      SLIP.noteSize,
+    ) +
+    tallest([scale], SLIP.noteSize) +
+    tallest(criteria, SLIP.noteSize, (inner - numberWidth) / criteria.length) +
+    SLIP.headRest +
+    2 * SLIP.padding;
+  const longest = slips.reduce((most, { rows }) => Math.max(most, rows.length), 1);
+  const rowsEach = Math.max(1, Math.min(longest, Math.floor((area.height - head) / CELL.lowest)));
+  const down = Math.max(1, Math.floor(area.height / (head + rowsEach * CELL.lowest)));
+  const height = Math.min(Math.floor(area.height / down), head + rowsEach * CELL.highest);
+  return { across, width, height, numberWidth, rowsEach, rowHeight: Math.floor((height - head) / rowsEach) };
+}
+
+function SlipCard({ slip, size }: { readonly slip: Slip; readonly size: ReturnType<typeof measure> }) {
+  const { title, judge, scale, criteria, rows } = slip;
+  return (
+    <div className="slip" style={{ width: size.width }}>
+      <h2>{title}</h2>
+      <p className="quiet">{judge}</p>
+      <p>{scale}</p>
+      <table>
+        <tr>
+          <th style={{ width: size.numberWidth }}>Box</th>
+          {criteria.map((label, index) => (
+            <th key={index} style={{ color: criterionColor('light', index) }}>
+              {label}
+            </th>
+          ))}
+        </tr>
+        {rows.map(({ number, isStruck }, row) => (
+          <tr key={row} className={isStruck ? 'struck' : undefined} style={{ height: size.rowHeight }}>
+            <td>{isStruck ? <s>{number ?? '—'}</s> : number}</td>
+            {isStruck ? <td colSpan={criteria.length}>No box</td> : criteria.map((_, index) => <td key={index} />)}
+          </tr>
+        ))}
+      </table>
+    </div>
   );
 }
 
-function describeScores({ allowedValues: values }: RuleSet): string {
-  const isUnbroken = values.length > 2 && values.every((value, index) => value - index === values[0]);
-  return isUnbroken ? `${values[0]} to ${values.at(-1)}` : values.join(', ');
+function categoryChapter(trays: readonly SlipContent[], area: Area): Chapter[] {
+  const slips = trays.flatMap((tray) => tray.seats.map((seat) => slipFor(tray, seat)));
+  if (!slips[0]) return [];
+  const size = measure(slips, slips[0], area);
+  // A tray that is longer than a page goes on over further slips.
+  const pieces = slips.flatMap((slip) => inRunsOf(slip.rows, size.rowsEach).map((rows) => ({ ...slip, rows })));
+  const lines = inRunsOf(pieces, size.across);
+  const draw: Chapter['draw'] = ({ from, to }) =>
+    lines.slice(from, to).map((line, index) => (
+      <div key={index} className="slips" style={{ height: size.height }}>
+        {line.map((slip, position) => (
+          <SlipCard key={position} slip={slip} size={size} />
+        ))}
+      </div>
+    ));
+  return [{ startsPage: true, headHeight: 0, rowHeights: lines.map(() => size.height), draw }];
 }
 
-function blankSlip(rules: RuleSet, boxes: number) {
-  const columns = [
-    { label: 'Box number', width: 96 },
-    ...rules.criteria.map(({ label }, index) => ({ label, color: criterionColor('light', index) })),
-  ];
-  const blankRow = { height: 34, draw: () => columns.map((_, index) => <td key={index} />) };
-  const rows = Array.from({ length: boxes }, () => blankRow);
-  return { subtitle: `List the boxes in tray order. Scores: ${describeScores(rules)}.`, columns, rows };
-}
-
-/** By category, table and seat, with boxes down and criteria across: the order of scoring by judge. */
-export function judgesSlips(contest: Contest, setting: ReportSetting): Report {
-  const { teams, categories } = contest;
-  const seats = scoringSeats(contest);
-  const tables = seats.length / contest.rules.judgesPerEntry;
-  const boxes = Math.max(BOXES_PER_TABLE, Math.ceil(teams.length / tables));
-  const slipsOf = (category: Category, area: Area) => {
-    const slip = blankSlip(rulesOf(contest, { categoryId: category.id }), boxes);
-    return seats.map((seat, index) => {
-      const title = [category.name, describeSeat(seat), seat.name].filter(Boolean).join(' · ');
-      return tableSection({ ...slip, title, startsPage: index === 0 }, area);
-    });
-  };
+/** By category, tray and seat, with boxes down and criteria across: the order of scoring by judge. */
+export function judgesSlips(
+  contest: Contest,
+  setting: ReportSetting,
+  items: readonly KitItem<SlipContent>[] = slipItems(contest),
+): Report {
+  const byCategory = new Map<unknown, SlipContent[]>();
+  for (const { category, content } of items) addToGroup(byCategory, category, content);
   return layOut(contest, setting, {
     kind: 'Judges’ slips',
     showsResults: false,
     oneSided: true,
     style: SLIP_STYLE,
-    sections: (area) => categories.flatMap((category) => slipsOf(category, area)),
+    sections: (area) => [...byCategory.values()].flatMap((trays) => categoryChapter(trays, area)),
   });
 }

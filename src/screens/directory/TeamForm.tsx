@@ -1,18 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { AppBarProps } from '../../components/AppBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import type { TeamDetails } from '../../contest/types';
+import { divisionsOf, hasDivisions } from '../../contest/teams/divisions';
+import { NUMBER_KINDS } from '../../contest/teams/numberRanges';
+import type { Contest, TeamDetails } from '../../contest/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
 import { notify, usePrompts } from '../../stores/prompts';
-import type { NumberedTeam } from '../../stores/teams/teams';
-import { ContactFields, NameFields } from './TeamFields';
-import { formValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
+import type { TeamInContest } from '../../stores/teams/teams';
+import { ContactFields, DivisionField, NameFields, SiteField } from './TeamFields';
+import { detailValuesOf, teamFormSchema, type TeamFormValues, teamOfForm } from './teamFormValues';
 
 interface FormControls {
   readonly name: string;
@@ -22,28 +24,32 @@ interface FormControls {
 }
 
 interface TeamFormProps extends Pick<AppBarProps, 'title' | 'subtitle' | 'help'> {
+  /** Absent for a team of the directory, which has no number, division or site. */
+  readonly contest?: Contest;
   readonly initial: TeamFormValues;
   /** Resolves to false where the user backed out. What it throws is shown, and the form keeps what was typed. */
-  readonly onSave: (team: NumberedTeam) => Promise<boolean> | void;
+  readonly onSave: (team: TeamInContest) => Promise<boolean> | void;
   /** Offers "Save and add another", and gives the form that follows. */
   readonly nextValues?: () => TeamFormValues;
   readonly underName?: (form: FormControls) => ReactNode;
   readonly atEnd?: (form: FormControls) => ReactNode;
 }
 
-export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar }: TeamFormProps) {
+export function TeamForm({ contest, initial, onSave, nextValues, underName, atEnd, ...bar }: TeamFormProps) {
   const attempt = useAttempt();
-  const isNumbered = initial.turnInNumber !== '';
+  const [given, setGiven] = useState(initial);
   const { control, formState, getValues, handleSubmit, reset, setFocus } = useForm({
     defaultValues: initial,
-    resolver: zodResolver(teamFormSchema(isNumbered)),
+    resolver: zodResolver(teamFormSchema(given, contest)),
   });
   const leave = useGuardedExit(formState.isDirty);
 
   const controls: FormControls = {
     name: useWatch({ control, name: 'name' }),
-    fill: (details) =>
-      reset({ ...formValuesOf(details), turnInNumber: getValues('turnInNumber') }, { keepDefaultValues: true }),
+    fill(details) {
+      setGiven({ ...given, ...detailValuesOf(details) });
+      reset({ ...getValues(), ...detailValuesOf(details) }, { keepDefaultValues: true });
+    },
     leave() {
       leave();
     },
@@ -58,7 +64,9 @@ export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar
   const save = saveAnd(controls.leave);
   const saveAndAddAnother = saveAnd(({ name }) => {
     setFocus('name');
-    reset(nextValues?.());
+    const next = nextValues?.() ?? initial;
+    setGiven(next);
+    reset(next);
     // A save that swapped two numbers has already put up its Undo.
     if (!usePrompts.getState().notice) notify({ message: `Added ${name}` });
   });
@@ -75,9 +83,16 @@ export function TeamForm({ initial, onSave, nextValues, underName, atEnd, ...bar
         </View>
       }
     >
-      <NameFields control={control} isNumbered={isNumbered} autoFocus={nextValues !== undefined} onNext={setFocus} />
+      <NameFields
+        control={control}
+        numbers={NUMBER_KINDS.filter((kind) => given[kind] !== '')}
+        autoFocus={nextValues !== undefined}
+        onNext={setFocus}
+      />
       {underName?.(controls)}
-      <ContactFields control={control} onNext={setFocus} />
+      {contest && hasDivisions(contest) && <DivisionField control={control} divisions={divisionsOf(contest)} />}
+      <ContactFields control={control} onNext={setFocus} keptEmail={given.email} />
+      {contest && <SiteField control={control} />}
       {atEnd?.(controls)}
     </Screen>
   );

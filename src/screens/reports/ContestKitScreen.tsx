@@ -1,31 +1,28 @@
 import { useMemo, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { useContestOnArrival } from '../../hooks/useContest';
-import { boxLabels } from '../../reports/kit/boxLabels';
-import { judgesSlips } from '../../reports/kit/judgesSlips';
-import { organizersKey } from '../../reports/kit/organizersKey';
+import { Sheet } from '../../components/Sheet';
+import { useContest } from '../../hooks/useContest';
+import { kitReport } from '../../reports/kit/kitReport';
 import { reportSetting } from '../../stores/reports/reports';
 import { noteKitPrinted } from '../../stores/teams/turnInNumbers';
+import { DoubleBlindRow } from '../teams/DoubleBlindRow';
+import { KitControls } from './kit/KitControls';
+import { BlankSlipsNote, ReprintNote } from './kit/KitNotes';
+import { useKitChoice } from './kit/useKitChoice';
 import { ReportScreen } from './ReportScreen';
 
-const PARTS = { slips: judgesSlips, labels: boxLabels, key: organizersKey };
-
-const OPTIONS = [
-  { value: 'slips', label: 'Judges’ slips' },
-  { value: 'labels', label: 'Box labels' },
-  { value: 'key', label: 'Private key' },
-] as const;
-
 export function ContestKitScreen() {
-  const contest = useContestOnArrival();
-  const [part, setPart] = useState<keyof typeof PARTS>('slips');
-  const report = useMemo(() => PARTS[part](contest, reportSetting()), [contest, part]);
-  if (contest.teams.length === 0 || contest.categories.length === 0) {
+  const contest = useContest();
+  const offer = useKitChoice(contest);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { choice, items } = offer;
+  const report = useMemo(() => kitReport(contest, reportSetting(), { ...choice, items }), [contest, choice, items]);
+  if (items.length === 0) {
     return (
-      <Screen title="Contest kit" help="reports">
+      <Screen title="Contest kit" help="kit">
         <EmptyState
           icon="print"
           title="Nothing to print yet"
@@ -34,9 +31,19 @@ export function ContestKitScreen() {
       </Screen>
     );
   }
+  const closeMenu = () => setMenuOpen(false);
   return (
-    <ReportScreen title="Contest kit" report={report} onSend={noteKitPrinted}>
-      <Segmented label="Part of the kit" options={OPTIONS} value={part} onChange={setPart} />
+    <ReportScreen title="Contest kit" help="kit" report={report} onSend={() => noteKitPrinted(choice.part, items)}>
+      <KitControls offer={offer} paper={report.paper}>
+        {!contest.finalized && <IconButton icon="more-horiz" label="Kit menu" onPress={() => setMenuOpen(true)} />}
+      </KitControls>
+      <ReprintNote contest={contest} offer={offer} />
+      <BlankSlipsNote contest={contest} offer={offer} />
+      {menuOpen && (
+        <Sheet title="Contest kit" onClose={closeMenu}>
+          <DoubleBlindRow contest={contest} onClose={closeMenu} />
+        </Sheet>
+      )}
     </ReportScreen>
   );
 }

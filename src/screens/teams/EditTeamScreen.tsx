@@ -9,8 +9,7 @@ import type { RouteProps } from '../../routes/routes';
 import { currentContest, editContestWithUndo } from '../../stores/contests/contests';
 import { confirm } from '../../stores/prompts';
 import { useDirectory } from '../../stores/teams/directory';
-import { editTeam, type NumberedTeam } from '../../stores/teams/teams';
-import { confirmNumber } from '../../stores/teams/turnInNumbers';
+import { confirmTeamEdit, editTeam, type TeamInContest } from '../../stores/teams/teams';
 import { countOf } from '../../text/wording';
 import { ReachNote } from '../directory/ReachNote';
 import { TeamForm } from '../directory/TeamForm';
@@ -33,10 +32,8 @@ export function EditTeamScreen({ route: { params } }: RouteProps<'EditTeam'>) {
   const record = recordFor(useDirectory(), team.directoryId);
   if (contest.finalized) return <FinalTeam contest={contest} team={team} />;
 
-  async function save(edited: NumberedTeam) {
-    const held = teamOf(currentContest(), team.id).turnInNumber;
-    const renumbers = edited.turnInNumber !== team.turnInNumber;
-    if (renumbers && !(await confirmNumber(edited.turnInNumber, held))) return false;
+  async function save(edited: TeamInContest) {
+    if (!(await confirmTeamEdit(team, edited))) return false;
     editTeam(team, edited);
     return true;
   }
@@ -52,7 +49,8 @@ export function EditTeamScreen({ route: { params } }: RouteProps<'EditTeam'>) {
       title="Edit team"
       subtitle={contest.name}
       help="teams"
-      initial={formValuesOf(team, team.turnInNumber)}
+      contest={contest}
+      initial={formValuesOf(team)}
       onSave={save}
       underName={({ name }) => (
         <>

@@ -2,15 +2,16 @@ import { useState } from 'react';
 
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { hasDivisions } from '../../contest/teams/divisions';
+import { knownKind } from '../../contest/teams/numberRanges';
 import { BLANK_TEAM } from '../../contest/teams/teamDetails';
-import { nextTurnInNumber } from '../../contest/teams/turnInNumbers';
+import { nextKnownNumber } from '../../contest/teams/turnInNumbers';
 import { searchTeams } from '../../directory/search';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { currentContest } from '../../stores/contests/contests';
-import { enterNewTeam, type NumberedTeam } from '../../stores/teams/teams';
-import { confirmNumber } from '../../stores/teams/turnInNumbers';
+import { confirmNewTeam, enterNewTeam, type TeamInContest } from '../../stores/teams/teams';
 import { ReachNote } from '../directory/ReachNote';
 import { TeamForm } from '../directory/TeamForm';
 import { formValuesOf } from '../directory/teamFormValues';
@@ -20,8 +21,10 @@ import { useAvailableTeams } from './useAvailableTeams';
 
 const SUGGEST = { fromLength: 3, most: 3 };
 
-const nextNumber = () => nextTurnInNumber(currentContest());
-const blankForm = (name = '') => formValuesOf({ ...BLANK_TEAM, name }, nextNumber());
+function blankForm(name = '') {
+  const contest = currentContest();
+  return formValuesOf({ ...BLANK_TEAM, name, [knownKind(contest)]: nextKnownNumber(contest) });
+}
 
 interface SuggestionsProps {
   readonly available: Directory;
@@ -48,8 +51,8 @@ export function NewTeamScreen({ route: { params } }: RouteProps<'NewTeam'>) {
   // Typing over the name means another team, and must not rename the one that was picked.
   const pickedFor = (name: string) => (picked?.name === name.trim() ? picked : undefined);
 
-  async function save(team: NumberedTeam) {
-    if (!(await confirmNumber(team.turnInNumber, nextNumber()))) return false;
+  async function save(team: TeamInContest) {
+    if (!(await confirmNewTeam(team))) return false;
     enterNewTeam(team, pickedFor(team.details.name));
     setPicked(undefined);
     return true;
@@ -58,7 +61,8 @@ export function NewTeamScreen({ route: { params } }: RouteProps<'NewTeam'>) {
   return (
     <TeamForm
       title="New team"
-      subtitle="Only the name is required"
+      subtitle={hasDivisions(contest) ? 'The name and the division are required' : 'Only the name is required'}
+      contest={contest}
       help="teams"
       initial={blankForm(params?.name)}
       nextValues={blankForm}

@@ -9,7 +9,7 @@ import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import { enterTeams } from '../../stores/teams/teams';
+import { askToEnter } from '../../stores/teams/teams';
 import { countOf } from '../../text/wording';
 import { DirectoryFilter } from '../directory/DirectoryFilter';
 import { ResultList } from '../directory/ResultList';
@@ -32,9 +32,8 @@ export function PickTeamsScreen() {
     setPicked(next);
   }
 
-  function add() {
-    enterTeams([...picked]);
-    leave();
+  async function add() {
+    if (await askToEnter([...picked])) leave();
   }
 
   return (

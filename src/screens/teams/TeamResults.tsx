@@ -4,12 +4,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { inKnownOrder } from '../../contest/teams/numberRanges';
 import type { Contest, ContestTeam } from '../../contest/types';
 import { searchRoster, searchTeams } from '../../directory/search';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { notify } from '../../stores/prompts';
-import { enterTeams } from '../../stores/teams/teams';
+import { askToEnter } from '../../stores/teams/teams';
 import { countOf } from '../../text/wording';
 import { ResultList } from '../directory/ResultList';
 import { recordRow } from '../directory/teamRow';
@@ -25,7 +26,7 @@ const section = (title: string, lines: Line[]): Line[] =>
   lines.length > 0 ? [{ kind: 'heading', title }, ...lines] : [];
 
 function linesFor(contest: Contest, available: Directory, query: string): Line[] {
-  const entered = searchRoster(contest.teams, query).map((team): Line => ({ kind: 'entered', team }));
+  const entered = searchRoster(inKnownOrder(contest.teams), query).map((team): Line => ({ kind: 'entered', team }));
   if (query === '') return section(countOf(entered.length, 'team'), entered);
   const found = section('In this contest', entered);
   if (contest.finalized) return found;
@@ -47,9 +48,10 @@ export function TeamResults({ contest, available, query, onDone }: TeamResultsPr
   const navigation = useNavigation();
   const attempt = useAttempt();
 
-  function enter(team: DirectoryTeam) {
-    enterTeams([team]);
-    notify({ message: `Added ${team.name}` });
+  async function enter(team: DirectoryTeam) {
+    const entered = await askToEnter([team]);
+    if (!entered) return;
+    notify({ message: `Added ${team.name}${entered.division ? ` to ${entered.division.name}` : ''}` });
     onDone();
   }
 

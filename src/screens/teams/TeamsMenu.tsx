@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MenuSheet } from '../../components/MenuSheet';
+import { divisionsOf, hasDivisions } from '../../contest/teams/divisions';
 import type { Contest } from '../../contest/types';
 import { inNameOrder } from '../../directory/search';
 import { useAttempt } from '../../hooks/useAttempt';
 import { askToShuffle } from '../../stores/teams/turnInNumbers';
 import { useMailingItems } from '../directory/useMailingItems';
+import { DoubleBlindRow } from './DoubleBlindRow';
 
 export function TeamsMenu({ contest, onClose }: { readonly contest: Contest; readonly onClose: () => void }) {
   const navigation = useNavigation();
@@ -25,6 +27,22 @@ export function TeamsMenu({ contest, onClose }: { readonly contest: Contest; rea
           detail: 'A CSV file, or rows from a spreadsheet',
           onPress: () => navigation.navigate('ImportTeams', { into: 'contest' }),
         },
+        (isOpen || hasDivisions(contest)) && {
+          icon: 'call-split',
+          title: 'Divisions',
+          detail:
+            divisionsOf(contest)
+              .map(({ name }) => name)
+              .join(', ') || 'Such as Pro and Backyard, each with its own places',
+          onPress: () => navigation.navigate('Divisions'),
+        },
+        {
+          icon: 'assignment',
+          title: 'Roster',
+          detail: 'A sign-in sheet for the cooks’ meeting',
+          disabled: contest.teams.length === 0,
+          onPress: () => navigation.navigate('Roster'),
+        },
         isOpen && {
           icon: 'shuffle',
           title: 'Shuffle turn-in numbers',
@@ -34,6 +52,8 @@ export function TeamsMenu({ contest, onClose }: { readonly contest: Contest; rea
         },
         ...mailing,
       ]}
-    />
+    >
+      {isOpen && <DoubleBlindRow contest={contest} onClose={onClose} />}
+    </MenuSheet>
   );
 }

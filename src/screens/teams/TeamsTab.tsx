@@ -63,7 +63,7 @@ export function TeamsTab() {
           <EmptyState
             icon="groups"
             title="No teams yet"
-            message="Type a name above, or import your sign-up list. Each team gets a turn-in number."
+            message={`Type a name above, or import your sign-up list. Each team gets a ${contest.doubleBlind ? 'team' : 'turn-in'} number.`}
           >
             {available.length > 0 && <ImportButton />}
           </EmptyState>

@@ -9,7 +9,7 @@ import { removeJudges } from '../../contest/judges/judgeEdits';
 import { cursorCard } from '../../contest/keying/batch';
 import { changeRules } from '../../contest/rules/ruleEdits';
 import { removeTeam } from '../../contest/teams/teamEdits';
-import { nextTurnInNumber } from '../../contest/teams/turnInNumbers';
+import { nextKnownNumber } from '../../contest/teams/turnInNumbers';
 
 const FULL = times(6, '999');
 const PENALTY = { kind: 'penalty', criteria: ['taste'] };
@@ -367,7 +367,7 @@ describe('values that a restart left unsaved', () => {
     const keeper = await interrupted(unscoredContest(5));
     await keeper.app.askToShuffle();
     keeper.app.editContest((contest) => removeTeam(contest, contest.teams[4].id));
-    expect([keeper.titles(), nextTurnInNumber(keeper.contest())]).toEqual([
+    expect([keeper.titles(), nextKnownNumber(keeper.contest())]).toEqual([
       ['Shuffle numbers that are on paper?'],
       106,
     ]);

@@ -7,7 +7,7 @@ import { readContestFile } from '../../contest/file/read';
 import { writeContestFile } from '../../contest/file/write';
 import { runAgain } from '../../contest/setup/runAgain';
 import { removeTeam } from '../../contest/teams/teamEdits';
-import { nextTurnInNumber, numbersAreOnPaper } from '../../contest/teams/turnInNumbers';
+import { nextKnownNumber, numbersAreOnPaper } from '../../contest/teams/turnInNumbers';
 import type { Contest } from '../../contest/types';
 import { planImport } from '../../directory/teamList/plan';
 import { repository } from '../../services/deviceRepository';
@@ -30,44 +30,44 @@ afterEach(() => void jest.restoreAllMocks());
 test('a freed number is given out again only while no paper carries it', () => {
   open(unscoredContest(5));
   removeLast();
-  expect(nextTurnInNumber(currentContest())).toBe(105);
-  noteKitPrinted();
+  expect(nextKnownNumber(currentContest())).toBe(105);
+  noteKitPrinted('key');
   removeLast();
-  expect(nextTurnInNumber(currentContest())).toBe(105);
+  expect(nextKnownNumber(currentContest())).toBe(105);
   open(scoredContest(5));
   removeLast();
-  expect(nextTurnInNumber(currentContest())).toBe(106);
+  expect(nextKnownNumber(currentContest())).toBe(106);
 });
 
 test('an export keeps the printed kit and the retired numbers, and Run again starts clean', () => {
   open(unscoredContest(5));
-  noteKitPrinted();
+  noteKitPrinted('key');
   removeLast();
   const imported = readContestFile(new TextEncoder().encode(writeContestFile(currentContest())));
-  expect([imported.kitPrinted, nextTurnInNumber(imported)]).toEqual([true, 106]);
+  expect([imported.kitPrinted, nextKnownNumber(imported)]).toEqual([true, 106]);
   createContest((context) => runAgain(imported, { name: 'Again', date: '2028-05-13', withTeams: true }, context));
-  expect([numbersAreOnPaper(currentContest()), nextTurnInNumber(currentContest())]).toEqual([false, 105]);
+  expect([numbersAreOnPaper(currentContest()), nextKnownNumber(currentContest())]).toEqual([false, 105]);
 });
 
 test('printing the kit writes nothing that it need not, and a full device does not stop it', () => {
   for (const contest of [scoredContest(2), { ...unscoredContest(2), finalized: true }]) {
     open(contest);
     const before = currentContest();
-    noteKitPrinted();
+    noteKitPrinted('key');
     expect(currentContest()).toBe(before);
   }
   open(unscoredContest(2));
   jest.spyOn(repository, 'commit').mockImplementation(() => {
     throw new Error('Storage is full');
   });
-  expect(noteKitPrinted).not.toThrow();
+  expect(() => noteKitPrinted('key')).not.toThrow();
 });
 
 test('shuffling and renumbering ask once the numbers are on paper', async () => {
   open(unscoredContest(3));
   await askToShuffle();
   expect(await confirmNumber(150, 101)).toBe(true);
-  noteKitPrinted();
+  noteKitPrinted('key');
   const before = currentContest();
   const [, shuffle] = await Promise.all([askToShuffle(), answerWith('Cancel')]);
   expect([shuffle, currentContest()]).toEqual([expect.stringContaining('will no longer match'), before]);

@@ -1,0 +1,112 @@
+import { entryOf, isAbsent, isEntered } from '../entries';
+import { divisionOf, judgedCategories } from '../lookup';
+import { isScored } from '../plan/planTables';
+import { hasPlan, placeOf, trayNumber, traysAt } from '../plan/trays';
+import { distinctName } from '../teams/namesakes';
+import { inKnownOrder, knownNumber } from '../teams/numberRanges';
+import type { Category, Contest, ContestTeam, Entry, TurnInWindow } from '../types';
+import type { KitItem } from './item';
+
+/** Where the desk sends a box. */
+export interface Destination {
+  readonly table: number;
+  /** Only where the table takes several. */
+  readonly tray?: number;
+  readonly place: number;
+}
+
+/** It goes to a team, so it holds no hidden number. */
+export interface LabelContent {
+  readonly teamId: string;
+  readonly number: number;
+  readonly categoryName: string;
+}
+
+/** Judges see it, so it holds no number that a team knows, unless there is only the one. */
+export interface CoverContent {
+  readonly turnInNumber: number;
+  readonly categoryName: string;
+  readonly destination?: Destination;
+}
+
+export interface DeskRow extends Omit<CoverContent, 'categoryName'> {
+  readonly arriving: number;
+  readonly isStruck: boolean;
+}
+
+export interface DeskContent {
+  readonly categoryName: string;
+  readonly turnIn?: TurnInWindow;
+  readonly rows: readonly DeskRow[];
+}
+
+export interface KeyRow extends Pick<ContestTeam, 'id' | 'name' | 'turnInNumber' | 'teamNumber' | 'site'> {
+  readonly division?: string;
+}
+
+function destinationOf(contest: Contest, categoryId: string, teamId: string): Destination | undefined {
+  const found = placeOf(contest, { categoryId, teamId });
+  if (!found) return undefined;
+  const { tray, place } = found;
+  const hasSeveral = traysAt(contest, categoryId, tray.table).length > 1;
+  return { table: tray.table, tray: hasSeveral ? trayNumber(contest, tray) : undefined, place };
+}
+
+const boxesOf = (contest: Contest, { id: categoryId }: Category, teams: readonly ContestTeam[]) =>
+  teams
+    .map((team) => ({ team, entry: entryOf(contest, { categoryId, teamId: team.id }) }))
+    .filter(({ entry }) => isEntered(entry));
+
+const hasCome = ({ cards, arrivedAt }: Entry) => cards.length > 0 || arrivedAt !== undefined;
+
+function labelsFor<Content>(
+  contest: Contest,
+  teams: readonly ContestTeam[],
+  label: (team: ContestTeam, category: Category) => { number: number; content: Content },
+): KitItem<Content>[] {
+  return judgedCategories(contest).flatMap((category) =>
+    boxesOf(contest, category, teams)
+      .filter(({ entry }) => !isAbsent(entry))
+      .map(({ team, entry }) => ({ category, isUsed: hasCome(entry), ...label(team, category) })),
+  );
+}
+
+export const labelItems = (contest: Contest): KitItem<LabelContent>[] =>
+  labelsFor(contest, inKnownOrder(contest.teams), (team, { name: categoryName }) => ({
+    number: knownNumber(team),
+    content: { teamId: team.id, number: knownNumber(team), categoryName },
+  }));
+
+/** A desk has nothing to look up unless numbers are covered or tables are planned. */
+const deskHasWork = (contest: Contest) => contest.doubleBlind === true || hasPlan(contest);
+
+export const coverItems = (contest: Contest): KitItem<CoverContent>[] =>
+  labelsFor(contest, deskHasWork(contest) ? contest.teams : [], ({ id, turnInNumber }, category) => ({
+    number: turnInNumber,
+    content: { turnInNumber, categoryName: category.name, destination: destinationOf(contest, category.id, id) },
+  }));
+
+export function deskItems(contest: Contest): KitItem<DeskContent>[] {
+  const teams = deskHasWork(contest) ? inKnownOrder(contest.teams) : [];
+  return judgedCategories(contest).flatMap((category) => {
+    const boxes = boxesOf(contest, category, teams);
+    const rows = boxes.map(({ team, entry }) => ({
+      arriving: knownNumber(team),
+      turnInNumber: team.turnInNumber,
+      destination: destinationOf(contest, category.id, team.id),
+      isStruck: isAbsent(entry),
+    }));
+    const isUsed = isScored(contest, category.id) || boxes.every(({ entry }) => hasCome(entry) || isAbsent(entry));
+    const content = { categoryName: category.name, turnIn: category.turnIn, rows };
+    return rows.length > 0 ? [{ category, content, isUsed }] : [];
+  });
+}
+
+export function keyItems(contest: Contest): KitItem<readonly KeyRow[]>[] {
+  const content = contest.teams.map((team) => {
+    const { id, turnInNumber, teamNumber, site } = team;
+    const name = distinctName(contest.teams, team);
+    return { id, name, turnInNumber, teamNumber, site, division: divisionOf(contest, team)?.name };
+  });
+  return content.length > 0 ? [{ category: null, content, isUsed: false }] : [];
+}
