@@ -35,8 +35,10 @@ export async function actOnCard(page: Page, seat: number, action: string) {
   await button(dialog(page), new RegExp(`^${action}`)).click();
 }
 
-export const actOnBox = (page: Page, action: 'No turn-in' | 'Penalty' | 'Move or swap box') =>
-  button(page, new RegExp(`^${action} `)).click();
+export const actOnBox = (
+  page: Page,
+  action: 'No turn-in' | 'Penalty' | 'Disqualified' | 'Not entered' | 'Move or swap box',
+) => button(page, new RegExp(`^${action} `)).click();
 
 /** On the move screen. */
 export async function moveTo(page: Page, place: { Category?: string; Box?: number; Table?: number; Seat?: number }) {

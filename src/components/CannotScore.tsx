@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { canScore, scoringLocked } from '../contest/access';
+import { judgedCategories } from '../contest/lookup';
 import type { Contest } from '../contest/types';
 import type { HubRoutes } from '../routes/routes';
 import { accessTo } from '../stores/contests/access';
@@ -27,7 +28,7 @@ const lacking = (tab: keyof HubRoutes, icon: IconName): Bar => ({
 });
 
 /** What keeps a contest from taking cards, so that it can be said before any are keyed. */
-export function useScoringBar(contest: Contest): Bar | null {
+export function useScoringBar(contest: Contest, { needsJudges = true } = {}): Bar | null {
   const subscribed = useSubscribed();
   if (contest.finalized) {
     return {
@@ -38,7 +39,8 @@ export function useScoringBar(contest: Contest): Bar | null {
     };
   }
   if (contest.teams.length === 0) return lacking('Teams', 'groups');
-  if (contest.judges.length === 0) return lacking('Judges', 'gavel');
+  const isAllVotes = contest.categories.length > 0 && judgedCategories(contest).length === 0;
+  if (needsJudges && !isAllVotes && contest.judges.length === 0) return lacking('Judges', 'gavel');
   if (contest.categories.length === 0) return lacking('Categories', 'category');
   if (subscribed || canScore(contest, accessTo(contest.id))) return null;
   const { title, reason } = scoringLocked();

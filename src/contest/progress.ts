@@ -61,7 +61,7 @@ const NO_ENTRIES: ReadonlyMap<string, Entry> = new Map();
 
 export const entryProgress = (entry: Entry, rules: RuleSet): Progress => countersFor(rules).ofEntry(entry);
 
-const lacksCount = (entry: Entry) => entry.count === undefined && !isAbsent(entry);
+export const lacksCount = (entry: Entry): boolean => entry.count === undefined && !isAbsent(entry);
 
 const countVotes = remember((byTeam: ReadonlyMap<string, Entry>) => {
   const present = [...byTeam.values()].filter((entry) => !isAbsent(entry));
@@ -86,6 +86,7 @@ export const contestProgress = (contest: Contest): Progress =>
 export const hasGap = ({ counted, expected, votesIn, votesDue }: Progress): boolean =>
   counted < expected || votesIn < votesDue;
 
+/** By a card. Votes lock nothing. */
 export const scoringHasStarted = (contest: Contest): boolean => contestProgress(contest).stored > 0;
 
 /** There is something to rank, and no score is missing. */
@@ -120,7 +121,8 @@ export const describeGap = (contest: Contest, gap: Gap): string =>
 export function statusOf(contest: Contest): ContestStatus {
   if (contest.finalized) return 'final';
   const progress = contestProgress(contest);
-  if (progress.stored === 0) return 'setup';
+  // Votes may be counted days ahead, so they end the setup only where there are no cards to wait for.
+  if (progress.stored === 0 && (progress.expected > 0 || progress.votesIn === 0)) return 'setup';
   return !hasGap(progress) && progress.verified === progress.keyed ? 'verified' : 'scoring';
 }
 

@@ -1,10 +1,23 @@
+import { z } from 'zod';
+
 import { absenceOf, entryOf, penaltyOn, storedEntries, updateEntry, withEntries } from '../entries';
 import { findById, rulesOf } from '../lookup';
-import type { Contest, Entry, EntryRef, RuleSet, Ruling } from '../types';
+import type { Absence, Contest, Entry, EntryRef, RuleSet, Ruling } from '../types';
 import type { Leg } from './cardMoves';
 
-export const NO_TURN_IN: Ruling = { kind: 'noTurnIn' };
-export const NOT_ENTERED: Ruling = { kind: 'notEntered' };
+export const NO_TURN_IN: Absence = { kind: 'noTurnIn' };
+export const NOT_ENTERED: Absence = { kind: 'notEntered' };
+
+const LONGEST_REASON = 200;
+
+export const reasonField = z
+  .string()
+  .trim()
+  .refine((reason) => [...reason].length <= LONGEST_REASON, `Use at most ${LONGEST_REASON} characters.`);
+
+/** A blank reason is none. */
+export const withReason = ({ reason: _replaced, ...ruling }: Ruling, reason?: string): Ruling =>
+  reason ? { ...ruling, reason } : ruling;
 
 /** Any kind of absence stands for all three, since an entry has only one. */
 export const withoutRuling = (entry: Entry, kind: Ruling['kind']): Entry => ({

@@ -1,6 +1,8 @@
-import { countOf, listOf } from '../../text/wording';
+import { formatClock } from '../../text/clock';
+import { countOf, formatCount, listOf } from '../../text/wording';
 import type { Absence, CardValues, Contest, RuleSet, Ruling } from '../types';
-import type { Happening, NamedBox, NamedCard } from './types';
+import type { EntryHappening, NamedEntry } from './events';
+import type { Happening, NamedCard } from './types';
 
 export interface Account {
   readonly title: string;
@@ -31,7 +33,7 @@ const describeChanges = (before: CardValues, after: CardValues, rules: Labels): 
     .map((key) => `${labelOf(key, rules)} ${before[key] ?? 'blank'} to ${after[key] ?? 'blank'}`)
     .join(', ');
 
-const boxOf = ({ category, turnInNumber }: NamedBox) => `${category}, box ${turnInNumber}`;
+const boxOf = (entry: NamedEntry) => `${entry.category}, ${'team' in entry ? entry.team : `box ${entry.turnInNumber}`}`;
 const placeOf = (card: NamedCard) => `${boxOf(card)}, table ${card.table}, seat ${card.seat}`;
 
 function describeCardEvent(before: NamedCard | null, after: NamedCard | null, rules: Labels): Account {
@@ -64,16 +66,44 @@ const NUMBERS = {
   reseated: { title: 'Seats renumbered', subject: 'Seat' },
 };
 
-export function describeEvent(event: Happening, contest: Contest): Account {
-  const scorecards = [contest.rules, ...contest.categories.flatMap(({ scorecard }) => scorecard ?? [])];
-  const rules = { criteria: scorecards.flatMap(({ criteria }) => criteria) };
+const reasonLine = (ruling: Ruling | null) => (ruling?.reason ? [`Reason: ${ruling.reason}`] : []);
+
+function describeCount(before?: number, after?: number): Account {
+  const title = before === undefined ? 'Count keyed' : after === undefined ? 'Count cleared' : 'Count changed';
+  const figures = [before, after].filter((count) => count !== undefined).map(formatCount);
+  return { title, lines: [`Count: ${figures.join(' to ')}`] };
+}
+
+/** Two scorecards may call one key by different names, so the event's own category is asked first. */
+function labelsFor(event: Happening | EntryHappening, contest: Contest): Labels {
+  const named = 'box' in event ? event.box : event.kind === 'card' ? (event.after ?? event.before) : null;
+  const own = contest.categories.find(({ name }) => name === named?.category)?.scorecard;
+  const scorecards = [own, contest.rules, ...contest.categories.map(({ scorecard }) => scorecard)];
+  return { criteria: scorecards.flatMap((scorecard) => scorecard?.criteria ?? []) };
+}
+
+export function describeEvent(event: Happening | EntryHappening, contest: Contest, locale = 'en-US'): Account {
+  const rules = labelsFor(event, contest);
   switch (event.kind) {
     case 'card':
       return describeCardEvent(event.before, event.after, rules);
     case 'ruling': {
       const lifted = event.lifted ? [describeRuling(event.lifted, rules)] : [];
       const title = event.ruling ? describeRuling(event.ruling, rules) : 'Ruling undone';
-      return { title, lines: [boxOf(event.box), ...lifted] };
+      return { title, lines: [boxOf(event.box), ...lifted, ...reasonLine(event.ruling)] };
+    }
+    case 'reason': {
+      const { box, ruling } = event;
+      const title = ruling.reason ? 'Reason given' : 'Reason removed';
+      return { title, lines: [boxOf(box), describeRuling(ruling, rules), ...reasonLine(ruling)] };
+    }
+    case 'count': {
+      const { title, lines } = describeCount(event.before, event.after);
+      return { title, lines: [boxOf(event.box), ...lines] };
+    }
+    case 'arrival': {
+      const lines = [boxOf(event.box), `Arrived at ${formatClock(new Date(event.arrivedAt), locale, 'seconds')}`];
+      return { title: event.undone ? 'Check-in undone' : 'Checked in again', lines };
     }
     case 'renumbered':
     case 'reseated': {

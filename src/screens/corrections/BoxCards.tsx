@@ -14,8 +14,7 @@ import { type Tile, TileGrid } from './TileGrid';
 
 const VERIFICATION = { no: '', ok: 'verified', corrected: 'corrected' };
 
-function stateOf(card: Card | undefined, entry: Entry, rules: RuleSet): string {
-  if (!card) return 'missing';
+function stateOf(card: Card, entry: Entry, rules: RuleSet): string {
   if (!cardFits(card, rules) || isAbsent(entry)) return 'not counting';
   return card.averaged ? 'averaged' : VERIFICATION[card.verified];
 }
@@ -34,12 +33,15 @@ export function BoxCards({ contest, box, warnings }: BoxCardsProps) {
   if (entry.cards.length === 0) return null;
 
   const table = tableOfEntry(contest, box);
-  const judges = [...entry.cards.map(({ judgeId }) => judgeOf(contest, judgeId)), ...emptySeats(contest, box)];
+  const empty = emptySeats(contest, box);
+  const judges = [...entry.cards.map(({ judgeId }) => judgeOf(contest, judgeId)), ...empty];
+  // Where the category takes fewer judges than the table seats, no one seat's card is missing.
+  const vacancy = empty.length > missingCards(entry, rules) ? 'no card' : 'missing';
   const tileOf = (judge: Judge): Tile => {
     const card = cardAt(contest, { ...box, judgeId: judge.id });
     const seat = judge.table === table ? `Seat ${judge.seat}` : describeSeat(judge);
     return {
-      title: [seat, stateOf(card, entry, rules)].filter(Boolean).join(' · '),
+      title: [seat, card ? stateOf(card, entry, rules) : vacancy].filter(Boolean).join(' · '),
       values: card?.values ?? {},
       mark: warnings.some(({ judgeId }) => judgeId === judge.id) ? 'warning' : undefined,
       onPress: contest.finalized ? undefined : () => setChosen({ ...box, judgeId: judge.id }),

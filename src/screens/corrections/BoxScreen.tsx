@@ -5,13 +5,16 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { finalLock } from '../../contest/access';
 import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
-import { describeBox, entryOf, missingCards, tableOfEntry } from '../../contest/entries';
-import { rulesOf } from '../../contest/lookup';
+import { entryOf, missingCards, tableOfEntry } from '../../contest/entries';
+import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
 import { entryProgress } from '../../contest/progress';
-import type { Contest, EntryRef } from '../../contest/types';
+import type { Contest, Entry, EntryRef } from '../../contest/types';
+import { describeEntry } from '../../contest/votes/wording';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
-import { countOf } from '../../text/wording';
+import { deviceLocale } from '../../services/locale';
+import { formatClock } from '../../text/clock';
+import { countOf, formatCount } from '../../text/wording';
 import { BoxActions } from './BoxActions';
 import { BoxCards } from './BoxCards';
 import { RulingBanner } from './RulingBanner';
@@ -19,23 +22,28 @@ import { WarningRow } from './WarningRow';
 
 function summaryOf(contest: Contest, box: EntryRef): string {
   const table = tableOfEntry(contest, box);
-  const { counted, expected } = entryProgress(entryOf(contest, box), rulesOf(contest, box));
+  const entry = entryOf(contest, box);
+  const { counted, expected } = entryProgress(entry, rulesOf(contest, box));
   const cards = expected > 0 ? `${counted} of ${countOf(expected, 'card')}` : 'No cards needed';
-  return table === undefined ? cards : `Table ${table} · ${cards}`;
+  const arrival = entry.arrivedAt && `Arrived ${formatClock(new Date(entry.arrivedAt), deviceLocale)}`;
+  return [table !== undefined && `Table ${table}`, cards, arrival].filter(Boolean).join(' · ');
 }
 
-/** One entry's cards, and every way of putting them right. Like score entry, it never names the team. */
+const countIn = ({ count }: Entry) => (count === undefined ? 'No count' : `Count: ${formatCount(count)}`);
+
+/** One entry's cards, and every way of putting them right. Like score entry, it never names a box's team. */
 export function BoxScreen({ route }: RouteProps<'Box'>) {
   const navigation = useNavigation();
   const contest = useContest();
   const box = { categoryId: route.params.categoryId, teamId: route.params.teamId };
   const entry = entryOf(contest, box);
-  const warnings = contest.finalized ? [] : thingsToCheckOn(contest, box);
-  const missing = missingCards(entry, rulesOf(contest, box));
+  const isVote = takesVotes(categoryOf(contest, box.categoryId));
+  const warnings = contest.finalized || isVote ? [] : thingsToCheckOn(contest, box);
+  const missing = isVote ? 0 : missingCards(entry, rulesOf(contest, box));
   return (
     <Screen
-      title={describeBox(contest, box)}
-      subtitle={summaryOf(contest, box)}
+      title={describeEntry(contest, box)}
+      subtitle={isVote ? countIn(entry) : summaryOf(contest, box)}
       help="corrections"
       footer={
         missing > 0 && (

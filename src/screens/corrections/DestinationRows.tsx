@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { MoveScope } from '../../contest/cards/cardMoves';
 import { scoringJudges } from '../../contest/judges/seating';
-import { categoryOf, judgeOf, tablesOf, teamOf } from '../../contest/lookup';
+import { categoryOf, judgedCategories, judgeOf, tablesOf, teamOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 
 type Part = 'Category' | 'Box' | 'Table' | 'Seat';
@@ -25,15 +25,16 @@ const PARTS: Record<MoveScope, readonly Part[]> = {
 /** The places that differ from `to` in one part. Another table keeps the seat where it has it. */
 function optionsFor(contest: Contest, part: Exclude<Part, 'Box'>, to: CardRef) {
   const current = judgeOf(contest, to.judgeId);
-  if (part === 'Category') return contest.categories.map(({ id, name }) => ({ value: id, label: name }));
+  if (part === 'Category') return judgedCategories(contest).map(({ id, name }) => ({ value: id, label: name }));
   if (part === 'Seat') {
-    return scoringJudges(contest, current.table).map(({ id, seat, name }) => ({
+    return scoringJudges(contest, current.table, to.categoryId).map(({ id, seat, name }) => ({
       value: id,
       label: `Seat ${seat}`,
       detail: name,
     }));
   }
-  return tablesOf(contest).flatMap(({ number, judges }) => {
+  return tablesOf(contest).flatMap(({ number }) => {
+    const judges = scoringJudges(contest, number, to.categoryId);
     const judge = judges.find(({ seat }) => seat === current.seat) ?? judges[0];
     return judge ? { value: judge.id, label: `Table ${number}` } : [];
   });

@@ -27,7 +27,7 @@ export function HistoryScreen() {
         <EmptyState
           icon="history"
           title="No changes yet"
-          message="Rulings and changes to saved cards are listed here."
+          message="Rulings, votes and changes to saved cards are listed here."
         />
       ) : (
         <List
@@ -35,7 +35,7 @@ export function HistoryScreen() {
           data={newestFirst}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => {
-            const { title, lines } = describeEvent(item, contest);
+            const { title, lines } = describeEvent(item, contest, deviceLocale);
             return <Row title={title} detail={[...lines, clock.format(new Date(item.at))].join('\n')} />;
           }}
         />

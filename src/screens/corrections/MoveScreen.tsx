@@ -6,24 +6,40 @@ import { Button } from '../../components/Button';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { type Move, moveCards, planMove, rehearse } from '../../contest/cards/cardMoves';
+import { type Leg, type Move, moveCards, planMove, rehearse } from '../../contest/cards/cardMoves';
 import { slipTeams } from '../../contest/cards/slips';
-import { boxNumbers, isSameCard } from '../../contest/entries';
+import { boxNumbers, cardAt, cardFits, isSameCard } from '../../contest/entries';
+import { rulesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContestOnArrival } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { makeMove, MOVED_PLURALS } from '../../stores/keying/moves';
 import { slipHolding } from '../../stores/keying/trays';
+import { countOf } from '../../text/wording';
 import { DestinationRows } from './DestinationRows';
 import { MovingCards } from './MovingCards';
 import { TraySheet } from './TraySheet';
 
-function preview(contest: Contest, move: Move): { canMove?: boolean; swaps?: boolean; refusal?: Refusal } {
+interface Preview {
+  readonly canMove?: boolean;
+  readonly swaps?: boolean;
+  /** How many cards would stop counting, under another category's scorecard. */
+  readonly misfits?: number;
+  readonly refusal?: Refusal;
+}
+
+function stopsCounting(contest: Contest, { from, to }: Leg): boolean {
+  const card = cardAt(contest, from);
+  return card !== undefined && cardFits(card, rulesOf(contest, from)) && !cardFits(card, rulesOf(contest, to));
+}
+
+function preview(contest: Contest, move: Move): Preview {
   if (isSameCard(move.from, move.to)) return {};
   const outcome = rehearse(() => {
     const plan = planMove(contest, move);
-    return { canMove: moveCards(contest, plan) !== contest, swaps: plan.returning.length > 0 };
+    const misfits = [...plan.going, ...plan.returning].filter((leg) => stopsCounting(contest, leg)).length;
+    return { canMove: moveCards(contest, plan) !== contest, swaps: plan.returning.length > 0, misfits };
   });
   return outcome instanceof Refusal ? { refusal: outcome } : outcome;
 }
@@ -36,7 +52,7 @@ export function MoveScreen({ route }: RouteProps<'Move'>) {
   const contest = useContestOnArrival();
   const [move, setMove] = useState<Move>(() => ({ scope, from, to: from, tray: slipHolding(contest, from).teamIds }));
   const [ticking, setTicking] = useState(false);
-  const { canMove, swaps, refusal } = preview(contest, move);
+  const { canMove, swaps, misfits = 0, refusal } = preview(contest, move);
   const make = async () => navigation.isFocused() && (await makeMove(move)) && navigation.goBack();
   const offered = [
     ...move.tray,
@@ -60,6 +76,9 @@ export function MoveScreen({ route }: RouteProps<'Move'>) {
         <Row title="Boxes on the slip" detail={boxNumbers(contest, move.tray)} onPress={() => setTicking(true)} />
       )}
       {refusal && <Note tone="error">{refusal.message}</Note>}
+      {misfits > 0 && (
+        <Note tone="warning">{`The categories have different scorecards, so ${countOf(misfits, 'card')} would not count until keyed again.`}</Note>
+      )}
       <MovingCards contest={contest} move={move} side={from} verb="Moving" />
       {swaps && <MovingCards contest={contest} move={move} side={move.to} verb="In exchange for" />}
       {ticking && (

@@ -5,13 +5,14 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import type { Penalty, RuleSet } from '../../contest/types';
-import { penaltyEffect } from './RulingBanner';
+import { withReason } from '../../contest/cards/rulings';
+import type { Penalty, RuleSet, Ruling } from '../../contest/types';
+import { penaltyEffect } from './rulingEffects';
 
 interface PenaltySheetProps {
   readonly rules: RuleSet;
   readonly penalty: Penalty | undefined;
-  readonly onApply: (penalty: Penalty) => void;
+  readonly onApply: (penalty: Ruling) => void;
   readonly onClose: () => void;
 }
 
@@ -20,12 +21,12 @@ export function PenaltySheet({ rules, penalty, onApply, onClose }: PenaltySheetP
   const keys = rules.criteria.map(({ key }) => key);
   const apply = () => {
     onClose();
-    onApply({ kind: 'penalty', criteria: chosen });
+    onApply(withReason({ kind: 'penalty', criteria: chosen }, penalty?.reason));
   };
   return (
     <Sheet title="Penalty" onClose={onClose}>
       <Text color="muted" className="px-4 pb-2">
-        {penaltyEffect(rules)}
+        {penaltyEffect(rules, keys)}
       </Text>
       <ToggleRow
         flat

@@ -1,17 +1,16 @@
+import { useState } from 'react';
+
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { liftRuling } from '../../contest/cards/rulings';
+import { liftRuling, setRuling } from '../../contest/cards/rulings';
 import { describeRuling } from '../../contest/history/wording';
-import { rulesOf } from '../../contest/lookup';
-import { lowestValue } from '../../contest/rules/rules';
-import type { Contest, EntryRef, RuleSet, Ruling } from '../../contest/types';
+import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
+import type { Contest, EntryRef, Ruling } from '../../contest/types';
+import { ReasonSheet } from './ReasonSheet';
+import { absenceEffect, penaltyEffect } from './rulingEffects';
 import { useCorrect } from './useCorrect';
-
-const NO_TURN_IN_EFFECT = 'Scores 0 and takes no place. Any cards are kept, but do not count.';
-
-export const penaltyEffect = (rules: RuleSet): string =>
-  `Counts as ${lowestValue(rules)} on every card. The cards stay as the judges wrote them.`;
 
 interface RulingBannerProps {
   readonly box: EntryRef;
@@ -21,18 +20,45 @@ interface RulingBannerProps {
 
 export function RulingBanner({ box, ruling, contest }: RulingBannerProps) {
   const correct = useCorrect();
+  const [isRewording, setRewording] = useState(false);
   const rules = rulesOf(contest, box);
+  const title = describeRuling(ruling, rules);
+  const reword = (reworded: Ruling) =>
+    reworded.reason === ruling.reason || correct('Reason saved', (current) => setRuling(current, box, reworded));
   return (
     <Panel className="gap-2">
       <Text role="heading" variant="title" color="warning">
-        {describeRuling(ruling, rules)}
+        {title}
       </Text>
-      <Text color="muted">{ruling.kind === 'noTurnIn' ? NO_TURN_IN_EFFECT : penaltyEffect(rules)}</Text>
+      {ruling.reason ? <Text variant="prose">{ruling.reason}</Text> : null}
+      <Text color="muted">
+        {ruling.kind === 'penalty'
+          ? penaltyEffect(rules, ruling.criteria)
+          : absenceEffect(ruling.kind, takesVotes(categoryOf(contest, box.categoryId)))}
+      </Text>
       {!contest.finalized && (
-        <Button
-          tone="tonal"
-          label="Undo ruling"
-          onPress={() => correct('Ruling undone', (current) => liftRuling(current, box, ruling.kind))}
+        <ButtonRow>
+          <Button
+            tone="tonal"
+            className="grow"
+            label={ruling.reason ? 'Edit reason' : 'Add reason'}
+            onPress={() => setRewording(true)}
+          />
+          <Button
+            tone="tonal"
+            className="grow"
+            label="Undo ruling"
+            onPress={() => correct('Ruling undone', (current) => liftRuling(current, box, ruling.kind))}
+          />
+        </ButtonRow>
+      )}
+      {isRewording && (
+        <ReasonSheet
+          title={title}
+          ruling={ruling}
+          confirmLabel="Save reason"
+          onConfirm={reword}
+          onClose={() => setRewording(false)}
         />
       )}
     </Panel>

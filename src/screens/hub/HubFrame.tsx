@@ -6,7 +6,7 @@ import { Frame } from '../../components/Screen';
 import { percentComplete, STATUS_LABELS, statusOf } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import type { HelpTopic, HubRoutes } from '../../routes/routes';
-import { UnsavedBanner } from '../scoring/UnsavedBanner';
+import { UnsavedBanner, UnsavedVotesBanner } from '../scoring/UnsavedBanner';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { HubMenu } from './HubMenu';
 
@@ -37,6 +37,7 @@ export function HubFrame({ tab, children }: PropsWithChildren<{ readonly tab: ke
     >
       {tab !== 'Results' && <ReadOnlyBanner contest={contest} />}
       {tab !== 'Scoring' && <UnsavedBanner contest={contest} />}
+      <UnsavedVotesBanner contest={contest} />
       {children}
       {menuOpen && <HubMenu contest={contest} onClose={() => setMenuOpen(false)} />}
     </Frame>

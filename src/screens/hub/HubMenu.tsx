@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { MenuSheet } from '../../components/MenuSheet';
+import { judgedCategories } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { exportContest } from '../../stores/files/exportContest';
@@ -27,6 +28,12 @@ export function HubMenu({ contest, onClose }: HubMenuProps) {
           onPress: () => navigation.navigate('ContestDetails'),
         },
         { icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') },
+        !contest.finalized &&
+          judgedCategories(contest).length > 0 && {
+            icon: 'inbox',
+            title: 'Turn-in desk',
+            onPress: () => navigation.navigate('Desk'),
+          },
         {
           icon: 'share',
           title: 'Share contest',

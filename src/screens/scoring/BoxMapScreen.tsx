@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BoxGrid } from '../../components/boxGrid/BoxGrid';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { judgedCategories } from '../../contest/lookup';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 
@@ -12,7 +13,7 @@ export function BoxMapScreen({ route }: RouteProps<'BoxMap'>) {
   const navigation = useNavigation();
   const contest = useContest();
   const [categoryId, setCategoryId] = useState(route.params.categoryId);
-  const categories = contest.categories.map(({ id, name }) => ({ value: id, label: name }));
+  const categories = judgedCategories(contest).map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Screen
       title="Boxes"

@@ -6,24 +6,26 @@ import { Text } from '../../components/Text';
 import { describeSeat } from '../../contest/judges/seating';
 import { cursorCard, unsavedCards } from '../../contest/keying/batch';
 import { batchOf } from '../../contest/keying/place';
-import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
-import { categoryProgress, contestProgress, hasGap, isComplete, scoringHasStarted } from '../../contest/progress';
-import type { Contest } from '../../contest/types';
+import { categoryOf, judgedCategories, judgeOf, takesVotes, teamOf } from '../../contest/lookup';
+import { categoryProgress, contestProgress, hasGap, isComplete, statusOf } from '../../contest/progress';
+import type { Category, Contest } from '../../contest/types';
 import { nextUp } from '../../stores/keying/drafts';
 import { countOf, formatCount } from '../../text/wording';
 
 interface Step {
   readonly title: string;
   readonly detail: string;
-  readonly leadsTo: 'scoring' | 'verifying' | 'results';
+  readonly leadsTo: 'scoring' | 'votes' | 'verifying' | 'results';
 }
 
 function scoringStep(contest: Contest): Step | undefined {
+  if (judgedCategories(contest).length === 0) return undefined;
   const place = nextUp(contest);
   const { categoryId } = place;
   const batch = batchOf(place);
   const unsaved = unsavedCards(batch);
-  if (unsaved.length === 0 && !hasGap(contestProgress(contest))) return undefined;
+  const all = contestProgress(contest);
+  if (unsaved.length === 0 && all.counted === all.expected) return undefined;
   const { name } = categoryOf(contest, categoryId);
   const card = batch && (cursorCard(batch) ?? unsaved.at(-1));
   if (card && unsaved.length > 0) {
@@ -35,11 +37,19 @@ function scoringStep(contest: Contest): Step | undefined {
   return { title, detail: `${formatCount(counted)} of ${countOf(expected, 'card')} entered`, leadsTo: 'scoring' };
 }
 
+function votingStep(contest: Contest, vote: Category | undefined): Step | undefined {
+  if (!vote) return undefined;
+  const { votesIn, votesDue } = categoryProgress(contest, vote.id);
+  const detail = `${formatCount(votesIn)} of ${countOf(votesDue, 'team')} counted`;
+  return votesIn < votesDue ? { title: vote.name, detail, leadsTo: 'votes' } : undefined;
+}
+
 function closingStep(contest: Contest): Step {
   if (contest.finalized) return { title: 'Awards', detail: 'The contest is final.', leadsTo: 'results' };
   if (!isComplete(contest))
     return { title: 'Scoring', detail: 'Add teams, judges and categories first.', leadsTo: 'scoring' };
   const { keyed, verified } = contestProgress(contest);
+  if (keyed === 0) return { title: 'Results', detail: 'Nothing is missing.', leadsTo: 'results' };
   if (verified === keyed) return { title: 'Results', detail: 'Every card is in and verified.', leadsTo: 'results' };
   const detail = `Every card is in. ${formatCount(verified)} of ${formatCount(keyed)} checked against the paper.`;
   return { title: 'Verifying', detail, leadsTo: 'verifying' };
@@ -47,7 +57,12 @@ function closingStep(contest: Contest): Step {
 
 export function NextUp({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();
-  const { title, detail, leadsTo } = (!contest.finalized && scoringStep(contest)) || closingStep(contest);
+  const votes = contest.categories.filter(takesVotes);
+  const vote = votes.find(({ id }) => hasGap(categoryProgress(contest, id))) ?? votes[0];
+  const openVote = vote && (() => navigation.navigate('Votes', { categoryId: vote.id }));
+  const onlyVote = judgedCategories(contest).length === 0 ? openVote : undefined;
+  const { title, detail, leadsTo } =
+    (!contest.finalized && (scoringStep(contest) ?? votingStep(contest, vote))) || closingStep(contest);
   return (
     <Panel>
       <Text variant="caption" color="muted">
@@ -59,6 +74,7 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
       <Text color="muted" className="pb-3">
         {detail}
       </Text>
+      {leadsTo === 'votes' && openVote && !onlyVote && <Button label="Key the votes" onPress={openVote} />}
       {leadsTo === 'verifying' && <Button label="Continue verifying" onPress={() => navigation.navigate('Verify')} />}
       {leadsTo === 'results' && (
         <Button label="See results" onPress={() => navigation.navigate('Hub', { screen: 'Results' })} />
@@ -66,9 +82,9 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
       {!contest.finalized && (
         <Button
           testID="continue-scoring"
-          tone={leadsTo === 'scoring' ? 'primary' : 'plain'}
-          label={scoringHasStarted(contest) ? 'Continue scoring' : 'Start scoring'}
-          onPress={() => navigation.navigate('Keying')}
+          tone={leadsTo === 'scoring' || (onlyVote && leadsTo === 'votes') ? 'primary' : 'plain'}
+          label={statusOf(contest) === 'setup' ? 'Start scoring' : 'Continue scoring'}
+          onPress={onlyVote ?? (() => navigation.navigate('Keying'))}
         />
       )}
     </Panel>

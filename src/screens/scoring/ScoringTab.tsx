@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
+import { takesVotes } from '../../contest/lookup';
 import { contestProgress } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import { SetupChecklist } from '../hub/SetupChecklist';
 import { CategoryProgress } from './CategoryProgress';
+import { DeskRow } from './DeskRow';
 import { NextUp } from './NextUp';
 import { ThingsToCheck } from './ThingsToCheck';
 
@@ -18,9 +20,16 @@ export function ScoringTab() {
     <Page>
       <SetupChecklist />
       <NextUp contest={contest} />
+      {!contest.finalized && <DeskRow contest={contest} />}
       {!contest.finalized && <ThingsToCheck contest={contest} />}
       {contest.teams.length > 0 && (
-        <Section title="Tap a category for its map of boxes">
+        <Section
+          title={
+            contest.categories.some(takesVotes)
+              ? 'Tap a category for its boxes or votes'
+              : 'Tap a category for its map of boxes'
+          }
+        >
           {contest.categories.map((category) => (
             <CategoryProgress key={category.id} contest={contest} category={category} />
           ))}

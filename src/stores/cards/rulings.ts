@@ -1,9 +1,10 @@
 import type { Leg } from '../../contest/cards/cardMoves';
 import { carryPenalties, liftRuling, NO_TURN_IN, setRuling } from '../../contest/cards/rulings';
-import { describeBox, entryOf, isAbsent, isSameBox, penaltyOn } from '../../contest/entries';
-import { describeRuling } from '../../contest/history/wording';
+import { absenceOf, describeBox, entryOf, isSameBox, penaltyOn } from '../../contest/entries';
+import { ABSENCE_LABELS, describeRuling } from '../../contest/history/wording';
 import { rulesOf } from '../../contest/lookup';
-import type { Contest, EntryRef, Ruling } from '../../contest/types';
+import type { Absence, Contest, EntryRef, Ruling } from '../../contest/types';
+import { describeEntry } from '../../contest/votes/wording';
 import { countOf } from '../../text/wording';
 import { currentContest, editContestWithUndo } from '../contests/contests';
 import { feel } from '../device/settings';
@@ -11,35 +12,39 @@ import { ask, confirm } from '../prompts';
 
 export function makeRuling(box: EntryRef, ruling: Ruling): void {
   const contest = currentContest();
-  const message = `${describeBox(contest, box)}: ${describeRuling(ruling, rulesOf(contest, box))}`;
+  const message = `${describeEntry(contest, box)}: ${describeRuling(ruling, rulesOf(contest, box))}`;
   editContestWithUndo(message, (current) => setRuling(current, box, ruling));
 }
 
-/** A box that has cards did reach the judges, so calling it a no turn-in is more likely a slip than a ruling. */
-export async function ruleNoTurnIn(box: EntryRef): Promise<void> {
+/** A box that has cards did reach the judges, so saying that it never came is more likely a slip than a ruling. */
+export async function ruleMissing(box: EntryRef, absence: Absence): Promise<void> {
   const contest = currentContest();
   const cards = entryOf(contest, box).cards.length;
+  const label = ABSENCE_LABELS[absence.kind];
   const isSure =
     cards === 0 ||
     (await confirm({
-      title: 'Rule No turn-in?',
-      message: `${describeBox(contest, box)} already has ${countOf(cards, 'card')}. As a no turn-in it scores 0 and takes no place.`,
-      confirmLabel: 'No turn-in',
+      title: `Rule ${label}?`,
+      message: `${describeBox(contest, box)} already has ${countOf(cards, 'card')}. As ${label} it scores 0 and takes no place.`,
+      confirmLabel: label,
       tone: 'danger',
     }));
-  if (isSure) makeRuling(box, NO_TURN_IN);
+  if (isSure) makeRuling(box, absence);
 }
+
+export const ruleNoTurnIn = (box: EntryRef): Promise<void> => ruleMissing(box, NO_TURN_IN);
 
 /** What was decided about rulings, to be applied in the same edit as the cards. */
 export type Settlement = (contest: Contest) => Contest;
 
 export const NO_CHANGE: Settlement = (contest) => contest;
 
-function askToLift(contest: Contest, box: EntryRef) {
+function askToLift(contest: Contest, box: EntryRef, { kind, reason }: Absence) {
   feel('warning');
+  const label = ABSENCE_LABELS[kind];
   return ask({
-    title: 'Lift the No turn-in?',
-    message: `${describeBox(contest, box)} is ruled No turn-in. While that stands, it scores 0 whatever its cards say.`,
+    title: kind === 'noTurnIn' ? 'Lift the No turn-in?' : `Lift the ${label} ruling?`,
+    message: `${describeBox(contest, box)} is ruled ${label}${reason ? ` (${reason})` : ''}. While that stands, it scores 0 whatever its cards say.`,
     choices: [
       { label: 'Lift the ruling', answer: 'lift' },
       { label: 'Keep the ruling', answer: 'keep' },
@@ -62,7 +67,7 @@ function askToCarry(contest: Contest, steps: readonly Leg<EntryRef>[]) {
 }
 
 /**
- * Asks about the rulings that cards run into: a No turn-in on a box that they arrive at, and a penalty on a box that
+ * Asks about the rulings that cards run into: an absence on a box that they arrive at, and a penalty on a box that
  * they all leave. Undefined where the user cancels.
  */
 export async function settleRulings(
@@ -70,12 +75,12 @@ export async function settleRulings(
   boxSteps: readonly Leg<EntryRef>[] = [],
 ): Promise<Settlement | undefined> {
   const contest = currentContest();
-  const ruled = arrivals.filter(
-    (box, index) => isAbsent(entryOf(contest, box)) && arrivals.findIndex((each) => isSameBox(each, box)) === index,
-  );
+  const boxes = arrivals.filter((box, index) => arrivals.findIndex((each) => isSameBox(each, box)) === index);
   const lifted: EntryRef[] = [];
-  for (const box of ruled) {
-    const answer = await askToLift(contest, box);
+  for (const box of boxes) {
+    const absence = absenceOf(entryOf(contest, box));
+    if (!absence) continue;
+    const answer = await askToLift(contest, box, absence);
     if (!answer) return undefined;
     if (answer === 'lift') lifted.push(box);
   }
