@@ -6,11 +6,13 @@ import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { LIMITS } from '../../contest/limits';
 import { scoringHasStarted } from '../../contest/progress';
-import { SETUP_STEPS, setupProblems, shortTable } from '../../contest/setup/readiness';
+import { noDivision, SETUP_STEPS, setupProblems, shortTable } from '../../contest/setup/readiness';
 import { useContest } from '../../hooks/useContest';
 import type { HubRoutes } from '../../routes/routes';
 import { useSubscribed } from '../../stores/device/subscription';
 import { FixChip } from './FixChip';
+
+const LATE_CHECKS: Partial<Record<keyof HubRoutes, typeof shortTable>> = { Teams: noDivision, Judges: shortTable };
 
 function Line({
   caption,
@@ -52,9 +54,9 @@ export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
       </Line>
     );
   }
-  // Once scoring has started, only an empty seat still stands in its way.
+  // Once scoring has started, only an empty seat or a team without a division still stands in its way.
   const isScoring = scoringHasStarted(contest);
-  const problem = isScoring ? (tab === 'Judges' && shortTable(contest)) || undefined : setupProblems(contest)[0];
+  const problem = isScoring ? LATE_CHECKS[tab]?.(contest) || undefined : setupProblems(contest)[0];
   if (isScoring && !problem) return null;
   const screen = problem?.step ?? 'Scoring';
   const fix = problem?.fixes[0];
@@ -62,7 +64,10 @@ export function NextStep({ tab }: { readonly tab: keyof HubRoutes }) {
     <Line caption={problem ? 'Next step' : 'Setup is done'} message={problem?.message ?? 'Start scoring'}>
       {screen !== tab && <GoTo screen={screen} />}
       {screen === tab && fix && <FixChip fix={fix} />}
-      {screen === tab && tab === 'Teams' && !subscribed && (
+      {screen === tab && problem?.screen && (
+        <Chip label={`Go to ${problem.screen}`} icon="chevron-right" onPress={() => navigation.navigate('Divisions')} />
+      )}
+      {screen === tab && contest.teams.length === 0 && !subscribed && (
         <Chip
           label={`Free up to ${LIMITS.freeTeams} teams`}
           icon="chevron-right"

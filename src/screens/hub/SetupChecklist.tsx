@@ -11,7 +11,13 @@ import { statusOf } from '../../contest/progress';
 import { noticeFor } from '../../contest/rules/presets';
 import { summariseRules } from '../../contest/rules/ruleWording';
 import { CATEGORY_LOCK_NOTICE } from '../../contest/setup/categoryEdits';
-import { SETUP_STEPS, type SetupProblem, setupProblems, type SetupStep } from '../../contest/setup/readiness';
+import {
+  needsJudges,
+  SETUP_STEPS,
+  type SetupProblem,
+  setupProblems,
+  type SetupStep,
+} from '../../contest/setup/readiness';
 import type { Contest } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
 import { countOf } from '../../text/wording';
@@ -20,7 +26,7 @@ import { SubscriptionStep } from './SubscriptionStep';
 
 const SUMMARIES: Record<SetupStep, (contest: Contest) => string> = {
   Teams: ({ teams }) => countOf(teams.length, 'team'),
-  Judges: describeSeating,
+  Judges: (contest) => (needsJudges(contest) ? describeSeating(contest) : 'No judges needed'),
   Categories: ({ categories }) => countOf(categories.length, 'category', 'categories'),
 };
 
@@ -78,6 +84,7 @@ interface StepProps {
 function Step({ step, summary, problems }: StepProps) {
   const navigation = useNavigation();
   const ready = problems.length === 0;
+  const screen = problems[0]?.screen;
   const fixes = problems.flatMap((problem) => problem.fixes);
   return (
     <>
@@ -88,7 +95,7 @@ function Step({ step, summary, problems }: StepProps) {
         title={step}
         detail={ready ? summary : problems.map(({ message }) => message).join('\n')}
         trailing={<Icon name="chevron-right" color="muted" />}
-        onPress={() => navigation.navigate('Hub', { screen: step })}
+        onPress={() => (screen ? navigation.navigate(screen) : navigation.navigate('Hub', { screen: step }))}
       />
       {fixes.length > 0 && (
         <View className="flex-row flex-wrap gap-2 pb-2 pl-14 pr-4">
