@@ -22,10 +22,18 @@ export function withFreshTrays(contest: Contest, categories: readonly Category[]
   return withTrays(contest, [...kept, ...freshTrays(contest, categories)]);
 }
 
-/** Plans every category that is free to be planned. */
+/** What a contest lacks for a plan, if anything. */
+export function whyNoPlan(contest: Contest): string | undefined {
+  if (contest.teams.length === 0) return 'The contest has no teams yet.';
+  if (openTables(contest).length === 0) return 'The contest has no table of judges yet.';
+  if (judgedCategories(contest).length === 0) return 'The contest has no judged category yet.';
+  return freeCategories(contest).length === 0 ? 'Every category is already under way.' : undefined;
+}
+
+/** Plans every category that is free to be planned, which may be none. */
 export function planTables(contest: Contest): Contest {
-  const refusal = (reason: string) => new Refusal("The tables can't be planned", reason);
-  if (contest.teams.length === 0) throw refusal('The contest has no teams.');
-  if (openTables(contest).length === 0) throw refusal('The contest has no table of judges.');
-  return withFreshTrays(contest, freeCategories(contest));
+  const free = freeCategories(contest);
+  const obstacle = free.length > 0 && whyNoPlan(contest);
+  if (obstacle) throw new Refusal("The tables can't be planned", obstacle);
+  return withFreshTrays(contest, free);
 }

@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { addTables } from '../../contest/judges/judgeEdits';
-import { BOXES_PER_TABLE, tablesMissing } from '../../contest/judges/seating';
+import { BOXES_PER_TABLE, seatsPerTable, tablesMissing } from '../../contest/judges/seating';
 import { LIMITS } from '../../contest/limits';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,8 +24,8 @@ export function AddTablesSheet({ contest, onClose }: { readonly contest: Contest
     <Sheet title="Add tables" onClose={onClose}>
       <View className="gap-4 px-4">
         <Text color="muted">
-          Each table gets {countOf(contest.rules.judgesPerEntry, 'judge')}, whom you can name later. Allow a table for
-          every {BOXES_PER_TABLE} teams.
+          Each table gets {countOf(seatsPerTable(contest), 'judge')}, whom you can name later. Allow a table for every{' '}
+          {BOXES_PER_TABLE} teams, or let one panel taste everything.
         </Text>
         <Stepper label="Tables" value={count} min={1} max={LIMITS.tables} onChange={setCount} />
         <Button label={`Add ${countOf(count, 'table')}`} onPress={add} />

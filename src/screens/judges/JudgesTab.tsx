@@ -9,20 +9,29 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { describeSeating } from '../../contest/judges/seating';
+import { addTables } from '../../contest/judges/judgeEdits';
+import { describeSeating, fitsOnePanel, tablesNeeded } from '../../contest/judges/seating';
 import { tablesOf } from '../../contest/lookup';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
+import { editContestWithUndo } from '../../stores/contests/contests';
 import { AddTablesSheet } from './AddTablesSheet';
+import { PlanRow } from './PlanRow';
 import { TableCard } from './TableCard';
 
 export function JudgesTab() {
   const navigation = useNavigation();
+  const attempt = useAttempt();
   const contest = useContest();
   const tables = tablesOf(contest);
   const [addingTables, setAddingTables] = useState(false);
   const pasteNames = !contest.finalized && (
     <Chip label="Paste names" onPress={() => navigation.navigate('PasteJudges')} />
   );
+  // With six teams or fewer, Add tables offers one table anyway.
+  const offersOnePanel = !contest.finalized && tablesNeeded(contest) > 1 && fitsOnePanel(contest);
+  const seatOnePanel = () =>
+    attempt(() => editContestWithUndo('One panel seated', (current, context) => addTables(current, 1, context)));
   return (
     <Page
       scroll={tables.length === 0}
@@ -41,6 +50,7 @@ export function JudgesTab() {
           title="No judges yet"
           message={contest.finalized ? undefined : 'Add tables to fill every seat in one step. Names are optional.'}
         >
+          {offersOnePanel && <Chip label="One panel for all" onPress={seatOnePanel} />}
           {pasteNames}
         </EmptyState>
       ) : (
@@ -48,15 +58,18 @@ export function JudgesTab() {
           data={tables}
           tabIndex={contest.finalized ? 0 : undefined}
           ListHeaderComponent={
-            <View className="flex-row items-center gap-2 pb-2 pl-1">
-              <Text color="muted" className="flex-1">
-                {describeSeating(contest)}
-              </Text>
-              {pasteNames}
-            </View>
+            <>
+              <View className="flex-row items-center gap-2 pb-2 pl-1">
+                <Text color="muted" className="flex-1">
+                  {describeSeating(contest)}
+                </Text>
+                {pasteNames}
+              </View>
+              <PlanRow contest={contest} />
+            </>
           }
           keyExtractor={({ number }) => String(number)}
-          renderItem={({ item }) => <TableCard table={item} rules={contest.rules} locked={contest.finalized} />}
+          renderItem={({ item }) => <TableCard table={item} contest={contest} />}
         />
       )}
       {addingTables && <AddTablesSheet contest={contest} onClose={() => setAddingTables(false)} />}

@@ -7,24 +7,25 @@ import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { removeJudges } from '../../contest/judges/judgeEdits';
-import { describeSeat, freeSeatsAt, type Seat } from '../../contest/judges/seating';
+import { describeSeat, freeSeatsAt, fullPanel, type Seat } from '../../contest/judges/seating';
 import type { Table } from '../../contest/lookup';
-import type { Judge, RuleSet } from '../../contest/types';
+import { isClosed } from '../../contest/plan/tables';
+import type { Contest, Judge } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { editContestWithUndo } from '../../stores/contests/contests';
 
 interface TableCardProps {
   readonly table: Table;
-  readonly rules: RuleSet;
-  readonly locked: boolean;
+  readonly contest: Contest;
 }
 
-export function TableCard({ table, rules, locked }: TableCardProps) {
+export function TableCard({ table, contest }: TableCardProps) {
   const attempt = useAttempt();
+  const [rules, locked] = [fullPanel(contest), contest.finalized];
   const free = freeSeatsAt(table, rules);
   const places = [...table.judges, ...(locked ? [] : free)].sort((a, b) => a.seat - b.seat);
   const remove = () =>
-    editContestWithUndo(`Table ${table.number} removed`, (contest) => removeJudges(contest, table.judges));
+    editContestWithUndo(`Table ${table.number} removed`, (current) => removeJudges(current, table.judges));
   return (
     <Panel>
       <View className="-mr-3 -mt-3 min-h-12 flex-row items-center gap-2">
@@ -33,6 +34,7 @@ export function TableCard({ table, rules, locked }: TableCardProps) {
         </Text>
         <Text color="muted" className="flex-1">
           {rules.judgesPerEntry - free.length} of {rules.judgesPerEntry} seats
+          {isClosed(contest, table.number) && ' · Closed'}
         </Text>
         {!locked && (
           <IconButton icon="delete-outline" label={`Remove table ${table.number}`} onPress={() => attempt(remove)} />

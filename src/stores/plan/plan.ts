@@ -1,10 +1,13 @@
-import { completePlan, withPaperDisowned } from '../../contest/plan/planEdits';
-import { freeCategories } from '../../contest/plan/planTables';
 import { Refusal } from '../../base/refusal';
+import { judgedCategories } from '../../contest/lookup';
+import { completePlan, removePlan, withPaperDisowned } from '../../contest/plan/planEdits';
+import { freeCategories, isScored } from '../../contest/plan/planTables';
+import { closeTable, isClosed, reopenTable } from '../../contest/plan/tables';
+import { isFixed, traysAt } from '../../contest/plan/trays';
 import type { Category } from '../../contest/types';
 import { listOf } from '../../text/wording';
 import { currentContest, editContestWithUndo } from '../contests/contests';
-import { ask } from '../prompts';
+import { ask, confirm } from '../prompts';
 
 const namesOf = (categories: readonly Category[]) => listOf(categories.map(({ name }) => name));
 
@@ -31,4 +34,37 @@ export async function planAgain(): Promise<void> {
   if (!scope) return;
   const disowned = scope === 'all' ? printed : [];
   editContestWithUndo('Tables planned again', (contest) => completePlan(withPaperDisowned(contest, disowned)));
+}
+
+export async function discardPlan(): Promise<void> {
+  const contest = currentContest();
+  const goAhead =
+    !contest.trays?.some((tray) => isFixed(contest, tray)) ||
+    (await confirm({
+      title: 'Remove a plan that is in use?',
+      message: 'Some of its trays are printed or under way, and a new plan may not match them. No score changes.',
+      confirmLabel: 'Remove',
+      tone: 'danger',
+    }));
+  if (goAhead) editContestWithUndo('Plan removed', removePlan);
+}
+
+export async function closeOrReopen(table: number): Promise<void> {
+  const contest = currentContest();
+  if (isClosed(contest, table)) {
+    return editContestWithUndo(`Table ${table} reopened`, (current) => reopenTable(current, table));
+  }
+  // Refuses the last open table before anything is asked.
+  closeTable(contest, table);
+  const moving = judgedCategories(contest).filter(
+    ({ id }) => !isScored(contest, id) && traysAt(contest, id, table).length > 0,
+  );
+  const goAhead =
+    moving.length === 0 ||
+    (await confirm({
+      title: `Close table ${table}?`,
+      message: `Its boxes in ${namesOf(moving)} go last on other tables’ trays. A category that has a card stays as it is, so first key one of any that this table has already tasted.`,
+      confirmLabel: 'Close table',
+    }));
+  if (goAhead) editContestWithUndo(`Table ${table} closed`, (current) => closeTable(current, table));
 }

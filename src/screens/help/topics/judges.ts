@@ -6,7 +6,7 @@ export const JUDGES_HELP: Article = {
   passages: [
     {
       heading: 'Seating the judges',
-      text: 'Add tables fills every seat in one step. Allow a table for every six teams. Names are optional: tap a seat to give it one, or use Paste names for a whole list.',
+      text: 'Add tables fills every seat in one step. Allow a table for every six teams, or at a small event choose One panel for all. A table has as many seats as the largest scorecard takes. Names are optional: tap a seat to give it one, or use Paste names for a whole list.',
     },
     {
       heading: 'Substitutes and moves',
