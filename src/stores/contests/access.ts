@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Access } from '../../contest/access';
-import { scoringHasStarted } from '../../contest/progress';
+import { statusOf } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { repository } from '../../services/deviceRepository';
 import { isSubscribed } from '../device/subscription';
@@ -17,5 +17,5 @@ export const accessTo = (contestId: string): Access => ({
 /** Scoring on this device under a subscription earns the right to finish the contest with the teams that it has. */
 export function earnAllowance(contest: Contest, { subscribed, allowedTeams }: Access): void {
   const teams = contest.teams.length;
-  if (subscribed && teams > allowedTeams && scoringHasStarted(contest)) allowanceOf(contest.id).write(teams);
+  if (subscribed && teams > allowedTeams && statusOf(contest) !== 'setup') allowanceOf(contest.id).write(teams);
 }

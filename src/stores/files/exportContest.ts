@@ -6,11 +6,17 @@ import { repository } from '../../services/deviceRepository';
 import { shareFile } from '../../services/shareFile';
 import { readDraft } from '../keying/drafts';
 import { confirm } from '../prompts';
+import { describeTyped } from '../votes/typedCounts';
 
 /** Hands the contest's file to the share sheet. It stores nothing, so it works when saving does not. */
 export async function exportContest(contest: Contest): Promise<void> {
   const draft = readDraft(contest);
-  const message = draft && `${describeUnsaved(contest, draft)} Only saved cards are in the file.`;
+  const message = [
+    draft && `${describeUnsaved(contest, draft)} Only saved cards are in the file.`,
+    describeTyped(contest),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
   if (message && !(await confirm({ title: 'Share without unsaved scores?', message, confirmLabel: 'Share anyway' })))
     return;
   await shareFile({ name: contestFileName(contest), type: 'contest', contents: writeContestFile(contest) });

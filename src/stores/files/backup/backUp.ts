@@ -17,6 +17,7 @@ import { unsavedIn } from '../../keying/drafts';
 import { confirm } from '../../prompts';
 import { savedRuleSets } from '../../rules/ruleSets';
 import { directoryTeams } from '../../teams/directory';
+import { describeTyped } from '../../votes/typedCounts';
 
 /** A contest that could not be imported again is left out, so that it cannot spoil the file for the others. */
 function gather({ id, name }: ContestSummary): { contest?: Contest; omission?: string } {
@@ -28,8 +29,12 @@ function gather({ id, name }: ContestSummary): { contest?: Contest; omission?: s
     return { omission: `${name} is left out, because it could not be imported again. ${reasonOf(error)}` };
   }
   const unsaved = unsavedIn(contest).length;
-  if (unsaved === 0) return { contest };
-  return { contest, omission: `${name} has ${countOf(unsaved, 'unsaved card')}. Only saved cards are in the file.` };
+  const typed = describeTyped(contest);
+  const omissions = [
+    unsaved > 0 && `${name} has ${countOf(unsaved, 'unsaved card')}. Only saved cards are in the file.`,
+    typed && `In ${name}, ${typed}`,
+  ];
+  return { contest, omission: omissions.filter(Boolean).join(' ') || undefined };
 }
 
 /** The file, once the very checks that Import makes have passed it. */
