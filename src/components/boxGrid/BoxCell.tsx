@@ -1,12 +1,15 @@
 import { memo } from 'react';
 
-import { fittingCards, isAbsent, penaltyOn } from '../../contest/entries';
+import { absenceOf, fittingCards, penaltyOn } from '../../contest/entries';
+import { ABSENCE_LABELS } from '../../contest/history/wording';
 import { entryProgress } from '../../contest/progress';
 import type { ContestTeam, Entry, RuleSet } from '../../contest/types';
 import { ordinal } from '../../text/wording';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const ABSENCE_ICONS = { noTurnIn: 'block', disqualified: 'flag', notEntered: 'remove' } as const;
 
 interface BoxCellProps {
   readonly team: ContestTeam;
@@ -22,11 +25,12 @@ function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
   const { counted, expected } = entryProgress(entry, rules);
   if (placeInTray > 0) return { spoken: `${ordinal(placeInTray)} in the tray`, caption: ordinal(placeInTray) };
   const penalised = penaltyOn(entry) ? ', penalty' : '';
-  if (isAbsent(entry)) {
+  const absence = absenceOf(entry);
+  if (absence) {
     const hasCards = entry.cards.length > 0;
     return {
-      spoken: hasCards ? 'no turn-in, with cards' : 'no turn-in',
-      icon: 'block',
+      spoken: ABSENCE_LABELS[absence.kind].toLowerCase() + (hasCards ? ', with cards' : ''),
+      icon: ABSENCE_ICONS[absence.kind],
       color: hasCards ? 'warning' : 'faint',
     } as const;
   }

@@ -1,10 +1,11 @@
 import { memo, useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
-import { entryOf } from '../../contest/entries';
+import { entryOf, isEntered } from '../../contest/entries';
 import { findBoxes } from '../../contest/keying/boxSearch';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
 import { TouchPace } from '../TouchPace';
@@ -34,11 +35,18 @@ interface BoxGridProps {
   readonly onEnter?: () => void;
 }
 
-/** A category's turn-in numbers, each with its state, under a search. */
+/** A category's turn-in numbers, each with its state, under a search. Boxes that are not entered show only when asked for. */
 export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
   const { contest, categoryId, chosen, tray, takesKeys, onPick, onEnter } = props;
   const [typed, setTyped] = useState('');
-  const found = findBoxes(contest.teams, typed);
+  const [showsAllIn, setShowsAllIn] = useState<string | null>(null);
+  const isListed = (teamId: string) => {
+    const entry = entryOf(contest, { categoryId, teamId });
+    return isEntered(entry) || entry.cards.length > 0 || teamId === chosen || tray?.includes(teamId);
+  };
+  const matching = findBoxes(contest.teams, typed);
+  const found = typed.trim() !== '' || showsAllIn === categoryId ? matching : matching.filter(({ id }) => isListed(id));
+  const leftOut = matching.length - found.length;
   const across = Math.min(usePaneWidth(), WIDEST_SHEET);
   const narrowest = Math.max(48, 11 * String(contest.teams.at(-1)?.turnInNumber).length + 12);
   const columns = Math.min(8, Math.floor((across + GAP) / (narrowest + GAP)));
@@ -81,7 +89,14 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
         keyboardShouldPersistTaps="handled"
         keyExtractor={(team, index) => team?.id ?? String(index)}
         ListEmptyComponent={
-          <EmptyState icon="search-off" title={`No box ${typed}`} message="Check the number on the paper." />
+          leftOut > 0 ? null : (
+            <EmptyState icon="search-off" title={`No box ${typed}`} message="Check the number on the paper." />
+          )
+        }
+        ListFooterComponent={
+          leftOut > 0 ? (
+            <Button tone="plain" label={`Show ${leftOut} not entered`} onPress={() => setShowsAllIn(categoryId)} />
+          ) : null
         }
         renderItem={({ item: team }) =>
           team ? (

@@ -23,51 +23,68 @@ export interface CardTileProps {
   /** The key of the awaited criterion, on the card that is being keyed. */
   readonly awaited?: string;
   readonly mark?: keyof typeof MARKS;
+  /** Why the card takes no values, said in their place. */
+  readonly excuse?: string;
+  /** Its row is struck through on the slip. */
+  readonly struck?: boolean;
   /** From `useTileFit`. */
   readonly digitSize: number;
   readonly onPress?: () => void;
 }
 
 /** One card's values, each in its criterion's colour. */
-export function CardTile({ title, criteria, values, replacing, awaited, mark, digitSize, onPress }: CardTileProps) {
+export function CardTile(props: CardTileProps) {
+  const { title, criteria, values, replacing, awaited, mark, excuse, struck, digitSize, onPress } = props;
   const { scheme, colors } = useTheme();
   const spoken = criteria.map(({ key, label }) => {
     const unkeyed = replacing?.[key] === undefined ? 'blank' : `was ${replacing[key]}`;
     return `${label} ${values[key] ?? unkeyed}`;
   });
   const frame = {
-    'aria-label': [title, ...spoken, ...(mark ? [MARKS[mark].spoken] : [])].join(', '),
-    className: `min-h-12 rounded-row border p-1 ${awaited ? 'border-ink bg-selected' : 'border-hairline bg-card'}`,
+    'aria-label': [title, ...(excuse ? [excuse] : spoken), ...(mark ? [MARKS[mark].spoken] : [])].join(', '),
+    className: `min-h-12 rounded-row border p-1 ${awaited ? 'border-ink bg-selected' : excuse ? 'border-hairline bg-ground' : 'border-hairline bg-card'}`,
   };
   const content = (
     <>
       <View className="min-h-4 flex-row items-center justify-between pl-1">
-        <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+        <Text variant="caption" color="muted" numberOfLines={1} className={`shrink ${struck ? 'line-through' : ''}`}>
           {title}
         </Text>
         {mark && <Icon name={MARKS[mark].icon} color={MARKS[mark].color} size={16} />}
       </View>
-      <View className="flex-row gap-1">
-        {criteria.map(({ key }, position) => {
-          const color = criterionColor(scheme, position);
-          const isKeyed = values[key] !== undefined;
-          return (
-            <View
-              key={key}
-              className="flex-1 border-b-2"
-              style={{ borderColor: key === awaited ? color : 'transparent' }}
-            >
-              <Text
-                variant={isKeyed ? 'headline' : 'body'}
-                allowFontScaling={false}
-                className="text-center"
-                style={{ color: isKeyed ? color : colors.faint, fontSize: digitSize, lineHeight: digitSize + 4 }}
+      <View className="flex-row items-center gap-1" style={{ minHeight: digitSize + 6 }}>
+        {excuse && (
+          <Text
+            variant="caption"
+            color="faint"
+            numberOfLines={1}
+            allowFontScaling={false}
+            className="flex-1 text-center"
+          >
+            {excuse}
+          </Text>
+        )}
+        {!excuse &&
+          criteria.map(({ key }, position) => {
+            const color = criterionColor(scheme, position);
+            const isKeyed = values[key] !== undefined;
+            return (
+              <View
+                key={key}
+                className="flex-1 border-b-2"
+                style={{ borderColor: key === awaited ? color : 'transparent' }}
               >
-                {values[key] ?? replacing?.[key] ?? '·'}
-              </Text>
-            </View>
-          );
-        })}
+                <Text
+                  variant={isKeyed ? 'headline' : 'body'}
+                  allowFontScaling={false}
+                  className="text-center"
+                  style={{ color: isKeyed ? color : colors.faint, fontSize: digitSize, lineHeight: digitSize + 4 }}
+                >
+                  {values[key] ?? replacing?.[key] ?? '·'}
+                </Text>
+              </View>
+            );
+          })}
       </View>
     </>
   );

@@ -21,3 +21,18 @@ test('digits make a value as soon as no other begins with them', () => {
   assert.deepEqual(readDigits([5, 10], '1'), { kind: 'partial', index: -1 });
   assert.deepEqual(readDigits(values, '3'), { kind: 'refused' });
 });
+
+test('a bounce that lands on the ring that its tap opened is still a bounce', () => {
+  assert.equal(isBounce({ target: 9, ring: 'wholes', at: 1000 }, { target: 9.6, ring: 'tenths', at: 1012 }), true);
+});
+
+test('a decimal point waits for its digit, and never begins a value', () => {
+  const values = [0, 0.5, 7, 7.5, 10];
+  assert.deepEqual(readDigits(values, '7'), { kind: 'partial', index: 2 });
+  assert.deepEqual(readDigits(values, '7.'), { kind: 'partial', index: 2 });
+  assert.deepEqual(readDigits(values, '7.0'), { kind: 'whole', value: 7 });
+  assert.deepEqual(readDigits(values, '7.5'), { kind: 'whole', value: 7.5 });
+  assert.deepEqual(readDigits(values, '.'), { kind: 'partial', index: -1 });
+  for (const typed of ['7.3', '75', '7..', '.5', '.0'])
+    assert.deepEqual(readDigits(values, typed), { kind: 'refused' });
+});

@@ -27,6 +27,8 @@ export interface TileFit {
 
 const fullDigitSize = ({ largeDigits }: TileRoom): number => (largeDigits ? 36 : 24);
 
+const isNearFullSize = (room: TileRoom, { digitSize }: TileFit) => digitSize >= fullDigitSize(room) * 0.75;
+
 const widestValue = remember((rules: RuleSet) =>
   Math.max(...rules.criteria.flatMap(({ key }) => valuesFor(rules, key).map(figureEms))),
 );
@@ -43,7 +45,7 @@ function inColumns(room: TileRoom, columns: number): TileFit {
 /** As many tiles across as keep their digits near full size. */
 export function fitTiles(room: TileRoom, mostColumns: number): TileFit {
   const fit = inColumns(room, mostColumns);
-  return mostColumns === 1 || fit.digitSize >= fullDigitSize(room) * 0.75 ? fit : fitTiles(room, mostColumns - 1);
+  return mostColumns === 1 || isNearFullSize(room, fit) ? fit : fitTiles(room, mostColumns - 1);
 }
 
 export const heightOfRows = (rows: number, digitSize = SMALLEST_DIGITS): number =>
@@ -55,14 +57,25 @@ export function fewestRows(room: TileRoom, count: number): number {
   return Math.ceil(count / (legible.at(-1) ?? 1));
 }
 
-/** The largest digits at which all these tiles are in sight, with their titles whole. Null where none are legible. */
-export function squeezeTiles(room: TileRoom, titles: readonly string[], height: number): TileFit | null {
+/** For each number of columns in which all these tiles are in sight and legible, with their titles whole. */
+function fitsInSight(room: TileRoom, titles: readonly string[], height: number): TileFit[] {
   const narrowest = TITLE.paddingAndMark + TITLE.letter * Math.max(...titles.map(({ length }) => length));
   const fits = COLUMNS.map((columns) => {
     const fit = inColumns(room, columns);
     const tallest = Math.floor((height + GAP) / Math.ceil(titles.length / columns)) - GAP - FRAME;
     return { ...fit, digitSize: Math.min(fit.digitSize, tallest) };
   });
-  const legible = fits.filter(({ width, digitSize }) => width >= narrowest && digitSize >= SMALLEST_DIGITS);
-  return legible.sort((a, b) => b.digitSize - a.digitSize)[0] ?? null;
+  return fits.filter(({ width, digitSize }) => width >= narrowest && digitSize >= SMALLEST_DIGITS);
 }
+
+/** The largest digits at which all these tiles are in sight. Null where none are legible. */
+export const squeezeTiles = (room: TileRoom, titles: readonly string[], height: number): TileFit | null =>
+  fitsInSight(room, titles, height).sort((a, b) => b.digitSize - a.digitSize)[0] ?? null;
+
+/** As a slip lists them: in the fewest columns that keep them all in sight. Null where they must scroll. */
+export const stackTiles = (room: TileRoom, titles: readonly string[], height: number): TileFit | null =>
+  fitsInSight(room, titles, height).find((fit) => isNearFullSize(room, fit)) ?? squeezeTiles(room, titles, height);
+
+/** For tiles that must scroll: as many to a row as can be read. */
+export const tightestTiles = (room: TileRoom, titles: readonly string[]): TileFit | undefined =>
+  fitsInSight(room, titles, Infinity).at(-1);

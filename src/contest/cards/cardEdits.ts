@@ -1,7 +1,8 @@
 import { Refusal } from '../../base/refusal';
 import { countOf } from '../../text/wording';
 import { cardAt, describeBox, describeCard, entryOf, roomOn, tableOfEntry, updateEntry, valuesFit } from '../entries';
-import { judgeOf, rulesOf } from '../lookup';
+import { categoryOf, judgeOf, rulesOf, takesVotes } from '../lookup';
+import { seatsIn } from '../rules/seats';
 import type { Card, CardRef, CardValues, Contest, EditContext, EntryRef } from '../types';
 import { averageOf, refreshAverages } from './lostCard';
 
@@ -31,17 +32,19 @@ export function oneTooMany(contest: Contest, ref: EntryRef): Obstacle {
   return { kind: 'entryFull', refusal: new Refusal('One card too many', reason) };
 }
 
+export const isScoringSeat = (contest: Contest, ref: CardRef): boolean =>
+  judgeOf(contest, ref.judgeId).seat <= seatsIn(contest, ref);
+
 /** What stops a further card from going to this place, if anything does. */
 export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
   if (cardAt(contest, ref)) {
     const refusal = new Refusal('Duplicate card', `${describeCard(contest, ref)} is already saved.`);
     return { kind: 'duplicate', refusal };
   }
-  const { seat } = judgeOf(contest, ref.judgeId);
-  // The seats are the contest's. Where a category takes fewer judges, any of them may fill it.
-  const seats = contest.rules.judgesPerEntry;
-  if (seat > seats) {
-    const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${countOf(seats, 'judge')} per entry.`);
+  if (!isScoringSeat(contest, ref)) {
+    const judges = countOf(seatsIn(contest, ref), 'judge');
+    const { seat } = judgeOf(contest, ref.judgeId);
+    const refusal = new Refusal(`Seat ${seat} does not score`, `The rules take ${judges} per entry.`);
     return { kind: 'seatBeyondRules', refusal };
   }
   return roomOn(contest, ref) > 0 ? null : oneTooMany(contest, ref);
@@ -49,6 +52,8 @@ export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
 
 /** The only way that a card joins an entry. The first ties it to that judge's table. */
 export function addCard(contest: Contest, ref: EntryRef, card: Card): Contest {
+  const category = categoryOf(contest, ref.categoryId);
+  if (takesVotes(category)) throw new Refusal('No cards here', `${category.name} takes votes, not judges' cards.`);
   const { table } = judgeOf(contest, card.judgeId);
   const guest = (tableOfEntry(contest, ref) ?? table) !== table;
   return updateEntry(contest, ref, (entry) => ({ ...entry, cards: [...entry.cards, { ...card, guest }] }));

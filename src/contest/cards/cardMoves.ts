@@ -104,6 +104,13 @@ export function boxWithTwoTables(moved: Contest, { going, returning }: MovePlan)
   return [...going, ...returning].find(({ to }) => tablesOn(to).size > 1)?.to;
 }
 
+/** The steps whose cards count where they are, and would not fit the scorecard that they go to. */
+export const misfitsOf = (contest: Contest, { going, returning }: MovePlan): Leg[] =>
+  [...going, ...returning].filter(({ from, to }) => {
+    const card = cardAt(contest, from);
+    return card && cardFits(card, rulesOf(contest, from)) && !cardFits(card, rulesOf(contest, to));
+  });
+
 /** Where each box's cards go when a move takes them all. */
 export function boxLegs({ scope, from, to }: Move, { returning }: MovePlan): Leg<EntryRef>[] {
   if (scope !== 'box' || isSameBox(from, to)) return [];

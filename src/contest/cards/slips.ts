@@ -21,11 +21,20 @@ export function slipTeams(contest: Contest, categoryId: string, judgeId: string)
   return (byTeam && teamsByJudge(byTeam).get(judgeId)) ?? [];
 }
 
+/** The judges to expect cards from. Where a category needs only some of a table, they are those who have judged it so far. */
+export function usualJudges(contest: Contest, categoryId: string, table: number): Judge[] {
+  const seated = scoringJudges(contest, table, categoryId);
+  const { judgesPerEntry } = rulesOf(contest, { categoryId });
+  if (seated.length <= judgesPerEntry) return seated;
+  const served = seated.filter(({ id }) => slipTeams(contest, categoryId, id).length > 0);
+  return served.length === judgesPerEntry ? served : seated;
+}
+
 /** The judges at a begun box's table who could give it a card that it lacks. */
 export function emptySeats(contest: Contest, ref: EntryRef): Judge[] {
   const table = tableOfEntry(contest, ref);
   if (table === undefined || missingCards(entryOf(contest, ref), rulesOf(contest, ref)) === 0) return [];
-  return scoringJudges(contest, table).filter(({ id }) => !cardAt(contest, { ...ref, judgeId: id }));
+  return scoringJudges(contest, table, ref.categoryId).filter(({ id }) => !cardAt(contest, { ...ref, judgeId: id }));
 }
 
 type Slip = Pick<CardRef, 'categoryId' | 'judgeId'>;

@@ -1,5 +1,5 @@
 import { cardAt, keyedCards } from '../entries';
-import { judgeOf, rulesOf } from '../lookup';
+import { judgedCategories, judgeOf, rulesOf } from '../lookup';
 import type { Card, CardRef, CardValues, Contest, Criterion, RuleSet } from '../types';
 import { amendCard, checkValues, type KeyedCard } from './cardEdits';
 
@@ -13,7 +13,7 @@ export interface VerifyPlan {
 /** The cards still to verify, in the plan's order. `random` gives numbers from 0 up to 1. */
 export function cardsToVerify(contest: Contest, plan: VerifyPlan, random: () => number): CardRef[] {
   const seatOf = (card: Card) => judgeOf(contest, card.judgeId).seat;
-  const categories = contest.categories.filter(({ id }) => id === (plan.categoryId ?? id));
+  const categories = judgedCategories(contest).filter(({ id }) => id === (plan.categoryId ?? id));
   // One Save's cards share a time. The sort is stable, so they stay in seat order, or in the tray's order of boxes.
   const waiting = categories.flatMap(({ id: categoryId }) =>
     [...(contest.entries.get(categoryId) ?? [])].flatMap(([teamId, entry]) =>

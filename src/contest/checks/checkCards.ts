@@ -1,11 +1,13 @@
 import { type KeyedCard, obstacleTo, oneTooMany } from '../cards/cardEdits';
-import { describeBox, entryOf, isAbsent, isSameBox, isSameCard, roomOn, tableOfEntry } from '../entries';
+import { absenceOf, describeBox, entryOf, isSameBox, isSameCard, roomOn, tableOfEntry } from '../entries';
+import { ABSENCE_LABELS } from '../history/wording';
 import { isBegun, isFilled } from '../keying/batch';
 import { judgeOf, rulesOf, teamOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
 import { type Finding, finding, gravestFirst } from './finding';
 import { oddScores } from './oddScores';
 import { papersWith } from './papers';
+import { secondVisit } from './secondVisit';
 import { twinBox, twinSlip } from './twins';
 
 export interface CheckOptions {
@@ -45,10 +47,18 @@ function skippedCards(contest: Contest, cards: readonly KeyedCard[], isSlip: boo
 }
 
 function boxWarnings(contest: Contest, card: KeyedCard, begun: readonly KeyedCard[]): Finding[] {
-  if (isAbsent(entryOf(contest, card))) return [finding('noTurnIn', card, 'Ruled No turn-in, so no card counts.')];
+  const absence = absenceOf(entryOf(contest, card));
+  if (absence) return [finding('noTurnIn', card, `Ruled ${ABSENCE_LABELS[absence.kind]}, so no card counts.`)];
   const box = papersWith(contest, card, begun);
   const isLastOfBox = card === box.at(-1);
   return [...oddScores(contest, card, box), ...(isLastOfBox ? twinBox(contest, card, box) : [])];
+}
+
+/** As soon as a box with no cards is opened at a table, while the table is still easy to change. */
+function visitWarnings(contest: Contest, cards: readonly KeyedCard[]): Finding[] {
+  return cards
+    .filter((card) => entryOf(contest, card).cards.length === 0)
+    .flatMap((card) => secondVisit(contest, card, judgeOf(contest, card.judgeId).table));
 }
 
 /**
@@ -73,6 +83,7 @@ export function checkCards(contest: Contest, cards: readonly KeyedCard[], option
     // The card just keyed comes first, since there is room to show only one warning.
     ...[...begun].reverse().flatMap((card) => boxWarnings(contest, card, begun).map(namingBox)),
     ...(isSlip && isFinished ? twinSlip(contest, last, cards) : []),
+    ...visitWarnings(contest, isSlip ? cards : [last]).map(namingBox),
   ]
     .filter((found) => !entryOf(contest, found).checked.includes(found.key))
     .sort(gravestFirst);

@@ -13,6 +13,7 @@ const LEVELS = {
   skippedBox: 'warn',
   penaltyLevel: 'warn',
   outlier: 'warn',
+  secondVisit: 'warn',
 } as const;
 
 export type FindingKind = keyof typeof LEVELS;

@@ -1,13 +1,15 @@
 import { remember } from '../../base/remember';
 import { countOf, listOf } from '../../text/wording';
 import { emptySeats, slipTeams } from '../cards/slips';
-import { cardFits, entryOf, isAbsent, missingCards, updateEntry, valuesFit } from '../entries';
-import { judgeOf, rulesOf } from '../lookup';
+import { absenceOf, cardFits, entryOf, missingCards, updateEntry, valuesFit } from '../entries';
+import { ABSENCE_LABELS } from '../history/wording';
+import { judgedCategories, judgeOf, rulesOf } from '../lookup';
 import { categoryProgress } from '../progress';
 import type { Card, Contest, Entry, EntryRef, RuleSet } from '../types';
 import { type Finding, finding, gravestFirst } from './finding';
 import { oddScores } from './oddScores';
 import { rememberByEntry, savedPapers } from './papers';
+import { secondVisit } from './secondVisit';
 import { twinBox, twinSlip } from './twins';
 
 /** More blank boxes than this share are a category under way, not boxes passed over. */
@@ -45,7 +47,8 @@ const isBlank = ({ cards, rulings }: Entry) => cards.length + rulings.length ===
 
 /** The categories that scoring has moved on from with just a few boxes blank. */
 const categoriesLeftBehind = remember((contest: Contest) => {
-  const { teams, categories } = contest;
+  const { teams } = contest;
+  const categories = judgedCategories(contest);
   const lastBegun = categories.map(({ id }) => categoryProgress(contest, id).stored > 0).lastIndexOf(true);
   const blankIn = (categoryId: string) =>
     teams.filter(({ id }) => isBlank(entryOf(contest, { categoryId, teamId: id })));
@@ -66,8 +69,9 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   }
   const { length } = entry.cards;
   if (length === 0) return [];
-  if (isAbsent(entry)) {
-    const message = `Ruled No turn-in, so it scores 0, but it has ${countOf(length, 'card')}.`;
+  const absence = absenceOf(entry);
+  if (absence) {
+    const message = `Ruled ${ABSENCE_LABELS[absence.kind]}, so it scores 0, but it has ${countOf(length, 'card')}.`;
     return [finding('noTurnIn', ref, message, String(length))];
   }
   const box = savedPapers(contest, ref);
@@ -77,6 +81,7 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
     ...skippedSeats(contest, ref, entry),
     ...twinBox(contest, ref),
     ...firstOfSlips.flatMap((card) => twinSlip(contest, card)),
+    ...secondVisit(contest, ref),
     // A score that has been verified against the paper is no slip of the finger.
     ...scoreWarnings(contest, ref).filter((found) =>
       entry.cards.some((card) => card.judgeId === found.judgeId && card.verified === 'no'),
@@ -90,7 +95,7 @@ export const thingsToCheckOn = (contest: Contest, ref: EntryRef): Finding[] =>
 
 /** The same for the whole contest, gravest first. */
 export const thingsToCheck = remember((contest: Contest): readonly Finding[] =>
-  contest.categories
+  judgedCategories(contest)
     .flatMap(({ id: categoryId }) =>
       contest.teams.flatMap(({ id }) => thingsToCheckOn(contest, { categoryId, teamId: id })),
     )

@@ -3,18 +3,22 @@ import type { KeyedCard } from '../cards/cardEdits';
 import { slipTeams } from '../cards/slips';
 import { cardAt, valuesFit } from '../entries';
 import { categoryOf, judgeOf, rulesOf, teamOf } from '../lookup';
+import { valuesFor } from '../rules/scale';
 import type { Category, Contest, EntryRef, RuleSet } from '../types';
 import { type Finding, finding } from './finding';
 import { rememberByEntry, savedPapers } from './papers';
 
 // Honest batches often match when they are short or nearly all nines. Long and varied ones hardly ever do.
-const FEWEST_SCORES = 12;
+const FEWEST_SCORES = { usual: 12, onFineScale: 8 };
+const FINE_SCALE_FROM = 19;
 const LEAST_VARIETY = 1 / 4;
 
 /** A batch's scores as text, where they are complete and varied enough for a match to mean something. */
 function fingerprint(cards: readonly KeyedCard[], rules: RuleSet): string | undefined {
   const scores = cards.flatMap(({ values }) => rules.criteria.map(({ key }) => values[key]));
-  if (scores.length < FEWEST_SCORES || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;
+  const isFine = rules.criteria.every(({ key }) => valuesFor(rules, key).length >= FINE_SCALE_FROM);
+  const fewest = isFine ? FEWEST_SCORES.onFineScale : FEWEST_SCORES.usual;
+  if (scores.length < fewest || !cards.every(({ values }) => valuesFit(values, rules))) return undefined;
   const commonest = Math.max(...[...new Set(scores)].map((value) => scores.filter((each) => each === value).length));
   return scores.length - commonest >= scores.length * LEAST_VARIETY ? scores.join() : undefined;
 }

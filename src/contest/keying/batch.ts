@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { type KeyedCard, type Obstacle, obstacleTo, oneTooMany } from '../cards/cardEdits';
-import type { Tray } from '../cards/trays';
+import { usualJudges } from '../cards/slips';
+import { isStruck, type Tray } from '../cards/trays';
 import { cardAt, cardFits, entryOf, isSameBox, roomOn, valuesFit } from '../entries';
 import { scoringJudges } from '../judges/seating';
 import { judgeOf, rulesOf } from '../lookup';
@@ -77,8 +78,20 @@ export function obstacleOn(contest: Contest, batch: Batch, card: BatchCard): Obs
   return rivals.length >= roomOn(contest, card) ? oneTooMany(contest, card) : null;
 }
 
+/** A blank card that there is no paper for: a slip's struck row, or a seat that is not judging this category. */
+function isPassedOver(contest: Contest, batch: Batch, card: BatchCard): boolean {
+  if (batch.order === 'judge') return isStruck(contest, card);
+  const usual = usualJudges(contest, batch.categoryId, batch.table);
+  const isOther = ({ judgeId }: BatchCard) =>
+    judgeOf(contest, judgeId).table === batch.table && !usual.some(({ id }) => id === judgeId);
+  return isOther(card) && !unsavedCards(batch).some(isOther);
+}
+
+/** Whether the cursor stops at a card by itself. */
 export const takesValues = (contest: Contest, batch: Batch, card: BatchCard): boolean =>
-  isBegun(card) ? awaitedCriterion(contest, card) !== undefined : obstacleOn(contest, batch, card) === null;
+  isBegun(card)
+    ? awaitedCriterion(contest, card) !== undefined
+    : obstacleOn(contest, batch, card) === null && !isPassedOver(contest, batch, card);
 
 /** Moves the cursor to the first card from `start` on that takes values. It never wraps round. */
 export function cursorFrom(contest: Contest, batch: Batch, start: number): Batch {
@@ -96,7 +109,9 @@ export const blankCard = ({ categoryId, teamId }: EntryRef, judgeId: string): Ba
 /** The table's seats, and any other judge whose card is already on the box. */
 export function boxBatch(contest: Contest, box: EntryRef, table: number): Batch {
   const withCard = entryOf(contest, box).cards.map(({ judgeId }) => judgeOf(contest, judgeId));
-  const judges = [...new Set([...scoringJudges(contest, table), ...withCard])].sort((a, b) => a.seat - b.seat);
+  const judges = [...new Set([...scoringJudges(contest, table, box.categoryId), ...withCard])].sort(
+    (a, b) => a.seat - b.seat,
+  );
   const cards = judges.map(({ id }) => blankCard(box, id));
   const { categoryId } = box;
   return cursorFrom(contest, { order: 'box', categoryId, table, cards, cursor: null, surplusTap: false }, 0);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Tray } from '../cards/trays';
 import { scoringJudges } from '../judges/seating';
-import { findById } from '../lookup';
+import { findById, judgedCategories, tablesOf } from '../lookup';
 import type { Contest } from '../types';
 import { type Batch, batchSchema, blanked, type Order, orderSchema, trayOf } from './batch';
 import { nextSlip, unfinishedCategory } from './saving';
@@ -30,9 +30,15 @@ const stepSchema = z.discriminatedUnion('kind', [
 export const placeSchema = z.object({ order: orderSchema, categoryId: z.string(), step: stepSchema });
 
 export type Step = Readonly<z.output<typeof stepSchema>>;
+export type Filling = Extract<Step, { kind: 'fillTray' }>;
 export type Place = Readonly<z.output<typeof placeSchema>>;
 
 export const batchOf = ({ step }: Place): Batch | null => (step.kind === 'key' ? step.batch : null);
+
+export function onlyTable(contest: Contest): number | undefined {
+  const tables = tablesOf(contest);
+  return tables.length === 1 ? tables[0]?.number : undefined;
+}
 
 export const chooserIn = (categoryId: string, order: Order): Place => ({
   order,
@@ -67,7 +73,7 @@ function refitStep(contest: Contest, step: Step): Step | false {
   if (step.kind === 'fillTray') {
     const { tray, was } = step;
     const refitted = { ...step, tray: refitTray(contest, tray), was: was && refitTray(contest, was) };
-    return scoringJudges(contest, tray.table).length > 0 && refitted;
+    return scoringJudges(contest, tray.table, tray.categoryId).length > 0 && refitted;
   }
   if (step.kind !== 'key') return step;
   const batch = refit(contest, step.batch);
@@ -76,7 +82,8 @@ function refitStep(contest: Contest, step: Step): Step | false {
 
 /** The same place after the contest has changed beneath it, or the nearest chooser. */
 export function refitPlace(contest: Contest, { order, categoryId, step }: Place): Place {
-  if (!findById(contest.categories, categoryId)) return chooserIn(contest.categories[0]?.id ?? '', order);
+  const judged = judgedCategories(contest);
+  if (!findById(judged, categoryId)) return chooserIn(judged[0]?.id ?? '', order);
   const refitted = refitStep(contest, step);
   return refitted ? { order, categoryId, step: refitted } : chooserIn(categoryId, order);
 }

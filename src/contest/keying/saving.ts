@@ -1,6 +1,7 @@
 import { reviseCard, saveCards } from '../cards/cardEdits';
+import { usualJudges } from '../cards/slips';
 import type { Tray } from '../cards/trays';
-import { scoringJudges } from '../judges/seating';
+import { judgedCategories } from '../lookup';
 import { categoryProgress, hasGap } from '../progress';
 import type { Contest, EditContext } from '../types';
 import {
@@ -40,7 +41,7 @@ export function afterSave(contest: Contest, batch: Batch): Batch {
  * It goes back only for a slip that was never begun: a card skipped on purpose must not trap the scorekeeper.
  */
 export function nextSlip(contest: Contest, tray: Tray, afterJudgeId?: string): Batch | undefined {
-  const judges = scoringJudges(contest, tray.table);
+  const judges = usualJudges(contest, tray.categoryId, tray.table);
   const from = judges.findIndex(({ id }) => id === afterJudgeId) + 1;
   const slips = judges.map(({ id }) => slipBatch(contest, tray, id));
   const untouched = slips.slice(0, from).filter(({ cards }) => !cards.some((card) => isCounted(contest, card)));
@@ -49,7 +50,7 @@ export function nextSlip(contest: Contest, tray: Tray, afterJudgeId?: string): B
 
 /** The first category with a missing card, looking from the given one onwards and then from the start. */
 export function unfinishedCategory(contest: Contest, fromId?: string): string | undefined {
-  const ids = contest.categories.map(({ id }) => id);
+  const ids = judgedCategories(contest).map(({ id }) => id);
   const from = fromId === undefined ? 0 : ids.indexOf(fromId);
   return [...ids.slice(from), ...ids].find((id) => hasGap(categoryProgress(contest, id)));
 }

@@ -1,5 +1,5 @@
 import type { Leg, MovePlan } from '../cards/cardMoves';
-import type { Tray } from '../cards/trays';
+import { isStruck, type Tray } from '../cards/trays';
 import { entryOf } from '../entries';
 import { judgeOf } from '../lookup';
 import type { Contest, EntryRef } from '../types';
@@ -9,8 +9,7 @@ export interface TrayChange extends MovePlan {
   readonly boxes: readonly Leg<EntryRef>[];
 }
 
-/** Slips were keyed row by row, so where a row has become another box, its saved cards may belong there too. */
-export function planTrayChange(contest: Contest, was: Tray, { categoryId, table, teamIds }: Tray): TrayChange {
+function planByRows(contest: Contest, was: Tray, { categoryId, table, teamIds }: Tray): TrayChange {
   const rows = was.teamIds.flatMap((teamId, row) => {
     const [from, to] = [
       { categoryId, teamId },
@@ -25,6 +24,14 @@ export function planTrayChange(contest: Contest, was: Tray, { categoryId, table,
     cards.map(({ judgeId }) => ({ from: { ...from, judgeId }, to: { ...to, judgeId } })),
   );
   return { boxes: rows, going, returning: [] };
+}
+
+/** Slips were keyed row by row, so where a row has become another box, its saved cards may belong there too. */
+export function planTrayChange(contest: Contest, was: Tray, tray: Tray): TrayChange {
+  // Nothing was keyed on a struck row, so taking it out shifts no scores.
+  const kept = was.teamIds.filter((teamId) => tray.teamIds.includes(teamId) || !isStruck(contest, { ...was, teamId }));
+  const [byRows, closedUp] = [planByRows(contest, was, tray), planByRows(contest, { ...was, teamIds: kept }, tray)];
+  return closedUp.going.length === 0 ? closedUp : byRows;
 }
 
 /** Notes the cards that are on a tray's boxes as it starts, but for those of `was`, whose rows it carries on. */

@@ -1,7 +1,8 @@
+import { isScoringSeat } from '../cards/cardEdits';
 import { checkCards } from '../checks/checkCards';
 import type { Finding } from '../checks/finding';
 import { cardAt, isSameCard } from '../entries';
-import { findById, judgeOf, rulesOf } from '../lookup';
+import { findById, judgedCategories, rulesOf } from '../lookup';
 import { valuesFor } from '../rules/scale';
 import type { Contest } from '../types';
 import {
@@ -59,10 +60,10 @@ function usableValues(contest: Contest, card: BatchCard): [string, number][] {
 
 /** Keeps what still makes sense of a batch after the contest has changed beneath it. */
 export function refit(contest: Contest, batch: Batch): Batch | null {
-  const scores = (card: BatchCard) => judgeOf(contest, card.judgeId).seat <= contest.rules.judgesPerEntry;
+  if (!findById(judgedCategories(contest), batch.categoryId)) return null;
   const cards = batch.cards
     .filter(({ teamId, judgeId }) => findById(contest.teams, teamId) && findById(contest.judges, judgeId))
-    .filter((card) => scores(card) || (!isBegun(card) && cardAt(contest, card)))
+    .filter((card) => isScoringSeat(contest, card) || (!isBegun(card) && cardAt(contest, card)))
     .map((card) => {
       const usable = usableValues(contest, card);
       // The app can be killed between storing a Save and clearing the draft.
@@ -70,7 +71,7 @@ export function refit(contest: Contest, batch: Batch): Batch | null {
         isFilled(contest, card) && usable.every(([key, value]) => cardAt(contest, card)?.values[key] === value);
       return { ...card, values: wasSaved ? {} : Object.fromEntries(usable) };
     });
-  if (cards.length === 0 || !findById(contest.categories, batch.categoryId)) return null;
+  if (cards.length === 0) return null;
 
   const fitted = { ...batch, cards };
   const partFilled = cards.findIndex((card) => isBegun(card) && !isFilled(contest, card));

@@ -2,7 +2,9 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { CardTile, type CardTileProps } from '../../components/wheel/CardTile';
-import { cardAt, isSameBox } from '../../contest/entries';
+import { isStruck } from '../../contest/cards/trays';
+import { absenceOf, cardAt, entryOf, isSameBox } from '../../contest/entries';
+import { ABSENCE_LABELS } from '../../contest/history/wording';
 import {
   type Batch,
   type BatchCard,
@@ -10,6 +12,7 @@ import {
   cursorCard,
   isBegun,
   isCounted,
+  obstacleOn,
   replacesSaved,
 } from '../../contest/keying/batch';
 import { cardTitle } from '../../contest/keying/wording';
@@ -20,13 +23,18 @@ import { goToCard } from '../../stores/keying/values';
 import { useBatchTileFit } from './layout';
 import { ShortTable } from './ShortTable';
 
-type Face = Pick<CardTileProps, 'values' | 'replacing' | 'awaited' | 'mark'>;
+type Face = Pick<CardTileProps, 'values' | 'replacing' | 'awaited' | 'mark' | 'excuse' | 'struck'>;
 
 function faceOf({ contest, findings }: KeyingState, batch: Batch, card: BatchCard): Face {
   const saved = cardAt(contest, card);
   const isCurrent = card === cursorCard(batch);
   if (saved && !isCurrent && !isBegun(card)) {
     return { values: saved.values, mark: isCounted(contest, card) ? 'saved' : 'warning' };
+  }
+  if (!isCurrent && !isBegun(card)) {
+    const absence = batch.order === 'judge' && isStruck(contest, card) && absenceOf(entryOf(contest, card));
+    if (absence) return { values: card.values, excuse: ABSENCE_LABELS[absence.kind], struck: true };
+    if (obstacleOn(contest, batch, card)?.kind === 'entryFull') return { values: card.values, excuse: 'Not needed' };
   }
   const replacing = replacesSaved(contest, card) ? saved?.values : undefined;
   const warned = findings.some((found) => isSameBox(found, card) && found.judgeId === card.judgeId);
@@ -38,12 +46,12 @@ function faceOf({ contest, findings }: KeyingState, batch: Batch, card: BatchCar
   };
 }
 
-/** Scrolls just far enough to keep the cursor's row in sight, where the tiles do not all fit. */
+/** Where the tiles do not all fit, keeps the cursor's row in sight, and the top of the next to show that there is more. */
 function useCursorInSight(row: number, rows: number) {
   const ref = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const y = Math.max(0, ((row + 1) * contentHeight) / rows - viewHeight);
+  const y = Math.max(0, Math.min(contentHeight, ((row + 1.4) * contentHeight) / rows) - viewHeight);
   useEffect(() => ref.current?.scrollTo({ y, animated: false }), [y]);
   return {
     ref,
@@ -68,22 +76,30 @@ export function BatchTiles({ keying, batch }: { readonly keying: KeyingState; re
   const { contest } = keying;
   const rules = rulesOf(contest, batch);
   const titles = batch.cards.map((card) => cardTitle(contest, batch, card));
-  const { columns, width, digitSize } = useBatchTileFit(rules, titles);
+  const { columns, width, digitSize, runsDown } = useBatchTileFit(rules, titles, batch.order);
   const rows = Math.ceil(batch.cards.length / columns);
-  const scrolling = useCursorInSight(batch.cursor === null ? rows - 1 : Math.floor(batch.cursor / columns), rows);
+  const cursor = batch.cursor ?? batch.cards.length - 1;
+  const scrolling = useCursorInSight(runsDown ? cursor % rows : Math.floor(cursor / columns), rows);
+  const tiles = batch.cards.map((card, index) => (
+    <Tile
+      key={index}
+      card={card}
+      width={width}
+      title={cardTitle(contest, batch, card)}
+      criteria={rules.criteria}
+      digitSize={digitSize}
+      {...faceOf(keying, batch, card)}
+    />
+  ));
   return (
     <ScrollView {...scrolling} contentContainerClassName="flex-row flex-wrap gap-2">
-      {batch.cards.map((card, index) => (
-        <Tile
-          key={index}
-          card={card}
-          width={width}
-          title={cardTitle(contest, batch, card)}
-          criteria={rules.criteria}
-          digitSize={digitSize}
-          {...faceOf(keying, batch, card)}
-        />
-      ))}
+      {runsDown
+        ? Array.from({ length: columns }, (_, column) => (
+            <View key={`column ${column}`} className="gap-2">
+              {tiles.slice(column * rows, (column + 1) * rows)}
+            </View>
+          ))
+        : tiles}
       {batch.cursor === null && !hasUnsaved(keying) && (
         <View className="w-full">
           <ShortTable contest={contest} categoryId={batch.categoryId} table={batch.table} />

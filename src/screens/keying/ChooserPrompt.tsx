@@ -4,28 +4,20 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
+import { unfinishedCategory } from '../../contest/keying/saving';
 import { categoryOf, teamOf } from '../../contest/lookup';
 import { isComplete } from '../../contest/progress';
-import { useAttempt } from '../../hooks/useAttempt';
 import type { KeyingState } from '../../stores/keying/state';
-import { showTray, startTray } from '../../stores/keying/trays';
-import { countOf } from '../../text/wording';
+import { WayOn } from '../verify/WayOn';
+import { Question } from './Question';
 import { ShortTable } from './ShortTable';
 import { TableChips } from './TableChips';
-
-function Question({ title, detail }: { readonly title: string; readonly detail?: string | null }) {
-  return (
-    <View role="status" className="min-h-[52px] justify-center px-1">
-      <Text variant="title">{title}</Text>
-      {detail && <Text color="muted">{detail}</Text>}
-    </View>
-  );
-}
+import { TrayPrompt } from './TrayPrompt';
 
 /** Asks for the next choice. */
-export function ChooserPrompt({ keying: { contest, categoryId, step, note } }: { readonly keying: KeyingState }) {
+export function ChooserPrompt({ keying }: { readonly keying: KeyingState }) {
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const { contest, categoryId, step, note } = keying;
 
   if (step.kind === 'chooseBoxTable') {
     const { teamId } = step;
@@ -42,51 +34,25 @@ export function ChooserPrompt({ keying: { contest, categoryId, step, note } }: {
     );
   }
 
-  if (step.kind === 'fillTray') {
-    const { tray, was } = step;
-    const numbers = tray.teamIds.map((id) => teamOf(contest, id).turnInNumber).join(', ');
-    return (
-      <View className="gap-2 pt-2">
-        <View className="flex-row items-center">
-          <View className="flex-1">
-            <Question
-              title={`Tap table ${tray.table}'s boxes in tray order`}
-              detail={numbers || 'Tap a box again to take it out.'}
-            />
-          </View>
-          {was && (
-            <Button
-              tone="plain"
-              label="Clear"
-              disabled={!numbers}
-              onPress={() => showTray({ ...tray, teamIds: [] }, was)}
-            />
-          )}
-        </View>
-        <Button
-          testID="start-tray"
-          label={numbers ? `Key slips for ${countOf(tray.teamIds.length, 'box', 'boxes')}` : 'Key slips'}
-          disabled={!numbers}
-          onPress={() => attempt(() => startTray(step))}
-        />
-      </View>
-    );
+  const isDone = unfinishedCategory(contest) === undefined;
+  if (step.kind === 'fillTray' && (!isDone || step.was || step.tray.teamIds.length > 0)) {
+    return <TrayPrompt keying={keying} step={step} />;
   }
 
   const { name } = categoryOf(contest, categoryId);
   const question = step.kind === 'chooseBox' ? `${name}: which box is next?` : `${name}: which table's slips are next?`;
-  const isDone = isComplete(contest);
+  const lacksVotes = isDone && !isComplete(contest);
   return (
     <View className="gap-2 pt-2">
       {isDone && (
         <ButtonRow>
-          <Button className="grow" label="Verify cards" onPress={() => navigation.navigate('Verify')} />
           <Button
             className="grow"
-            tone="tonal"
-            label="See results"
-            onPress={() => navigation.navigate('Hub', { screen: 'Results' }, { pop: true })}
+            tone={lacksVotes ? 'tonal' : 'primary'}
+            label="Verify cards"
+            onPress={() => navigation.navigate('Verify')}
           />
+          <WayOn contest={contest} className="grow" tone={lacksVotes ? 'primary' : 'tonal'} />
         </ButtonRow>
       )}
       {!isDone && <ShortTable contest={contest} categoryId={categoryId} />}

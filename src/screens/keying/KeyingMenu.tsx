@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { boxNumbers } from '../../contest/entries';
+import { boxNumbers, tableOfEntry } from '../../contest/entries';
 import { cursorCard, trayOf } from '../../contest/keying/batch';
-import { batchOf } from '../../contest/keying/place';
+import { batchOf, onlyTable } from '../../contest/keying/place';
 import { teamOf } from '../../contest/lookup';
 import { useAttempt } from '../../hooks/useAttempt';
-import { chooseOrder } from '../../stores/keying/choosing';
-import { tappedTrays } from '../../stores/keying/drafts';
+import { changeTable, chooseOrder } from '../../stores/keying/choosing';
+import { traysAtTable } from '../../stores/keying/drafts';
 import { leaveBatch } from '../../stores/keying/questions';
 import { moveOn } from '../../stores/keying/saving';
 import { type KeyingState } from '../../stores/keying/state';
@@ -32,7 +32,8 @@ export function KeyingMenu({ keying, onPickBox, onClose }: KeyingMenuProps) {
   const { contest, categoryId, order, step } = keying;
   const batch = batchOf(keying);
   const teamId = boxInHand(keying);
-  const earlierTrays = step.kind === 'fillTray' ? tappedTrays(contest, step.tray) : [];
+  const earlierTrays = step.kind === 'fillTray' ? traysAtTable(contest, step.tray) : [];
+  const isUntied = teamId !== undefined && tableOfEntry(contest, { categoryId, teamId }) === undefined;
   const otherOrder = order === 'box' ? 'judge' : 'box';
   return (
     <MenuSheet
@@ -57,6 +58,14 @@ export function KeyingMenu({ keying, onPickBox, onClose }: KeyingMenuProps) {
           detail: 'Its boxes, or their order',
           onPress: () => attempt(() => leaveBatch(() => changeTray(trayOf(batch)))),
         },
+        batch?.order === 'box' &&
+          isUntied &&
+          onlyTable(contest) === undefined && {
+            icon: 'table-restaurant',
+            title: 'Change the table',
+            detail: `This box did not go to table ${batch.table}`,
+            onPress: () => attempt(() => changeTable(teamId)),
+          },
         ...earlierTrays.map((tray): MenuItem => ({
           icon: 'format-list-numbered',
           title: `Change the tray of ${boxNumbers(contest, tray.teamIds)}`,

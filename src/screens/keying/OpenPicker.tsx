@@ -8,7 +8,7 @@ import { describeSeat } from '../../contest/judges/seating';
 import { cursorCard } from '../../contest/keying/batch';
 import { batchOf } from '../../contest/keying/place';
 import { cardTitle } from '../../contest/keying/wording';
-import { categoryOf, tablesOf } from '../../contest/lookup';
+import { categoryOf, judgedCategories, tablesOf } from '../../contest/lookup';
 import { categoryProgress } from '../../contest/progress';
 import { useAttempt } from '../../hooks/useAttempt';
 import { chooseBox, chooseCategory, chooseJudge, chooseTable } from '../../stores/keying/choosing';
@@ -35,7 +35,7 @@ export function OpenPicker({ picker, keying, onOpen }: OpenPickerProps) {
   if (picker === 'menu') return <KeyingMenu keying={keying} onClose={onClose} onPickBox={() => onOpen('correction')} />;
 
   if (picker === 'category') {
-    const options = contest.categories.map(({ id, name }) => {
+    const options = judgedCategories(contest).map(({ id, name }) => {
       const { counted, expected } = categoryProgress(contest, id);
       return { value: id, label: name, detail: `${formatCount(counted)} of ${formatCount(expected)} cards` };
     });

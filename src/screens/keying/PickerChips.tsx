@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { usePaneWidth } from '../../components/wheel/useTileFit';
 import { cursorCard, type Batch } from '../../contest/keying/batch';
+import { onlyTable } from '../../contest/keying/place';
 import { categoryOf, judgeOf, teamOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import type { KeyingState } from '../../stores/keying/state';
@@ -41,7 +42,9 @@ export function PickerChips({ keying: { contest, categoryId, step }, onOpen }: P
   return (
     <View className="flex-row gap-2">
       {chip('category', 'Category', categoryOf(contest, categoryId).name, 'shrink grow')}
-      {step.kind === 'fillTray' && chip('table', 'Table', `Table ${step.tray.table}`, 'grow')}
+      {step.kind === 'fillTray' &&
+        onlyTable(contest) === undefined &&
+        chip('table', 'Table', `Table ${step.tray.table}`, 'grow')}
       {step.kind === 'key' && (
         <>
           {chip(step.batch.order === 'box' ? 'box' : 'tray', 'Box', boxLabel(contest, step.batch), 'grow')}

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../components/Row';
-import { freeSeatsAt, scoringJudges } from '../../contest/judges/seating';
+import { freeSeatsAt } from '../../contest/judges/seating';
 import { rulesOf, tablesOf } from '../../contest/lookup';
+import { isShortFor } from '../../contest/plan/tables';
+import { traysAt, traysOf } from '../../contest/plan/trays';
 import type { Contest } from '../../contest/types';
 import { listOf } from '../../text/wording';
 
@@ -16,11 +18,12 @@ interface ShortTableProps {
 /** A table with fewer judges than the category takes can never finish a box, so this says where to put that right. */
 export function ShortTable({ contest, categoryId, table }: ShortTableProps) {
   const navigation = useNavigation();
-  const tables = tablesOf(contest).filter(({ number }) => number === (table ?? number));
-  const { judgesPerEntry } = rulesOf(contest, { categoryId });
-  const short = tables.find(({ number }) => scoringJudges(contest, number).length < judgesPerEntry);
+  const isInUse = (number: number) =>
+    traysOf(contest, categoryId).length === 0 || traysAt(contest, categoryId, number).length > 0;
+  const tables = tablesOf(contest).filter(({ number }) => (table === undefined ? isInUse(number) : number === table));
+  const short = tables.find(({ number }) => isShortFor(contest, categoryId, number));
   if (!short) return null;
-  const seats = freeSeatsAt(short, contest.rules).map(({ seat }) => seat);
+  const seats = freeSeatsAt(short, rulesOf(contest, { categoryId })).map(({ seat }) => seat);
   return (
     <Row
       icon="warning"

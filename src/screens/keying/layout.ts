@@ -1,9 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 
-import { fewestRows, fitTiles, heightOfRows, squeezeTiles, type TileFit } from '../../components/wheel/tileFit';
+import {
+  fewestRows,
+  fitTiles,
+  heightOfRows,
+  squeezeTiles,
+  stackTiles,
+  tightestTiles,
+  type TileFit,
+} from '../../components/wheel/tileFit';
 import { usePanes } from '../../components/wheel/usePanes';
 import { useTileRoom } from '../../components/wheel/useTileFit';
 import { useWheelSize } from '../../components/wheel/useWheelSize';
+import type { Order } from '../../contest/keying/batch';
 import type { RuleSet } from '../../contest/types';
 import { useWindowClass } from '../../hooks/useWindowClass';
 
@@ -37,14 +46,22 @@ function useTilesHeight(rules: RuleSet): number {
   return usePanes().height - HEIGHTS.appBar - useControlsHeight() - below;
 }
 
-/** The usual tiles or, where some would be out of sight, tighter ones, so that a batch can be read back before Save. */
-export function useBatchTileFit(
-  rules: RuleSet,
-  titles: readonly string[] = Array(rules.judgesPerEntry).fill('Seat 1'),
-): TileFit {
+interface BatchFit extends TileFit {
+  /** The tiles run down each column in turn, and not along each row. */
+  readonly runsDown: boolean;
+}
+
+/**
+ * A slip's tiles run down, where all of them fit. Otherwise they are the usual ones or, where some would be out of
+ * sight, tighter ones, so that a batch can be read back before Save.
+ */
+export function useBatchTileFit(rules: RuleSet, titles: readonly string[], order: Order): BatchFit {
   const room = useTileRoom(rules);
   const height = useTilesHeight(rules);
+  const stacked = order === 'judge' && stackTiles(room, titles, height);
+  if (stacked) return { ...stacked, runsDown: true };
   const usual = fitTiles(room, USUAL_COLUMNS);
   const isInSight = heightOfRows(Math.ceil(titles.length / usual.columns), usual.digitSize) <= height;
-  return isInSight ? usual : (squeezeTiles(room, titles, height) ?? usual);
+  const fit = isInSight ? usual : (squeezeTiles(room, titles, height) ?? tightestTiles(room, titles) ?? usual);
+  return { ...fit, runsDown: false };
 }

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { contestProgress, hasGap } from '../../contest/progress';
+import { contestProgress } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { changePlan } from '../../stores/cards/verify';
 import { countOf } from '../../text/wording';
+import { WayOn } from './WayOn';
 
 export function NothingToVerify({ contest }: { readonly contest: Contest }) {
-  const navigation = useNavigation();
   const attempt = useAttempt();
   const progress = contestProgress(contest);
   const waiting = progress.keyed - progress.verified;
@@ -30,9 +28,9 @@ export function NothingToVerify({ contest }: { readonly contest: Contest }) {
     <EmptyState
       icon="done-all"
       title={progress.keyed > 0 ? 'All cards verified' : 'No cards to verify'}
-      message={hasGap(progress) ? missing : undefined}
+      message={progress.counted < progress.expected ? missing : undefined}
     >
-      <Button label="See results" onPress={() => navigation.navigate('Hub', { screen: 'Results' }, { pop: true })} />
+      <WayOn contest={contest} />
     </EmptyState>
   );
 }

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { TouchPace } from '../../components/TouchPace';
 import type { VerifyPlan } from '../../contest/cards/verification';
-import { categoryOf } from '../../contest/lookup';
+import { categoryOf, judgedCategories } from '../../contest/lookup';
 import { categoryProgress } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -20,7 +20,7 @@ const ORDERS = {
 } as const;
 
 function categoryOptions(contest: Contest) {
-  const each = contest.categories.map(({ id, name }) => {
+  const each = judgedCategories(contest).map(({ id, name }) => {
     const { keyed, verified } = categoryProgress(contest, id);
     return { value: id, label: name, detail: `${countOf(keyed - verified, 'card')} to verify` };
   });

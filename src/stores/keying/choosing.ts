@@ -1,14 +1,18 @@
 import { obstacleTo } from '../../contest/cards/cardEdits';
+import { isStruck } from '../../contest/cards/trays';
 import { describeBox, hostCard, roomOn, tableOfEntry } from '../../contest/entries';
+import { scoringJudges } from '../../contest/judges/seating';
 import { type Batch, blankCard, boxBatch, type Order, slipBatch, trayOf } from '../../contest/keying/batch';
-import { chooserIn, type Place, placeOn } from '../../contest/keying/place';
+import { chooserIn, onlyTable, type Place, placeOn } from '../../contest/keying/place';
 import { withCursorOn } from '../../contest/keying/values';
-import { judgeOf, tablesOf } from '../../contest/lookup';
+import { judgeOf } from '../../contest/lookup';
+import { placeOf } from '../../contest/plan/trays';
 import type { Contest, EntryRef, Judge } from '../../contest/types';
 import { rememberOrder } from './drafts';
+import { openTable } from './plannedTrays';
 import { leaveBatch, wantsExisting } from './questions';
 import { goTo, keyingState, openBatch } from './state';
-import { isOnTray, judgesWhoScore, openTable, slipHolding, tapOnTray } from './trays';
+import { isOnTray, judgesWhoScore, slipHolding, tapOnTray } from './trays';
 import { goToCard } from './values';
 
 export const chooseCategory = (categoryId: string): Promise<void> =>
@@ -22,8 +26,9 @@ export const chooseOrder = (order: Order): Promise<void> =>
 
 /** A box's batch, or the question of its table where that is not known. */
 export function placeForBox(contest: Contest, box: EntryRef): Place {
-  const [first, ...others] = tablesOf(contest);
-  const table = tableOfEntry(contest, box) ?? (others.length === 0 ? first?.number : undefined);
+  const planned = placeOf(contest, box)?.tray.table;
+  const isOpen = planned !== undefined && scoringJudges(contest, planned, box.categoryId).length > 0;
+  const table = tableOfEntry(contest, box) ?? (isOpen ? planned : onlyTable(contest));
   if (table !== undefined) return placeOn(boxBatch(contest, box, table));
   return { order: 'box', categoryId: box.categoryId, step: { kind: 'chooseBoxTable', teamId: box.teamId } };
 }
@@ -44,19 +49,24 @@ export async function chooseBox(teamId: string): Promise<void> {
   await leaveBatch(() => openBatch({ ...batch, opened: true }, { onErrand: false }));
 }
 
-export function chooseTable(table: number): void {
+export function chooseTable(table: number): Promise<void> | void {
   const { contest, categoryId, step } = keyingState();
-  judgesWhoScore(contest, table);
-  if (step.kind === 'chooseBoxTable') openBatch(boxBatch(contest, { categoryId, teamId: step.teamId }, table));
-  else openTable(table);
+  judgesWhoScore(contest, { categoryId, table });
+  if (step.kind !== 'chooseBoxTable') return openTable(table);
+  openBatch(boxBatch(contest, { categoryId, teamId: step.teamId }, table));
 }
+
+/** For a box that went to another table than was planned or chosen. */
+export const changeTable = (teamId: string): Promise<void> =>
+  leaveBatch(() => goTo({ step: { kind: 'chooseBoxTable', teamId } }));
 
 async function chooseSlip(batch: Batch, judge: Judge): Promise<void> {
   const { contest } = keyingState();
   if (judge.table !== batch.table) return leaveBatch(() => chooseTable(judge.table));
   if (judge.id === batch.cards[0]?.judgeId) return;
   const slip = slipBatch(contest, trayOf(batch), judge.id);
-  const obstacle = slip.cursor === null && slip.cards[0] ? obstacleTo(contest, slip.cards[0]) : null;
+  const first = slip.cards.find((card) => !isStruck(contest, card));
+  const obstacle = slip.cursor === null && first ? obstacleTo(contest, first) : null;
   if (obstacle && obstacle.kind !== 'duplicate') throw obstacle.refusal;
   const opened = obstacle !== null;
   const question = `The slip of seat ${judge.seat} is already saved.`;

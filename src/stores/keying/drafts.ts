@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Tray } from '../../contest/cards/trays';
+import { type AtTable, knownTrays, type Tray } from '../../contest/cards/trays';
 import {
   type Batch,
   type BatchCard,
@@ -80,8 +80,6 @@ export function nextUp(contest: Contest): Place {
 
 const traysSchema = z.array(traySchema.pick({ teamIds: true, settled: true }));
 
-type AtTable = Pick<Tray, 'categoryId' | 'table'>;
-
 const traysAid = (contest: Contest, { categoryId, table }: AtTable) =>
   contestAid(contest, `tray.${table}.${categoryId}`, traysSchema);
 
@@ -90,6 +88,10 @@ export const tappedTrays = (contest: Contest, { categoryId, table }: AtTable): T
   (traysAid(contest, { categoryId, table }).read() ?? [])
     .map((tray) => refitTray(contest, { categoryId, table, ...tray }))
     .filter(({ teamIds }) => teamIds.length > 0);
+
+/** Those, and the planned trays that they leave standing. */
+export const traysAtTable = (contest: Contest, at: AtTable): Tray[] =>
+  knownTrays(contest, at, tappedTrays(contest, at));
 
 export const keepTrays = (contest: Contest, at: AtTable, trays: readonly Tray[]): boolean =>
   traysAid(contest, at).keep(trays.map(({ teamIds, settled }) => ({ teamIds, settled })));

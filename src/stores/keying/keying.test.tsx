@@ -1,79 +1,16 @@
 import { describe, expect, test } from '@jest/globals';
 
 import { boxRef, cardRef, cardsOn, contestOf, times, unscoredContest, withCards } from '../../../testing/contests';
-import { deviceWith } from '../../../testing/stores';
+import { firstCards, scorekeeper } from '../../../testing/scorekeeper';
 import { NO_TURN_IN, setRuling } from '../../contest/cards/rulings';
 import { thingsToCheck } from '../../contest/checks/thingsToCheck';
-import { describeCard, entryOf } from '../../contest/entries';
 import { removeJudges } from '../../contest/judges/judgeEdits';
-import { cursorCard } from '../../contest/keying/batch';
 import { changeRules } from '../../contest/rules/ruleEdits';
 import { removeTeam } from '../../contest/teams/teamEdits';
 import { nextKnownNumber } from '../../contest/teams/turnInNumbers';
 
 const FULL = times(6, '999');
 const PENALTY = { kind: 'penalty', criteria: ['taste'] };
-
-/** A scorekeeper who gives these answers in turn, and cancels any further question. */
-function scorekeeper(start, ...answers) {
-  const device = deviceWith(start, () => answers.shift());
-  const contest = () => device.app.currentContest();
-  const state = () => device.app.keyingState();
-  const teamId = (box) => boxRef(start, start.categories[0].name, box).teamId;
-  const tapBoxes = async (boxes) => {
-    for (const box of boxes) await device.app.chooseBox(teamId(box));
-  };
-  const helpers = {
-    contest,
-    state,
-    tapBoxes,
-    titles: () => device.asked.map(({ title }) => title),
-    batch: () => state().step.batch,
-    cursor: () => describeCard(contest(), cursorCard(state().step.batch)),
-    unsaved: () =>
-      device.app
-        .unsavedIn(contest())
-        .map((card) => `${describeCard(contest(), card)}: ${Object.values(card.values).join('')}`),
-    rulings: (category, box) => entryOf(contest(), boxRef(start, category, box)).rulings.map(({ kind }) => kind),
-    async openBox(category, box) {
-      await device.openKeying({ categoryId: boxRef(start, category, box).categoryId });
-      await tapBoxes([box]);
-    },
-    async openTray(category, boxes) {
-      if (device.screens.length === 0) await device.openKeying({ categoryId: boxRef(start, category, 101).categoryId });
-      await device.app.chooseOrder('judge');
-      device.app.chooseTable(1);
-      await helpers.tapTray(boxes);
-    },
-    async tapTray(boxes) {
-      const { tray, was } = state().step;
-      device.app.showTray({ ...tray, teamIds: [] }, was);
-      await tapBoxes(boxes);
-      await device.app.startTray(state().step);
-    },
-    async saveSlips(...slips) {
-      for (const slip of slips) {
-        device.key(slip);
-        await device.app.save();
-      }
-    },
-    changeTray: () => device.app.changeTray(device.app.slipHolding(contest(), helpers.batch().cards[0])),
-    async move(scope, from, to) {
-      const refs = { from: cardRef(start, ...from), to: cardRef(start, ...to) };
-      const made = await device.app.makeMove({
-        scope,
-        ...refs,
-        tray: device.app.slipHolding(contest(), refs.from).teamIds,
-      });
-      if (device.screens.length > 0) await device.returnToKeying();
-      return made;
-    },
-  };
-  return Object.assign(device, helpers);
-}
-
-const firstCards = (keeper, boxes, category = 'Chicken') =>
-  boxes.map((box) => cardsOn(keeper.contest(), category, box).slice(0, 7));
 
 describe('a tray that was tapped in wrongly', () => {
   async function changed(boxes, ...answers) {
@@ -138,7 +75,7 @@ describe('a tray that was tapped in wrongly', () => {
 
 describe('working in Ribs while Chicken has a gap', () => {
   async function inRibs() {
-    const keeper = scorekeeper(withCards(unscoredContest(3), 'Chicken', 101, '999'));
+    const keeper = scorekeeper(withCards(unscoredContest(7), 'Chicken', 101, '999'));
     await keeper.openTray('Ribs', [102, 101]);
     await keeper.saveSlips('999 888');
     return keeper;

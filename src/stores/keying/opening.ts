@@ -1,7 +1,7 @@
 import { isSameBox, isSameCard, tableOfEntry } from '../../contest/entries';
 import { blankCard, boxBatch, type Batch } from '../../contest/keying/batch';
 import { chooserIn, placeOn, refitPlace, withoutValues, type Place } from '../../contest/keying/place';
-import { judgeOf } from '../../contest/lookup';
+import { findById, judgedCategories, judgeOf } from '../../contest/lookup';
 import type { CardRef, Contest } from '../../contest/types';
 import type { StackRoutes } from '../../routes/routes';
 import { chooseCategory, placeForBox } from './choosing';
@@ -37,7 +37,7 @@ async function open(contest: Contest, target: StackRoutes['Keying']): Promise<vo
   const draft = readDraft(contest);
   const place = nextUp(contest);
   start(contest, place, draft ? wasErrand(contest, draft) : target?.teamId !== undefined);
-  if (!target) return;
+  if (!target || !findById(judgedCategories(contest), target.categoryId)) return;
   const { categoryId, teamId, judgeId } = target;
   if (teamId === undefined) return place.categoryId === categoryId ? undefined : chooseCategory(categoryId);
   const box = { categoryId, teamId };

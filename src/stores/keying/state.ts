@@ -7,6 +7,7 @@ import { batchOf, chooserIn, type Place, placeOn, withoutValues } from '../../co
 import { findingsOn } from '../../contest/keying/values';
 import type { Contest } from '../../contest/types';
 import { keepDraft, placeAid } from './drafts';
+import { stepWithoutTable } from './trayOnOffer';
 
 interface LastSave {
   readonly batch: Batch;
@@ -60,7 +61,8 @@ function keepPlace(state: KeyingBasis): void {
 }
 
 /** Every change passes here, so the checks, the draft and the place always follow what is on screen. */
-export function publish(state: KeyingBasis): void {
+export function publish(basis: KeyingBasis): void {
+  const state = { ...basis, step: stepWithoutTable(basis.contest, basis) };
   const batch = batchOf(state);
   const findings = batch ? findingsOn(state.contest, batch) : [];
   keepPlace(state);
@@ -74,7 +76,7 @@ export function goTo(changed: Partial<KeyingBasis>): void {
   const { onErrand, step } = keyingState();
   update({
     earlier: [],
-    onErrand: onErrand && step.kind !== 'chooseBox' && step.kind !== 'chooseTrayTable',
+    onErrand: onErrand && (step.kind === 'key' || step.kind === 'chooseBoxTable'),
     ...changed,
   });
 }

@@ -1,44 +1,53 @@
 import { Refusal } from '../../base/refusal';
 import { moveCards, rehearse } from '../../contest/cards/cardMoves';
-import { isPartOf, sharesBoxes, type Tray, trayHolding, withTray } from '../../contest/cards/trays';
+import {
+  type AtTable,
+  isPartOf,
+  isStruck,
+  openBoxes,
+  sharesBoxes,
+  type Tray,
+  trayHolding,
+  withTray,
+} from '../../contest/cards/trays';
 import { checkCards } from '../../contest/checks/checkCards';
 import { scoringJudges } from '../../contest/judges/seating';
 import { blankCard } from '../../contest/keying/batch';
-import { chooserIn, placeOn, type Step } from '../../contest/keying/place';
+import { chooserIn, type Filling, placeOn } from '../../contest/keying/place';
 import { nextSlip } from '../../contest/keying/saving';
 import { planTrayChange, type TrayChange, withSettledCards } from '../../contest/keying/trayChange';
 import { judgeOf, teamOf } from '../../contest/lookup';
+import { seatsIn } from '../../contest/rules/seats';
 import type { CardRef, Contest, Judge } from '../../contest/types';
 import { countOf, listOf } from '../../text/wording';
-import { settleRulings } from '../cards/rulings';
+import { NO_CHANGE, settleRulings } from '../cards/rulings';
 import { currentContest, editContest, withUndo } from '../contests/contests';
 import { ask } from '../prompts';
-import { keepTrays, tappedTrays } from './drafts';
+import { keepTrays, tappedTrays, traysAtTable } from './drafts';
 import { agreesTo } from './questions';
 import { goTo, keyingState } from './state';
 
-type Filling = Extract<Step, { kind: 'fillTray' }>;
-
-export function judgesWhoScore(contest: Contest, table: number): [Judge, ...Judge[]] {
-  const [first, ...others] = scoringJudges(contest, table);
+export function judgesWhoScore(contest: Contest, { categoryId, table }: AtTable): [Judge, ...Judge[]] {
+  const [first, ...others] = scoringJudges(contest, table, categoryId);
   if (first) return [first, ...others];
-  throw new Refusal(`Table ${table} cannot score`, `It has no judge in seats 1 to ${contest.rules.judgesPerEntry}.`);
+  throw new Refusal(
+    `Table ${table} cannot score`,
+    `It has no judge in seats 1 to ${seatsIn(contest, { categoryId })}.`,
+  );
 }
 
 /** The tray whose slip holds this card. */
 export const slipHolding = (contest: Contest, card: CardRef): Tray =>
-  trayHolding(contest, card, tappedTrays(contest, { ...card, table: judgeOf(contest, card.judgeId).table }));
+  trayHolding(contest, card, traysAtTable(contest, { ...card, table: judgeOf(contest, card.judgeId).table }));
 
 export const showTray = (tray: Tray, was?: Tray): void => goTo({ step: { kind: 'fillTray', tray, was } });
 
 export const changeTray = (tray: Tray): void => showTray(tray, tray);
 
-/** Shows the table's latest tray while it has slips to key, and otherwise an empty one. */
-export function openTable(table: number): void {
-  const { contest, categoryId } = keyingState();
-  const latest = tappedTrays(contest, { categoryId, table }).at(-1);
-  if (latest && nextSlip(contest, latest)) changeTray(latest);
-  else showTray({ categoryId, table, teamIds: [] });
+/** A Save cannot be taken back once the contest has changed beneath it. */
+function caughtUp() {
+  const contest = currentContest();
+  return contest !== keyingState().contest && { contest, lastSave: null };
 }
 
 export const isOnTray = ({ tray, was }: Filling, teamId: string): boolean =>
@@ -49,9 +58,15 @@ export async function tapOnTray({ tray, was }: Filling, teamId: string): Promise
   const { contest } = keyingState();
   const others = tray.teamIds.filter((id) => id !== teamId);
   if (tray.teamIds.includes(teamId)) return showTray({ ...tray, teamIds: others }, was);
-  const [judge] = judgesWhoScore(contest, tray.table);
-  const doubt = checkCards(contest, [blankCard({ ...tray, teamId }, judge.id)]).find(({ level }) => level === 'ask');
-  if (!doubt || (await agreesTo(doubt))) showTray({ ...tray, teamIds: [...others, teamId] }, was);
+  const [judge] = judgesWhoScore(contest, tray);
+  const box = { categoryId: tray.categoryId, teamId };
+  const doubt = checkCards(contest, [blankCard(box, judge.id)]).find(({ level }) => level === 'ask');
+  if (doubt && !(await agreesTo(doubt))) return;
+  // A box that keeps its ruling goes on as a struck row.
+  const settle = isStruck(contest, box) && !was?.teamIds.includes(teamId) ? await settleRulings([box]) : NO_CHANGE;
+  if (!settle) return;
+  if (settle(contest) !== contest) editContest(settle);
+  goTo({ step: { kind: 'fillTray', tray: { ...tray, teamIds: [...others, teamId] }, was }, ...caughtUp() });
 }
 
 /** Undefined where the user goes back to the tray. */
@@ -80,11 +95,8 @@ function askToMove(contest: Contest, was: Tray, tray: Tray, plan: TrayChange): P
 }
 
 function keyTray(tray: Tray): void {
-  const contest = currentContest();
-  const slip = nextSlip(contest, tray);
-  // A Save cannot be taken back once its cards have moved.
-  const caughtUp = contest !== keyingState().contest && { contest, lastSave: null };
-  goTo({ ...(slip ? placeOn(slip) : chooserIn(tray.categoryId, 'judge')), ...caughtUp });
+  const slip = nextSlip(currentContest(), tray);
+  goTo({ ...(slip ? placeOn(slip) : chooserIn(tray.categoryId, 'judge')), ...caughtUp() });
 }
 
 async function moveWithRows(was: Tray, tray: Tray, plan: TrayChange): Promise<void> {
@@ -112,7 +124,9 @@ async function moveWithRows(was: Tray, tray: Tray, plan: TrayChange): Promise<vo
 export async function startTray({ tray: tapping, was: changed }: Filling): Promise<void> {
   const { contest } = keyingState();
   const tapped = tappedTrays(contest, tapping);
-  const was = [...(changed ? [changed] : []), ...tapped].find((each) => sharesBoxes(each, tapping)) ?? changed;
+  const was =
+    [...(changed ? [changed] : []), ...traysAtTable(contest, tapping)].find((each) => sharesBoxes(each, tapping)) ??
+    changed;
   const plan = was && planTrayChange(contest, was, tapping);
   const hasMoved = was !== undefined && plan !== undefined && plan.going.length > 0;
   const answer = hasMoved ? await askToMove(contest, was, tapping, plan) : 'leave';
@@ -126,4 +140,10 @@ export async function startTray({ tray: tapping, was: changed }: Filling): Promi
   const isLateCard = was && was !== changed && isPartOf(tray, was) && !isPartOf(was, tray);
   if (!isLateCard) keepTrays(contest, tray, withTray(tapped, tray));
   keyTray(tray);
+}
+
+/** For one panel that tastes everything: the slips of every box that is still open, by number. */
+export function startAllBoxes(filling: Filling): Promise<void> {
+  const { tray } = filling;
+  return startTray({ ...filling, tray: { ...tray, teamIds: openBoxes(keyingState().contest, tray.categoryId) } });
 }

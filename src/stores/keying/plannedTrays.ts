@@ -1,0 +1,41 @@
+import type { Tray } from '../../contest/cards/trays';
+import { boxNumbers } from '../../contest/entries';
+import { slipBatch } from '../../contest/keying/batch';
+import { nextSlip } from '../../contest/keying/saving';
+import { describeStrays } from '../../contest/keying/wording';
+import { hasCards, traysAt } from '../../contest/plan/trays';
+import { feel } from '../device/settings';
+import { ask } from '../prompts';
+import { traysAtTable } from './drafts';
+import { goTo, keyingState, openBatch } from './state';
+import { trayOnOffer } from './trayOnOffer';
+import { changeTray, judgesWhoScore, showTray } from './trays';
+
+/** Straight to the tray's first slip that has cards to key. */
+export async function chooseTray(tray: Tray): Promise<void> {
+  const { contest } = keyingState();
+  const [judge] = judgesWhoScore(contest, tray);
+  const slip = nextSlip(contest, tray);
+  if (slip) return openBatch(slip, { note: describeStrays(contest, tray) });
+  if (!hasCards(contest, tray)) return changeTray(tray);
+  feel('warning');
+  const answer = await ask({
+    title: 'Duplicate card',
+    message: `Table ${tray.table}'s slips for ${boxNumbers(contest, tray.teamIds)} are already saved.`,
+    choices: [
+      { label: 'Open existing cards', answer: 'open' },
+      { label: 'Tap in another tray', answer: 'another' },
+    ],
+  });
+  if (answer === 'open') openBatch({ ...slipBatch(contest, tray, judge.id), opened: true });
+  if (answer === 'another') showTray({ categoryId: tray.categoryId, table: tray.table, teamIds: [] });
+}
+
+/** A planned table's next tray needs no tapping in. Any other's is shown first. */
+export async function openTable(table: number): Promise<void> {
+  const { contest, categoryId } = keyingState();
+  const step = trayOnOffer(contest, { categoryId, table });
+  const planned = traysAt(contest, categoryId, table).length > 0 && (step.was ?? traysAtTable(contest, step.tray)[0]);
+  if (planned) await chooseTray(planned);
+  else goTo({ step });
+}
