@@ -9,7 +9,7 @@ import * as entry from './support/entry';
 import { field } from './support/setup';
 import { subscribe } from './support/subscription';
 import { addTeam } from './support/teams';
-import { aimAt, doubleTap, fingerOn } from './support/touch';
+import { aimAt, doubleTap, fingerOn, isUnder } from './support/touch';
 import { openVerify } from './support/verify';
 
 const FULL = times(6, '999');
@@ -126,6 +126,19 @@ test('a stepper counts each quick touch, and a keyboard is never held back', asy
 
   for (const table of [1, 2]) await button(page, `Remove table ${table}`).press('Enter');
   await expect(page.getByRole('heading', { name: /^Table \d$/ })).toHaveText(['Table 3', 'Table 4']);
+});
+
+test('a double tap on a box keys no value', async ({ page }) => {
+  await subscribe(page);
+  const contest = unscoredContest(60);
+  await importContest(page, { ...contest, judges: contest.judges.slice(0, 6) });
+  await entry.openEntry(page);
+  await entry.chooseBox(page, 101);
+  const point = await aimAt(entry.numeral(page, 5));
+  await entry.runMenuItem(page, 'Go to another box');
+  await expect.poll(() => isUnder(button(page, /^Box 1\d\d, /), point)).toBe(true);
+  await doubleTap(page, point, { onto: entry.numeral(page, 5) });
+  await entry.expectCursor(page, /seat 1, Appearance$/);
 });
 
 test('keying at 150 ms a touch loses none, even where two controls all but meet', async ({ page }) => {

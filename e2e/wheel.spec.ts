@@ -63,12 +63,38 @@ test('a fast 9, 9, 9 counts three times, and a bounce does not count', async ({ 
 
 test('a keyboard chooses, keys and saves, on a scale of 0 to 100', async ({ page }) => {
   await openWheel(page, { scaleMin: 0, scaleMax: 100, allowedValues: [...Array(101).keys()] });
-  await button(page, 'Lower values').click();
+  await entry.numeral(page, 80).click();
   await entry.numeral(page, 85).click();
   for (const key of ['7', '7', 'Backspace', '1', '0', '0', '5', 'ArrowUp', 'Enter', 'Enter']) {
     await page.keyboard.press(key);
   }
   await expect(entry.tile(page, 'Seat 1')).toHaveAccessibleName(/Appearance 85, Taste 100, Tenderness 6, saved/);
+});
+
+const TENTHS = Array.from({ length: 31 }, (_, index) => (70 + index) / 10);
+
+test('tenths take two touches, half a value is no score, and a turn or a keyboard reaches them too', async ({
+  page,
+}) => {
+  const [look, ...others] = rulesWith({}).criteria;
+  const criteria = [{ ...look, allowedValues: [7, 8, 9, 10] }, ...others];
+  await openWheel(page, { scaleMin: 7, scaleMax: 10, allowedValues: TENTHS, criteria });
+  await entry.tapCards(page, '8 9');
+  await entry.hub(page).tap();
+  await page.keyboard.press('Enter');
+  await button(page, 'Undo').click();
+  await expect(entry.tile(page, 'Seat 1')).toHaveAccessibleName(/Appearance 8, Taste blank/);
+  for (const value of [9, 9.9, 10, 7]) await entry.numeral(page, value).tap();
+  await expect(entry.tile(page, 'Seat 1')).toHaveAccessibleName(/Appearance 8, Taste 9.9, Tenderness 10/);
+
+  const passed = new Set();
+  await entry.turnWheel(page, 9, -150, async () => passed.add(await entry.markedValue(page)));
+  await entry.expectMarked(page, 8.6);
+  expect([...passed]).toEqual(expect.arrayContaining(['8.9', '8.8', '8.7']));
+  await entry.hub(page).tap();
+  await page.keyboard.type('7,5' + '9.5' + '10.0' + '6.9' + '8.0');
+  await expect(entry.tile(page, 'Seat 2')).toHaveAccessibleName(/Appearance 7, Taste 8.6, Tenderness 7.5/);
+  await expect(entry.tile(page, 'Seat 3')).toHaveAccessibleName(/Appearance 9, Taste 10, Tenderness 8/);
 });
 
 test('on a small phone everything is in sight, and the wheel never moves', async ({ page }) => {

@@ -5,7 +5,7 @@ import { boxRef, cardRef, contestOf, rulesWith, scoredContest, times, valuesOf }
 import { deleteCard, reviseCard } from '../cards/cardEdits';
 import { setRuling } from '../cards/rulings';
 import { verifyCard } from '../cards/verification';
-import { describeBox } from '../entries';
+import { describeBox, updateEntry } from '../entries';
 import { PRESETS } from '../rules/presets';
 import { changeRules } from '../rules/ruleEdits';
 import type { Contest } from '../types';
@@ -39,6 +39,11 @@ test('a blank box is listed once scoring has moved on, until it is ruled on', ()
   assert.deepEqual(listed(contestOf({ Ribs: [FULL, ''], Pork: [] })), []);
   const contest = contestOf({ Ribs: [FULL, ''], Pork: [FULL] });
   assert.deepEqual(listed(contest), ['Ribs, box 102: No cards. Was it turned in?']);
+  const arrived = updateEntry(contest, boxRef(contest, 'Ribs', 102), (entry) => ({
+    ...entry,
+    arrivedAt: contest.createdAt,
+  }));
+  assert.deepEqual(listed(arrived), ['Ribs, box 102: No cards, though the desk checked it in.']);
   assert.deepEqual(listed(setRuling(contest, boxRef(contest, 'Ribs', 102), { kind: 'noTurnIn' })), []);
 });
 

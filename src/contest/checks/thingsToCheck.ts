@@ -65,7 +65,8 @@ const scoreWarnings = rememberByEntry((contest, ref) => {
 function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   const entry = entryOf(contest, ref);
   if (isBlank(entry) && categoriesLeftBehind(contest).includes(ref.categoryId)) {
-    return [finding('skippedBox', ref, 'No cards. Was it turned in?')];
+    const message = entry.arrivedAt ? 'No cards, though the desk checked it in.' : 'No cards. Was it turned in?';
+    return [finding('skippedBox', ref, message)];
   }
   const { length } = entry.cards;
   if (length === 0) return [];

@@ -6,7 +6,7 @@ export const CHECKS_HELP: Article = {
   passages: [
     {
       heading: 'What is listed',
-      text: 'A skipped seat or box, a card that does not count, a very low score or one far from the other judges’, a box or slip that seems keyed twice, and cards on a box that is ruled No turn-in. The gravest come first. None of them holds up the results, though a missing card does.',
+      text: 'A skipped seat or box, a card that does not count, a very low score or one far from the other judges’, a box or slip that seems keyed twice, cards on a box that is ruled No turn-in, Disqualified or Not entered, and a team’s second visit to a table where there are tables enough to avoid it. The gravest come first. None of them holds up the results, though a missing card does.',
     },
     {
       heading: 'Clearing the list',

@@ -6,7 +6,7 @@ export const VERIFYING_HELP: Article = {
   passages: [
     {
       heading: 'Key each card again',
-      text: 'Verify cards names a card and hides what was saved. Find its paper and key it on the wheel. A match is marked, and the next card comes up. Skip puts off a card whose paper is not at hand.',
+      text: 'Verify cards names a card and hides what was saved. Find its paper and key it on the wheel. A match is marked, and the next card comes up. Skip puts off a card whose paper is not at hand. Votes have no cards, so they do not come up.',
     },
     {
       heading: 'A mismatch',
