@@ -37,7 +37,7 @@ test('the directory is searched, filtered, copied and exported, and its export m
   expect(entered.name).toBe('Spring Smoke teams.csv');
   expect(entered.bytes.toString().trim().split('\r\n')).toHaveLength(3);
   await previewList(page, everyone.bytes);
-  await expect(page.getByLabel('4 matched')).toBeVisible();
+  await expect(page.getByLabel('4 unchanged')).toBeVisible();
 });
 
 test('a team’s page shows its places, and an edit reaches a contest that was closed', async ({ page }) => {

@@ -15,7 +15,7 @@ const WORDS: Record<string, string[]> = {
   'run-again': ['Run again'],
   'teams-empty': ['Import a list'],
   teams: ['New team'],
-  'import-teams': ['Preview', 'Columns', 'matched', 'skipped'],
+  'import-teams': ['Preview', 'Columns', 'updated', 'unchanged', 'skipped'],
   'new-team': ['New team'],
   'edit-team': ['Turn-in number', 'Remove from contest'],
   judges: ['Add tables', 'Paste names'],

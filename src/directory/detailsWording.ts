@@ -9,10 +9,13 @@ import type { Directory } from './types';
 const MOST_TEAMS_LISTED = 20;
 const MOST_CONTESTS_NAMED = 3;
 
+/** A value in quotation marks, as it is read. */
+export const quoted = (field: string, value: string, region: string): string =>
+  value === '' ? 'blank' : `“${field === 'phone' ? formatPhone(value, region) : value}”`;
+
 /** A paragraph for each team whose copy is behind the directory, with each detail as old and new. */
 export function describeNewerDetails(contest: Contest, directory: Directory, region: string): string[] {
-  const shown = (field: keyof TeamDetails, value: string) =>
-    value === '' ? 'blank' : `“${field === 'phone' ? formatPhone(value, region) : value}”`;
+  const shown = (field: keyof TeamDetails, value: string) => quoted(field, value, region);
   const paragraphs = contest.teams.flatMap((team) => {
     const lines = newerDetails(contest, team, directory).map(
       ({ field, value }) => `${DETAIL_LABELS[field]}: ${shown(field, team[field])} to ${shown(field, value)}`,

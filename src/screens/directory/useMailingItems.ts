@@ -1,7 +1,6 @@
 import type { MenuItem } from '../../components/MenuSheet';
-import type { TeamDetails } from '../../contest/types';
 import { mailingAddresses } from '../../directory/details';
-import { writeTeamList } from '../../directory/teamList/write';
+import { type ExportedTeam, writeTeamList } from '../../directory/teamList/write';
 import { useAttempt } from '../../hooks/useAttempt';
 import { copyText } from '../../services/contact';
 import { deviceRegion } from '../../services/locale';
@@ -11,7 +10,7 @@ import { fileName } from '../../text/fileName';
 import { countOf } from '../../text/wording';
 
 /** The menu items that take teams out of the app. `title` names the file. */
-export function useMailingItems(teams: readonly TeamDetails[], title: string): MenuItem[] {
+export function useMailingItems(teams: readonly ExportedTeam[], title: string): MenuItem[] {
   const attempt = useAttempt();
   const addresses = mailingAddresses(teams);
   const addressCount = countOf(addresses.length, 'address', 'addresses');

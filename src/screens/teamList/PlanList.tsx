@@ -1,72 +1,73 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { List } from '../../components/List';
-import { Row, type RowProps } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { hasNamesake } from '../../contest/teams/namesakes';
-import { isEmail } from '../../directory/details';
-import type { ImportPlan, PlannedTeam } from '../../directory/teamList/plan';
-import type { SkippedRow } from '../../directory/teamList/teams';
-import { directoryTeams } from '../../stores/teams/directory';
+import { Touchable } from '../../components/Touchable';
+import type { ImportPlan } from '../../directory/teamList/plan/types';
+import { countIn, isIn, TALLIES, type Tally } from '../../directory/teamList/plan/wording';
 import { formatCount } from '../../text/wording';
-import { teamRow } from '../directory/teamRow';
+import { PlanNotices } from './PlanNotices';
+import { PlanRow } from './PlanRow';
+import { RowSheet } from './RowSheet';
+import type { Preview } from './usePreview';
 
-function plannedRow({ team, match }: PlannedTeam): RowProps {
-  const { title, detail } = teamRow(team);
-  const warnings = [
-    team.email !== '' && !isEmail(team.email) && 'Check the e-mail address',
-    !match &&
-      hasNamesake(directoryTeams(), team.name) &&
-      'A team in the directory has this name, with another phone or captain',
-  ].filter(Boolean);
-  const outcome = match ? 'Matched in the directory' : 'New';
-  return {
-    title,
-    detail: [detail, team.email, team.address, outcome, ...warnings].filter(Boolean).join('\n'),
-    icon: warnings.length > 0 ? 'warning' : match ? 'link' : 'add',
-    color: warnings.length > 0 ? 'warning' : 'muted',
-  };
+interface CountsProps {
+  readonly plan: ImportPlan;
+  readonly shown?: Tally;
+  readonly onShow: (tally?: Tally) => void;
 }
 
-const skippedRow = ({ row, text, reason }: SkippedRow): RowProps => ({
-  title: text,
-  detail: `Skipped row ${row}. ${reason}.`,
-  icon: 'block',
-});
-
-function Count({ count, label }: { readonly count: number; readonly label: string }) {
+/** Each count narrows the list to its rows. */
+function Counts({ plan, shown, onShow }: CountsProps) {
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${formatCount(count)} ${label}`}
-      className="flex-1 items-center rounded-row bg-raised py-2"
-    >
-      <Text variant="headline">{formatCount(count)}</Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+    <View className="flex-row flex-wrap gap-2">
+      {(Object.keys(TALLIES) as Tally[]).map((tally) => {
+        const [count, isShown] = [countIn(plan, tally), tally === shown];
+        return (
+          <Touchable
+            key={tally}
+            role="checkbox"
+            aria-checked={isShown}
+            aria-label={`${formatCount(count)} ${tally}`}
+            className={`grow items-center rounded-row px-1 py-2 ${isShown ? 'bg-action' : 'bg-raised'}`}
+            onPress={() => onShow(isShown || count === 0 ? undefined : tally)}
+          >
+            <Text variant="headline" color={isShown ? 'onAction' : 'ink'}>
+              {formatCount(count)}
+            </Text>
+            <Text variant="caption" color={isShown ? 'onAction' : 'muted'}>
+              {tally}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
-/** Skipped rows come first, since they are the ones to look at. */
-export function PlanList({ plan: { teams, skipped } }: { readonly plan: ImportPlan }) {
-  const lines = useMemo(() => [...skipped, ...teams], [skipped, teams]);
-  const matched = teams.filter(({ match }) => match).length;
+export function PlanList({ preview }: { readonly preview: Preview }) {
+  const [shown, setShown] = useState<Tally>();
+  const [openLine, setOpenLine] = useState<number>();
+  const { rows } = preview;
+  const lines = useMemo(() => (shown ? rows.filter(({ outcome }) => isIn(shown, outcome)) : rows), [rows, shown]);
+  const open = rows.find(({ row }) => row.line === openLine);
   return (
-    <List
-      tabIndex={0}
-      data={lines}
-      renderItem={({ item }) => <Row {...('team' in item ? plannedRow(item) : skippedRow(item))} />}
-      ListHeaderComponent={
-        <View className="flex-row gap-2 pb-4">
-          <Count count={teams.length - matched} label="new" />
-          <Count count={matched} label="matched" />
-          <Count count={skipped.length} label="skipped" />
-        </View>
-      }
-    />
+    <>
+      <List
+        data={lines}
+        keyExtractor={({ row }) => String(row.line)}
+        renderItem={({ item }) => (
+          <PlanRow planned={item} preview={preview} onOpen={() => setOpenLine(item.row.line)} />
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pb-4">
+            <Counts plan={preview.plan} shown={shown} onShow={setShown} />
+            <PlanNotices preview={preview} />
+          </View>
+        }
+      />
+      {open && <RowSheet planned={open} preview={preview} onClose={() => setOpenLine(undefined)} />}
+    </>
   );
 }

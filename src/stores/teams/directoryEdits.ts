@@ -3,7 +3,6 @@ import { storedDetails } from '../../directory/details';
 import { mergeRecords, setHidden, withEdits, withoutRecord } from '../../directory/edits';
 import { catchUp } from '../../directory/newerDetails';
 import { newRecord, recordFor, withRecords } from '../../directory/records';
-import { applyPlan, type ImportPlan } from '../../directory/teamList/plan';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { editContext } from '../../services/editContext';
 import { deviceRegion } from '../../services/locale';
@@ -52,11 +51,13 @@ export function restoreRecord(record: DirectoryTeam): void {
   storeDirectory(setHidden(directoryTeams(), record, false));
 }
 
-export function mergeDuplicate(kept: DirectoryTeam, duplicate: DirectoryTeam): void {
-  const undo = storeDirectory(mergeRecords(directoryTeams(), kept, duplicate, editContext().now));
-  notify({ message: `Merged into ${kept.name}`, action: { label: 'Undo', run: undo } });
+export function storeDirectoryWithUndo(message: string, directory: Directory): void {
+  const undo = storeDirectory(directory);
+  notify({ message, action: { label: 'Undo', run: undo } });
 }
 
-export function importIntoDirectory(plan: ImportPlan): void {
-  storeDirectory(applyPlan(plan, directoryTeams(), editContext()).directory);
-}
+export const mergeDuplicate = (kept: DirectoryTeam, duplicate: DirectoryTeam): void =>
+  storeDirectoryWithUndo(
+    `Merged into ${kept.name}`,
+    mergeRecords(directoryTeams(), kept, duplicate, editContext().now),
+  );

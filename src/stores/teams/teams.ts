@@ -11,18 +11,16 @@ import {
   setSites,
   teamNumbered,
 } from '../../contest/teams/teamEdits';
-import { isRetired, nextKnownNumber } from '../../contest/teams/turnInNumbers';
+import { nextKnownNumber } from '../../contest/teams/turnInNumbers';
 import type { Contest, ContestTeam, Division, Edit, TeamDetails } from '../../contest/types';
 import { storedDetails } from '../../directory/details';
 import { recordToEnter, withEdits } from '../../directory/edits';
 import { recordFor, revised, withRecords } from '../../directory/records';
-import { applyPlan, type ImportPlan } from '../../directory/teamList/plan';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { editContext } from '../../services/editContext';
 import { deviceRegion } from '../../services/locale';
 import { countOf } from '../../text/wording';
 import { currentContest, editContest, editContestWithUndo } from '../contests/contests';
-import { inform } from '../prompts';
 import { directoryTeams } from './directory';
 import { askForDivision, confirmDivisionEdit } from './divisions';
 import { confirmNumber } from './turnInNumbers';
@@ -136,23 +134,4 @@ export function editTeam(opened: ContestTeam, edited: TeamInContest): void {
       setSites(withDivision(reviseTeam(contest, team.id, { ...change, revision }), opened, edited), sites),
     );
   editWithNumbers(renumberings, edit, record && withRecords(directoryTeams(), [record]));
-}
-
-function warnOfRetiredNumbers(before: Contest, entrants: readonly Entrant[]): void {
-  const numbers = new Map(currentContest().teams.map(({ directoryId, turnInNumber }) => [directoryId, turnInNumber]));
-  const lines = entrants.flatMap(({ id, name, wantedNumber }) =>
-    wantedNumber !== undefined && isRetired(before, wantedNumber)
-      ? [`${name} is ${numbers.get(id)}, not ${wantedNumber}.`]
-      : [],
-  );
-  if (lines.length === 0) return;
-  const why = 'Boxes and paper cards may still carry a number that another team had. To use it anyway, edit the team.';
-  void inform('The list has numbers that were used before', `${why}\n\n${lines.join('\n')}`);
-}
-
-export function importIntoContest(plan: ImportPlan): void {
-  const before = currentContest();
-  const { directory, entrants } = applyPlan(plan, directoryTeams(), editContext());
-  editContest((contest, context) => addTeams(contest, entrants, context), directory);
-  warnOfRetiredNumbers(before, entrants);
 }

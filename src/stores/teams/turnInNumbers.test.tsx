@@ -2,6 +2,7 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 
 import { scoredContest, unscoredContest } from '../../../testing/contests';
 import { answerWith, pressUndo } from '../../../testing/questions';
+import { rowsOf } from '../../../testing/listRows';
 import { team } from '../../../testing/teams';
 import { readContestFile } from '../../contest/file/read';
 import { writeContestFile } from '../../contest/file/write';
@@ -9,11 +10,12 @@ import { runAgain } from '../../contest/setup/runAgain';
 import { removeTeam } from '../../contest/teams/teamEdits';
 import { nextKnownNumber, numbersAreOnPaper } from '../../contest/teams/turnInNumbers';
 import type { Contest } from '../../contest/types';
-import { planImport } from '../../directory/teamList/plan';
+import { planImport } from '../../directory/teamList/plan/plan';
 import { repository } from '../../services/deviceRepository';
 import { createContest, currentContest, editContest } from '../contests/contests';
 import { directoryTeams } from './directory';
-import { editTeam, enterNewTeam, importIntoContest } from './teams';
+import { importIntoContest } from './importList';
+import { editTeam, enterNewTeam } from './teams';
 import { askToShuffle, confirmNumber, noteKitPrinted } from './turnInNumbers';
 
 let contests = 0;
@@ -82,9 +84,11 @@ test('shuffling and renumbering ask once the numbers are on paper', async () => 
 test('a retired number is given only to someone who insists, and never to a list', async () => {
   open(scoredContest(3));
   removeLast();
-  const listed = { ...team('Latecomer'), row: 2, wantedNumber: 103 };
-  importIntoContest(planImport({ teams: [listed], skipped: [] }, directoryTeams()));
-  expect(await answerWith('OK')).toContain('Latecomer is 104, not 103.');
+  const rows = rowsOf({ name: 'Latecomer', wantedNumber: 103 });
+  const plan = planImport(rows, directoryTeams(), { contest: currentContest() });
+  expect(plan.teams[0].warnings).toEqual([expect.stringContaining('does not get the number 103')]);
+  importIntoContest(plan);
+  expect(numbers()).toEqual([101, 102, 104]);
   expect(await Promise.all([confirmNumber(103, 105), answerWith('Use 103')])).toEqual([
     true,
     expect.stringContaining('Number 103 was used before'),

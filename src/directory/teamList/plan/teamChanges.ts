@@ -1,0 +1,78 @@
+import { entryOf } from '../../../contest/entries';
+import { findById } from '../../../contest/lookup';
+import { BLANK_TEAM, DETAIL_FIELDS, detailsOf } from '../../../contest/teams/teamDetails';
+import type { Contest, ContestTeam, TeamDetails } from '../../../contest/types';
+import { joinNotes } from '../../notes';
+import type { DirectoryTeam } from '../../types';
+import type { ListRow } from '../types';
+import { choiceFor } from './choices';
+import type { ListedTeam } from './knownTeams';
+import type { Choices, PlannedChange, Values } from './types';
+import { acceptedOf, categoryIdIn, changesTo, detailsIn, isDetail, NO, standingOf, valuesOfRow, YES } from './values';
+
+/** A row from an export that was made before its team was merged into another only fills blanks. */
+function valuesFor(row: ListRow, record?: DirectoryTeam): Values {
+  const values = valuesOfRow(row);
+  if (!row.id || !record?.formerIds.includes(row.id)) return values;
+  const settled = DETAIL_FIELDS.filter((field) => field !== 'notes' && record[field] !== '');
+  return { ...values, ...Object.fromEntries(settled.map((field) => [field, record[field]])) };
+}
+
+/** What a team's rows say together, where the later row wins, and what each repeat brings to that. */
+export function combineRows({ first, repeats, record }: ListedTeam, choices: Choices) {
+  let values = valuesFor(first, record);
+  const notes = [first.details.notes];
+  const brought = repeats.map((row) => {
+    // Notes are joined once, at the end, so that thousands of repeats take no longer than thousands of teams.
+    const held = { ...values, notes: row.details.notes === notes.at(-1) ? notes.at(-1) : '' };
+    const changes = changesTo(held, valuesFor(row, record), choiceFor(choices, row).refused);
+    const accepted = acceptedOf(changes);
+    if (accepted.notes) notes.push(accepted.notes);
+    values = { ...values, ...accepted };
+    return { row, changes };
+  });
+  return { values: repeats.length > 0 ? { ...values, notes: joinNotes(notes) } : values, brought };
+}
+
+interface Holders {
+  readonly record?: DirectoryTeam;
+  readonly entered?: ContestTeam;
+  readonly contest?: Contest;
+}
+
+/** The changes to the record, and to the contest's copy where only that is behind. */
+function detailChanges(listed: Values, record: DirectoryTeam, entered?: ContestTeam): PlannedChange[] {
+  const changes = changesTo(detailsIn(record), detailsIn(listed));
+  const behind = (entered ? changesTo(detailsIn(entered), detailsIn(listed)) : [])
+    .filter(({ aspect }) => !changes.some((change) => change.aspect === aspect))
+    .map((change) => (isDetail(change.aspect) ? { ...change, after: record[change.aspect] } : change));
+  const comesBack = record.hidden ? changesTo({ hidden: YES }, { hidden: NO }) : [];
+  return [...changes, ...behind, ...comesBack];
+}
+
+/** What the list sets in the contest. It never takes a box out of a category that has begun for it. */
+function contestChanges(listed: Values, contest: Contest, entered?: ContestTeam) {
+  const changes: PlannedChange[] = [];
+  const warnings: string[] = [];
+  for (const change of changesTo(entered ? standingOf(contest, entered) : {}, listed)) {
+    const category = findById(contest.categories, categoryIdIn(change.aspect) ?? '');
+    const entry = category && entered && entryOf(contest, { categoryId: category.id, teamId: entered.id });
+    const hasBegun =
+      entry && (entry.cards.length + entry.rulings.length > 0 || entry.count !== undefined || entry.arrivedAt);
+    if (hasBegun && change.after === NO) warnings.push(`It stays in ${category.name}, which has begun for it.`);
+    else if (!isDetail(change.aspect)) changes.push(change);
+  }
+  return { changes, warnings };
+}
+
+export function changesToTeam(listed: Values, { record, entered, contest }: Holders, refused: readonly string[] = []) {
+  const inContest = contest ? contestChanges(listed, contest, entered) : { changes: [], warnings: [] };
+  const changes = [...(record ? detailChanges(listed, record, entered) : []), ...inContest.changes].map((change) => ({
+    ...change,
+    refused: refused.includes(change.aspect),
+  }));
+  const details: TeamDetails = record
+    ? { ...detailsOf(record), ...detailsIn(acceptedOf(changes)) }
+    : { ...BLANK_TEAM, ...detailsIn(listed) };
+  return { details, changes, warnings: inContest.warnings };
+}
