@@ -58,7 +58,7 @@ export const seatsPerTable = (contest: Contest): number =>
   Math.max(contest.rules.judgesPerEntry, ...judgedCategories(contest).map(({ id }) => seatsFor(contest, id)));
 
 /** Where a category takes fewer judges than the contest's rules, any of the contest's seats may fill it. */
-const seatsFor = (contest: Contest, categoryId: string) =>
+export const seatsFor = (contest: Contest, categoryId: string): number =>
   Math.max(contest.rules.judgesPerEntry, rulesOf(contest, { categoryId }).judgesPerEntry);
 
 /** The judges of a table who may score a category, or with none given, who may score any. */
