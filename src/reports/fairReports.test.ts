@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { boxRef } from '../../testing/contests';
 import { countyFair } from '../../testing/countyFair';
-import { A4, LETTER, textOf, withPenalty } from '../../testing/reports';
+import { A4, htmlOf, LETTER, textOf, withPenalty } from '../../testing/reports';
 import { setRuling } from '../contest/cards/rulings';
 import type { Contest } from '../contest/types';
 import { resultOf } from '../scoring/analysis/team';
@@ -64,9 +64,9 @@ test('a team is compared with its own division, and with the entrants of an open
     reportFor(birch),
     'Birch 1st of 2 overall 80.4300 Division: Backyard · Grand Champion · 15.5300 ahead of 2nd',
     // Backyard's four cards give 33.5 for look and 34.5 for taste.
-    'You Division Top ¼ Look 10 9.5 9.75 8.38 9.75 Taste 10 10 10.00 8.63 10.00',
+    'You Division Top ¼ Look 10 9.5 6.6 10 9.75 8.38 9.75 Taste 10 10 6.6 10 10.00 8.63 10.00',
     'Pie 3rd of 3 70.0000 All divisions together · 21.0000 behind 1st · 15.0000 behind 2nd',
-    'You Field Top ¼ Crust 70 70.00 82.00 91.00',
+    'You Field Top ¼ Crust 70 33.3 100 70.00 82.00 91.00',
     'Crowd 2nd of 2 0 Ranked by count · 7 behind 1st',
   );
   assert.doesNotMatch(reportFor(cedar), /Pie|Not entered/);
@@ -89,7 +89,18 @@ test('strengths go by share of the scale, so points out of 100 do not lead', () 
 
 test('every chart shows the same share of its own scale', () => {
   // The division's doneness averages 8.83, so that axis starts at 8 and shows two thirds of 7 to 10.
-  assertHas(reportFor(ash), 'Doneness 9.2 9.1 8 10 9.15', 'Look 4 4 2.3 5 4.00', '26.5000 6.6 10', '85.0000 33.3 100');
+  assertHas(
+    reportFor(ash),
+    'Doneness 9.2 9.1 8 10 9.15',
+    'Look 4 4 2.3 5 4.00',
+    'Taste 9.5 9 6.6 10',
+    'Crust 85 33.3 100',
+  );
+});
+
+test('a team’s charts are equally long, however many cards stand beside them', () => {
+  const widths = htmlOf(teamReport(fair, LETTER, ash)).match(/<svg width="\d+"/g);
+  assert.deepEqual([widths.length, new Set(widths).size], [5, 1]);
 });
 
 test('an average rounds half up', () => {
@@ -119,7 +130,7 @@ test('a ruling in a side category is reported too, and its reason stays text', (
 
 test('the cards of a team that did not enter are in no average', () => {
   const contest = setRuling(fair, boxRef(fair, 'Pie', 104), { kind: 'notEntered' });
-  assertHas(reportFor(birch, contest), 'Pie 2nd of 2', 'Crust 70 70.00 77.50 85.00');
+  assertHas(reportFor(birch, contest), 'Pie 2nd of 2', 'Crust 70 33.3 100 70.00 77.50 85.00');
 });
 
 test('a penalty names each criterion’s own lowest value', () => {

@@ -5,7 +5,7 @@ import type { CriterionResult } from '../../scoring/analysis/team';
 import type { EntryScore, ScoredCard } from '../../scoring/entryScore';
 import { criterionColor } from '../../theme/palette';
 import { INK } from '../layout/pageStyle';
-import { averagesOf, axisOf, formatAverage, scaleOf } from './averages';
+import { averagesOf, axisOf, type ChartFrame, formatAverage, scaleOf } from './averages';
 import { Chart, CHART_INSET } from './chart';
 import { AVERAGE_WIDTH, type Grid } from './grid';
 
@@ -15,9 +15,9 @@ export const CARDS_STYLE = `
 .cards th[scope=col], .cards .axis { font-size: 8px; font-weight: 400; color: ${INK.faint} }
 .cards .out { background: ${INK.card}; color: ${INK.faint} }
 .cards .mean { font-size: min(1em, 10px) }
-.cards svg { display: block }
+.cards svg { display: block; margin-left: auto }
 .cards .ends { font-size: 8px; fill: ${INK.faint} }
-.cards .axis { display: flex; justify-content: space-between; padding: 0 ${CHART_INSET - 2}px }`;
+.cards .axis { display: flex; justify-content: space-between; margin-left: auto; padding: 0 ${CHART_INSET - 2}px }`;
 
 interface CardsTableProps {
   readonly rules: RuleSet;
@@ -26,15 +26,13 @@ interface CardsTableProps {
   /** "Field" or "Division". */
   readonly fieldLabel: string;
   readonly grid: Grid;
-  /** Of each scale, for its chart. */
-  readonly share: number;
+  readonly frame: ChartFrame;
 }
 
 /** The cards as the judges wrote them. A penalty is stated above the table, and never enters it. */
-export function CardsTable({ rules, score, criteria, fieldLabel, grid, share }: CardsTableProps) {
-  const axisFor = ({ criterion }: CriterionResult) => axisOf(scaleOf(rules, criterion.key), share);
-  const [first, ...others] = criteria.map(axisFor);
-  const sharedAxis = others.every(({ low, high }) => low === first?.low && high === first.high) ? first : undefined;
+export function CardsTable({ rules, score, criteria, fieldLabel, grid, frame }: CardsTableProps) {
+  const axisFor = ({ criterion }: CriterionResult) => axisOf(scaleOf(rules, criterion.key), frame);
+  const sharedAxis = frame.showsEnds ? undefined : criteria.map(axisFor)[0];
   // In order of total, so that no card can be traced to a seat.
   const isDropped = (card: ScoredCard) => card === score.dropped;
   const cards = [...score.cards].sort((a, b) => b.total - a.total || Number(isDropped(a)) - Number(isDropped(b)));
@@ -74,13 +72,7 @@ export function CardsTable({ rules, score, criteria, fieldLabel, grid, share }: 
             <th scope="row">{result.criterion.label}</th>
             {cells(({ values }) => values[row])}
             <td>
-              <Chart
-                averages={averages}
-                axis={axisFor(result)}
-                width={grid.chartWidth}
-                color={color}
-                showsEnds={!sharedAxis}
-              />
+              <Chart averages={averages} axis={axisFor(result)} frame={frame} color={color} />
             </td>
             <th className="mean">{formatAverage(averages.own)}</th>
             <td className="mean quiet">{formatAverage(averages.field)}</td>
@@ -95,7 +87,7 @@ export function CardsTable({ rules, score, criteria, fieldLabel, grid, share }: 
         {cells(({ total }) => formatPoints(total))}
         <td>
           {sharedAxis && (
-            <div className="axis">
+            <div className="axis" style={{ width: frame.width }}>
               <span>{sharedAxis.low}</span> <span>{sharedAxis.high}</span>
             </div>
           )}

@@ -30,22 +30,33 @@ export const scaleOf = (rules: RuleSet, key: string): Axis => ({
   high: highestFor(rules, key),
 });
 
-/** How much of each scale, from the top, a team's charts must show to reach a whole number below every mark. */
-export function shareToShow({ categories }: TeamResult): number {
-  const shares = categories.flatMap(({ rules, criteria }) =>
-    criteria.map((result) => {
-      const { low, high } = scaleOf(rules, result.criterion.key);
-      const { own, field, topQuarter } = averagesOf(result, rules);
-      return (high - Math.floor(Math.min(high - 1, own, field, topQuarter))) / (high - low);
-    }),
+/** What all of a team's charts have in common, so that equal distances weigh the same on any scale. */
+export interface ChartFrame {
+  /** How much of its scale each shows, from the top: enough to reach a whole number below every mark. */
+  readonly share: number;
+  readonly width: number;
+  /** The scales differ, so each chart names its own ends. */
+  readonly showsEnds: boolean;
+}
+
+export function chartFrameFor({ categories }: TeamResult, width: number): ChartFrame {
+  const marks = categories.flatMap(({ rules, criteria }) =>
+    criteria.map((result) => ({ ...scaleOf(rules, result.criterion.key), ...averagesOf(result, rules) })),
   );
-  return Math.min(1, Math.max(0, ...shares));
+  const shares = marks.map(
+    ({ low, high, own, field, topQuarter }) =>
+      (high - Math.floor(Math.min(high - 1, own, field, topQuarter))) / (high - low),
+  );
+  return {
+    share: Math.min(1, Math.max(0, ...shares)),
+    width,
+    showsEnds: new Set(marks.map(({ low, high }) => `${low} ${high}`)).size > 1,
+  };
 }
 
 const FLOAT_ERROR = 1e-9;
 
-/** All of a team's charts show the same share of their scales, so that equal distances weigh the same on any. */
-export const axisOf = ({ low, high }: Axis, share: number): Axis => ({
+export const axisOf = ({ low, high }: Axis, { share }: ChartFrame): Axis => ({
   low: Math.floor(10 * (high - share * (high - low)) + FLOAT_ERROR) / 10,
   high,
 });

@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import { INK } from '../layout/pageStyle';
-import type { Averages, Axis } from './averages';
+import type { Averages, Axis, ChartFrame } from './averages';
 
 const HEIGHT = 11;
 const MIDDLE = HEIGHT / 2;
@@ -24,14 +24,12 @@ export const KeyMark = ({ of }: { readonly of: keyof Averages }) => (
 interface ChartProps {
   readonly averages: Averages;
   readonly axis: Axis;
-  readonly width: number;
+  readonly frame: ChartFrame;
   readonly color: string;
-  /** It names its own ends, since the rows around it are on other scales. */
-  readonly showsEnds: boolean;
 }
 
 /** A dot plot, since a bar would mislead on an axis that does not start at zero. Its figures stand beside it. */
-export function Chart({ averages, axis, width, color, showsEnds }: ChartProps) {
+export function Chart({ averages, axis, frame: { width, showsEnds }, color }: ChartProps) {
   const inset = showsEnds ? LABELLED_INSET : CHART_INSET;
   const xOf = (value: number) =>
     Math.round(10 * (inset + ((value - axis.low) / (axis.high - axis.low)) * (width - 2 * inset))) / 10;

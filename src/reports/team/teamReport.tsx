@@ -3,9 +3,10 @@ import { takesVotes } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { type CategoryResult, resultOf, type TeamResult } from '../../scoring/analysis/team';
 import { fieldName, nameInResults } from '../../scoring/placingWording';
+import { byName } from '../../text/alphabetical';
 import { type Piece, type Chapter, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
-import { shareToShow } from './averages';
+import { type ChartFrame, chartFrameFor } from './averages';
 import { CARDS_STYLE, CardsTable } from './CardsTable';
 import { type Grid, type GridChooser, gridChooser } from './grid';
 import { categoryHeading, HEADINGS_STYLE, teamHeading } from './headings';
@@ -24,7 +25,7 @@ function overview(contest: Contest, team: TeamResult, width: number): Piece[] {
   return judged.length > 0 ? [insightsPanel(insightsOf(contest, team), [...fields].join(' or '), width)] : [];
 }
 
-function categoryPiece(result: CategoryResult, top: Piece, grid: Grid, share: number): Piece {
+function categoryPiece(result: CategoryResult, top: Piece, grid: Grid, frame: ChartFrame): Piece {
   const { rules, position, written, criteria } = result;
   const fieldLabel = position.ranking.division ? 'Division' : 'Field';
   return {
@@ -33,7 +34,7 @@ function categoryPiece(result: CategoryResult, top: Piece, grid: Grid, share: nu
       <div style={{ paddingBottom: CATEGORY_GAP }}>
         {top.draw()}
         {written && hasCards(result) && (
-          <CardsTable score={written} {...{ rules, criteria, fieldLabel, grid, share }} />
+          <CardsTable score={written} {...{ rules, criteria, fieldLabel, grid, frame }} />
         )}
       </div>
     ),
@@ -57,10 +58,11 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: Grid
     sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
   const tableHeight = (area.height - taken) / Math.min(tables.length, TABLES_A_PAGE);
 
-  const share = shareToShow(team);
+  const gridOf = ({ rules }: CategoryResult) => gridFor(rules, tableHeight);
+  const frame = chartFrameFor(team, Math.min(...tables.map(({ result }) => gridOf(result).chartWidth)));
   const pieces = [
     ...opening,
-    ...categories.map(({ result, top }) => categoryPiece(result, top, gridFor(result.rules, tableHeight), share)),
+    ...categories.map(({ result, top }) => categoryPiece(result, top, gridOf(result), frame)),
   ];
   return {
     startsPage: true,
@@ -69,8 +71,6 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: Grid
     draw: ({ from, to }) => [heading, ...pieces.slice(from, to)].map(({ draw }) => draw()),
   };
 }
-
-const byName = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Alphabetical, which is how reports are handed out, and which gives away no turn-in number. */
 export const teamsByName = (contest: Contest): { id: string; name: string }[] =>

@@ -30,7 +30,8 @@ export const withinCut = (placings: readonly Placing[], cut: Cut): readonly Plac
 export const PLACINGS_STYLE = `
 .place { display: block; width: 2.4em; height: 1.5em; border-radius: 1em; line-height: 1.5em; text-align: center;
   white-space: nowrap }
-.note { font-size: 0.8em }`;
+.note { font-size: 0.8em }
+span.note { margin-left: 0.6em }`;
 
 export const TITLE_SCALE = 1.4;
 
@@ -51,7 +52,8 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
     const name = nameInResults(contest, teamId);
     const note = place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing);
     const medal = place === null ? undefined : MEDALS[place - 1];
-    const noteHeight = note ? heightOf(note, size * 0.8, nameWidth) : 0;
+    const isNoteBeside = widthOf(name, size) + widthOf(note, size * 0.8) + size <= nameWidth;
+    const noteHeight = note && !isNoteBeside ? heightOf(note, size * 0.8, nameWidth) : 0;
     return {
       height: heightOf(name, size, nameWidth) + noteHeight + Math.round(size * 0.65),
       draw: () => (
@@ -63,7 +65,8 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
           </td>
           <td style={{ fontSize: size }}>
             {medal ? <b>{name}</b> : name}
-            {note && <p className="note quiet">{note}</p>}
+            {note &&
+              (isNoteBeside ? <span className="note quiet"> {note}</span> : <p className="note quiet">{note}</p>)}
           </td>
           <td className="figure" style={{ fontSize: size }}>
             {formatTotal(ranking.category, total)}
