@@ -41,7 +41,9 @@ const scoresSchema = z.object({
   }),
 });
 
-const directorySchema = z.array(team.extend({ revision: z.number(), formerIds: z.array(text) }));
+const directorySchema = z.array(
+  team.extend({ revision: z.number(), formerIds: z.array(text), distinctFrom: z.array(text).optional() }),
+);
 
 export const editionsSchema = z.tuple([z.int(), z.int()]).optional();
 

@@ -38,6 +38,7 @@ const recordSchema = z.object({
   edits: z.record(text, z.object({ revision, at: instantField.optional() })).optional(),
   hidden: z.boolean(),
   formerIds: z.array(idField),
+  distinctFrom: z.array(idField).optional(),
 });
 
 /** What a contest file leaves out, since it goes to devices that have another directory. */

@@ -104,7 +104,7 @@ function settingsSteps(settings: Settings): RestoreStep[] {
     return () => changeSettings(own);
   };
   const effect = sameData(own, DEFAULT_SETTINGS) ? 'adds' : 'replaces';
-  return [{ title: 'Settings', detail: 'Wheel, theme and default rule set', effect, run }];
+  return [{ title: 'Settings', detail: 'Wheel, theme, default rule set and season', effect, run }];
 }
 
 /** What restoring would do, in the order in which it must be done. It stores nothing. */
