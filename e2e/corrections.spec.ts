@@ -4,6 +4,7 @@ import { button, dialog, expect, importContest, openTab, reopen, test, text } fr
 import { actOnBox, actOnCard, closeBox, expectCard, goBack, moveTo, openBox, seatTile } from './support/corrections';
 import { save, tapCards } from './support/entry';
 import { readStandings } from './support/reports';
+import { field } from './support/setup';
 import { subscribe } from './support/subscription';
 
 const FULL = times(6, '999');
@@ -125,4 +126,30 @@ test('a card that does not fit the rules is shown as not counting', async ({ pag
   await openBox(page, 'Ribs', 101);
   await expectCard(page, 6, '979', 'not counting');
   await expect(text(page, 'Table 1 · 5 of 6 cards')).toBeVisible();
+});
+
+test('a disqualification has a reason that can be changed, and cards that meet it ask by its name', async ({
+  page,
+}) => {
+  await importContest(page, contestOf({ Ribs: ['', '987'] }));
+  await openBox(page, 'Ribs', 101);
+  await actOnBox(page, 'Disqualified');
+  await field(page, 'Reason').fill('Foil in the box');
+  await button(dialog(page), 'Disqualify').click();
+  await button(page, 'Edit reason').click();
+  await field(page, 'Reason').fill('A toothpick');
+  await button(dialog(page), 'Save reason').click();
+  await closeBox(page);
+
+  await openBox(page, 'Ribs', 102);
+  await actOnCard(page, 1, 'Move or swap card');
+  await moveTo(page, { Box: 101 });
+  await button(page, 'Move card').click();
+  await expect(dialog(page)).toContainText('Ribs, box 101 is ruled Disqualified (A toothpick).');
+  await button(dialog(page), 'Lift the ruling').click();
+  await expect(text(page, 'Moved 1 card')).toBeVisible();
+  await closeBox(page);
+  await button(page, 'History').click();
+  await expect(text(page, /Reason: Foil in the box/)).toBeVisible();
+  await expect(text(page, 'Ruling undone')).toBeVisible();
 });

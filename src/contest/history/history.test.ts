@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, context, times, unscoredContest } from '../../../testing/contests';
 import { deleteCard, fillLostCard } from '../cards/cardEdits';
-import { liftRuling, NO_TURN_IN, setRuling } from '../cards/rulings';
+import { liftRuling, NO_TURN_IN, setRuling, withReason } from '../cards/rulings';
 import { readContestFile } from '../file/read';
 import { writeContestFile } from '../file/write';
 import { removeTeam, renumberTeam } from '../teams/teamEdits';
@@ -66,4 +66,14 @@ test('a renamed criterion is a rule change, and showing the tie method is none',
 
 test('a restored contest says so', () => {
   assert.deepEqual(logOf(withMilestone(unscoredContest(1), 'restored', context)), ['Contest restored']);
+});
+
+test('a reason is logged when it is given, changed and removed', () => {
+  const blank = unscoredContest(1);
+  const ruled = (reason) => setRuling(blank, boxRef(blank, 'Ribs', 101), withReason({ kind: 'disqualified' }, reason));
+  assert.deepEqual(logOf(blank, ruled('Foil'), ruled('Toothpick'), ruled('')), [
+    'Disqualified | Ribs, box 101 | Reason: Foil',
+    'Reason given | Ribs, box 101 | Disqualified | Reason: Toothpick',
+    'Reason removed | Ribs, box 101 | Disqualified',
+  ]);
 });

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { context, unscoredContest } from '../../../testing/contests';
+import { DESSERT, unscoredCookOff } from '../../../testing/scorecards';
+import { withVote } from '../../../testing/votes';
 import { ruleSetSchema } from '../rules/rules';
 import type { Contest, Judge } from '../types';
 import { setupProblems } from './readiness';
@@ -58,4 +60,30 @@ test('no category, or none that counts overall', () => {
   const contest = { ...base, categories: base.categories.map((each) => ({ ...each, countsForOverall: false })) };
   assert.deepEqual(shown(contest), [['No category counts overall', 'Count them all']]);
   assert.deepEqual(shown(fixed(contest, 'Count them all')), []);
+});
+
+test('one panel may taste everything at a small event, but not at a large one', () => {
+  const unseated = withJudges(14, () => false);
+  assert.deepEqual(shown(unseated), [['Seat the judges', 'Add 3 tables', 'One panel']]);
+  assert.deepEqual(shown(fixed(unseated, 'One panel')), []);
+  assert.deepEqual(shown(withJudges(48, ({ table }) => table === 1)), [['48 teams need 8 tables', 'Add 7 tables']]);
+});
+
+test('a scorecard that takes more judges than are seated is named, and either fix settles it', () => {
+  const base = unscoredCookOff();
+  const [ribs, dessert] = base.categories;
+  const contest = { ...base, categories: [ribs, { ...dessert, scorecard: { ...DESSERT, judgesPerEntry: 8 } }] };
+  assert.deepEqual(shown(contest), [['Dessert takes 8 judges, and table 1 has 6', 'Score with 6?', 'Fill the seats']]);
+  for (const fix of ['Score with 6?', 'Fill the seats']) assert.deepEqual(shown(fixed(contest, fix)), []);
+  assert.deepEqual(shown({ ...base, categories: [dessert], judges: base.judges.slice(3) }), []);
+});
+
+test('a team without a division is pointed out', () => {
+  const base = unscoredContest(3);
+  const teams = base.teams.map((team, index) => (index === 0 ? { ...team, divisionId: 'pro' } : team));
+  assert.deepEqual(shown({ ...base, teams, divisions: [{ id: 'pro', name: 'Pro' }] }), [['2 teams have no division']]);
+});
+
+test('a contest of votes alone needs neither judges nor an overall', () => {
+  assert.deepEqual(shown(withVote(['Ash', 'Birch'], [])), []);
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
@@ -22,6 +23,7 @@ import type { Contest } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
 import { countOf } from '../../text/wording';
 import { FixChip } from './FixChip';
+import { PaperSteps, runsOnPaper } from './PaperSteps';
 import { SubscriptionStep } from './SubscriptionStep';
 
 const SUMMARIES: Record<SetupStep, (contest: Contest) => string> = {
@@ -37,12 +39,20 @@ export function SetupChecklist() {
   if (statusOf(contest) !== 'setup') return null;
   const { rules } = contest;
   const problems = setupProblems(contest);
+  const onPaper = runsOnPaper(contest);
   const notice = noticeFor(rules.preset);
   return (
     <Panel testID="setup-checklist" className="px-0">
-      <Text role="heading" variant="headline" className="px-4 pb-2">
-        {problems.length === 0 ? 'Ready to score' : 'Before you score'}
-      </Text>
+      <View className="flex-row items-center pl-4 pr-2">
+        <Text role="heading" variant="headline" className="flex-1 pb-2">
+          {problems.length === 0 ? 'Ready to score' : 'Before you score'}
+        </Text>
+        {problems.length === 0 && !onPaper && needsJudges(contest) && (
+          <View className="-mt-3">
+            <IconButton icon="print" label="Contest kit" onPress={() => navigation.navigate('ContestKit')} />
+          </View>
+        )}
+      </View>
       {problems.length === 0 ? (
         // Folded, so that the way into scoring stays in sight on a small phone.
         <Text color="muted" className="px-4 pb-2">
@@ -67,6 +77,7 @@ export function SetupChecklist() {
         trailing={<Icon name="chevron-right" color="muted" />}
         onPress={() => navigation.navigate('Rules')}
       />
+      {onPaper && <PaperSteps contest={contest} />}
       <SubscriptionStep contest={contest} />
       <View className="px-3.5 pt-2">
         <Note>{CATEGORY_LOCK_NOTICE}</Note>

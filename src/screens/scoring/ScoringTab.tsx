@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { takesVotes } from '../../contest/lookup';
-import { contestProgress } from '../../contest/progress';
+import { contestProgress, statusOf } from '../../contest/progress';
+import type { Contest } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
+import { PaperFaults } from '../hub/PaperSteps';
 import { SetupChecklist } from '../hub/SetupChecklist';
 import { CategoryProgress } from './CategoryProgress';
 import { DeskRow } from './DeskRow';
@@ -15,6 +18,8 @@ import { ThingsToCheck } from './ThingsToCheck';
 export function ScoringTab() {
   const navigation = useNavigation();
   const contest = useContest();
+  // Comparing the plan and the kit reads every box, so the rest of the tab is drawn first.
+  const settled = useDeferredValue<Contest | null>(contest, null);
   const { keyed } = contestProgress(contest);
   return (
     <Page>
@@ -22,6 +27,7 @@ export function ScoringTab() {
       <NextUp contest={contest} />
       {!contest.finalized && <DeskRow contest={contest} />}
       {!contest.finalized && <ThingsToCheck contest={contest} />}
+      {settled && statusOf(settled) === 'scoring' && <PaperFaults contest={settled} />}
       {contest.teams.length > 0 && (
         <Section
           title={
