@@ -2,14 +2,14 @@ import { useTheme } from '../theme/useTheme';
 import type { DateFieldProps } from './DateField';
 import { FieldFrame } from './Field';
 
-export function DateField({ label, value, onChange, error }: DateFieldProps) {
+export function DateField({ label, mode = 'date', value, onChange, error }: DateFieldProps) {
   const { scheme } = useTheme();
   return (
     <FieldFrame label={label} error={error}>
       <input
-        type="date"
+        type={mode}
         aria-label={label}
-        max="9999-12-31"
+        max={mode === 'date' ? '9999-12-31' : undefined}
         value={value}
         onChange={({ target }) => onChange(target.value)}
         style={{ colorScheme: scheme }}

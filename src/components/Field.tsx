@@ -9,6 +9,8 @@ export interface FieldProps extends TextInputProps {
   readonly label: string;
   readonly hint?: string;
   readonly error?: string;
+  /** Only the input, for a row of a table that has its own headings and shows its own errors. */
+  readonly bare?: boolean;
   readonly ref?: Ref<TextInput>;
 }
 
@@ -27,20 +29,24 @@ export function FieldFrame({ label, hint, error, className = '', children }: Fie
   );
 }
 
-export function Field({ label, hint, error, className, ...input }: FieldProps) {
+export function Field({ label, hint, error, className = '', bare, ...input }: FieldProps) {
   const { colors, scheme } = useTheme();
   const border = error ? 'border-error' : 'border-hairline focus:border-ink';
+  const box = (
+    <TextInput
+      aria-label={label}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.faint}
+      textAlignVertical={input.multiline ? 'top' : 'center'}
+      className={`rounded-input border bg-raised py-3 font-regular text-input text-ink web:outline-none web:placeholder-shown:text-ink ${border} ${bare ? 'px-3' : 'px-4'} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+      {...input}
+    />
+  );
+  if (bare) return <View className={className}>{box}</View>;
   return (
     <FieldFrame label={label} hint={hint} error={error} className={className}>
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.faint}
-        textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-input border bg-raised px-4 py-3 font-regular text-input text-ink web:outline-none web:placeholder-shown:text-ink ${border} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
-        {...input}
-      />
+      {box}
     </FieldFrame>
   );
 }

@@ -6,7 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface RowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'testID'> {
+export interface RowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'testID'
+> {
   readonly title: string;
   readonly detail?: string;
   readonly icon?: IconName;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
@@ -5,6 +6,8 @@ import { Text } from './Text';
 import { TouchPace } from './TouchPace';
 
 interface StepperProps {
+  /** Takes the place of the figure, such as a field to type it in. */
+  readonly children?: ReactNode;
   readonly label: string;
   readonly value: number;
   readonly min: number;
@@ -12,7 +15,7 @@ interface StepperProps {
   readonly onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min, max, onChange }: StepperProps) {
+export function Stepper({ label, value, min, max, onChange, children }: StepperProps) {
   const counted = label.toLowerCase();
   return (
     <View className="flex-row items-center justify-between gap-4">
@@ -27,9 +30,11 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
             disabled={value <= min}
             onPress={() => onChange(value - 1)}
           />
-          <Text aria-live="polite" variant="headline" className="min-w-12 text-center">
-            {value}
-          </Text>
+          {children ?? (
+            <Text aria-live="polite" variant="headline" className="min-w-12 text-center">
+              {value}
+            </Text>
+          )}
           <IconButton
             icon="add"
             label={`More ${counted}`}

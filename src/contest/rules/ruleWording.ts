@@ -3,6 +3,8 @@ import type { Criterion, RuleSet, Scorecard } from '../types';
 import { DROPPED_STEP, tieStepName } from './rules';
 import { describeValues, STEP_WORDS, stepOf } from './scale';
 
+export const CONTEST_RULES = 'The contest’s rules';
+
 /** "1–9 · 3 criteria · best 5 of 6 judges". */
 export function summariseRules({ allowedValues, criteria, judgesPerEntry, dropLowest }: Scorecard): string {
   const scale = `${allowedValues[0]}–${allowedValues.at(-1)}${STEP_WORDS[stepOf(allowedValues)]}`;

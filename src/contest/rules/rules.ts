@@ -15,6 +15,9 @@ export const DRAW_STEP = 'random';
 // The first two would be taken for tie steps, and the last cannot be an object's key.
 export const RESERVED_KEYS = [DROPPED_STEP, DRAW_STEP, '__proto__'];
 
+export const TOO_FEW_VALUES = 'Allow at least two values.';
+export const SCALE_UPSIDE_DOWN = 'The highest score must be above the lowest.';
+
 const SCORE_MESSAGE = `A score must be from 0 to ${LIMITS.value}, with at most one decimal place.`;
 
 export const scoreField = z
@@ -23,7 +26,7 @@ export const scoreField = z
 
 const allowedValues = z
   .array(scoreField)
-  .min(2, 'Allow at least two values.')
+  .min(2, TOO_FEW_VALUES)
   .refine((values) => !hasRepeats(values), 'A value is listed twice.')
   .overwrite((values) => [...values].sort((a, b) => a - b));
 
@@ -63,7 +66,7 @@ function checkScorecard(rules: Scorecard, context: z.RefinementCtx): void {
   const steps = [...rules.criteria.map(({ key }) => key), DROPPED_STEP, DRAW_STEP];
   const unknownStep = rules.tieBreakOrder.find((step) => !steps.includes(step));
 
-  if (rules.scaleMin >= rules.scaleMax) refuse('scaleMax', 'The highest score must be above the lowest.');
+  if (rules.scaleMin >= rules.scaleMax) refuse('scaleMax', SCALE_UPSIDE_DOWN);
   else if (offScale !== undefined) {
     refuse('allowedValues', `${offScale} is outside the scale of ${rules.scaleMin} to ${rules.scaleMax}.`);
   }

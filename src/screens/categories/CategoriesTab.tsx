@@ -8,18 +8,31 @@ import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { checkLimit } from '../../contest/limits';
+import { takesVotes } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
 import { CATEGORY_LOCK_NOTICE, moveCategory } from '../../contest/setup/categoryEdits';
 import { entrantsOf } from '../../contest/setup/entrants';
+import { hasDivisions } from '../../contest/teams/divisions';
 import type { Category, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
+import { deviceLocale } from '../../services/locale';
 import { editContest } from '../../stores/contests/contests';
+import { localTimeOf } from '../../text/calendarDate';
+import { formatClock } from '../../text/clock';
 
-function describeCategory(contest: Contest, { id, countsForOverall }: Category): string {
-  const role = countsForOverall ? 'Counts overall' : 'Side category';
+function describeCategory(contest: Contest, category: Category): string {
+  const { id, countsForOverall, scorecard, acrossDivisions, turnIn } = category;
   const entrants = entrantsOf(contest, id).length;
-  return entrants < contest.teams.length ? `${role} · ${entrants} of ${contest.teams.length} teams` : role;
+  return [
+    takesVotes(category) ? 'Votes' : countsForOverall ? 'Counts overall' : 'Side category',
+    scorecard && 'own scorecard',
+    acrossDivisions && hasDivisions(contest) && 'across divisions',
+    entrants < contest.teams.length && `${entrants} of ${contest.teams.length} teams`,
+    turnIn && formatClock(localTimeOf(turnIn.time), deviceLocale),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function CategoriesTab() {
@@ -57,7 +70,7 @@ export function CategoriesTab() {
       {!contest.finalized && (
         <Note>
           {locked
-            ? 'Scoring has started, so the categories are locked. You can still change which teams enter.'
+            ? 'Scoring has started, so the categories are locked. You can still change a scorecard, a turn-in time and which teams enter.'
             : CATEGORY_LOCK_NOTICE}
         </Note>
       )}

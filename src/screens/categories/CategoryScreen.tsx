@@ -1,51 +1,57 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { findById } from '../../contest/lookup';
+import { findById, takesVotes } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
-import { removeCategory } from '../../contest/setup/categoryEdits';
-import { categoryDraft, categoryFormSchema, saveCategory } from '../../contest/setup/categoryForm';
+import { describeHeld, removeCategory } from '../../contest/setup/categoryEdits';
+import { categoryDraft, type FilledCategory, saveCategory } from '../../contest/setup/categoryForm';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useContestOnArrival } from '../../hooks/useContest';
+import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { editContext } from '../../services/editContext';
-import { editContest, editContestWithUndo } from '../../stores/contests/contests';
+import { currentContest, editContest, editContestWithUndo } from '../../stores/contests/contests';
+import { CategoryFields } from './CategoryFields';
 import { EntrantList } from './EntrantList';
+import { useCategoryForm } from './useCategoryForm';
+
+function store(filled: FilledCategory): void {
+  const { category } = filled;
+  const old = findById(currentContest().categories, category.id);
+  if (!old || takesVotes(old) === takesVotes(category)) return editContest((current) => saveCategory(current, filled));
+  const held = describeHeld(currentContest(), category.id);
+  const outcome = `${category.name} now ${takesVotes(category) ? 'takes votes' : 'is judged'}`;
+  editContestWithUndo(held ? `${outcome}, without its ${held}` : outcome, (current) => saveCategory(current, filled));
+}
 
 export function CategoryScreen({ route }: RouteProps<'Category'>) {
+  const navigation = useNavigation();
   const attempt = useAttempt();
-  const contest = useContestOnArrival();
+  const contest = useContest();
   const [id] = useState(() => route.params?.categoryId ?? editContext().newId());
   const category = findById(contest.categories, id);
-  const locked = scoringHasStarted(contest);
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: categoryDraft(contest, id),
-    resolver: zodResolver(categoryFormSchema(contest, id)),
-  });
+  const form = useCategoryForm(contest, id);
+  const { control, handleSubmit, formState } = form;
+  const [votes, countsForOverall] = useWatch({ control, name: ['takesVotes', 'countsForOverall'] });
   const leave = useGuardedExit(formState.isDirty);
-  const leaveAfter = (action: () => void) => attempt(action) && leave();
-  const save = handleSubmit((filled) => leaveAfter(() => editContest((current) => saveCategory(current, filled))));
-  const remove = (name: string) =>
-    leaveAfter(() => editContestWithUndo(`${name} removed`, (current) => removeCategory(current, id)));
 
-  const fields = (
-    <>
-      <FormField control={control} name="name" label="Category name" autoCapitalize="words" autoFocus={!category} />
-      <FormToggle
-        control={control}
-        name="countsForOverall"
-        title="Counts overall"
-        detail="Its scores count toward Grand Champion"
-      />
-    </>
-  );
+  const save = handleSubmit((filled) => attempt(() => store(filled)) && leave());
+  // The scorecard belongs to a stored category, so what has been filled in is saved on the way there.
+  const openScorecard = handleSubmit((filled) => {
+    if (formState.isDirty && !attempt(() => store(filled))) return;
+    form.reset(categoryDraft(currentContest(), id));
+    navigation.navigate('Scorecard', { categoryId: id });
+  });
+  const remove = (name: string) => {
+    const held = describeHeld(contest, id);
+    const message = held ? `${name} removed, with its ${held}` : `${name} removed`;
+    if (attempt(() => editContestWithUndo(message, (current) => removeCategory(current, id)))) leave();
+  };
+
   return (
     <Screen
       title={category?.name ?? 'Add category'}
@@ -53,7 +59,9 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
       scroll={false}
       actions={
         category &&
-        !locked && <IconButton icon="delete-outline" label="Remove category" onPress={() => remove(category.name)} />
+        !scoringHasStarted(contest) && (
+          <IconButton icon="delete-outline" label="Remove category" onPress={() => remove(category.name)} />
+        )
       }
       footer={<Button label="Save" onPress={save} />}
     >
@@ -61,8 +69,14 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
         control={control}
         name="entrants"
         render={({ field }) => (
-          <EntrantList contest={contest} categoryId={id} entrants={field.value} onChange={field.onChange}>
-            {!locked && fields}
+          <EntrantList
+            contest={contest}
+            categoryId={id}
+            countsForOverall={countsForOverall && !votes}
+            entrants={field.value}
+            onChange={field.onChange}
+          >
+            <CategoryFields form={form} contest={contest} isNew={!category} onOpenScorecard={openScorecard} />
           </EntrantList>
         )}
       />

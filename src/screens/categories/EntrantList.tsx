@@ -6,28 +6,27 @@ import { List } from '../../components/List';
 import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { entryOf, penaltyOn } from '../../contest/entries';
+import { entryOf } from '../../contest/entries';
+import { settledBy, takesLatecomers } from '../../contest/setup/entrants';
 import { distinctName } from '../../contest/teams/namesakes';
 import type { Contest } from '../../contest/types';
 
 interface EntrantListProps extends PropsWithChildren {
   readonly contest: Contest;
   readonly categoryId: string;
+  readonly countsForOverall: boolean;
   readonly entrants: readonly string[];
   readonly onChange: (entrants: string[]) => void;
 }
 
 /** The teams to tick for a category, scrolling beneath `children`. */
-export function EntrantList({ contest, categoryId, entrants, onChange, children }: EntrantListProps) {
+export function EntrantList({ contest, categoryId, countsForOverall, entrants, onChange, children }: EntrantListProps) {
   const { teams } = contest;
   const ticked = new Set(entrants);
-  // A stray tap here must not take a scored or penalised box out of the results.
-  const isSettled = (teamId: string) => {
-    const entry = entryOf(contest, { categoryId, teamId });
-    return entry.cards.length > 0 || penaltyOn(entry) !== undefined;
-  };
+  const settled = (teamId: string) => settledBy(entryOf(contest, { categoryId, teamId }));
+  const latecomer = takesLatecomers(countsForOverall, entrants.length, teams.length) ? 'ticked' : 'unticked, like most';
   const tick = (enters: (teamId: string) => boolean) =>
-    onChange(teams.map(({ id }) => id).filter((id) => (isSettled(id) ? ticked.has(id) : enters(id))));
+    onChange(teams.map(({ id }) => id).filter((id) => (settled(id) ? ticked.has(id) : enters(id))));
 
   const header = (
     <View className="gap-4 pb-2">
@@ -41,6 +40,9 @@ export function EntrantList({ contest, categoryId, entrants, onChange, children 
           <Chip label="None" onPress={() => tick(() => false)} />
         </View>
       )}
+      {countsForOverall && entrants.length < teams.length && (
+        <Note tone="warning">A team that stays out gets no points here toward Grand Champion.</Note>
+      )}
     </View>
   );
   return (
@@ -51,15 +53,15 @@ export function EntrantList({ contest, categoryId, entrants, onChange, children 
       ListHeaderComponent={header}
       ListFooterComponent={
         <View className="pt-4">
-          <Note>A team that is not ticked is ruled No turn-in. A team that you add later starts ticked.</Note>
+          <Note>{`A team that is not ticked is Not entered, and is left off this category’s lists. A team that you add later starts ${latecomer}.`}</Note>
         </View>
       }
       renderItem={({ item: team }) => (
         <ToggleRow
           kind="checkbox"
           title={distinctName(teams, team)}
-          detail={`Box ${team.turnInNumber}${isSettled(team.id) ? ' · already scored' : ''}`}
-          disabled={isSettled(team.id)}
+          detail={[`Box ${team.turnInNumber}`, settled(team.id)].filter(Boolean).join(' · ')}
+          disabled={settled(team.id) !== undefined}
           value={ticked.has(team.id)}
           onChange={(enters) => tick((id) => (id === team.id ? enters : ticked.has(id)))}
         />

@@ -1,62 +1,65 @@
-import { type PropsWithChildren, useState } from 'react';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { FormField } from '../../components/FormField';
-import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
-import { PresetNotice } from '../../components/PresetNotice';
+import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { ruleDraftSchema } from '../../contest/rules/ruleDraft';
 import type { RuleSet } from '../../contest/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
-import { CriteriaSection } from './CriteriaSection';
-import { DefaultCategoriesSection } from './DefaultCategoriesSection';
-import { RuleVerdict } from './RuleVerdict';
+import { RuleBody, type RuleBodyProps } from './RuleBody';
 import { SaveAsSheet } from './SaveAsSheet';
-import { ScaleSection } from './ScaleSection';
-import { TieSection } from './TieSection';
 import type { RuleSectionProps } from './useRuleForm';
 
-interface RuleEditorProps extends RuleSectionProps, PropsWithChildren {
+interface RuleEditorProps extends RuleBodyProps {
+  readonly title?: string;
   readonly subtitle: string;
   readonly onDelete?: () => void;
   /** Says whether the rules were saved. Absent for a preset, which can only be saved under a new name. */
   readonly onSave?: (rules: RuleSet) => boolean | Promise<boolean>;
-  /** A contest's editor stays open after "Save as rule set", since the contest has not taken the rules yet. */
-  readonly staysAfterCopy?: boolean;
+  /** What follows "Save as rule set". Absent for a scorecard, which is only a part of one. */
+  readonly onCopied?: (copy: RuleSet, leave: () => void) => void;
 }
 
-export function RuleEditor({ form, subtitle, onDelete, onSave, staysAfterCopy = false, children }: RuleEditorProps) {
+/** A refusal is repeated beside Save, since its field may be out of sight. */
+function FirstFault({ form: { control } }: RuleSectionProps) {
+  const [issue] = ruleDraftSchema.safeParse(useWatch({ control })).error?.issues ?? [];
+  return issue ? <Note tone="error">{`Not saved. ${issue.message}`}</Note> : null;
+}
+
+export function RuleEditor({ title = 'Rules', subtitle, onDelete, onSave, onCopied, ...body }: RuleEditorProps) {
   const attempt = useAttempt();
-  const { control, handleSubmit } = form;
-  const { isDirty } = useFormState({ control });
-  const preset = useWatch({ control, name: 'preset' });
+  const { control, handleSubmit } = body.form;
+  const { isDirty, isSubmitted } = useFormState({ control });
   const [copying, setCopying] = useState<RuleSet | null>(null);
   const leave = useGuardedExit(isDirty);
   const save = handleSubmit((rules) => attempt(async () => (await onSave?.(rules)) && leave()));
 
   const footer = (
     <>
-      <RuleVerdict form={form} />
+      {isSubmitted && <FirstFault form={body.form} />}
       <ButtonRow>
-        <Button
-          tone={onSave ? 'tonal' : 'primary'}
-          label="Save as rule set"
-          className="grow"
-          onPress={handleSubmit(setCopying)}
-        />
+        {onCopied && (
+          <Button
+            tone={onSave ? 'tonal' : 'primary'}
+            label="Save as rule set"
+            className="grow"
+            onPress={handleSubmit(setCopying)}
+          />
+        )}
         {onSave && <Button label="Save" className="grow" onPress={save} />}
       </ButtonRow>
     </>
   );
   return (
     <Screen
-      title="Rules"
+      title={title}
       subtitle={subtitle}
       help="rules"
+      scroll={false}
       actions={
         onDelete && (
           <IconButton icon="delete-outline" label="Delete rule set" onPress={() => attempt(onDelete) && leave()} />
@@ -64,23 +67,9 @@ export function RuleEditor({ form, subtitle, onDelete, onSave, staysAfterCopy = 
       }
       footer={footer}
     >
-      {children}
-      <PresetNotice preset={preset} />
-      <ScaleSection form={form} />
-      <CriteriaSection form={form} />
-      <Section title="Judging">
-        <FormField control={control} name="judgesPerEntry" label="Judges per entry" inputMode="numeric" />
-        <FormToggle
-          control={control}
-          name="dropLowest"
-          title="Drop lowest"
-          detail="The card with the lowest total does not count"
-        />
-      </Section>
-      <TieSection form={form} />
-      <DefaultCategoriesSection form={form} />
+      <RuleBody {...body} />
       {copying && (
-        <SaveAsSheet rules={copying} onClose={() => setCopying(null)} onSaved={staysAfterCopy ? undefined : leave} />
+        <SaveAsSheet rules={copying} onClose={() => setCopying(null)} onSaved={(copy) => onCopied?.(copy, leave)} />
       )}
     </Screen>
   );

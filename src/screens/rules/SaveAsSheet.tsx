@@ -17,7 +17,7 @@ import { saveRuleSet, useRuleSets } from '../../stores/rules/ruleSets';
 interface SaveAsSheetProps {
   readonly rules: RuleSet;
   readonly onClose: () => void;
-  readonly onSaved?: () => void;
+  readonly onSaved?: (copy: RuleSet) => void;
 }
 
 export function SaveAsSheet({ rules, onClose, onSaved }: SaveAsSheetProps) {
@@ -25,9 +25,10 @@ export function SaveAsSheet({ rules, onClose, onSaved }: SaveAsSheetProps) {
   const schema = z.object({ name: ruleSetNameField(useRuleSets()) });
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' }, resolver: zodResolver(schema) });
   const save = handleSubmit(({ name }) => {
-    if (!attempt(() => saveRuleSet({ ...withKeys(rules), id: editContext().newId(), preset: 'custom', name }))) return;
+    const copy: RuleSet = { ...withKeys(rules), id: editContext().newId(), preset: 'custom', name };
+    if (!attempt(() => saveRuleSet(copy))) return;
     onClose();
-    onSaved?.();
+    onSaved?.(copy);
     notify({ message: `${name} saved` });
   });
   return (

@@ -1,42 +1,57 @@
-import { useController, useWatch } from 'react-hook-form';
+import { Fragment, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
-import { FieldFrame } from '../../components/Field';
-import { FormField } from '../../components/FormField';
-import { Section } from '../../components/Section';
-import { TouchPace } from '../../components/TouchPace';
-import { scaleOf } from '../../contest/rules/ruleDraft';
+import { IconButton } from '../../components/IconButton';
+import { PickerSheet } from '../../components/PickerSheet';
+import { Text } from '../../components/Text';
+import { AddButton } from './ListRow';
+import { Part } from './Part';
+import { criterionName } from './SampleCard';
+import { ScaleFields } from './ScaleFields';
 import type { RuleSectionProps } from './useRuleForm';
 
-export function ScaleSection({ form: { control } }: RuleSectionProps) {
-  const [scaleMin, scaleMax] = useWatch({ control, name: ['scaleMin', 'scaleMax'] });
-  const { field, fieldState } = useController({ control, name: 'allowedValues' });
-  const scale = scaleOf({ scaleMin, scaleMax });
+export function ScaleSection({ form }: RuleSectionProps) {
+  const { control, getValues, setValue } = form;
+  const [picking, setPicking] = useState(false);
+  const criteria = useWatch({ control, name: 'criteria' }).map(({ key, label, hasOwnScale }, index) => ({
+    key,
+    hasOwnScale,
+    value: index,
+    label: criterionName(label, index),
+  }));
+  const sharing = criteria.filter(({ hasOwnScale }) => !hasOwnScale);
+  const setOwn = (index: number, hasOwn: boolean) => {
+    setValue(`criteria.${index}.scale`, getValues('scale'));
+    setValue(`criteria.${index}.hasOwnScale`, hasOwn, { shouldDirty: true });
+  };
   return (
-    <Section title="Scale">
-      <View className="flex-row gap-4">
-        <FormField control={control} name="scaleMin" label="Lowest score" inputMode="numeric" className="flex-1" />
-        <FormField control={control} name="scaleMax" label="Highest score" inputMode="numeric" className="flex-1" />
-      </View>
-      <FieldFrame label="Allowed values" error={fieldState.error?.message}>
-        <View className="flex-row flex-wrap gap-2">
-          {scale.map((value) => (
-            <TouchPace key={value} value={`repeat Allow ${value}`}>
-              <Chip
-                role="checkbox"
-                aria-label={`Allow ${value}`}
-                aria-checked={field.value[value]}
-                label={String(value)}
-                selected={field.value[value]}
-                onPress={() =>
-                  field.onChange(field.value.map((allowed, each) => (each === value ? !allowed : allowed)))
-                }
+    <Part title="The scale">
+      <ScaleFields form={form} name="scale" />
+      {criteria
+        .filter(({ hasOwnScale }) => hasOwnScale)
+        .map(({ key, value: index, label }) => (
+          <Fragment key={`${index} ${key}`}>
+            <View className="-mr-2 flex-row items-center pl-1">
+              <Text role="heading" variant="title" className="flex-1">{`The scale for ${label}`}</Text>
+              <IconButton
+                icon="remove-circle-outline"
+                label={`Remove the scale for ${label}`}
+                onPress={() => setOwn(index, false)}
               />
-            </TouchPace>
-          ))}
-        </View>
-      </FieldFrame>
-    </Section>
+            </View>
+            <ScaleFields form={form} name={`criteria.${index}.scale`} of={label} />
+          </Fragment>
+        ))}
+      {sharing.length > 1 && <AddButton label="Add a scale for one criterion" onPress={() => setPicking(true)} />}
+      {picking && (
+        <PickerSheet
+          title="Which has its own scale?"
+          options={sharing}
+          onPick={(index) => setOwn(index, true)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Part>
   );
 }

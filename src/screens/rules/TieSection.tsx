@@ -7,47 +7,77 @@ import { FormToggle } from '../../components/FormToggle';
 import { IconButton } from '../../components/IconButton';
 import { MoveButtons } from '../../components/MoveButtons';
 import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { canDrop, withStepBefore } from '../../contest/rules/ruleDraft';
 import { DRAW_STEP, DROPPED_STEP } from '../../contest/rules/rules';
-import type { RuleSectionProps } from './useRuleForm';
+import { criterionName } from './SampleCard';
+import type { RuleForm, RuleSectionProps } from './useRuleForm';
 
 export const TIE_NOTE_SWITCH = { title: 'Show tie method in report', detail: 'Changes no result' };
+
+/** Whether any card is dropped, without which the dropped score and its switch do not apply. */
+function useDrops({ control }: RuleForm): boolean {
+  const [dropLowest, judges, cooked] = useWatch({
+    control,
+    name: ['dropLowest', 'judgesPerEntry', 'defaultCategories'],
+  });
+  return (dropLowest && canDrop(judges)) || cooked.some(({ scorecard }) => scorecard?.dropLowest);
+}
 
 export function TieSection({ form }: RuleSectionProps) {
   const { control } = form;
   const tieBreakOn = useWatch({ control, name: 'tieBreakOn' });
+  const drops = useDrops(form);
   return (
-    <Section title="Ties">
+    <>
       <FormToggle
         control={control}
         name="tieBreakOn"
         title="Tie-break"
         detail={tieBreakOn ? 'Equal totals are compared in this order' : 'Equal totals share a place'}
       />
-      {tieBreakOn && (
-        <>
-          <TieOrder form={form} />
-          <FormToggle
-            control={control}
-            name="tieSumsIncludeDropped"
-            title="Include the dropped card"
-            detail="Otherwise a criterion is summed over the counted cards only"
-          />
-        </>
+      {tieBreakOn && <TieOrder form={form} />}
+      {tieBreakOn && drops && (
+        <FormToggle
+          control={control}
+          name="tieSumsIncludeDropped"
+          title="Include the dropped card"
+          detail="Otherwise a criterion is summed over the counted cards only"
+        />
       )}
       <FormToggle control={control} name="showTieMethod" {...TIE_NOTE_SWITCH} />
-    </Section>
+    </>
   );
 }
 
-function TieOrder({ form: { control } }: RuleSectionProps) {
-  const criteria = useWatch({ control, name: 'criteria' });
-  const { value: order, onChange } = useController({ control, name: 'tieBreakOrder' }).field;
+/** The steps that apply, by name, and those of them that are in use, in order. */
+function useTieSteps(form: RuleForm) {
+  const [criteria, whole] = useWatch({ control: form.control, name: ['criteria', 'tieBreakOrder'] });
+  const drops = useDrops(form);
   const names = new Map([
-    ...criteria.map(({ key, label }, index) => [key, label.trim() || `Criterion ${index + 1}`] as const),
-    [DROPPED_STEP, 'Dropped score'],
+    ...criteria.map(({ key, label }, index) => [key, criterionName(label, index)] as const),
+    ...(drops ? [[DROPPED_STEP, 'Dropped score'] as const] : []),
     [DRAW_STEP, 'Random draw'],
   ]);
+  return {
+    names,
+    order: whole.filter((step) => names.has(step)),
+    hidesDropped: !drops && whole.includes(DROPPED_STEP),
+  };
+}
+
+export function useTieSummary(form: RuleForm): string {
+  const tieBreakOn = useWatch({ control: form.control, name: 'tieBreakOn' });
+  const { names, order } = useTieSteps(form);
+  const steps = order.map((step) => names.get(step)?.toLowerCase());
+  return tieBreakOn && steps.length > 0 ? `Broken by ${steps.join(', then ')}` : 'Equal totals share a place';
+}
+
+export function TieOrder({ form }: RuleSectionProps) {
+  const { field } = useController({ control: form.control, name: 'tieBreakOrder' });
+  const { names, order, hidesDropped } = useTieSteps(form);
+  // The hidden step stays in the order, for when a card is dropped again.
+  const onChange = (next: string[]) =>
+    field.onChange(hidesDropped ? withStepBefore(next, DROPPED_STEP, [DRAW_STEP]) : next);
   const unused = [...names].filter(([step]) => !order.includes(step));
   return (
     <>

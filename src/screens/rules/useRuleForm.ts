@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { draftOf, ruleDraftSchema } from '../../contest/rules/ruleDraft';
-import type { RuleSet } from '../../contest/types';
+import { previewOf, type RuleDraft, ruleDraftSchema } from '../../contest/rules/ruleDraft';
+import { sampleUnder } from '../../scoring/sampleCard';
 
-export function useRuleForm(rules: RuleSet) {
-  const form = useForm({ defaultValues: draftOf(rules), resolver: zodResolver(ruleDraftSchema) });
+export function useRuleForm(draft: RuleDraft) {
+  const form = useForm({ defaultValues: draft, resolver: zodResolver(ruleDraftSchema) });
   const { subscribe, trigger } = form;
   const { isSubmitted } = form.formState;
-  // One field can mend another's error, as more judges do for drop-lowest, so a change checks them all.
+  // One field can mend another's error, as a smaller step does for the highest score, so a change checks them all.
   useEffect(() => {
     if (isSubmitted) return subscribe({ formState: { values: true }, callback: () => void trigger() });
   }, [isSubmitted, subscribe, trigger]);
@@ -20,4 +20,11 @@ export type RuleForm = ReturnType<typeof useRuleForm>;
 
 export interface RuleSectionProps {
   readonly form: RuleForm;
+}
+
+/** The draft as it is typed, with its sample card whenever it can be scored. */
+export function useLiveDraft({ control }: RuleForm) {
+  const draft = useWatch({ control }) as RuleDraft;
+  const rules = previewOf(draft);
+  return { draft, sample: rules && sampleUnder(rules) };
 }

@@ -1,0 +1,80 @@
+import { useController, useFieldArray, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FormField } from '../../components/FormField';
+import { Icon } from '../../components/Icon';
+import { Note } from '../../components/Note';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { limitMessage, LIMITS } from '../../contest/limits';
+import { takesVotes } from '../../contest/lookup';
+import { criteriaOf } from '../../contest/rules/ruleWording';
+import { mayCountOverall } from '../../contest/setup/categoryEdits';
+import { AddButton, ListRow } from './ListRow';
+import { Part } from './Part';
+import type { RuleSectionProps } from './useRuleForm';
+
+function OverallSwitch({ form: { control }, index }: RuleSectionProps & { readonly index: number }) {
+  const { value, onChange } = useController({ control, name: `defaultCategories.${index}.countsForOverall` }).field;
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={`Category ${index + 1} counts overall`}
+      className="h-12 w-12 items-center justify-center"
+      onPress={() => onChange(!value)}
+    >
+      <Icon name={value ? 'star' : 'star-outline'} color={value ? 'ink' : 'muted'} />
+    </Touchable>
+  );
+}
+
+export function CookedSection({ form }: RuleSectionProps) {
+  const { control } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'defaultCategories' });
+  const { defaultCategories: errors } = useFormState({ control }).errors;
+  return (
+    <Part title="What is cooked" hint="A starred category counts toward Grand Champion.">
+      {fields.map((category, index) => (
+        <ListRow
+          key={category.id}
+          name={`category ${index + 1}`}
+          errors={[errors?.[index]?.name?.message]}
+          onRemove={() => remove(index)}
+          leading={
+            mayCountOverall(category) ? (
+              <OverallSwitch form={form} index={index} />
+            ) : (
+              <Icon name={takesVotes(category) ? 'how-to-vote' : 'groups'} color="muted" />
+            )
+          }
+        >
+          <View className="flex-1 gap-1">
+            <FormField
+              bare
+              control={control}
+              name={`defaultCategories.${index}.name`}
+              label={`Category ${index + 1}`}
+              autoCapitalize="words"
+            />
+            {category.scorecard && (
+              <Text variant="caption" color="muted" className="px-1">
+                {`Own scorecard: ${criteriaOf(category.scorecard)}`}
+              </Text>
+            )}
+          </View>
+        </ListRow>
+      ))}
+      {fields.length < LIMITS.categories ? (
+        <AddButton
+          label="Add category"
+          onPress={() =>
+            append({ name: '', countsForOverall: true }, { focusName: `defaultCategories.${fields.length}.name` })
+          }
+        />
+      ) : (
+        <Note>{limitMessage('categories')}</Note>
+      )}
+    </Part>
+  );
+}
