@@ -14,19 +14,10 @@ import {
   turnWheel,
 } from './support/entry';
 import { gaps, readStandings, reportPdf } from './support/reports';
-import { addTables, createContest, field } from './support/setup';
+import { addTables, createContest, field, flipRule } from './support/setup';
 import { exportContest, importFile } from './support/sharing';
 import { addFromDirectory, addTeam, submitTeam, teamRow } from './support/teams';
 import { chooseCorrect, openVerify, verifyInOrder } from './support/verify';
-
-const toggle = (page: Page, name: string) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
-
-/** From the hub, flips one switch in the rules and saves. */
-async function flipRule(page: Page, name: string) {
-  await button(page, 'Rules').click();
-  await toggle(page, name).click();
-  await button(page, 'Save').click();
-}
 
 /** From an empty app to the box chooser of a one-team contest under the Kansas City rules. */
 async function startScoring(page: Page) {

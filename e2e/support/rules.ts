@@ -3,9 +3,6 @@ import type { Page } from '@playwright/test';
 import { button, expect, openTab } from './app';
 import { field, toggle } from './setup';
 
-/** In the rules editor, goes one level down. */
-export const openTies = (page: Page) => button(page, /^Ties /).click();
-
 /** From anywhere in the hub, adds one of the usual side categories and stays on the Categories tab. */
 export async function addSuggested(page: Page, name: string, { across = false } = {}) {
   const tab = page.getByTestId('tab-categories');

@@ -41,9 +41,14 @@ export async function contestAction(page: Page, name: string, action: 'Name and 
   await button(dialog(page), new RegExp(`^${action}`)).click();
 }
 
+/** In the rules editor, goes one level down. */
+export const openTies = (page: Page) => button(page, /^Ties /).click();
+
 /** From the hub, flips one switch of the rules and presses Save. Once scoring has started, a question may follow. */
 export async function flipRule(page: Page, name: string) {
   await button(page, 'Rules').click();
+  await expect(button(page, 'Save as rule set')).toBeVisible();
+  if (!(await toggle(page, name).isVisible())) await openTies(page);
   await toggle(page, name).click();
   await button(page, 'Save').click();
 }

@@ -75,35 +75,47 @@ export function previewOf(draft: RuleDraft): RuleSet | undefined {
   return ruleSetSchema.safeParse(rulesFrom({ ...draft, criteria, name: '?', defaultCategories: [] })).data;
 }
 
-function checkScales({ scale, criteria }: RuleDraft, context: z.RefinementCtx): void {
-  const scales = [
-    { path: ['scale'], scale },
-    ...criteria.flatMap((each, index) =>
-      each.hasOwnScale ? { path: ['criteria', index, 'scale'], scale: each.scale } : [],
-    ),
-  ];
-  for (const each of scales) {
-    for (const { field, message } of scaleFaults(each.scale)) {
-      context.addIssue({ code: 'custom', path: [...each.path, field], message });
-    }
-  }
+interface Fault {
+  readonly path: PropertyKey[];
+  readonly message: string;
 }
 
-const repeatsIn = (names: readonly string[]): number[] =>
-  names.flatMap((name, index) => (names.slice(0, index).some((earlier) => sameName(earlier, name)) ? [index] : []));
+const faultsInScale = (scale: ScaleDraft, ...path: PropertyKey[]): Fault[] =>
+  scaleFaults(scale).map(({ field, message }) => ({ path: [...path, 'scale', field], message }));
 
-export const ruleDraftSchema = z
-  .custom<RuleDraft>()
-  .superRefine(checkScales)
-  .transform(rulesFrom)
-  .pipe(ruleSetSchema)
-  .superRefine(({ criteria, defaultCategories }, context) => {
-    const repeats = [
-      ...repeatsIn(criteria.map(({ label }) => label)).map((index) => ['criteria', index, 'label']),
-      ...repeatsIn(defaultCategories.map(({ name }) => name)).map((index) => ['defaultCategories', index, 'name']),
-    ];
-    for (const path of repeats) context.addIssue({ code: 'custom', path, message: 'This name is used above.' });
-  });
+const repeatsIn = (names: readonly string[], list: keyof RuleDraft, field: string): Fault[] =>
+  names.flatMap((name, index) =>
+    names.slice(0, index).some((earlier) => sameName(earlier, name))
+      ? { path: [list, index, field], message: 'This name is used above.' }
+      : [],
+  );
+
+// The editor has fields of its own for these.
+const SCALE_FIELDS: readonly PropertyKey[] = ['scaleMin', 'scaleMax', 'allowedValues'];
+
+/** Reports every fault at once, each at its field. */
+export const ruleDraftSchema = z.custom<RuleDraft>().transform((draft, context): RuleSet => {
+  const { data, error } = ruleSetSchema.safeParse(rulesFrom(draft));
+  const faults = [
+    ...(error?.issues ?? []).filter(({ path }) => !path.some((part) => SCALE_FIELDS.includes(part))),
+    ...repeatsIn(
+      draft.defaultCategories.map(({ name }) => name),
+      'defaultCategories',
+      'name',
+    ),
+    ...repeatsIn(
+      draft.criteria.map(({ label }) => label),
+      'criteria',
+      'label',
+    ),
+    ...faultsInScale(draft.scale),
+    ...draft.criteria.flatMap(({ hasOwnScale, scale }, index) =>
+      hasOwnScale ? faultsInScale(scale, 'criteria', index) : [],
+    ),
+  ];
+  for (const { path, message } of faults) context.addIssue({ code: 'custom', path, message });
+  return data ?? z.NEVER;
+});
 
 export const ruleSetNameField = (others: readonly RuleSet[]) =>
   uniqueNameField(others, 'Another rule set has this name.');

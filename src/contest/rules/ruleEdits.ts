@@ -113,7 +113,7 @@ function passesFor(base: RuleSet, edited: RuleSet): boolean {
   return !isBuiltIn(base) || textOf(base.allowedValues) === textOf(edited.allowedValues);
 }
 
-/** A preset's name goes on reports, so rules that differ stop passing for it. A name that the user gave always stays. */
+/** Rules that differ from a preset stop passing for it. A name that the user gave always stays. */
 export function asModified(base: RuleSet, edited: RuleSet): RuleSet {
   if (passesFor(base, edited)) return edited;
   const isPresetName = PRESETS.some(({ name }) => sameName(name, edited.name)) && sameName(base.name, edited.name);

@@ -118,8 +118,6 @@ export const ruleSetSchema = z
     error: INEXACT_TOTALS,
   }) satisfies z.ZodType<RuleSet>;
 
-export const lowestValue = (rules: RuleSet): number => Math.min(...rules.allowedValues);
-export const highestValue = (rules: RuleSet): number => Math.max(...rules.allowedValues);
 export const countedCardsPerEntry = (rules: Scorecard): number => rules.judgesPerEntry - (rules.dropLowest ? 1 : 0);
 
 export function scorecardOf(rules: Scorecard): Scorecard {

@@ -48,7 +48,6 @@ export const suggestedCategories = (contest: Contest): Suggestion[] =>
   [
     { name: 'Dessert', takesVotes: false, scorecard: dessertScorecard(contest) },
     { name: "People's Choice", takesVotes: true, scorecard: null },
-    { name: 'Money raised', takesVotes: true, scorecard: null },
   ]
     .filter(({ name }) => !contest.categories.some((category) => sameName(category.name, name)))
     .map((suggestion) => ({ ...suggestion, countsForOverall: false }));

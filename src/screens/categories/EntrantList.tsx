@@ -52,9 +52,11 @@ export function EntrantList({ contest, categoryId, countsForOverall, entrants, o
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <View className="pt-4">
-          <Note>{`A team that is not ticked is Not entered, and is left off this category’s lists. A team that you add later starts ${latecomer}.`}</Note>
-        </View>
+        teams.length === 0 ? null : (
+          <View className="pt-4">
+            <Note>{`A team that is not ticked is Not entered, and is left off this category’s lists. A team that you add later starts ${latecomer}.`}</Note>
+          </View>
+        )
       }
       renderItem={({ item: team }) => (
         <ToggleRow

@@ -57,7 +57,7 @@ export function ContestRules({ contest }: { readonly contest: Contest }) {
   const ties = (
     <>
       <TieSection form={form} />
-      <FormField control={form.control} name="name" label="Name of these rules" hint="Reports print it." />
+      <FormField control={form.control} name="name" label="Name of these rules" />
     </>
   );
   return (

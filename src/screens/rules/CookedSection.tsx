@@ -34,7 +34,7 @@ export function CookedSection({ form }: RuleSectionProps) {
   const { fields, append, remove } = useFieldArray({ control, name: 'defaultCategories' });
   const { defaultCategories: errors } = useFormState({ control }).errors;
   return (
-    <Part title="What is cooked" hint="A starred category counts toward Grand Champion.">
+    <Part title="What is cooked" hint="A star counts toward Grand Champion.">
       {fields.map((category, index) => (
         <ListRow
           key={category.id}

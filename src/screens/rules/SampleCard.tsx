@@ -39,7 +39,7 @@ export function SampleCard({ form }: RuleSectionProps) {
         ))}
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="caption" color="muted">{`Sample card: ${sample ? formatPoints(sample.total) : '–'}`}</Text>
+        <Text variant="caption" color="muted">{`Sample: ${sample ? formatPoints(sample.total) : '–'}`}</Text>
         <Text variant="label">{`Perfect score: ${sample ? formatPoints(sample.perfect) : '–'}`}</Text>
       </View>
     </View>

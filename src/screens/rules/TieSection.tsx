@@ -69,7 +69,7 @@ export function useTieSummary(form: RuleForm): string {
   const tieBreakOn = useWatch({ control: form.control, name: 'tieBreakOn' });
   const { names, order } = useTieSteps(form);
   const steps = order.map((step) => names.get(step)?.toLowerCase());
-  return tieBreakOn && steps.length > 0 ? `Broken by ${steps.join(', then ')}` : 'Equal totals share a place';
+  return tieBreakOn && steps.length > 0 ? `By ${steps.join(', ')}` : 'Equal totals share a place';
 }
 
 export function TieOrder({ form }: RuleSectionProps) {

@@ -2,12 +2,15 @@ import { expect, test } from '@jest/globals';
 
 import { boxRef, cardRef, contestOf, times, unscoredContest } from '../../../testing/contests';
 import { answerWith, pressUndo } from '../../../testing/questions';
+import { DESSERT, scoredCookOff, unscoredCookOff } from '../../../testing/scorecards';
 import { setRuling } from '../../contest/cards/rulings';
-import { entryOf, penaltyOn } from '../../contest/entries';
+import { entryOf, fittingCards, penaltyOn } from '../../contest/entries';
+import { historyOf } from '../../contest/history/events';
 import { freeSeats } from '../../contest/judges/seating';
+import { judgeOf, rulesOf } from '../../contest/lookup';
 import type { Contest, RuleSet } from '../../contest/types';
 import { createContest, currentContest } from '../contests/contests';
-import { askToChangeRules, needsDecisions } from './ruleChange';
+import { askToChangeRules, askToChangeScorecard, needsDecisions } from './ruleChange';
 
 let contests = 0;
 
@@ -76,4 +79,75 @@ test('raising the count offers to seat the missing judges, scored or not', async
     ]);
     expect([currentContest().judges.length, freeSeats(currentContest())]).toEqual([8, []]);
   }
+});
+
+const dessertId = () => currentContest().categories[1].id;
+const dessertWith = (change: Partial<RuleSet>) => ({
+  ...rulesOf(currentContest(), { categoryId: dessertId() }),
+  ...change,
+});
+
+function dessertSeats(box: number) {
+  const contest = currentContest();
+  const ref = boxRef(contest, 'Dessert', box);
+  return fittingCards(entryOf(contest, ref), rulesOf(contest, ref))
+    .map(({ judgeId }) => judgeOf(contest, judgeId).seat)
+    .sort();
+}
+
+test('a scorecard with cards asks, sets the picked seat aside in its category only, and goes into History', async () => {
+  const { judges } = open(scoredCookOff());
+  const fewer = dessertWith({ judgesPerEntry: 2 });
+  expect(needsDecisions(currentContest(), fewer, dessertId())).toBe(true);
+  const [, words] = await Promise.all([
+    askToChangeScorecard(dessertId(), fewer, { stopping: [1] }),
+    answerWith('Change rules'),
+  ]);
+  expect(words).toMatch(/those of seat 1 are set aside first[^]*3 cards would stop counting/);
+  expect([101, 102, 103].map(dessertSeats)).toEqual([
+    [2, 3],
+    [4, 5],
+    [3, 5],
+  ]);
+  expect(currentContest().judges).toBe(judges);
+  expect(historyOf(currentContest()).at(-1)).toMatchObject({ kind: 'rulesChanged', setAside: 3 });
+
+  await Promise.all([askToChangeScorecard(dessertId(), dessertWith({ dropLowest: true })), answerWith('Change rules')]);
+  expect(dessertSeats(101)).toEqual([2, 3]);
+  await Promise.all([
+    askToChangeScorecard(dessertId(), dessertWith({ judgesPerEntry: 3 })),
+    answerWith('Change rules'),
+  ]);
+  expect(dessertSeats(101)).toEqual([1, 2, 3]);
+});
+
+test('a renamed criterion of a scorecard keeps its scores', async () => {
+  open(scoredCookOff());
+  const criteria = [DESSERT.criteria[0], { ...DESSERT.criteria[1], label: 'Flair' }];
+  const [, words] = await Promise.all([
+    askToChangeScorecard(dessertId(), dessertWith({ criteria })),
+    answerWith('Change rules'),
+  ]);
+  expect(words).toMatch(/Saved Creativity scores become Flair\.\s+Scoring has started.*No place would change/);
+});
+
+test('a scorecard that takes more judges offers to seat them, and one like the contest’s follows it', async () => {
+  open(unscoredCookOff());
+  await Promise.all([
+    askToChangeScorecard(dessertId(), dessertWith({ judgesPerEntry: 8 })),
+    answerWith('Change rules and seat 2 judges'),
+  ]);
+  expect([currentContest().judges.length, currentContest().rules.judgesPerEntry]).toEqual([8, 6]);
+  await askToChangeScorecard(dessertId(), currentContest().rules);
+  expect(currentContest().categories[1]).not.toHaveProperty('scorecard');
+});
+
+test('a scorecard shrinks with the tables, and the question says so', async () => {
+  open(scoredCookOff());
+  const [, words] = await Promise.all([
+    askToChangeRules(rulesWith({ judgesPerEntry: 2 }), { stopping: [3, 4, 5, 6] }),
+    answerWith('Change rules'),
+  ]);
+  expect(words).toContain('Dessert will take 2 judges too.');
+  expect(dessertSeats(101)).toEqual([1, 2]);
 });

@@ -9,7 +9,8 @@ const stored = repository.ruleSets<RuleSet>(ruleSetSchema);
 
 function withPresets(unsorted: readonly RuleSet[]) {
   const saved = [...unsorted].sort((a, b) => a.name.localeCompare(b.name));
-  return { saved, all: [...PRESETS, ...saved] };
+  const styles = PRESETS.filter(({ preset }) => preset !== 'custom');
+  return { saved, all: [...styles, ...saved, ...PRESETS.filter((rules) => !styles.includes(rules))] };
 }
 
 const useStoredRuleSets = createStored(() => withPresets(stored.read()));
@@ -18,7 +19,7 @@ export const savedRuleSets = (): readonly RuleSet[] => useStoredRuleSets.getStat
 
 const savedExcept = (id: string) => savedRuleSets().filter((rules) => rules.id !== id);
 
-/** The presets, then the saved rule sets by name. */
+/** The two styles, the saved rule sets by name, and then the starting points. */
 export const useRuleSets = (): readonly RuleSet[] => useStoredRuleSets(({ all }) => all);
 
 /** Kansas City stands in for a rule set that has been deleted. */
