@@ -68,6 +68,8 @@ test('deleting the Grand Champion only hides it, and a fresh install still names
   const { bytes } = await exportContest(page);
 
   await goToDirectory(page);
+  await filterBy(page, 'Spring Smoke');
+  await expect(text(page, /^2 teams$/)).toBeVisible();
   await filterBy(page, 'Hidden teams');
   await openTeam(page, champion);
   await button(page, 'Restore').click();
@@ -80,22 +82,53 @@ test('deleting the Grand Champion only hides it, and a fresh install still names
   await expect(button(page, new RegExp(`${champion}.*180\\.0000`)).first()).toBeVisible();
 });
 
-test('a merge keeps the history, and a deletion can be undone', async ({ page }) => {
+test('a merge keeps the history, the notes and the details that are picked, and can be undone', async ({ page }) => {
   await importContest(page, contest);
   await goToDirectory(page);
-  await addTeam(page, `The ${champion} BBQ`, { 'Captain name': 'Pat Lee' });
+  await addTeam(page, `The ${champion} BBQ`, { 'Captain name': 'Pat Lee', Notes: 'Needs power' });
   await openTeam(page, 'Pat Lee');
   await button(page, 'Delete').click();
   await button(page, 'Undo').click();
 
   await menuAction(page, 'Directory menu', 'Find duplicates');
-  await button(page, 'Keep').last().click();
-  await button(dialog(page), 'Merge').click();
+  await button(page, 'Not the same').click();
+  await expect(text(page, 'No duplicates found')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Merge…').click();
+  await button(page, 'Merge').click();
+  await expect(text(page, 'No duplicates found')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Not the same').click();
+
+  await page.reload();
+  await button(page, 'Team directory').click();
+  await menuAction(page, 'Directory menu', 'Find duplicates');
   await expect(text(page, 'No duplicates found')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(text(page, /^2 teams$/)).toBeVisible();
   await openTeam(page, 'Pat Lee');
+  await button(page, 'Merge with…').click();
+  await button(page, /Similar name/).click();
+  await page.getByRole('radio', { name: new RegExp(`^${champion}`) }).click();
+  expect(await seriousFindings(page)).toEqual([]);
+  await button(page, 'Merge').click();
+  await expect(page.getByRole('heading', { name: champion, exact: true })).toBeVisible();
+  await expect(text(page, 'Needs power')).toBeVisible();
   await expect(text(page, '1st')).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(text(page, /^2 teams$/)).toBeVisible();
+});
+
+test('an odd e-mail from a list is found by search, and blocks no other edit', async ({ page }) => {
+  await button(page, 'Team directory').click();
+  await importList(page, `${LIST}\nHogs,Ann Lee,ann at example dot com`);
+  await field(page, 'Search teams').fill('example dot');
+  await expect(text(page, /^1 team$/)).toBeVisible();
+  await openTeam(page, 'Hogs');
+  await button(page, 'Edit').click();
+  await fillTeam(page, { Phone: '8165550100' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Call (816) 555-0100')).toBeVisible();
+  await expect(text(page, 'ann at example dot com')).toBeVisible();
 });
 
 test('the team screens have no serious accessibility finding', async ({ page }) => {

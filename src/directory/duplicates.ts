@@ -1,39 +1,42 @@
-import { fold } from '../text/fold';
-import type { DirectoryTeam } from './types';
-import type { Usage } from './usage';
+import { findLookalikes, type Lookalike } from './likeness';
+import { withRecords } from './records';
+import type { Directory, DirectoryTeam } from './types';
+import { sharedContests, type Usage } from './usage';
+
+export type Pair = readonly [DirectoryTeam, DirectoryTeam];
 
 export interface DuplicatePair {
-  readonly teams: readonly [DirectoryTeam, DirectoryTeam];
+  /** The one that came into the directory first, then the other. */
+  readonly teams: Pair;
   readonly reason: string;
 }
 
-/** "The Smoke & Bone BBQ Team" and "Smoke and Bone" come out the same. */
-const coreOfName = (name: string) =>
-  fold(name).replace(/\b(the|and|bbq|barbecue|barbeque|team)\b|[\s&'".,!-]/g, '') || fold(name);
+const rulesOut = ({ distinctFrom = [] }: DirectoryTeam, other: DirectoryTeam) =>
+  distinctFrom.some((id) => id === other.id || other.formerIds.includes(id));
 
-const CLUES: readonly { reason: string; keyOf: (team: DirectoryTeam) => string }[] = [
-  { reason: 'Similar name', keyOf: ({ name }) => coreOfName(name) },
-  { reason: 'Same phone', keyOf: ({ phone }) => (/\d/.test(phone) ? phone : '') },
-  { reason: 'Same e-mail', keyOf: ({ email }) => (email.includes('@') ? email.toLowerCase() : '') },
-];
+export const markedDistinct = (record: DirectoryTeam, otherId: string): DirectoryTeam => ({
+  ...record,
+  distinctFrom: [...(record.distinctFrom ?? []), otherId],
+});
 
-// Keeps the search linear where thousands of teams carry one organizer's phone.
-const MOST_COMPARED = 8;
+export const withPairDismissed = (directory: Directory, [a, b]: Pair): Directory =>
+  withRecords(directory, [markedDistinct(a, b.id), markedDistinct(b, a.id)]);
 
-/** Pairs that may be one team, each team once as the second. Two teams of one contest are never a pair. */
-export function findDuplicates(teams: readonly DirectoryTeam[], usage: Usage): DuplicatePair[] {
-  const haveMet = (a: DirectoryTeam, b: DirectoryTeam) => usage.get(a)?.some((id) => usage.get(b)?.includes(id));
-  const pairs = new Map<DirectoryTeam, DuplicatePair>();
-  for (const { reason, keyOf } of CLUES) {
-    const seen = new Map<string, DirectoryTeam[]>();
-    for (const team of teams) {
-      const key = keyOf(team);
-      if (key === '') continue;
-      const earlier = seen.get(key) ?? [];
-      const twin = earlier.find((other) => !haveMet(other, team));
-      if (twin && !pairs.has(team)) pairs.set(team, { teams: [twin, team], reason });
-      if (earlier.length < MOST_COMPARED) seen.set(key, [...earlier, team]);
-    }
-  }
-  return [...pairs.values()];
+/**
+ * Pairs that may be one team, each team once as the second. Two teams of one contest are a pair only by their names,
+ * and only unless both were scored in it.
+ */
+export function findDuplicates(teams: Directory, usage: Usage, bothScored: (pair: Pair) => boolean): DuplicatePair[] {
+  const lookalikesOf = findLookalikes(teams, (team) => team);
+  const earlier = new Set<DirectoryTeam>();
+  return teams.flatMap((team) => {
+    const mayBeIt = ({ item: other, clue }: Lookalike<DirectoryTeam>) =>
+      earlier.has(other) &&
+      !rulesOut(team, other) &&
+      !rulesOut(other, team) &&
+      (sharedContests(usage, other, team).length === 0 || (clue.isName && !bothScored([other, team])));
+    const twin = lookalikesOf(team).find(mayBeIt);
+    earlier.add(team);
+    return twin ? [{ teams: [twin.item, team] as const, reason: twin.clue.reason }] : [];
+  });
 }

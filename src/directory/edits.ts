@@ -2,7 +2,8 @@ import { changedFields } from '../base/lists';
 import { detailsOf } from '../contest/teams/teamDetails';
 import type { EditContext, TeamDetails } from '../contest/types';
 import { createMatcher, fillBlanks } from './matching';
-import { filledFrom, newRecord, revised, stampsOf, withRecords } from './records';
+import { joinNotes } from './notes';
+import { newRecord, revised, stampsOf, withRecords } from './records';
 import type { Directory, DirectoryTeam } from './types';
 import { recordsFor } from './usage';
 
@@ -30,21 +31,35 @@ export const setHidden = (directory: Directory, record: DirectoryTeam, hidden: b
 export const withoutRecord = (directory: Directory, { id }: DirectoryTeam): Directory =>
   directory.filter((record) => record.id !== id);
 
-/** `kept` takes the duplicate's history, and its details where it has none of its own. */
+/** The first team's details, with the other's where it has none, and the notes of both. */
+export const mergedDetails = (first: TeamDetails, other: TeamDetails): TeamDetails => ({
+  ...fillBlanks(detailsOf(first), other),
+  notes: joinNotes([first.notes, other.notes]),
+});
+
+/** `kept` takes the duplicate's history, and `details`. */
 export function mergeRecords(
   directory: Directory,
   kept: DirectoryTeam,
   duplicate: DirectoryTeam,
   at: string,
+  details = mergedDetails(kept, duplicate),
 ): Directory {
   // Past both, so that the contests of either one catch up.
   const latest = Math.max(kept.revision, duplicate.revision);
-  const filled = filledFrom({ ...kept, edits: stampsOf(kept), revision: latest }, duplicate, at);
+  const edited = revised(
+    { ...kept, edits: stampsOf(kept), revision: latest },
+    changedFields(detailsOf(kept), details),
+    at,
+  );
+  const distinctFrom = [...(kept.distinctFrom ?? []), ...(duplicate.distinctFrom ?? [])];
   const merged = {
-    ...filled,
+    ...edited,
     revision: latest + 1,
-    edits: { ...filled.edits, merge: { revision: latest + 1, at } },
+    edits: { ...edited.edits, merge: { revision: latest + 1, at } },
+    hidden: kept.hidden && duplicate.hidden,
     formerIds: [...kept.formerIds, duplicate.id, ...duplicate.formerIds],
+    ...(distinctFrom.length > 0 && { distinctFrom }),
   };
   return withRecords(withoutRecord(directory, duplicate), [merged]);
 }

@@ -6,7 +6,7 @@ import { inNameOrder, searchRoster, searchTeams } from './search';
 
 const TEAMS = [
   team('Bark & Bite', { captainName: 'Joe Peña', address: '12 Oak St, Lenexa' }),
-  team('Jalapeño Joe’s', { phone: '+18165550100' }),
+  team('Jalapeño Joe’s', { phone: '+18165550100', email: 'pit.boss@example.com' }),
   team('Joe Smoke', { phone: '+447700900123', notes: 'Lenexa' }),
 ];
 const found = (query: string) => searchTeams(TEAMS, query).map(({ name }) => name);
@@ -16,9 +16,10 @@ test('search ignores case, accents and curly quotes', () => {
   assert.deepEqual(found('JOES'), ['Jalapeño Joe’s']);
 });
 
-test('search covers captain, address and phone, however the phone is written', () => {
+test('search covers captain, address, e-mail and phone, however the phone is written', () => {
   assert.deepEqual(found('pena lenexa'), ['Bark & Bite']);
   assert.deepEqual(found('(816) 555-01'), ['Jalapeño Joe’s']);
+  assert.deepEqual(found('Pit.Boss@example'), ['Jalapeño Joe’s']);
   assert.deepEqual(found('07700 900123'), ['Joe Smoke']);
 });
 
@@ -30,6 +31,10 @@ test('the exact turn-in number comes first', () => {
   const teams = contestWith(...TEAMS).teams.map((each, at) => ({ ...each, turnInNumber: [104, 14, 4][at] }));
   assert.equal(searchRoster(teams, '4').length, 3);
   assert.equal(searchRoster(teams, '4')[0].turnInNumber, 4);
+  assert.deepEqual(
+    searchRoster([teams[1], { ...teams[0], teamNumber: 77 }], '77').map(({ name }) => name),
+    ['Bark & Bite'],
+  );
 });
 
 test('names sort without regard to accents, and numbers by value', () => {

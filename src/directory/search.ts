@@ -1,13 +1,14 @@
 import { remember } from '../base/remember';
+import { knownNumber } from '../contest/teams/numberRanges';
 import type { ContestTeam, TeamDetails } from '../contest/types';
 import { fold } from '../text/fold';
 
 // Without punctuation, "joes" finds "Joe’s" and "(816) 555-0100" finds its E.164 form.
 const searchable = (text: string) => fold(text).replace(/['"().,+-]/g, '');
 
-const indexOf = remember(({ name, captainName, phone, address }: TeamDetails) => ({
+const indexOf = remember(({ name, captainName, phone, email, address }: TeamDetails) => ({
   name: searchable(name),
-  everything: searchable([name, captainName, phone, address].join('\n')),
+  everything: searchable([name, captainName, phone, email, address].join('\n')),
 }));
 
 /** Those whose name starts with the query, then those whose name holds it, then the rest, each in the given order. */
@@ -28,11 +29,12 @@ export function searchTeams<Team extends TeamDetails>(teams: readonly Team[], qu
   return starting.concat(naming, others);
 }
 
-/** The same, after the team with that very turn-in number and those whose number holds it. */
+/** The same, after the team with that very turn-in or team number and those whose number holds it. */
 export function searchRoster(teams: readonly ContestTeam[], query: string): readonly ContestTeam[] {
   const digits = query.trim();
-  const exact = teams.filter(({ turnInNumber }) => String(turnInNumber) === digits);
-  const partial = teams.filter(({ turnInNumber }) => String(turnInNumber).includes(digits));
+  const numbersOf = (team: ContestTeam) => [team.turnInNumber, knownNumber(team)].map(String);
+  const exact = teams.filter((team) => numbersOf(team).includes(digits));
+  const partial = teams.filter((team) => numbersOf(team).some((number) => number.includes(digits)));
   return [...new Set([...exact, ...partial, ...searchTeams(teams, query)])];
 }
 

@@ -20,6 +20,8 @@ export interface DirectoryTeam extends TeamDetails {
   readonly hidden: boolean;
   /** The ids of duplicates that were merged into this team, which contests may still link to. */
   readonly formerIds: readonly string[];
+  /** The ids of teams that look like this one, and that the user has said are not. */
+  readonly distinctFrom?: readonly string[];
 }
 
 /** In no particular order. */

@@ -18,3 +18,6 @@ export function usageOf(directory: Directory, rosters: Rosters): Usage {
   }
   return usage;
 }
+
+export const sharedContests = (usage: Usage, a: DirectoryTeam, b: DirectoryTeam): string[] =>
+  (usage.get(a) ?? []).filter((id) => usage.get(b)?.includes(id));

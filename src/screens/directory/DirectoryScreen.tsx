@@ -31,7 +31,12 @@ function DirectoryMenu({ search, onClose }: { readonly search: DirectorySearch; 
     title: 'Find duplicates',
     onPress: () => navigation.navigate('Duplicates'),
   } as const;
-  return <MenuSheet title={TITLE} items={[...mailing, duplicates]} onClose={onClose} />;
+  const season = {
+    icon: 'leaderboard',
+    title: 'Season standings',
+    onPress: () => navigation.navigate('Season'),
+  } as const;
+  return <MenuSheet title={TITLE} items={[...mailing, duplicates, season]} onClose={onClose} />;
 }
 
 export function DirectoryScreen() {
@@ -90,7 +95,7 @@ export function DirectoryScreen() {
               <EmptyState
                 icon="search-off"
                 title="No team found"
-                message="Try a name, a captain, a phone or a town, or change the filter."
+                message="Try a name, a captain, a phone, an e-mail or a town, or change the filter."
               />
             }
           />

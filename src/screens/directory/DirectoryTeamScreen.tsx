@@ -22,7 +22,8 @@ function TeamPage({ team }: { readonly team: DirectoryTeam }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const contests = useContestsOf(team);
-  const name = listedName(useDirectory(), team);
+  const directory = useDirectory();
+  const name = listedName(directory, team);
   const remove = () => attempt(() => (contests.length > 0 ? hideRecord : deleteRecord)(team)) && navigation.goBack();
   return (
     <Screen
@@ -53,6 +54,15 @@ function TeamPage({ team }: { readonly team: DirectoryTeam }) {
       </Text>
       {team.hidden && <Note>This team is hidden from search. Its contests keep it.</Note>}
       <ContactCard team={team} whenBlank="No details yet. Tap Edit to add a captain and how to reach them." />
+      {directory.length > 1 && (
+        <Button
+          tone="plain"
+          icon="merge"
+          label="Merge with…"
+          className="self-start"
+          onPress={() => navigation.navigate('MergeTeams', { recordId: team.id })}
+        />
+      )}
       <Section title="Contest history">
         {contests.map((contest) => (
           <HistoryCard key={contest.id} contest={contest} team={team} />

@@ -14,5 +14,6 @@ export function recordRow(record: DirectoryTeam) {
   const title = listedName(directoryTeams(), record);
   const { detail } = teamRow(record);
   const [street] = record.address.split('\n');
-  return { title, detail: title === record.name ? detail : [detail, record.email, street].filter(Boolean).join(' · ') };
+  const marks = title === record.name ? [] : [record.email, street];
+  return { title, detail: [record.hidden && 'Hidden', detail, ...marks].filter(Boolean).join(' · ') };
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { inNameOrder, searchTeams } from '../../directory/search';
-import type { Directory } from '../../directory/types';
+import type { Directory, DirectoryTeam } from '../../directory/types';
 import { useUsage } from '../../stores/teams/teamUsage';
 
 /** Which part of the directory is shown. */
@@ -12,8 +12,10 @@ export function useDirectorySearch(teams: Directory) {
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState<Scope>('everyone');
   const inScope = useMemo(() => {
-    const listed = inNameOrder(teams.filter(({ hidden }) => hidden === (scope === 'hidden')));
-    return typeof scope === 'string' ? listed : listed.filter((team) => usage.get(team)?.includes(scope.contestId));
+    // A contest keeps its hidden teams, so its list is whole only with them.
+    const isInScope = (team: DirectoryTeam) =>
+      typeof scope === 'string' ? team.hidden === (scope === 'hidden') : usage.get(team)?.includes(scope.contestId);
+    return inNameOrder(teams.filter(isInScope));
   }, [teams, scope, usage]);
   const found = useMemo(() => searchTeams(inScope, query), [inScope, query]);
   return { query, setQuery, scope, setScope, found };

@@ -23,12 +23,14 @@ interface ImportPreviewProps {
   readonly table: ListTable;
   /** Undefined to start again with another list. */
   readonly onChange: (table: ListTable | undefined) => void;
+  /** Called whenever the user changes what a row does, which leaving would lose. */
+  readonly onChosen?: () => void;
   readonly onDone: () => void;
 }
 
-export function ImportPreview({ into, table, onChange, onDone }: ImportPreviewProps) {
+export function ImportPreview({ into, table, onChange, onChosen, onDone }: ImportPreviewProps) {
   const [contest] = useState(() => (into === 'contest' ? contestToImportInto() : undefined));
-  const preview = usePreview(table, contest);
+  const preview = usePreview(table, contest, onChosen);
   const isRead = typeof preview !== 'string';
   const [view, setView] = useState<'teams' | 'columns'>(isRead ? 'teams' : 'columns');
   return (

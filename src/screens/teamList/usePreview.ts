@@ -43,10 +43,10 @@ function firstReading(table: ListTable, contest?: Contest) {
 }
 
 /** The plan for a list as the user has changed it, or why there can be none. */
-export function usePreview(table: ListTable, contest?: Contest): Preview | string {
-  const [choices, choose] = useState(NO_CHOICES);
+export function usePreview(table: ListTable, contest?: Contest, onChosen?: () => void): Preview | string {
+  const [choices, setChoices] = useState(NO_CHOICES);
   const first = useMemo(() => firstReading(table, contest), [table, contest]);
-  return useMemo(() => {
+  const planned = useMemo(() => {
     if (typeof first === 'string') return first;
     const { list, urgencies } = first;
     const plan = choices === NO_CHOICES ? first.plan : planImport(list.rows, directoryTeams(), { contest, choices });
@@ -54,6 +54,13 @@ export function usePreview(table: ListTable, contest?: Contest): Preview | strin
       .map((row, at) => ({ row, urgency: urgencies[at] ?? 0 }))
       .sort((a, b) => a.urgency - b.urgency)
       .map(({ row }) => row);
-    return { list, plan, rows, contest, choices, choose };
+    return { list, plan, rows, contest, choices };
   }, [first, contest, choices]);
+
+  function choose(next: Choices) {
+    setChoices(next);
+    onChosen?.();
+  }
+
+  return typeof planned === 'string' ? planned : { ...planned, choose };
 }

@@ -1,6 +1,6 @@
 import type { TeamDetails } from '../../contest/types';
 import { storedDetails } from '../../directory/details';
-import { mergeRecords, setHidden, withEdits, withoutRecord } from '../../directory/edits';
+import { setHidden, withEdits, withoutRecord } from '../../directory/edits';
 import { catchUp } from '../../directory/newerDetails';
 import { newRecord, recordFor, withRecords } from '../../directory/records';
 import type { Directory, DirectoryTeam } from '../../directory/types';
@@ -11,7 +11,7 @@ import { notify } from '../prompts';
 import { directoryTeams } from './directory';
 
 /** The open contest catches up in the same step, and the others when they are opened. Returns the way back. */
-function storeDirectory(directory: Directory): () => void {
+export function storeDirectory(directory: Directory): () => void {
   const directoryBefore = directoryTeams();
   const before = useOpenContest.getState().contest;
   const after = before && catchUp(before, directory, editContext().now);
@@ -55,9 +55,3 @@ export function storeDirectoryWithUndo(message: string, directory: Directory): v
   const undo = storeDirectory(directory);
   notify({ message, action: { label: 'Undo', run: undo } });
 }
-
-export const mergeDuplicate = (kept: DirectoryTeam, duplicate: DirectoryTeam): void =>
-  storeDirectoryWithUndo(
-    `Merged into ${kept.name}`,
-    mergeRecords(directoryTeams(), kept, duplicate, editContext().now),
-  );

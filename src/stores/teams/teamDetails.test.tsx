@@ -6,12 +6,13 @@ import { finalize } from '../../contest/progress';
 import { runAgain } from '../../contest/setup/runAgain';
 import { renumberTeam } from '../../contest/teams/teamEdits';
 import type { Contest, TeamDetails } from '../../contest/types';
+import { mergeRecords } from '../../directory/edits';
 import { recordFor } from '../../directory/records';
 import { createContest, currentContest, editContest, openContest } from '../contests/contests';
 import { askToReopen } from '../contests/reopen';
 import { importContest, restoreReplacedCopy } from '../files/importContest';
 import { directoryTeams } from './directory';
-import { editRecord, mergeDuplicate } from './directoryEdits';
+import { editRecord, storeDirectoryWithUndo } from './directoryEdits';
 import { editTeam } from './teams';
 
 // Before the contests' day in every time zone.
@@ -82,7 +83,7 @@ test('a name corrected by Replace outlasts a directory edit, the Undo of a merge
   const { teams } = currentContest();
   expect(first()).toMatchObject({ name: 'Corrected', captainName: 'Pat Lee' });
 
-  mergeDuplicate(recordOf(1), recordOf(0));
+  storeDirectoryWithUndo('Merged', mergeRecords(directoryTeams(), recordOf(1), recordOf(0), mockContext.now));
   expect(first().name).toBe(contest.teams[1].name);
   pressUndo();
   expect(openContest(contest.id).teams).toEqual(teams);

@@ -10,6 +10,7 @@ import { addTeams, type Entrant, removeTeam } from '../../../contest/teams/teamE
 import { withFreedNumbersRetired } from '../../../contest/teams/turnInNumbers';
 import type { Contest, ContestTeam, EditContext } from '../../../contest/types';
 import { countOf } from '../../../text/wording';
+import { markedDistinct } from '../../duplicates';
 import { newRecord, recordFor, revised, withRecords } from '../../records';
 import type { Directory, DirectoryTeam } from '../../types';
 import { awaitsDivision } from './divisions';
@@ -90,9 +91,18 @@ function intoContest(before: Contest, plan: ImportPlan, teams: readonly StoredTe
   return withCategoriesEntered(entrants.length > 0 ? addTeams(updated, entrants, context) : updated, teams);
 }
 
+/** A new team that has candidates was said to be none of them, so Find duplicates does not ask about the first again. */
+function withAnswersKept(teams: readonly StoredTeam[]): StoredTeam[] {
+  const ids = new Map<string | number, string>(teams.map(({ row, stored }) => [row.line, stored.id]));
+  return teams.map((team) => {
+    const other = team.outcome === 'new' ? team.candidates[0]?.match : undefined;
+    return other ? { ...team, stored: markedDistinct(team.stored, ids.get(other) ?? String(other)) } : team;
+  });
+}
+
 /** The directory with the plan stored in it, and the edit that stores it in the contest that it was made for. */
 export function applyPlan(plan: ImportPlan, directory: Directory, context: EditContext) {
-  const teams = plan.teams.map((team) => storedTeam(team, context));
+  const teams = withAnswersKept(plan.teams.map((team) => storedTeam(team, context)));
   const records = teams.filter(({ record }) => !record || recordFor(directory, record.id)).map(({ stored }) => stored);
   return {
     directory: withRecords(directory, records),

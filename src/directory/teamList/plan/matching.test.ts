@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { choosing, imported, type Listed, rowsOf } from '../../../../testing/listRows';
 import { record, team } from '../../../../testing/teams';
 import { detailsOf } from '../../../contest/teams/teamDetails';
+import { findDuplicates } from '../../duplicates';
 import { NO_CHOICES, withAllAnswered } from './choices';
 import { describeChange } from './wording';
 
@@ -92,6 +93,10 @@ test('answers join a row to an earlier one or to a known team, which may rename 
 
   const different = imported(rows, [HOGS], { choices: withAllAnswered(NO_CHOICES, plan, false) });
   assert.deepEqual([different.outcomes, different.directory.length], [['new', 'new', 'new'], 4]);
+  assert.deepEqual(
+    findDuplicates(different.directory, new Map(), () => false),
+    [],
+  );
 });
 
 test('among namesakes each row finds its own, whatever their order', () => {

@@ -6,7 +6,7 @@ export const DIRECTORY_HELP: Article = {
   passages: [
     {
       heading: 'Every team, kept',
-      text: 'Teams from every contest are kept in the Team directory. Search by name, captain, phone or address, and tap a team for its details and contest history. New team adds one, and Import a list adds many.',
+      text: 'Teams from every contest are kept in the Team directory. Search by name, captain, phone, e-mail or address, and tap a team for its details and contest history. New team adds one, and Import a list adds many.',
     },
     {
       heading: 'Which contests an edit reaches',
@@ -17,8 +17,12 @@ export const DIRECTORY_HELP: Article = {
       text: 'The Directory menu has Export CSV and Copy e-mail addresses. Filter by contest first to reach only its teams.',
     },
     {
-      heading: 'Tidying up',
-      text: 'Find duplicates lists possible duplicates, and Keep merges the other record into that one, with both histories. Deleting a team that is in a contest only hides it, and Hidden teams in the filter brings it back. Neither changes a result.',
+      heading: 'One team, twice',
+      text: 'Find duplicates suggests pairs, and Not the same dismisses one for good. For any other pair, use Merge with… on a team’s page. You pick between details that differ, and notes and histories are joined. Two teams that were both scored in one contest cannot be merged.',
+    },
+    {
+      heading: 'Deleting',
+      text: 'Deleting a team that is in a contest only hides it, and changes no result. Hidden teams in the filter brings it back.',
     },
   ],
 };

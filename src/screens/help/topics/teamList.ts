@@ -6,19 +6,23 @@ export const TEAM_LIST_HELP: Article = {
   passages: [
     {
       heading: 'Import a list',
-      text: 'Choose a file, in CSV or plain text, or paste rows from a spreadsheet. Save an Excel workbook as CSV first. Columns such as Team, Captain, Phone, Email and Address can come in any order, and one team name on each line is enough.',
+      text: 'Choose an Excel workbook, a CSV or a text file, or paste rows from a spreadsheet. Columns such as Team, Captain, Phone, Email and Address can come in any order, and one team name on each line is enough.',
     },
     {
       heading: 'The preview',
-      text: 'Nothing is saved until you tap Import. Teams counts the rows that are new, matched in the directory and skipped, and says why each was skipped. A match fills that team’s blanks and overwrites nothing.',
+      text: 'Nothing is saved until you tap Import, and Undo takes it all back. Rows are counted as new, updated, unchanged or skipped, and a tap on a count shows only those. A tick takes a row in or leaves it out.',
+    },
+    {
+      heading: 'Teams that you already have',
+      text: 'The list’s details replace older ones, a blank erases nothing, and notes are joined. Tap a row to refuse any change. Where only the name or only a contact agrees, choose Same team or Different. Unanswered, it is a new team.',
     },
     {
       heading: 'If a column is misread',
       text: 'Open Columns, tap the column and say what it holds. Turn off The list has headings if the first row is a team.',
     },
     {
-      heading: 'Where the teams go',
-      text: 'From a contest’s Teams tab they join that contest and the directory. From the Team directory they join the directory only.',
+      heading: 'Into a contest',
+      text: 'From a contest’s Teams tab, teams join that contest and the directory, with any division, site and side categories on the list. The contest’s teams that are not on the list stay, unless you tap their line in the preview and drop them.',
     },
   ],
 };
