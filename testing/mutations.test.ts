@@ -7,18 +7,19 @@ import { writeContestFile } from '../src/contest/file/write';
 import { memoryStorage } from '../src/db/memoryStorage';
 import { createRepository } from '../src/db/repository';
 import { textOfList } from '../src/directory/teamList/decode';
-import { readTable } from '../src/directory/teamList/table';
-import { teamsIn } from '../src/directory/teamList/teams';
+import { sheetsIn } from '../src/directory/teamList/file';
 import { standingsOf } from '../src/scoring/standings';
 import { rulesWith, scoredContest, seededRandom } from './contests';
 import { withNoTurnIn } from './reports';
+import { listOf } from './sheets';
 import { runs } from './soak';
+import { workbookOf } from './workbook';
 
 const random = seededRandom(1);
 const below = (count: number) => Math.floor(random() * count);
 const pick = (items) => items[below(items.length)];
 
-function mutateBytes(text: string): Buffer {
+function mutateBytes(text: string | Uint8Array): Buffer {
   const bytes = Buffer.from(text);
   const at = below(bytes.length);
   const [head, tail] = [bytes.subarray(0, at), bytes.subarray(at)];
@@ -87,14 +88,29 @@ test('a mutated team list is refused, or gives only teams with a name', (t) => {
     'Team,Captain,Address,Phone,Email\r\n' +
     'Ember Street,"José ""Pepe"" Peña","12 Oak St\nMacon, GA",816-555-0100,jose@example.com\r\n' +
     'Müller & Sons,Ann Müller,4 Elm Rd,(913) 555-0111,ann@example.com\r\n';
-  const read = (bytes) => teamsIn(readTable(textOfList(bytes)), 'US');
+  const read = (bytes) => listOf(textOfList(bytes));
   tryMany(
     t,
     () => mutateBytes(list),
     read,
-    ({ teams, skipped }) => {
-      assert.ok(teams.every(({ name }) => name.trim() !== ''));
-      assert.ok(skipped.every(({ reason }) => reason));
-    },
+    ({ rows }) => assert.ok(rows.every(({ details, usable, skipped }) => skipped || (usable && details.name.trim()))),
+  );
+});
+
+test('a mutated workbook is read or refused', async () => {
+  const workbook = workbookOf({
+    Teams: [
+      ['Team', 'Phone'],
+      ['Ember Street', 8165550100],
+    ],
+  });
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: runs(200, 5000) }, () => sheetsIn(mutateBytes(workbook))),
+  );
+  const errors = outcomes.flatMap((outcome) => (outcome.status === 'rejected' ? [outcome.reason] : []));
+  assert.ok(errors.length > 0 && errors.length < outcomes.length);
+  assert.deepEqual(
+    errors.filter((error) => !(error instanceof Refusal)),
+    [],
   );
 });

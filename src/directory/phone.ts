@@ -10,10 +10,18 @@ function parse(typed: string, region: string) {
   return phone?.isPossible() && !phone.ext && !lacksAreaCode ? phone : undefined;
 }
 
-export const isPhoneNumber = (typed: string, region: string): boolean => parse(typed, region) !== undefined;
+const NORTH_AMERICAN = /^(?:\+?1[ .-]?)?\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/;
+
+/** The usual North American forms skip the library, which would be half the time of reading a long list. */
+function e164Of(typed: string, region: string): string | undefined {
+  const digits = (region === 'US' || region === 'CA') && NORTH_AMERICAN.exec(typed);
+  return digits ? `+1${digits.slice(1).join('')}` : parse(typed, region)?.number;
+}
+
+export const isPhoneNumber = (typed: string, region: string): boolean => e164Of(typed, region) !== undefined;
 
 /** E.164 where it parses, and otherwise as typed. */
-export const storedPhone = (typed: string, region: string): string => parse(typed, region)?.number ?? typed.trim();
+export const storedPhone = (typed: string, region: string): string => e164Of(typed, region) ?? typed.trim();
 
 /** As people in the region write it. `storedPhone` turns it back. */
 export function formatPhone(stored: string, region: string): string {

@@ -1,4 +1,4 @@
-import { fold } from '../../text/fold';
+import type { ListTarget } from './types';
 
 /** What a column can hold, in the order that the mapping offers it. */
 export const COLUMN_LABELS = {
@@ -12,74 +12,36 @@ export const COLUMN_LABELS = {
   zip: 'ZIP',
   country: 'Country',
   phone: 'Phone',
+  areaCode: 'Area code',
   email: 'E-mail',
   notes: 'Notes',
+  status: 'Status',
   turnInNumber: 'Turn-in number',
+  division: 'Division',
+  site: 'Site',
+  categories: 'Side categories',
+  id: 'Directory ID',
 } as const;
 
-export type Column = keyof typeof COLUMN_LABELS;
+export type Field = keyof typeof COLUMN_LABELS;
+
+/** A field, or the ticks for one side category. */
+export type Column = Field | `enters:${string}`;
 
 /** By position. Null is a column that is ignored. */
 export type Mapping = readonly (Column | null)[];
 
-const LONGEST_HEADING = 80;
-const ASIDE = /\(.*?\)/g;
-const FILLER = /\b(what|is|please|enter|your|the|of|s|bbq|barbecue|primary|main|best|billing|mailing|home|work)\b/g;
-const TEAM = /\b((cook|cooking|competition) ?)?(teams?|competitor|contestant|entrant)\b/g;
-const PERSON = /\b(captains?|capt|(head|chief|lead)? ?(cook|chef)|pit ?master|contact( person)?|leader|owner)\b/g;
+export const PLAIN_CONTEST: ListTarget = { divisions: [], sideCategories: [] };
+export const DIRECTORY_ONLY: ListTarget = { ...PLAIN_CONTEST, directoryOnly: true };
 
-// Matched against what is left of a heading without its filler, its owner and its spaces.
-const SUBJECTS: readonly (readonly [Column, RegExp])[] = [
-  ['firstName', /^(name)?(first|given|fore|f)(name)?$/],
-  ['lastName', /^(name)?(last|family|sur|l)(name)?$/],
-  ['address', /^(street|(street|postal|mail|full)?addr(ess)?)(line)?\d?$|^citystatezip$/],
-  ['city', /^(address)?(city|town|hometown|citytown|citystate)$/],
-  ['state', /^(address)?(state|st|province|stateprov(ince)?|stateregion)$/],
-  ['zip', /^(address)?(zip|postal|post|zippostal)(code|4)?$/],
-  ['country', /^(address)?country$/],
-  ['phone', /^(day(time)?|evening)?(cell|mobile|tel|ph|(cell|mobile|tele)?phone)(number|num|no|#)?\d?$/],
-  ['email', /^(e?mail|emailaddr(ess)?)\d?$/],
-  ['notes', /^(notes?|comments?|remarks?)$/],
-  ['turnInNumber', /^(turnin|box|blind)(number|num|no|#)?$/],
-];
+const OF_A_CONTEST: readonly Column[] = ['turnInNumber', 'division', 'site'];
 
-/** The ways to head the team's name, the surest first. Beside a surer one, a bare "Name" is the captain's. */
-const NAME_HEADINGS = ['teamName', 'team', 'bareName'] as const;
+export const tickColumn = (categoryId: string): Column => `enters:${categoryId}`;
 
-type Meaning = Column | (typeof NAME_HEADINGS)[number];
-
-function meaningOf(heading: string): Meaning | null {
-  const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/[^a-z0-9#]+/g, ' ')
-    .replace(/\b(team|captain)(?=name)/, '$1 ')
-    .replace(FILLER, ' ');
-  const withoutTeam = words.replace(TEAM, ' ');
-  const withoutOwner = withoutTeam.replace(PERSON, ' ');
-  const subject = withoutOwner.replace(/ /g, '');
-  if (/^ *contact (number|no|#) *$/.test(words)) return 'phone';
-  if (!/^((full)?names?)?$/.test(subject)) return SUBJECTS.find(([, pattern]) => pattern.test(subject))?.[0] ?? null;
-  if (withoutOwner !== withoutTeam) return 'captainName';
-  if (withoutTeam !== words) return subject ? 'teamName' : 'team';
-  if (subject === 'fullname') return 'captainName';
-  return subject ? 'bareName' : null;
+/** What a list for this target can hold, with each one's label. */
+export function columnLabels({ directoryOnly, sideCategories }: ListTarget): Map<Column, string> {
+  const fields = (Object.entries(COLUMN_LABELS) as [Field, string][]).filter(([field]) =>
+    field === 'categories' ? sideCategories.length > 0 : !(directoryOnly && OF_A_CONTEST.includes(field)),
+  );
+  return new Map([...fields, ...sideCategories.map(({ id, name }) => [tickColumn(id), `Enters ${name}`] as const)]);
 }
-
-/** Brackets can name a part, as in "Name (First)", or only remark, as in "Phone (required)". */
-function meaningOfCell(cell: string): Meaning | null {
-  if (cell.length > LONGEST_HEADING || cell.includes('@')) return null;
-  return meaningOf(cell) ?? meaningOf(cell.replace(ASIDE, ' '));
-}
-
-/** Recognises columns by their usual headings. */
-export function mappingOf(headings: readonly string[]): Mapping {
-  const meanings = headings.map(meaningOfCell);
-  const nameAt = NAME_HEADINGS.map((kind) => meanings.indexOf(kind)).find((position) => position >= 0);
-  return meanings.map((meaning, position) => {
-    if (position === nameAt) return 'name';
-    if (meaning === 'bareName') return 'captainName';
-    return meaning === 'teamName' || meaning === 'team' ? null : meaning;
-  });
-}
-
-/** How many different things the columns hold. */
-export const countMapped = (mapping: Mapping): number => new Set(mapping.filter(Boolean)).size;

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
-import { unreadableFile } from '../../base/refusal';
+import { Refusal, unreadableFile } from '../../base/refusal';
+import { LIMITS } from '../../contest/limits';
+import { formatCount } from '../../text/wording';
 import { unguarded } from '../csv';
 
 export interface SheetRow {
@@ -8,6 +10,15 @@ export interface SheetRow {
   readonly number: number;
   readonly cells: readonly string[];
 }
+
+/** A text file is one sheet with no name. */
+export interface Sheet {
+  readonly name: string;
+  /** Without the blank ones. */
+  readonly rows: readonly SheetRow[];
+}
+
+export const cellOf = (text: string): string => unguarded(text.trim());
 
 /** Makes well-formed CSV of two things that people type: a space before a quoted cell, and `"Big" Al’s BBQ`. */
 function mendQuotes(text: string, separator: string): string {
@@ -37,7 +48,7 @@ export function splitRows(text: string, separator: string, mostRows: number): Sp
     step({ data, errors }, parser) {
       number += 1;
       if (errors.length > 0) brokenRow ??= number;
-      const cells = data.map((cell) => unguarded(cell.trim()));
+      const cells = data.map(cellOf);
       if (cells.some(Boolean)) rows.push({ number, cells });
       if (rows.length >= mostRows) parser.abort();
     },
@@ -48,5 +59,7 @@ export function splitRows(text: string, separator: string, mostRows: number): Sp
 export const unclosedQuote = (row: number) =>
   unreadableFile(`Row ${row} opens a quotation mark that is never closed. Close it or remove it, and try again.`);
 
-/** Enough of a cell or a row to know it by, without halving an emoji. */
-export const excerpt = (text: string): string => /^[^]{0,80}/u.exec(text)?.[0] ?? '';
+export const tooManyTeams = () =>
+  new Refusal('Too many teams', `A list can have at most ${formatCount(LIMITS.directoryTeams)} teams.`);
+
+export const emptyList = () => new Refusal('This list is empty', 'Give it one team on each row.');

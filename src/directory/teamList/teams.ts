@@ -1,122 +1,114 @@
 import { Refusal } from '../../base/refusal';
-import { nameField } from '../../contest/fields';
 import { LIMITS } from '../../contest/limits';
+import { nameField } from '../../contest/fields';
 import type { TeamDetails } from '../../contest/types';
-import { matchKey } from '../../text/fold';
 import { storedDetails } from '../details';
-import { couldShareCaptain, createMatcher, fillBlanks } from '../matching';
-import type { Column, Mapping } from './columns';
+import { createDetailsReader, positionsOf } from './sources';
+import { junkIn, type Section, sectionOf } from './junk';
 import { columnsOf } from './mapping';
-import { excerpt, type SheetRow } from './rows';
-import { headingsOf, type ListTable, tooManyTeams } from './table';
+import { createPlacementReader } from './placement';
+import { createStatusReader } from './rowStatus';
+import { listMarksOf } from './repairs';
+import { type SheetRow, tooManyTeams } from './rows';
+import { splitStatus } from './status';
+import { bodyOf, isLone, type ListTable } from './table';
 import type { ListRow, ReadList } from './types';
-
-export interface ListedTeam extends TeamDetails {
-  readonly row: number;
-  readonly wantedNumber?: number;
-}
-
-export interface SkippedRow {
-  readonly row: number;
-  /** Enough of the row to know it by. */
-  readonly text: string;
-  readonly reason: string;
-}
-
-export interface TeamList {
-  readonly teams: readonly ListedTeam[];
-  readonly skipped: readonly SkippedRow[];
-}
+import { excerpt, isPlaceholder, joined } from './words';
 
 const noTeamColumn = () =>
   new Refusal('This list has no team column', 'Put the heading "Team" above the team names, and import it again.');
 
-// Blank, or a rule or a code fence drawn in text.
-const NO_NAME = /^[\s\-–—=_*:.]*$|^```/;
-const TOTAL_LINE = /^((grand |sub)?totals?( teams| entries)?:? ?\d*( teams| entries)?|\d+ (teams|entries))$/i;
+const LONG_NAME = `The team name is longer than ${LIMITS.nameLength} characters`;
+const EXTRA_CELLS = 'Has more cells than there are headings. Put quotes around text that holds a comma';
+const MAYBE_A_HEADING = 'This may be a heading and not a team.';
 
-const joined = (parts: readonly string[], between: string) => parts.filter(Boolean).join(between);
+const isShouted = (text: string) => text === text.toUpperCase() && text !== text.toLowerCase();
 
-function teamIn({ number, cells }: SheetRow, mapping: Mapping, region: string): ListedTeam {
-  const all = (column: Column) => cells.filter((cell, position) => cell !== '' && mapping[position] === column);
-  const first = (column: Column) => all(column)[0] ?? '';
-  const stateAndZip = joined([first('state'), first('zip')], ' ');
-  const typed = {
-    name: first('name'),
-    captainName: first('captainName') || joined([first('firstName'), first('lastName')], ' '),
-    address: joined([...all('address'), first('city'), stateAndZip, first('country')], ', '),
-    phone: first('phone'),
-    email: first('email'),
-    notes: joined(all('notes'), '\n'),
-  };
-  const wantedNumber = /^\d{1,9}$/.test(first('turnInNumber')) ? Number(first('turnInNumber')) : undefined;
-  return { ...storedDetails(typed, region), row: number, wantedNumber };
-}
-
-/** `headings` are as `matchKey` gives them. */
-function faultIn({ cells }: SheetRow, team: ListedTeam, headings: readonly string[] | undefined): string | undefined {
-  if (headings?.every((heading, at) => heading === matchKey(cells[at] ?? ''))) return 'Repeats the headings';
-  if (headings && cells.slice(headings.length).some(Boolean)) {
-    return 'Has more cells than there are headings. Put quotes around text that holds a comma';
-  }
-  if (NO_NAME.test(team.name)) return 'No team name';
-  if (TOTAL_LINE.test(team.name) && !team.phone && !team.email) return 'A total, not a team';
-  if (!nameField.safeParse(team.name).success) return `The team name is longer than ${LIMITS.nameLength} characters`;
-  return undefined;
-}
-
-/** Keeps each team once, with a repeat filling the blanks of its first row. */
-function createTeamSet() {
-  const matcher = createMatcher<ListedTeam>([]);
-  const filled = new Map<ListedTeam, ListedTeam>();
-  const current = (first: ListedTeam) => filled.get(first) ?? first;
-  return {
-    teams: () => [...filled.values()],
-    /** Returns the row that the team repeats, if it does. */
-    add(team: ListedTeam): number | undefined {
-      const first = matcher.find(team, (earlier) => couldShareCaptain(current(earlier), team));
-      filled.set(first ?? team, first ? fillBlanks(current(first), team) : team);
-      if (filled.size > LIMITS.directoryTeams) throw tooManyTeams();
-      if (!first) matcher.add(team);
-      return first?.row;
-    },
+/** Tells a row that heads the columns again, and whether it heads them in the same order. */
+function createHeadingsCheck({ rows, headings, mapping }: ListTable) {
+  const keysOf = (cells: readonly string[]) => cells.slice(0, mapping.length).map((cell) => cell.toLowerCase());
+  const all = headings
+    ? rows.slice(headings.at, headings.at + headings.rowCount).map(({ cells }) => keysOf(cells))
+    : [];
+  const words = new Set(all.flat().filter(Boolean));
+  return (cells: readonly string[]): 'same' | 'moved' | undefined => {
+    const keys = keysOf(cells);
+    const count = keys.filter((key) => words.has(key)).length;
+    if (count === 0) return undefined;
+    if (all.some((row) => row.every((key, at) => key === (keys[at] ?? '')))) return 'same';
+    return count > 1 && count === keys.filter(Boolean).length ? 'moved' : undefined;
   };
 }
 
-/** Every row that is not blank or the headings comes out as a team, or as skipped with its reason. */
-export function teamsIn(table: ListTable, region: string): TeamList {
-  const { rows, headingsAt, mapping } = table;
-  if (!mapping.includes('name')) throw noTeamColumn();
-  const headings = headingsOf(table)?.slice(0, mapping.length).map(matchKey);
-  const found = createTeamSet();
-
-  function take(row: SheetRow): string | undefined {
-    const team = teamIn(row, mapping, region);
-    const fault = faultIn(row, team, headings);
-    const repeated = fault ? undefined : found.add(team);
-    return repeated ? `Repeats row ${repeated}` : fault;
-  }
-
-  const skipped = rows.flatMap((row, at) => {
-    if (at === headingsAt) return [];
-    const reason = at < (headingsAt ?? 0) ? 'Above the headings' : take(row);
-    return reason ? [{ row: row.number, text: excerpt(joined(row.cells, ', ')), reason }] : [];
-  });
-  return { teams: found.teams(), skipped };
-}
-
+/** Every row that is not blank or the headings comes out, as a team or as skipped with its reason. */
 export function readList(table: ListTable, region: string): ReadList {
-  const { headingsAt, mapping } = table;
-  if (!mapping.includes('name')) throw noTeamColumn();
-  const headings = headingsOf(table)?.slice(0, mapping.length).map(matchKey);
-  const rows = table.rows.flatMap((sheetRow, at): ListRow[] => {
-    if (at === headingsAt) return [];
-    const team = teamIn(sheetRow, mapping, region);
-    const { row: line, wantedNumber, ...details } = team;
-    const skipped = at < (headingsAt ?? 0) ? 'Above the headings' : faultIn(sheetRow, team, headings);
-    const text = excerpt(joined(sheetRow.cells, ', '));
-    return [{ line, text, details, wantedNumber, flags: [], skipped, usable: nameField.safeParse(team.name).success }];
-  });
-  const leftOut = columnsOf(table).flatMap(({ heading, example, holds }) => (example && !holds ? [heading] : []));
-  return { rows, leftOut, doubts: [] };
+  const { headings, mapping, target } = table;
+  const [nameAt] = positionsOf(table, 'name');
+  if (nameAt === undefined) throw noTeamColumn();
+  const body = bodyOf(table);
+  const [ours, theirs] = [createDetailsReader(table, region, true), createDetailsReader(table, region)];
+  const placement = createPlacementReader(table);
+  const statusOf = createStatusReader(table);
+  const repeatsHeadings = createHeadingsCheck(table);
+  const names = body.map(({ cells }) => cells[nameAt] ?? '').filter((name) => !isPlaceholder(name));
+  const marks = listMarksOf(names.filter((name) => !/:$/.test(name)));
+  const fullRows = body.filter((row) => !isLone(row));
+  const headingsStandOut =
+    fullRows.length > body.length / 2 && !fullRows.some(({ cells }) => isShouted(cells[nameAt] ?? ''));
+  const idAt = mapping.indexOf('id');
+  const doubts: string[] = [];
+  let section: Section = {};
+
+  function faultIn(row: SheetRow, details: TeamDetails): string | undefined {
+    const repeat = repeatsHeadings(row.cells);
+    if (repeat === 'moved') {
+      doubts.push(`Row ${row.number} heads the columns in another way. Check the rows under it, or import them apart.`);
+    }
+    if (repeat) return 'Repeats the headings';
+    const opened = isLone(row) && sectionOf(row.cells.find(Boolean) ?? '', target);
+    if (opened) section = opened;
+    if (opened) return 'A heading, not a team';
+    return headings && row.cells.slice(headings.cells.length).some(Boolean) ? EXTRA_CELLS : junkIn(details);
+  }
+
+  function read(row: SheetRow, isAbove: boolean): ListRow {
+    const { cells, number: line } = row;
+    const id = cells[idAt] || undefined;
+    const typed = (id ? ours : theirs).read(cells);
+    const { name, status } = id
+      ? { name: typed.details.name, status: '' }
+      : splitStatus(marks.strip(typed.details.name));
+    const details = storedDetails({ ...typed.details, name }, region);
+    const usable = nameField.safeParse(details.name).success;
+    const fault = id ? undefined : faultIn(row, details);
+    // A title says nothing about who takes part.
+    if (isAbove) section = { division: section.division };
+    const verdict = statusOf(cells, status, id !== undefined);
+    const unusable = usable ? undefined : details.name ? LONG_NAME : 'No team name';
+    const skipped = isAbove ? 'Above the headings' : (fault ?? unusable ?? verdict.skipped ?? section.skipped);
+    const standsOut = !skipped && !id && isLone(row) && headingsStandOut && (isShouted(name) || row === body[0]);
+    const flags = [...typed.flags, ...(verdict.flag ? [verdict.flag] : []), ...(standsOut ? [MAYBE_A_HEADING] : [])];
+    const placed = placement.read(cells);
+    const division = placed.division ?? section.division;
+    return { line, text: excerpt(joined(cells, ', ')), details, id, ...placed, division, flags, skipped, usable };
+  }
+
+  const above = table.rows.slice(0, headings?.at ?? 0);
+  const rows = [...above.map((row) => read(row, true)), ...body.map((row) => read(row, false))];
+  const taken = new Set(rows.flatMap(({ skipped, details }) => (skipped ? [] : [Object.values(details).join('\t')])));
+  if (taken.size > LIMITS.directoryTeams) throw tooManyTeams();
+
+  const guesses = [...table.doubts.values()].join(', ');
+  const cause = headings ? 'Some headings do not say what their columns hold' : 'The list has no headings';
+  return {
+    rows,
+    leftOut: columnsOf(table).flatMap(({ heading, example, holds }) => (example && !holds ? [heading] : [])),
+    doubts: [
+      ...(guesses ? [`${cause}, so it reads ${guesses}.`] : []),
+      ...(marks.doubt && idAt < 0 ? [marks.doubt] : []),
+      ...theirs.doubts(),
+      ...placement.doubts,
+      ...doubts.slice(0, 1),
+    ],
+  };
 }

@@ -1,7 +1,9 @@
 import type { Category, Division, TeamDetails } from '../../contest/types';
 
-/** What a sheet can set beyond a team's details. Both are empty for a list that goes into the directory alone. */
+/** What a sheet can set beyond a team's details. */
 export interface ListTarget {
+  /** It goes into no contest, so numbers, divisions and sites are left out. */
+  readonly directoryOnly?: boolean;
   readonly divisions: readonly Division[];
   /** The categories that do not count overall. */
   readonly sideCategories: readonly Pick<Category, 'id' | 'name'>[];

@@ -16,7 +16,5 @@ export function writeTeamList(teams: readonly ExportedTeam[], region: string): s
     // Excel would turn an E.164 phone into a number.
     phone: formatPhone(team.phone, region),
   }));
-  return writeCsv(
-    [{ ...COLUMN_LABELS, id: 'Directory ID' }, ...readable].map((row) => COLUMNS.map((column) => row[column])),
-  );
+  return writeCsv([COLUMN_LABELS, ...readable].map((row) => COLUMNS.map((column) => row[column])));
 }

@@ -8,16 +8,11 @@ import { Row } from '../../components/Row';
 import type { Option } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { type Column, COLUMN_LABELS } from '../../directory/teamList/columns';
-import { type ColumnSample, columnsOf, withColumn } from '../../directory/teamList/mapping';
+import { type Column, columnLabels } from '../../directory/teamList/columns';
+import { type ColumnSample, columnsOf, withColumn, withHeadings } from '../../directory/teamList/mapping';
 import type { ListTable } from '../../directory/teamList/table';
 
 const IGNORED = 'Ignore';
-
-const OPTIONS: Option<Column | null>[] = [
-  ...Object.entries(COLUMN_LABELS).map(([value, label]) => ({ value: value as Column, label })),
-  { value: null, label: IGNORED },
-];
 
 interface ColumnMappingProps {
   readonly table: ListTable;
@@ -26,6 +21,11 @@ interface ColumnMappingProps {
 
 export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
   const [chosen, setChosen] = useState<ColumnSample>();
+  const labels = columnLabels(table.target);
+  const options: Option<Column | null>[] = [
+    { value: null, label: IGNORED },
+    ...[...labels].filter(([value]) => value !== 'id').map(([value, label]) => ({ value, label })),
+  ];
   const rowOf = (column: ColumnSample) => (
     <Row
       title={column.heading}
@@ -33,7 +33,7 @@ export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
       trailing={
         <View className="max-w-[45%] flex-row items-center">
           <Text variant="label" color={column.holds ? 'ink' : 'muted'} className="shrink text-right">
-            {column.holds ? COLUMN_LABELS[column.holds] : IGNORED}
+            {column.holds ? labels.get(column.holds) : IGNORED}
           </Text>
           <Icon name="arrow-drop-down" color="muted" />
         </View>
@@ -50,10 +50,8 @@ export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
           <View className="pb-4">
             <ToggleRow
               title="The list has headings"
-              value={table.headingsAt !== null}
-              onChange={(hasHeadings) =>
-                onChange({ ...table, headingsAt: hasHeadings ? table.likelyHeadingsAt : null })
-              }
+              value={table.headings !== undefined}
+              onChange={(hasHeadings) => onChange(withHeadings(table, hasHeadings))}
             />
           </View>
         }
@@ -61,7 +59,7 @@ export function ColumnMapping({ table, onChange }: ColumnMappingProps) {
       {chosen && (
         <PickerSheet
           title={chosen.heading}
-          options={OPTIONS}
+          options={options}
           value={chosen.holds}
           onPick={(holds) => onChange(withColumn(table, chosen.position, holds))}
           onClose={() => setChosen(undefined)}

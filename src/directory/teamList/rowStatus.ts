@@ -1,0 +1,30 @@
+import { once } from './placement';
+import { positionsOf } from './sources';
+import { isWithdrawal, type Verdict, verdictOn } from './status';
+import type { ListTable } from './table';
+import { quoted } from './words';
+
+const MENTIONS_LEAVING = /\b(cancell?ed|withdr(ew|awn)|refunded|dropped out|not coming|wait ?list(ed)?)\b/i;
+
+/** A row's status comes from its status columns, or else from a bare "Cancelled" typed in place of a detail. */
+export function createStatusReader(table: ListTable) {
+  const statuses = positionsOf(table, 'status').map((at) => ({
+    at,
+    judge: once((status) => verdictOn(status, table.headings?.cells[at])),
+  }));
+  const details = positionsOf(table, 'captainName', 'phone', 'email', 'notes', 'site', 'division', 'turnInNumber');
+  const notes = positionsOf(table, 'notes');
+
+  /** `afterName` is what followed the team's name in its own cell. Notes in our own export are only notes. */
+  return (cells: readonly string[], afterName: string, isOurs: boolean): Verdict => {
+    const cellsAt = (positions: readonly number[]) => (isOurs ? [] : positions.flatMap((at) => cells[at] || []));
+    const verdicts = [
+      ...statuses.flatMap(({ at, judge }) => (cells[at] ? judge(cells[at]) : [])),
+      ...[afterName, ...cellsAt(details)].filter(isWithdrawal).map((status) => verdictOn(status)),
+      ...cellsAt(notes)
+        .filter((note) => MENTIONS_LEAVING.test(note))
+        .map((note): Verdict => ({ flag: `Its notes say ${quoted(note)}. Check that it is taking part.` })),
+    ];
+    return verdicts.find(({ skipped }) => skipped) ?? verdicts.find(({ flag }) => flag) ?? {};
+  };
+}
