@@ -17,7 +17,8 @@ export interface Destination {
 
 /** It goes to a team, so it holds no hidden number. */
 export interface LabelContent {
-  readonly teamId: string;
+  /** For the envelope. */
+  readonly team: Pick<ContestTeam, 'id' | 'name' | 'site'>;
   readonly number: number;
   readonly categoryName: string;
 }
@@ -74,7 +75,11 @@ function labelsFor<Content>(
 export const labelItems = (contest: Contest): KitItem<LabelContent>[] =>
   labelsFor(contest, inKnownOrder(contest.teams), (team, { name: categoryName }) => ({
     number: knownNumber(team),
-    content: { teamId: team.id, number: knownNumber(team), categoryName },
+    content: {
+      team: { id: team.id, name: distinctName(contest.teams, team), site: team.site },
+      number: knownNumber(team),
+      categoryName,
+    },
   }));
 
 /** A desk has nothing to look up unless numbers are covered or tables are planned. */

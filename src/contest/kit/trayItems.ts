@@ -4,7 +4,7 @@ import { judgedCategories, rulesOf, tablesOf, teamOf } from '../lookup';
 import { isScored } from '../plan/planTables';
 import { MOST_ON_A_TRAY, trayCapacity } from '../plan/tables';
 import { hasCards, rowsOf, trayName, traysOf } from '../plan/trays';
-import type { Category, Contest, PlannedTray } from '../types';
+import type { Category, Contest, PlannedTray, TurnInWindow } from '../types';
 import type { KitItem } from './item';
 import { explainScale } from './scaleWording';
 
@@ -34,7 +34,7 @@ export interface SlipContent extends TrayContent {
 }
 
 export interface CaptainContent extends TrayContent {
-  readonly turnInTime?: string;
+  readonly turnIn?: TurnInWindow;
 }
 
 function seatsAt(contest: Contest, categoryId: string, table?: number): SlipSeat[] {
@@ -104,6 +104,6 @@ export const captainItems = (contest: Contest): KitItem<CaptainContent>[] =>
   judgedCategories(contest).flatMap((category) =>
     trayItems(contest, category).map((item) => ({
       ...item,
-      content: { ...item.content, turnInTime: category.turnIn?.time },
+      content: { ...item.content, turnIn: category.turnIn },
     })),
   );

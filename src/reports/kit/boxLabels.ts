@@ -7,19 +7,13 @@ import {
   labelItems,
 } from '../../contest/kit/boxItems';
 import type { KitItem } from '../../contest/kit/item';
-import { teamOf } from '../../contest/lookup';
-import { distinctName } from '../../contest/teams/namesakes';
-import { inKnownOrder, knownNumber } from '../../contest/teams/numberRanges';
-import type { Contest, ContestTeam } from '../../contest/types';
+import type { Contest } from '../../contest/types';
 import type { Report, ReportSetting } from '../layout/report';
 import { type Label, labelSheets, type LabelStock } from './labelSheets';
 
-const envelopeLabel = (contest: Contest, team: ContestTeam): Label => ({
-  main: distinctName(contest.teams, team),
-  lines: [
-    [`No. ${knownNumber(team)}`, team.site && `Site ${team.site}`].filter(Boolean).join(' · '),
-    'For the envelope, not a box',
-  ],
+const envelopeLabel = ({ team: { name, site }, number }: LabelContent): Label => ({
+  main: name,
+  lines: [[`No. ${number}`, site && `Site ${site}`].filter(Boolean).join(' · '), 'For the envelope, not a box'],
 });
 
 /** By team, for handing out. A label with the team's name leads each set, and those for its boxes have none. */
@@ -29,14 +23,12 @@ export function boxLabels(
   items: readonly KitItem<LabelContent>[] = labelItems(contest),
   stock: LabelStock = 'plain',
 ): Report {
-  const byTeam = new Map<ContestTeam, Label[]>();
+  const byNumber = new Map<number, Label[]>();
   for (const { content } of items) {
-    addToGroup(byTeam, teamOf(contest, content.teamId), { main: content.number, lines: [content.categoryName] });
+    if (!byNumber.has(content.number)) byNumber.set(content.number, [envelopeLabel(content)]);
+    addToGroup(byNumber, content.number, { main: content.number, lines: [content.categoryName] });
   }
-  const labels = inKnownOrder([...byTeam.keys()]).flatMap((team) => [
-    envelopeLabel(contest, team),
-    ...(byTeam.get(team) ?? []),
-  ]);
+  const labels = [...byNumber].sort(([a], [b]) => a - b).flatMap(([, set]) => set);
   return labelSheets(contest, setting, { kind: 'Box labels', stock, batches: [labels] });
 }
 

@@ -1,18 +1,19 @@
 /** @jsxImportSource preact */
 import { addToGroup } from '../../base/lists';
+import { describeWindow } from '../../contest/desk/turnInWindow';
 import type { KitItem } from '../../contest/kit/item';
 import { type CaptainContent, captainItems } from '../../contest/kit/trayItems';
 import type { Contest } from '../../contest/types';
 import { heightOf } from '../layout/measure';
 import { CUT_LINE, INK } from '../layout/pageStyle';
-import type { Chapter, Piece } from '../layout/paginate';
+import { type Chapter, type Piece, sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { BLANK, inRunsOf, sizeToFit } from './fitting';
 
 const SHEET = {
   tableSize: 22,
   titleSize: 14,
-  titleRest: 16,
+  titleRest: 28,
   nameSize: 10,
   boxesAcross: 8,
   boxHeight: 58,
@@ -58,7 +59,7 @@ function boxLines({ rows }: CaptainContent, area: Area): Piece[] {
 
 function seatLines({ seats }: CaptainContent, area: Area): Piece[] {
   const room = area.width / SHEET.seatsAcross - TICK;
-  const names = seats.map(({ seat, name }) => [`Seat ${seat ?? BLANK}`, name].filter(Boolean).join(' · '));
+  const names = seats.map(({ seat, name }) => [`Slip of seat ${seat ?? BLANK}`, name].filter(Boolean).join(' · '));
   return inRunsOf(names, SHEET.seatsAcross).map((line) => ({
     height: Math.max(...line.map((name) => heightOf(name, SHEET.nameSize, room))) + 6,
     draw: () => (
@@ -73,9 +74,9 @@ function seatLines({ seats }: CaptainContent, area: Area): Piece[] {
   }));
 }
 
-/** The tray's title stays with its first boxes. */
-function trayPieces(tray: CaptainContent, area: Area): Piece[] {
-  const title = [tray.categoryName, tray.trayName, tray.turnInTime && `turn-in ${tray.turnInTime}`]
+/** A tray stays on one page, unless it is very long. */
+function trayPieces(tray: CaptainContent, area: Area, locale: string): Piece[] {
+  const title = [tray.categoryName, tray.trayName, tray.turnIn && describeWindow(tray.turnIn, locale)]
     .filter(Boolean)
     .join(' · ');
   const heading = {
@@ -83,12 +84,12 @@ function trayPieces(tray: CaptainContent, area: Area): Piece[] {
     draw: () => <h2>{title}</h2>,
   };
   const pieces = [heading, ...boxLines(tray, area), ...seatLines(tray, area)];
-  const height = pieces.reduce((sum, piece) => sum + piece.height, 0);
+  const height = sumOf(pieces.map((piece) => piece.height));
   return height < area.height / 2 ? [{ height, draw: () => pieces.map(({ draw }) => draw()) }] : pieces;
 }
 
-function tableChapter(table: number, trays: readonly CaptainContent[], area: Area): Chapter {
-  const pieces = trays.flatMap((tray) => trayPieces(tray, area));
+function tableChapter(table: number, trays: readonly CaptainContent[], area: Area, locale: string): Chapter {
+  const pieces = trays.flatMap((tray) => trayPieces(tray, area, locale));
   return {
     // A captain keeps one page for the day. Single trays share pages, and are cut apart.
     startsPage: trays.length > 1,
@@ -118,6 +119,6 @@ export function captainsSheets(
     oneSided: true,
     style: SHEET_STYLE,
     sections: (area) =>
-      [...byTable].sort(([a], [b]) => a - b).map(([table, trays]) => tableChapter(table, trays, area)),
+      [...byTable].sort(([a], [b]) => a - b).map(([table, trays]) => tableChapter(table, trays, area, setting.locale)),
   });
 }

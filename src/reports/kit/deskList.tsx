@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { describeWindow } from '../../contest/desk/turnInWindow';
 import { type DeskContent, deskItems, type DeskRow } from '../../contest/kit/boxItems';
 import type { KitItem } from '../../contest/kit/item';
 import type { Contest } from '../../contest/types';
@@ -32,21 +33,20 @@ const columnsFor = ({ doubleBlind }: Contest, rows: readonly DeskRow[]): Column[
   { label: 'Time in', value: () => undefined },
 ];
 
-function subtitleOf({ doubleBlind }: Contest, { turnIn }: DeskContent): string {
-  const window =
-    turnIn && `Turn-in at ${turnIn.time}, from ${turnIn.minutesBefore} min before to ${turnIn.minutesAfter} min after.`;
+function subtitleOf({ doubleBlind }: Contest, { turnIn }: DeskContent, locale: string): string {
+  const window = turnIn && `Turn-in: ${describeWindow(turnIn, locale)}.`;
   const advice = doubleBlind ? 'Private. Keep this page from the judges and the teams.' : 'By the number on the box.';
   return [window, advice].filter(Boolean).join(' ');
 }
 
 /** A long list runs down the left of each page and then down the right. */
-function listOfCategory(contest: Contest, content: DeskContent, area: Area): Chapter {
+function listOfCategory(contest: Contest, content: DeskContent, area: Area, locale: string): Chapter {
   const { categoryName: title, rows } = content;
   const numbers = rows.flatMap(({ arriving, turnInNumber }) => [arriving, turnInNumber]);
   const numberWidth = Math.max(LIST.narrowest, widestOf(numbers, LIST.size) + LIST.size);
   const columns = columnsFor(contest, rows);
   const heads = columns.map(({ label, isNumber }) => ({ label, width: isNumber ? numberWidth : undefined }));
-  const table = { title, subtitle: subtitleOf(contest, content), startsPage: true, rows: [] };
+  const table = { title, subtitle: subtitleOf(contest, content, locale), startsPage: true, rows: [] };
   const twoUp = [...heads, { label: '', width: LIST.gutter }, ...heads];
   const perSide = Math.floor(
     (area.height - tableSection({ ...table, columns: twoUp }, area).headHeight) / LIST.rowHeight,
@@ -79,5 +79,5 @@ export const deskList = (
     kind: 'Desk list',
     showsResults: false,
     style: LIST_STYLE,
-    sections: (area) => items.map(({ content }) => listOfCategory(contest, content, area)),
+    sections: (area) => items.map(({ content }) => listOfCategory(contest, content, area, setting.locale)),
   });

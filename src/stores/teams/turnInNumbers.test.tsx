@@ -16,7 +16,7 @@ import { createContest, currentContest, editContest } from '../contests/contests
 import { directoryTeams } from './directory';
 import { importIntoContest } from './importList';
 import { editTeam, enterNewTeam } from './teams';
-import { askToShuffle, confirmNumber, noteKitPrinted } from './turnInNumbers';
+import { askToShuffle, confirmNumber, noteKitPrinted, switchDoubleBlind } from './turnInNumbers';
 
 let contests = 0;
 
@@ -54,6 +54,7 @@ test('an export keeps the printed kit and the retired numbers, and Run again sta
 test('printing the kit writes nothing that it need not, and a full device does not stop it', () => {
   for (const contest of [scoredContest(2), { ...unscoredContest(2), finalized: true }]) {
     open(contest);
+    noteKitPrinted('key');
     const before = currentContest();
     noteKitPrinted('key');
     expect(currentContest()).toBe(before);
@@ -113,4 +114,22 @@ test('Undo takes back a swap, a renumbering and a new team’s swap, directory a
     expect(currentContest()).toMatchObject({ teams, retiredNumbers });
     expect(directoryTeams()).toEqual(directory);
   }
+});
+
+test('double-blind, a new team’s number is its team number, and a freed one of either kind is retired', () => {
+  open(unscoredContest(2));
+  switchDoubleBlind(true);
+  pressUndo();
+  expect(numbers()).toEqual([101, 102]);
+  switchDoubleBlind(true);
+  noteKitPrinted('key');
+  expect(() => switchDoubleBlind(false)).toThrow('Locked');
+  const teamNamed = (name: string) => currentContest().teams.find((each) => each.name === name);
+  const first = currentContest().teams.find(({ teamNumber }) => teamNumber === 101);
+  enterNewTeam({ details: team('Late'), teamNumber: 101 });
+  const late = teamNamed('Late');
+  expect([late.teamNumber, teamNamed(first.name)]).toEqual([101, { ...first, teamNumber: 103 }]);
+  editTeam(late, { details: late, teamNumber: 7, turnInNumber: 2000 });
+  expect(teamNamed('Late')).toMatchObject({ teamNumber: 7, turnInNumber: 2000 });
+  expect(currentContest().retiredNumbers).toEqual([late.turnInNumber, 101]);
 });

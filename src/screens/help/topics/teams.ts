@@ -13,8 +13,12 @@ export const TEAMS_HELP: Article = {
       text: 'Numbers start at 101. Tap a team to change its number, or choose Shuffle turn-in numbers in the Teams menu. Saved cards follow the team, not the number. Once the kit is printed or a card is keyed, a change asks first and a freed number is not given out again, since paper may still carry it.',
     },
     {
+      heading: 'Double-blind numbers',
+      text: 'Switch them on in the Teams menu. Each team keeps its number as its Team number, and a secret turn-in number is drawn for the desk to cover it with. Judges and scorekeepers see only that one. The two ranges never overlap. The switch locks once the kit is printed or a card is keyed.',
+    },
+    {
       heading: 'Editing a team',
-      text: 'An edit is saved here, in the directory, and in other contests that are neither final nor dated before today. The form names them. Two teams of one name are told apart by captain, or else as no. 1 and no. 2.',
+      text: 'An edit is saved here, in the directory, and in other contests that are neither final nor dated before today. The form names them. Its Site and its Division belong to this contest only. Two teams of one name are told apart by captain, or else as no. 1 and no. 2.',
     },
     {
       heading: 'Removing a team',
