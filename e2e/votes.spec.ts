@@ -3,6 +3,7 @@ import { button, dialog, expect, importContest, openTab, reopen, test, text } fr
 import { actOnBox, goBack } from './support/corrections';
 import { changeLock, readStandings } from './support/reports';
 import { field } from './support/setup';
+import { subscribe } from './support/subscription';
 import { openVotes, typeCounts } from './support/votes';
 
 test('a contest of votes alone is keyed down one list, loses nothing typed, and is finalized', async ({ page }) => {
@@ -48,4 +49,19 @@ test('a contest of votes alone is keyed down one list, loses nothing typed, and 
   await openVotes(page, 'Crowd');
   await expect(text(page, /This contest is final/)).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('counts that are typed without a pause arrive whole, down a list longer than the screen', async ({ page }) => {
+  const names = Array.from({ length: 30 }, (_, index) => `Team ${index + 1}`);
+  await subscribe(page);
+  await importContest(page, withVote(names, []));
+  await openVotes(page, 'Crowd');
+  await field(page, 'Team 1').click();
+  await page.keyboard.type(names.map((_, index) => `${101 + index}\n`).join(''));
+  await expect(text(page, '30 of 30 teams counted')).toBeVisible();
+  const shown = await page.getByRole('textbox', { name: /^Team \d+$/ }).all();
+  expect(shown.length).toBeGreaterThan(10);
+  for (const each of shown) {
+    await expect(each).toHaveValue(String(100 + Number((await each.getAttribute('aria-label')).slice(5))));
+  }
 });

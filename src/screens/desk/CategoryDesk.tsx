@@ -101,7 +101,8 @@ export function CategoryDesk({ contest, categoryId, desk }: CategoryDeskProps) {
           nothing()
         ) : (
           <DeskGrid
-            key={`${show} ${isSearching}`}
+            // FlashList throws if it loses rows that it is still measuring, as it does under quick typing.
+            key={`${show} ${typed}`}
             boxes={listed}
             highestNumber={desk.boxes.at(-1)?.number ?? 0}
             shownTeamId={box?.teamId}

@@ -86,7 +86,7 @@ export function CountList({ contest, categoryId, keying, onOpen }: CountListProp
         data={teams}
         extraData={keying.texts}
         initialNumToRender={LONG_LIST}
-        windowSize={5}
+        windowSize={3}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 pb-20"

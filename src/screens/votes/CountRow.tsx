@@ -4,8 +4,9 @@ import { TextInput, View } from 'react-native';
 import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { readCount } from '../../contest/votes/counts';
-import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../text/wording';
+import { useTheme } from '../../theme/useTheme';
+import { TYPE_OVER } from './typeOver';
 
 interface CountRowProps {
   readonly teamId: string;
@@ -26,7 +27,7 @@ export const CountRow = memo(function CountRow(props: CountRowProps) {
   const [isTyping, setTyping] = useState(false);
   const { error } = readCount(typed ?? '');
   const isWaiting = typed !== undefined && !isTyping;
-  const border = isWaiting && error ? 'border-error' : 'border-outline focus:border-ink';
+  const border = isWaiting && error ? 'border-error' : 'border-hairline focus:border-ink';
   return (
     <View className="gap-1 border-b border-hairline py-1.5">
       <View className="flex-row items-center gap-4">
@@ -40,7 +41,7 @@ export const CountRow = memo(function CountRow(props: CountRowProps) {
           inputMode="numeric"
           enterKeyHint="next"
           submitBehavior="submit"
-          selectTextOnFocus
+          {...TYPE_OVER}
           autoComplete="off"
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.4}

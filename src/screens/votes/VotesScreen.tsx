@@ -18,7 +18,7 @@ import type { Contest } from '../../contest/types';
 import { inNameOrder } from '../../directory/search';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
-import { zerosFor } from '../../stores/votes/counts';
+import { teamsLeftBlank } from '../../stores/votes/counts';
 import { countOf, formatCount } from '../../text/wording';
 import { FinalNote } from '../hub/FinalNote';
 import { CountList } from './CountList';
@@ -59,7 +59,7 @@ function Votes({ contest, categoryId }: { readonly contest: Contest; readonly ca
       }
       footer={
         !contest.finalized &&
-        (zerosFor(contest, categoryId).length > 0 ? (
+        (teamsLeftBlank(contest, categoryId).length > 0 ? (
           <Button tone="tonal" label="Set the rest to 0" onPress={keying.zeroTheRest} />
         ) : (
           <Button label="Done" onPress={() => keying.save() && navigation.goBack()} />

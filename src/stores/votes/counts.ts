@@ -1,6 +1,6 @@
 import { entryOf } from '../../contest/entries';
 import { lacksCount } from '../../contest/progress';
-import type { Contest } from '../../contest/types';
+import type { Contest, ContestTeam } from '../../contest/types';
 import { type Count, readCount, setCounts } from '../../contest/votes/counts';
 import { inNameOrder } from '../../directory/search';
 import { currentContest, editContest } from '../contests/contests';
@@ -25,11 +25,14 @@ export const saveTyped = (categoryId: string, onlyTeamId?: string): Count[] =>
     }),
   );
 
-/** A zero for each team whose field is empty. In name order, since History would otherwise list them by turn-in number. */
-export function zerosFor(contest: Contest, categoryId: string): Count[] {
+/** The teams whose field is empty. */
+export function teamsLeftBlank(contest: Contest, categoryId: string): ContestTeam[] {
   const begun = typedCounts(contest).filter((typed) => typed.categoryId === categoryId && typed.text.trim() !== '');
-  const blank = contest.teams.filter(
+  return contest.teams.filter(
     ({ id }) => lacksCount(entryOf(contest, { categoryId, teamId: id })) && !begun.some(({ teamId }) => teamId === id),
   );
-  return inNameOrder(blank).map(({ id: teamId }) => ({ categoryId, teamId, count: 0 }));
 }
+
+/** In name order, since History would otherwise list them by turn-in number. */
+export const zerosFor = (contest: Contest, categoryId: string): Count[] =>
+  inNameOrder(teamsLeftBlank(contest, categoryId)).map(({ id: teamId }) => ({ categoryId, teamId, count: 0 }));
