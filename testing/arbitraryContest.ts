@@ -1,95 +1,133 @@
 import fc from 'fast-check';
 
-import { storedEntries, withEntries } from '../src/contest/entries';
-import { rulesOf } from '../src/contest/lookup';
-import { rulesWith, scoredContest, seededRandom } from './contests';
+import { withRuling } from '../src/contest/cards/rulings';
+import { entryOf, storedEntries, withEntries } from '../src/contest/entries';
+import { inheritEntries } from '../src/contest/history/record';
+import { categoryOf, judgeOf, rulesOf, takesVotes } from '../src/contest/lookup';
+import { seatsIn } from '../src/contest/rules/seats';
+import { generateContest } from '../src/contest/setup/generate';
+import { rulesWith, seededRandom, testContext } from './contests';
 import { shufflerFrom } from './random';
 
 const KEYS = ['c0', 'c1', 'c2', 'c3'];
 
 // Few distinct weights and values make ties common, which is where scoring goes wrong.
 const weight = fc.oneof(
-  fc.constantFrom(1, 1, 2, 0.1, 0.2, 0.3, 0.56, 2.2972),
-  fc.integer({ min: 1, max: 9_999_999 }).map((millionths) => millionths / 1e6),
+  { weight: 4, arbitrary: fc.constantFrom(1, 1, 2, 0.1, 0.2, 0.3, 0.56, 2.2972) },
+  { weight: 2, arbitrary: fc.integer({ min: 1, max: 9_999_999 }).map((millionths) => millionths / 1e6) },
+  // Four of these on a scale to 100, from six judges, are just inside the bound on exact totals.
+  { weight: 1, arbitrary: fc.integer({ min: 400e6, max: 416e6 }).map((millionths) => millionths / 1e6) },
 );
 
-export const arbitraryRules = fc
+const run = fc
+  .tuple(fc.constantFrom(10, 5, 1), fc.nat(88), fc.integer({ min: 2, max: 12 }))
+  .map(([step, lowest, length]) => Array.from({ length }, (_, index) => lowest * 10 + index * step));
+
+/** Whole points, halves or tenths in a run, or any few tenths. */
+const values = fc
+  .oneof(run, run, fc.uniqueArray(fc.nat(1000), { minLength: 2, maxLength: 7 }))
+  .map((tenths) => tenths.map((each) => each / 10).sort((a, b) => a - b));
+
+/** Its criteria are some of the same few keys, in any order, so that scorecards share some and not others. */
+const scorecard = fc
   .record({
-    weights: fc.array(weight, { minLength: 1, maxLength: 4 }),
-    values: fc.uniqueArray(fc.integer({ min: 0, max: 100 }), { minLength: 2, maxLength: 7 }),
+    keys: fc.shuffledSubarray(KEYS, { minLength: 1 }),
+    parts: fc.array(fc.tuple(weight, fc.option(values, { freq: 2 })), { minLength: 4, maxLength: 4 }),
+    allowedValues: values,
     judgesPerEntry: fc.integer({ min: 1, max: 6 }),
     dropLowest: fc.boolean(),
-    tieBreakOn: fc.constantFrom(true, true, true, false),
-    tieSumsIncludeDropped: fc.boolean(),
     steps: fc.shuffledSubarray([...KEYS, 'dropped', 'random']),
-    overall: fc.array(fc.constantFrom(true, true, false), { minLength: 1, maxLength: 3 }),
   })
-  .map(({ weights, values, steps, overall, ...switches }) =>
+  .map(({ keys, parts, steps, ...rest }) => ({
+    ...rest,
+    scaleMin: 0,
+    scaleMax: 100,
+    criteria: keys.map((key, index) => {
+      const [each, own] = parts[index];
+      return { key, label: `Criterion ${key}`, weight: each, ...(own && { allowedValues: own }) };
+    }),
+    dropLowest: rest.dropLowest && rest.judgesPerEntry > 1,
+    tieBreakOrder: steps.filter((step) => keys.includes(step) || !KEYS.includes(step)),
+  }));
+
+const category = fc
+  .tuple(
+    fc.constantFrom('overall', 'overall', 'overall', 'side', 'votes'),
+    fc.boolean(),
+    fc.option(scorecard, { freq: 2 }),
+  )
+  .map(([role, across, own]) => ({
+    countsForOverall: role === 'overall',
+    ...(role === 'votes' ? { kind: 'votes' as const } : own && { scorecard: own }),
+    ...(role !== 'overall' && across && { acrossDivisions: true }),
+  }));
+
+export const arbitraryRules = fc
+  .tuple(
+    scorecard,
+    fc.record({ tieBreakOn: fc.constantFrom(true, true, true, false), tieSumsIncludeDropped: fc.boolean() }),
+    fc.array(category, { minLength: 1, maxLength: 4 }),
+  )
+  .map(([own, switches, categories]) =>
     rulesWith({
+      ...own,
       ...switches,
       preset: 'custom',
-      scaleMin: 0,
-      scaleMax: 100,
-      allowedValues: [...values].sort((a, b) => a - b),
-      criteria: weights.map((each, index) => ({ key: `c${index}`, label: `Criterion ${index + 1}`, weight: each })),
-      dropLowest: switches.dropLowest && switches.judgesPerEntry > 1,
-      tieBreakOrder: steps.filter((step) => !/^c\d/.test(step) || Number(step[1]) < weights.length),
-      defaultCategories: overall.map((countsForOverall, index) => ({ name: `Meat ${index + 1}`, countsForOverall })),
+      defaultCategories: categories.map((each, index) => ({ ...each, name: `Meat ${index + 1}` })),
     }),
   );
 
-/** Its criteria are some of the keys that the contest's may have, in any order. */
-const arbitraryScorecard = fc
-  .tuple(arbitraryRules, fc.shuffledSubarray(KEYS, { minLength: KEYS.length }))
-  .map(([{ scaleMin, scaleMax, allowedValues, judgesPerEntry, dropLowest, ...rules }, keys]) => {
-    const rekeyed = (key) => keys[KEYS.indexOf(key)] ?? key;
-    const criteria = rules.criteria.map((criterion) => ({ ...criterion, key: rekeyed(criterion.key) }));
-    const tieBreakOrder = rules.tieBreakOrder.map(rekeyed);
-    return { scaleMin, scaleMax, allowedValues, judgesPerEntry, dropLowest, criteria, tieBreakOrder };
+/** Where a category takes fewer judges than a table seats, any of them may have filled a box. */
+function withAnySeats(contest, shuffled) {
+  const reseated = storedEntries(contest).map(({ entry, ...box }) => {
+    const table = entry.cards[0] && judgeOf(contest, entry.cards[0].judgeId).table;
+    const judges = shuffled(
+      contest.judges.filter((each) => each.table === table && each.seat <= seatsIn(contest, box)),
+    );
+    return { ...box, entry: { ...entry, cards: entry.cards.map((card, at) => ({ ...card, judgeId: judges[at].id })) } };
   });
-
-/** Scores one category afresh under a scorecard of its own, by some of the judges at each box's table. */
-function withScorecard(contest, index, wanted, random) {
-  const category = contest.categories[index];
-  if (!category || !wanted) return contest;
-  const judgesPerEntry = Math.min(wanted.judgesPerEntry, contest.rules.judgesPerEntry);
-  const scorecard = { ...wanted, judgesPerEntry, dropLowest: wanted.dropLowest && judgesPerEntry > 1 };
-  const shuffled = shufflerFrom(random);
-  const best = scorecard.allowedValues.slice(-2);
-  const values = () => Object.fromEntries(scorecard.criteria.map(({ key }) => [key, shuffled(best)[0]]));
-  const rescored = storedEntries(contest)
-    .filter(({ categoryId }) => categoryId === category.id)
-    .map(({ entry, ...box }) => {
-      const cards = shuffled(entry.cards).slice(0, judgesPerEntry);
-      return { ...box, entry: { ...entry, cards: cards.map((card) => ({ ...card, values: values() })) } };
-    });
-  const categories = contest.categories.map((each) => (each === category ? { ...category, scorecard } : each));
-  return withEntries({ ...contest, categories }, rescored);
+  return withEntries(contest, reseated);
 }
 
-/** A complete contest of up to 12 teams under any rules, with a few rulings. Some categories have a scorecard. */
+function withDivisions(contest, count, shuffled) {
+  if (count === 0) return contest;
+  const divisions = Array.from({ length: count }, (_, index) => ({ id: `d${index}`, name: `Division ${index + 1}` }));
+  return {
+    ...contest,
+    divisions,
+    teams: contest.teams.map((team) => ({ ...team, divisionId: shuffled(divisions)[0].id })),
+  };
+}
+
+const ruling = fc.record({
+  position: fc.nat(),
+  kind: fc.constantFrom('penalty', 'penalty', 'noTurnIn', 'disqualified', 'notEntered'),
+  penalised: fc.integer({ min: 1, max: 4 }),
+  reason: fc.option(fc.constant('Garnish, "late"'), { freq: 2 }),
+});
+
+function withRulingOn(contest, { position, kind, penalised, reason }) {
+  const boxes = storedEntries(contest);
+  const box = boxes[position % boxes.length];
+  if (kind === 'penalty' && takesVotes(categoryOf(contest, box.categoryId))) return contest;
+  const criteria = rulesOf(contest, box)
+    .criteria.slice(0, penalised)
+    .map(({ key }) => key);
+  const made = { kind, ...(kind === 'penalty' && { criteria }), ...(reason && { reason }) };
+  return withEntries(contest, [{ ...box, entry: withRuling(entryOf(contest, box), made) }]);
+}
+
+/** A complete contest of up to 12 teams, under any scales, scorecards, votes and divisions, with a few rulings. */
 export const arbitraryContest = fc
-  .tuple(
-    arbitraryRules,
-    fc.integer({ min: 1, max: 12 }),
-    fc.nat(),
-    fc.array(fc.tuple(fc.nat(), fc.nat(4)), { maxLength: 4 }),
-    fc.array(fc.option(arbitraryScorecard, { freq: 2 }), { maxLength: 3 }),
-  )
-  .map(([rules, teams, seed, rulings, scorecards]) => {
+  .tuple(arbitraryRules, fc.integer({ min: 1, max: 12 }), fc.nat(), fc.nat(3), fc.array(ruling, { maxLength: 6 }))
+  .map(([rules, teams, seed, divisions, rulings]) => {
     const random = seededRandom(seed);
-    const contest = scorecards.reduce(
-      (next, scorecard, index) => withScorecard(next, index, scorecard, random),
-      scoredContest(teams, { rules, seed }),
+    const shuffled = shufflerFrom(random);
+    const scored = generateContest(
+      { name: 'Spring Smoke', date: '2027-05-15', teams, rules, random },
+      testContext(seed),
     );
-    const entries = storedEntries(contest);
-    const ruled = rulings.map(([position, penalised]) => {
-      const placed = entries[position % entries.length];
-      const criteria = rulesOf(contest, placed)
-        .criteria.slice(0, penalised)
-        .map(({ key }) => key);
-      const ruling = penalised === 0 ? { kind: 'noTurnIn' } : { kind: 'penalty', criteria };
-      return { ...placed, entry: { ...placed.entry, rulings: [ruling] } };
-    });
-    return withEntries(contest, ruled);
+    return inheritEntries(
+      rulings.reduce(withRulingOn, withDivisions(withAnySeats(scored, shuffled), divisions, shuffled)),
+    );
   });
