@@ -125,3 +125,16 @@ test('a new criterion breaks ties before the dropped score and the draw', () => 
   assert.deepEqual(withCriterionStep(['taste', 'dropped', 'random'], 'aroma'), ['taste', 'aroma', 'dropped', 'random']);
   assert.deepEqual(withCriterionStep(['taste'], 'aroma'), ['taste', 'aroma']);
 });
+
+test('a scorecard that fitted the tables shrinks with them, and one that took more judges stays', () => {
+  const defaultCategories = [6, 8].map((judgesPerEntry) => ({
+    name: `Panel of ${judgesPerEntry}`,
+    countsForOverall: false,
+    scorecard: { ...DESSERT, judgesPerEntry },
+  }));
+  const { data } = parse({ ...draftOf(rulesWith({ defaultCategories })), judgesPerEntry: '4' });
+  assert.deepEqual(
+    data.defaultCategories.map(({ scorecard }) => scorecard.judgesPerEntry),
+    [4, 8],
+  );
+});

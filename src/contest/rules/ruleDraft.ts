@@ -4,9 +4,14 @@ import { numberFrom, sameName, uniqueNameField } from '../fields';
 import type { Category, Criterion, RuleSet } from '../types';
 import { DRAW_STEP, DROPPED_STEP, ruleSetSchema } from './rules';
 import { type ScaleDraft, scaleDraftOf, scaleFaults, scaleFrom } from './scaleDraft';
+import { takingOnly } from './seats';
 
 /** One of a rule set's categories or, with a `categoryId`, one that the contest in hand already has. */
-export type CookedDraft = Omit<Category, 'id'> & { categoryId?: string };
+export interface CookedDraft extends Omit<Category, 'id'> {
+  readonly categoryId?: string;
+  /** Its scorecard took no more judges than the rules that it came with, and so shrinks with them. */
+  readonly fitsTable?: boolean;
+}
 
 export function criterionDraftOf({ key, label, weight, allowedValues }: Criterion, shared: ScaleDraft) {
   const own = allowedValues && {
@@ -33,7 +38,10 @@ export function draftOf(rules: RuleSet, cooked: readonly CookedDraft[] = rules.d
     criteria: rules.criteria.map((criterion) => criterionDraftOf(criterion, scale)),
     judgesPerEntry: String(rules.judgesPerEntry),
     tieBreakOrder: [...rules.tieBreakOrder],
-    defaultCategories: [...cooked],
+    defaultCategories: cooked.map((each): CookedDraft => ({
+      fitsTable: (each.scorecard?.judgesPerEntry ?? 0) <= rules.judgesPerEntry,
+      ...each,
+    })),
   };
 }
 
@@ -55,6 +63,12 @@ export function cookedUnder(rules: RuleSet, cooked: readonly CookedDraft[]): Coo
 /** One judge's card cannot be dropped, so the editor hides the switch. */
 export const canDrop = (judgesPerEntry: string): boolean => numberFrom(judgesPerEntry) !== 1;
 
+function fitted(category: CookedDraft, judges: number): CookedDraft {
+  const { scorecard, fitsTable } = category;
+  const shrinks = scorecard && fitsTable && judges < scorecard.judgesPerEntry;
+  return shrinks ? { ...category, scorecard: takingOnly(judges, scorecard) } : category;
+}
+
 const rulesFrom = ({ scale, ...draft }: RuleDraft): z.input<typeof ruleSetSchema> => ({
   ...draft,
   ...scaleFrom(scale),
@@ -67,6 +81,7 @@ const rulesFrom = ({ scale, ...draft }: RuleDraft): z.input<typeof ruleSetSchema
   })),
   judgesPerEntry: numberFrom(draft.judgesPerEntry),
   dropLowest: draft.dropLowest && canDrop(draft.judgesPerEntry),
+  defaultCategories: draft.defaultCategories.map((each) => fitted(each, numberFrom(draft.judgesPerEntry))),
 });
 
 /** The rules so far, for the sample card. Names that are still to be typed do not hold it up. */

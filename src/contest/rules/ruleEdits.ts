@@ -9,7 +9,7 @@ import type { Card, Category, Contest, Entry, RuleSet, Scorecard } from '../type
 import { sameCriteria } from './criterionKeys';
 import { isBuiltIn, PRESETS } from './presets';
 import { scorecardOf, scoresAlike } from './rules';
-import { seatsIn } from './seats';
+import { seatsIn, takingOnly } from './seats';
 
 /**
  * A seat's cards are set aside as it stops scoring, and until it scores again. Where an entry still has more cards than
@@ -56,12 +56,6 @@ function refit(before: Contest, after: Contest, picked: readonly number[] = []):
   );
   return toAverage.reduce(refreshAverages, withEntries(after, refitted));
 }
-
-const takingOnly = (judgesPerEntry: number, scorecard: Scorecard): Scorecard => ({
-  ...scorecard,
-  judgesPerEntry,
-  dropLowest: scorecard.dropLowest && judgesPerEntry > 1,
-});
 
 /** Scorecards that fitted tables of `was` judges shrink to fit tables of `is`. */
 function shrunk(categories: readonly Category[], was: number, is: number): readonly Category[] {

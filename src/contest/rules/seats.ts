@@ -13,3 +13,9 @@ export const seatsPerTable = ({
   rules: Scorecard;
   categories: readonly Pick<Category, 'scorecard'>[];
 }): number => Math.max(rules.judgesPerEntry, ...categories.map(({ scorecard }) => scorecard?.judgesPerEntry ?? 0));
+
+export const takingOnly = (judgesPerEntry: number, scorecard: Scorecard): Scorecard => ({
+  ...scorecard,
+  judgesPerEntry,
+  dropLowest: scorecard.dropLowest && judgesPerEntry > 1,
+});

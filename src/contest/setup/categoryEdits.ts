@@ -2,8 +2,9 @@ import { shifted } from '../../base/lists';
 import { Refusal } from '../../base/refusal';
 import { countOf, listOf } from '../../text/wording';
 import { withoutRuling } from '../cards/rulings';
+import { textOf } from '../differences';
 import { BLANK_ENTRY, entryOf, withEntries } from '../entries';
-import { findById, takesVotes } from '../lookup';
+import { categoryOf, findById, takesVotes } from '../lookup';
 import { scoringHasStarted } from '../progress';
 import { changeScorecard } from '../rules/ruleEdits';
 import type { Category, Contest, TurnInWindow } from '../types';
@@ -75,6 +76,7 @@ export const countAllOverall = (contest: Contest): Contest =>
 
 /** Never locked: a day that runs late moves its times, and no result hangs on them. */
 export function setTurnIn(contest: Contest, categoryId: string, turnIn: TurnInWindow | undefined): Contest {
+  if (textOf(categoryOf(contest, categoryId).turnIn) === textOf(turnIn)) return contest;
   const timed = ({ turnIn: _old, ...category }: Category) => ({ ...category, ...(turnIn && { turnIn }) });
   return { ...contest, categories: contest.categories.map((each) => (each.id === categoryId ? timed(each) : each)) };
 }

@@ -112,8 +112,10 @@ export function askToChangeRules(
   return askToMake({
     categoryId: null,
     title: 'Change the rules?',
-    change: (contest) =>
-      changeRulesAndSeats(categories ? setCategories(contest, categories) : contest, rules, stopping),
+    change: (contest) => {
+      const changed = changeRulesAndSeats(contest, rules, stopping);
+      return categories ? setCategories(changed, categories) : changed;
+    },
     describeSeats: (before, after) => [
       describeSeatChange(before, rules, stopping),
       describeShrunkScorecards(before, after),
