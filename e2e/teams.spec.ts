@@ -47,7 +47,7 @@ test('the free limit keeps what was typed, and never applies to the directory', 
   await button(dialog(page), 'Discard').click();
 
   await previewList(page, teamList(8));
-  await expect(page.getByLabel('5 skipped')).toBeVisible();
+  await expect(page.getByLabel('5 unchanged')).toBeVisible();
   await importButton(page).click();
   await expect(button(page, 'Purchase')).toBeVisible();
   await button(page, 'Back').click();
@@ -106,19 +106,19 @@ test('a scored team is renumbered by a swap, and its removal names its cards and
   await expect(text(page, /100% complete/)).toBeVisible();
 });
 
-test('a workbook is refused, and pasted rows with no team column can be mapped', async ({ page }) => {
+test('a broken workbook is refused, and pasted rows with no team column can be mapped', async ({ page }) => {
   await createContest(page);
   await button(page, 'Import a list').click();
   await chooseFile(page, button(page, /^Choose a file/), 'PK\x03\x04', 'teams.xlsx');
-  await expect(dialog(page)).toContainText('Save it as CSV');
+  await expect(dialog(page)).toContainText('Save it as .xlsx or CSV');
   await button(dialog(page), 'OK').click();
-  await field(page, 'Or paste rows').fill('Outfit\tCaptain\tPhone\nHogs\tPat Lee\t816-555-0100');
+  await field(page, 'Or paste rows').fill('Captain\tOutfit\tPhone\nPat Lee\tZenith\t816-555-0100');
   await button(page, 'Preview').click();
   await expect(text(page, /no team column/)).toBeVisible();
   await button(page, /^Outfit/).click();
   await page.getByRole('radio', { name: 'Team name' }).click();
   await importButton(page).click();
-  await expect(teamRow(page, 101)).toContainText(/Hogs.*Pat Lee/);
+  await expect(teamRow(page, 101)).toContainText(/Zenith.*Pat Lee/);
 });
 
 test('once the kit is printed, a withdrawn team’s number is not given out, and a renumbering asks', async ({

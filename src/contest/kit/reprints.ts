@@ -77,6 +77,7 @@ function describeNumbers(part: KitPart, items: readonly KitItem[]): string {
 function describeItems(part: KitPart, items: readonly KitItem[]): string {
   const byCategory = new Map<string, KitItem[]>();
   for (const item of items) addToGroup(byCategory, item.category?.name ?? '', item);
+  if (byCategory.size > MOST_NAMED) return countOf(byCategory.size, 'category', 'categories');
   const alike = new Map<string, string[]>();
   for (const [name, its] of byCategory) addToGroup(alike, describeNumbers(part, its), name);
   return [...alike].map(([numbers, names]) => [listOf(names), numbers].filter(Boolean).join(', ')).join('; ');

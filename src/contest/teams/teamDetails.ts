@@ -23,3 +23,6 @@ export const DETAIL_LABELS: Record<keyof TeamDetails, string> = {
 export const DETAIL_FIELDS = Object.keys(DETAIL_LABELS) as (keyof TeamDetails)[];
 
 export const rosterOf = ({ teams }: Pick<Contest, 'teams'>): string[] => teams.map(({ directoryId }) => directoryId);
+
+/** "Site B4", whether or not the organizer typed the word. */
+export const describeSite = (site?: string): string | undefined => site && `Site ${site.replace(/^site\s+/i, '')}`;

@@ -7,13 +7,14 @@ import {
   labelItems,
 } from '../../contest/kit/boxItems';
 import type { KitItem } from '../../contest/kit/item';
+import { describeSite } from '../../contest/teams/teamDetails';
 import type { Contest } from '../../contest/types';
 import type { Report, ReportSetting } from '../layout/report';
 import { type Label, labelSheets, type LabelStock } from './labelSheets';
 
 const envelopeLabel = ({ team: { name, site }, number }: LabelContent): Label => ({
   main: name,
-  lines: [[`No. ${number}`, site && `Site ${site}`].filter(Boolean).join(' · '), 'For the envelope, not a box'],
+  lines: [[`No. ${number}`, describeSite(site)].filter(Boolean).join(' · '), 'For the envelope, not a box'],
 });
 
 /** By team, for handing out. A label with the team's name leads each set, and those for its boxes have none. */

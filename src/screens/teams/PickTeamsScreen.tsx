@@ -20,7 +20,8 @@ import { useAvailableTeams } from './useAvailableTeams';
 export function PickTeamsScreen() {
   const attempt = useAttempt();
   const contest = useContest();
-  const search = useDirectorySearch(useAvailableTeams(contest));
+  // A past contest's teams are listed whole, hidden or not.
+  const search = useDirectorySearch(useAvailableTeams(contest, true));
   const [picked, setPicked] = useState<ReadonlySet<DirectoryTeam>>(new Set());
   const leave = useGuardedExit(picked.size > 0, 'Leave without adding these teams?');
   const { found } = search;

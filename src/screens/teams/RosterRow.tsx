@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { divisionOf } from '../../contest/lookup';
 import { hasNamesake, listedName } from '../../contest/teams/namesakes';
 import { knownNumber } from '../../contest/teams/numberRanges';
+import { describeSite } from '../../contest/teams/teamDetails';
 import type { Contest, ContestTeam } from '../../contest/types';
 import { recordFor } from '../../directory/records';
 import { directoryTeams } from '../../stores/teams/directory';
@@ -27,7 +28,7 @@ export const RosterRow = memo(function RosterRow({ contest, team }: RosterRowPro
   const title = listedName(contest.teams, team);
   const { detail } = teamRow(team);
   const sharesName = hasNamesake(contest.teams, team.name, team);
-  const place = [divisionOf(contest, team)?.name, team.site && `Site ${team.site}`].filter(Boolean).join(' · ');
+  const place = [divisionOf(contest, team)?.name, describeSite(team.site)].filter(Boolean).join(' · ');
   const lines = [place, detail, sharesName && 'Another team has this name'].filter(Boolean);
   return (
     <Row

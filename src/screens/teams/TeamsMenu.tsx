@@ -24,7 +24,7 @@ export function TeamsMenu({ contest, onClose }: { readonly contest: Contest; rea
         isOpen && {
           icon: 'upload-file',
           title: 'Import a list',
-          detail: 'A CSV file, or rows from a spreadsheet',
+          detail: 'A spreadsheet, a CSV file or pasted rows',
           onPress: () => navigation.navigate('ImportTeams', { into: 'contest' }),
         },
         (isOpen || hasDivisions(contest)) && {

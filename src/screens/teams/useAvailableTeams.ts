@@ -8,9 +8,12 @@ import { recordsFor } from '../../directory/usage';
 import { useDirectory } from '../../stores/teams/directory';
 
 /** The directory's teams that could still be added to the contest, by name. */
-export function useAvailableTeams({ teams }: Contest): Directory {
+export function useAvailableTeams({ teams }: Contest, withHidden = false): Directory {
   const directory = useDirectory();
-  const listed = useMemo(() => inNameOrder(directory.filter(({ hidden }) => !hidden)), [directory]);
+  const listed = useMemo(
+    () => inNameOrder(directory.filter(({ hidden }) => withHidden || !hidden)),
+    [directory, withHidden],
+  );
   return useMemo(() => {
     const entered = recordsFor(directory, rosterOf({ teams }));
     return listed.filter((record) => !entered.has(record));

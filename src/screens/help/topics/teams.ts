@@ -6,7 +6,7 @@ export const TEAMS_HELP: Article = {
   passages: [
     {
       heading: 'Adding teams',
-      text: 'Type in Find or add a team to search the directory, or tap New team. Only the name is required. From directory adds many at once. Import a list takes a CSV file or rows pasted from a spreadsheet, and shows a preview before it saves anything.',
+      text: 'Type in Find or add a team to search the directory, or tap New team. Only the name is required. From directory adds many at once. Import a list takes a workbook, a CSV file or pasted rows, and shows a preview before it saves anything.',
     },
     {
       heading: 'Turn-in numbers',

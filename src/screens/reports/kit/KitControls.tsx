@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { type Option, Segmented } from '../../../components/Segmented';
 import { KIT } from '../../../contest/kit/parts';
+import { inRunsOf } from '../../../reports/kit/fitting';
 import { takesStock } from '../../../reports/kit/kitReport';
 import { ADHESIVE, type LabelStock } from '../../../reports/kit/labelSheets';
 import type { Paper } from '../../../reports/paper';
@@ -46,6 +47,9 @@ function stocksFor({ name: paper }: Paper): Option<LabelStock>[] {
   ];
 }
 
+/** More would scroll out of sight on a phone. */
+const PARTS_IN_A_ROW = 3;
+
 const EXTENTS = [
   { value: true, label: 'Only changes', detail: 'What differs from the pages that you printed' },
   { value: false, label: 'All pages' },
@@ -61,12 +65,15 @@ export function KitControls({ offer, paper, children }: KitControlsProps) {
   const { choice, parts, categories, hasUnchanged, choose } = offer;
   return (
     <>
-      <Segmented
-        label="Part of the kit"
-        options={parts.map((part) => ({ value: part, label: KIT[part].title }))}
-        value={choice.part}
-        onChange={(part) => choose({ part })}
-      />
+      {inRunsOf(parts, PARTS_IN_A_ROW).map((row, index) => (
+        <Segmented
+          key={index}
+          label={index === 0 ? 'Part of the kit' : 'More parts of the kit'}
+          options={row.map((part) => ({ value: part, label: KIT[part].title }))}
+          value={choice.part}
+          onChange={(part) => choose({ part })}
+        />
+      ))}
       <View className="flex-row items-center">
         <ScrollView
           horizontal
