@@ -88,7 +88,7 @@ test('tenths take two touches, half a value is no score, and a turn or a keyboar
   await expect(entry.tile(page, 'Seat 1')).toHaveAccessibleName(/Appearance 8, Taste 9.9, Tenderness 10/);
 
   const passed = new Set();
-  await entry.turnWheel(page, 9, -150, async () => passed.add(await entry.markedValue(page)));
+  await entry.turnWheel(page, 9, -165, async () => passed.add(await entry.markedValue(page)));
   await entry.expectMarked(page, 8.6);
   expect([...passed]).toEqual(expect.arrayContaining(['8.9', '8.8', '8.7']));
   await entry.hub(page).tap();

@@ -24,3 +24,13 @@ export const messageOf = (error: unknown): string => (error instanceof Error ? e
 
 /** The cause without a refusal's title, for use inside another message. */
 export const reasonOf = (error: unknown): string => (error instanceof Refusal ? error.reason : messageOf(error));
+
+/** Tries a change without storing it, so that a refusal can be shown before anyone is asked to agree. */
+export function rehearse<Outcome>(change: () => Outcome): Outcome | Refusal {
+  try {
+    return change();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

@@ -18,8 +18,8 @@ export function fitLabel(label: string, hubSize: number, fontScale: number) {
   return { width, fontSize: Math.max(SIZES.smallest, Math.min(SIZES.wrapped, width / longestLine)), wraps: true };
 }
 
-/** Of a tabular digit and of a decimal point, as shares of the font size. */
-const FIGURE_WIDTHS = { digit: 0.68, point: 0.3 };
+/** Shares of the font size. A point is given some air, so that 8.4 and 8.8 side by side do not run together. */
+const FIGURE_WIDTHS = { digit: 0.68, point: 0.42 };
 
 /** The width of a number, as a share of its font size. */
 export const figureEms = (figure: number | string): number =>

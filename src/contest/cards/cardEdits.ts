@@ -1,3 +1,4 @@
+import { digestOf } from '../../base/hash';
 import { Refusal } from '../../base/refusal';
 import { countOf } from '../../text/wording';
 import { cardAt, describeBox, describeCard, entryOf, roomOn, tableOfEntry, updateEntry, valuesFit } from '../entries';
@@ -13,7 +14,7 @@ export interface KeyedCard extends CardRef {
 const FRESHLY_KEYED = { saved: true, verified: 'no', averaged: false, surplus: false } as const;
 
 export const newCard = (judgeId: string, values: CardValues, { now, newId }: EditContext): Card => ({
-  id: newId(),
+  id: digestOf(newId()),
   judgeId,
   values,
   enteredAt: now,

@@ -116,13 +116,3 @@ export function boxLegs({ scope, from, to }: Move, { returning }: MovePlan): Leg
   if (scope !== 'box' || isSameBox(from, to)) return [];
   return [{ from, to }, ...(returning.length > 0 ? [{ from: to, to: from }] : [])];
 }
-
-/** Tries a move without storing it, so that a refusal can be shown before anyone is asked to agree. */
-export function rehearse<Outcome>(move: () => Outcome): Outcome | Refusal {
-  try {
-    return move();
-  } catch (error) {
-    if (error instanceof Refusal) return error;
-    throw error;
-  }
-}

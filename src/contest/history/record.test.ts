@@ -15,9 +15,9 @@ import {
   valuesOf,
   withCards,
 } from '../../../testing/contests';
-import { Refusal } from '../../base/refusal';
+import { Refusal, rehearse } from '../../base/refusal';
 import { deleteCard, fillLostCard, reviseCard, saveCards } from '../cards/cardEdits';
-import { moveCards, planMove, rehearse } from '../cards/cardMoves';
+import { moveCards, planMove } from '../cards/cardMoves';
 import { liftRuling, NO_TURN_IN, setRuling } from '../cards/rulings';
 import { verifyCard } from '../cards/verification';
 import { textOf } from '../differences';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Refusal } from '../../base/refusal';
+import { Refusal, rehearse } from '../../base/refusal';
 import { Button } from '../../components/Button';
 import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { type Leg, type Move, moveCards, planMove, rehearse } from '../../contest/cards/cardMoves';
+import { type Leg, type Move, moveCards, planMove } from '../../contest/cards/cardMoves';
 import { slipTeams } from '../../contest/cards/slips';
 import { boxNumbers, cardAt, cardFits, isSameCard } from '../../contest/entries';
 import { rulesOf } from '../../contest/lookup';

@@ -1,5 +1,5 @@
-import { Refusal } from '../../base/refusal';
-import { moveCards, rehearse } from '../../contest/cards/cardMoves';
+import { Refusal, rehearse } from '../../base/refusal';
+import { moveCards } from '../../contest/cards/cardMoves';
 import {
   type AtTable,
   isPartOf,
