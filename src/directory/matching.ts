@@ -3,20 +3,18 @@ import { detailsOf } from '../contest/teams/teamDetails';
 import type { TeamDetails } from '../contest/types';
 import { matchKey } from '../text/fold';
 
-/** Two blank phones say nothing, so the captains must then not differ. */
-export const couldShareCaptain = (a: TeamDetails, b: TeamDetails): boolean =>
-  a.phone !== '' || !a.captainName || !b.captainName || matchKey(a.captainName) === matchKey(b.captainName);
-
 function keysOf({ name, phone, captainName }: TeamDetails) {
   const anyCaptain = `${matchKey(name)}\n${matchKey(phone)}`;
   return { anyCaptain, noCaptain: `${anyCaptain}\n`, sameCaptain: `${anyCaptain}\n${matchKey(captainName)}` };
 }
 
-/** Finds teams by name and phone, in constant time. Phones must be in their stored form. */
+/**
+ * Finds a contest file's teams by name and phone, in constant time. Phones must be in their stored form.
+ * Two blank phones say nothing, so the captains must then not differ.
+ */
 export function createMatcher<Team extends TeamDetails>(teams: readonly Team[]) {
   const filed = new Map<string, Team[]>();
-
-  function add(team: Team): void {
+  for (const team of teams) {
     const { anyCaptain, sameCaptain } = keysOf(team);
     addToGroup(filed, anyCaptain, team);
     addToGroup(filed, sameCaptain, team);
@@ -29,8 +27,7 @@ export function createMatcher<Team extends TeamDetails>(teams: readonly Team[]) 
     return filed.get(sameCaptain)?.find(accept) ?? filed.get(looser)?.find(accept);
   }
 
-  teams.forEach(add);
-  return { add, find };
+  return { find };
 }
 
 /** Fills blanks and overwrites nothing. Returns `team` itself where there is nothing to fill. */

@@ -24,7 +24,7 @@ interface ImportPreviewProps {
   /** Undefined to start again with another list. */
   readonly onChange: (table: ListTable | undefined) => void;
   /** Called whenever the user changes what a row does, which leaving would lose. */
-  readonly onChosen?: () => void;
+  readonly onChosen: () => void;
   readonly onDone: () => void;
 }
 

@@ -26,8 +26,9 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   const [table, setTable] = useState<ListTable>();
   const [sheets, setSheets] = useState<readonly Sheet[]>();
   const [isReading, setReading] = useState(false);
+  const [hasChosen, setHasChosen] = useState(false);
   const hasPasted = pasted.trim() !== '';
-  const leave = useGuardedExit(hasPasted, 'Discard this list?');
+  const leave = useGuardedExit(hasPasted || hasChosen, 'Discard this list?');
 
   const target = () => (params.into === 'contest' ? targetOf(currentContest()) : DIRECTORY_ONLY);
   const readSheet = ({ rows }: Sheet) => setTable(tableOf(rows, target()));
@@ -48,7 +49,22 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
     setTable(readTable(pasted, target()));
   }
 
-  if (table) return <ImportPreview into={params.into} table={table} onChange={setTable} onDone={leave} />;
+  function changeTable(next: ListTable | undefined) {
+    setTable(next);
+    if (!next) setHasChosen(false);
+  }
+
+  if (table) {
+    return (
+      <ImportPreview
+        into={params.into}
+        table={table}
+        onChange={changeTable}
+        onChosen={() => setHasChosen(true)}
+        onDone={leave}
+      />
+    );
+  }
   return (
     <Screen
       title="Import a list"

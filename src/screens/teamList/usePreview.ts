@@ -43,7 +43,7 @@ function firstReading(table: ListTable, contest?: Contest) {
 }
 
 /** The plan for a list as the user has changed it, or why there can be none. */
-export function usePreview(table: ListTable, contest?: Contest, onChosen?: () => void): Preview | string {
+export function usePreview(table: ListTable, contest: Contest | undefined, onChosen: () => void): Preview | string {
   const [choices, setChoices] = useState(NO_CHOICES);
   const first = useMemo(() => firstReading(table, contest), [table, contest]);
   const planned = useMemo(() => {
@@ -59,7 +59,7 @@ export function usePreview(table: ListTable, contest?: Contest, onChosen?: () =>
 
   function choose(next: Choices) {
     setChoices(next);
-    onChosen?.();
+    onChosen();
   }
 
   return typeof planned === 'string' ? planned : { ...planned, choose };

@@ -142,3 +142,17 @@ test('a list ticks side categories both ways, but never takes out a box that has
   assert.equal(after.contest, scored.contest);
   assert.deepEqual(after.plan.teams[0].warnings, ['It stays in Chicken, which has begun for it.']);
 });
+
+test('a form sent again can untick a side category, and a teammate’s ticket cannot', () => {
+  const withSecond = (captainName: string) => {
+    const hogs = { name: 'Hogs', email: 'ann@example.com' };
+    return lastYear(
+      { ...hogs, captainName: 'Ann Lee', enters: { sauce: true } },
+      { ...hogs, captainName, enters: { sauce: false } },
+    );
+  };
+  assert.deepEqual(
+    ['Ann Lee', 'Jo Pike'].map((name) => inSauce(withSecond(name).contest)),
+    [[false], [true]],
+  );
+});

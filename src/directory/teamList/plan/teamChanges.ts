@@ -2,6 +2,7 @@ import { entryOf } from '../../../contest/entries';
 import { findById } from '../../../contest/lookup';
 import { BLANK_TEAM, DETAIL_FIELDS, detailsOf } from '../../../contest/teams/teamDetails';
 import type { Contest, ContestTeam, TeamDetails } from '../../../contest/types';
+import { matchKey } from '../../../text/fold';
 import { joinNotes } from '../../notes';
 import type { DirectoryTeam } from '../../types';
 import type { ListRow } from '../types';
@@ -25,7 +26,11 @@ export function combineRows({ first, repeats, record }: ListedTeam, choices: Cho
   const brought = repeats.map((row) => {
     // Notes are joined once, at the end, so that thousands of repeats take no longer than thousands of teams.
     const held = { ...values, notes: row.details.notes === notes.at(-1) ? notes.at(-1) : '' };
-    const changes = changesTo(held, valuesFor(row, record), choiceFor(choices, row).refused);
+    // A form sent again corrects the first, but another member's ticket takes no category away.
+    const isTeammate = matchKey(row.details.captainName) !== matchKey(values.captainName ?? '');
+    const changes = changesTo(held, valuesFor(row, record), choiceFor(choices, row).refused).filter(
+      ({ aspect, before }) => !(isTeammate && categoryIdIn(aspect) && before === YES),
+    );
     const accepted = acceptedOf(changes);
     if (accepted.notes) notes.push(accepted.notes);
     values = { ...values, ...accepted };
