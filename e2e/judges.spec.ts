@@ -42,6 +42,7 @@ test('four pasted judges are offered four-judge rules in one tap', async ({ page
   await expect(nextStep(page)).toContainText('Table 1 has 4 of 6 judges');
   await button(page, 'Score with 4?').click();
   await expect(nextStep(page)).toContainText('Start scoring');
+  await expect(text(page, 'Plan the tables')).toBeHidden();
   await button(page, 'Rules').click();
   await expect(text(page, 'Perfect score: 108.0000')).toBeVisible();
 });
@@ -98,4 +99,17 @@ test('a seat that is still free after scoring has begun is pointed out on the Ju
   await button(page, 'Fill the seats').click();
   await expect(seat(page, 1, 7)).toContainText('Unnamed');
   await expect(nextStep(page)).toBeHidden();
+});
+
+test('one panel for fourteen teams is one touch, with the seats of the largest scorecard and no warning', async ({
+  page,
+}) => {
+  const contest = unscoredContest(14);
+  const [first, ...others] = contest.categories;
+  const categories = [{ ...first, scorecard: { ...contest.rules, judgesPerEntry: 8 } }, ...others];
+  await importContest(page, { ...contest, categories, judges: [] });
+  await openTab(page, 'judges');
+  await button(page, 'One panel for all').click();
+  await expect(text(page, '8 of 8 seats')).toBeVisible();
+  await expect(nextStep(page)).toContainText('Setup is done');
 });

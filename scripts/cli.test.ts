@@ -6,8 +6,10 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 
 import { setRuling } from '../src/contest/cards/rulings';
+import { readContestFile } from '../src/contest/file/read';
 import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
+import { assertFair, fieldOf } from '../testing/plans';
 import { withEveryName, withNoOverall } from '../testing/reports';
 
 const folder = mkdtempSync(join(tmpdir(), 'bbq-'));
@@ -71,4 +73,28 @@ test('read-teams prints the teams of a list', () => {
   assert.deepEqual(JSON.parse(npmRun('read-teams', 'Team;Phone\nEmber Crew;(816) 555-0100').stdout), [
     { name: 'Ember Crew', captainName: '', address: '', phone: '+18165550100', email: '', notes: '' },
   ]);
+});
+
+test('plan adds fair trays, and keeps everything else in the file', () => {
+  const file = { ...JSON.parse(writeContestFile(fieldOf(40, 7, { sides: [9] }))), unknownKey: ['kept'] };
+  const { stdout, status } = npmRun('plan', JSON.stringify(file));
+  const { trays: _trays, ...rest } = JSON.parse(stdout);
+  assert.deepEqual([status, rest], [0, file]);
+  assertFair(readContestFile(Buffer.from(stdout)));
+});
+
+test('plan writes a version 1 file as version 2, in which a side category’s No turn-in is still Not entered', () => {
+  const text = writeContestFile(fieldOf(12, 2, { sides: [5] })).replaceAll('notEntered', 'noTurnIn');
+  const { changes: _changes, ...file } = JSON.parse(text);
+  const { stdout } = npmRun('plan', JSON.stringify({ ...file, schemaVersion: 1 }));
+  assert.equal(JSON.parse(stdout).schemaVersion, 2);
+  assertFair(readContestFile(Buffer.from(stdout)));
+  assert.equal(JSON.parse(stdout).trays.at(-1).teamIds.length, 5);
+});
+
+test('plan gives no trays to a category with cards, and refuses a contest with no tables', () => {
+  assert.deepEqual(JSON.parse(npmRun('plan', writeContestFile(unfinished)).stdout).trays, []);
+  const { stdout, stderr, status } = npmRun('plan', writeContestFile(fieldOf(12, 0)));
+  assert.deepEqual([status, stdout], [1, '']);
+  assert.match(stderr, /^The tables can't be planned\. The contest has no table of judges/);
 });

@@ -170,6 +170,21 @@ test('a table that opens takes its share, but nothing from a printed tray', () =
   assert.equal(traysIn(reopened, 'Ribs').find(({ table }) => table === 2).teamIds.length, 6);
 });
 
+test('a plan made before most teams or tables were in is made afresh, unless it is printed', () => {
+  const early = planned(5, 1);
+  const full = fieldOf(40, 7);
+  const crowded = edited(early, (contest) => ({ ...contest, teams: full.teams }));
+  assertFair(crowded);
+  assertFair(edited(crowded, (contest) => ({ ...contest, judges: full.judges })));
+  assert.deepEqual(
+    moved(
+      early,
+      edited(printed(early), (contest) => ({ ...contest, teams: full.teams })),
+    ),
+    [],
+  );
+});
+
 test('through any run of edits, every box is on one tray, printed rows stay put, and the file reads back', () => {
   const pick = (items, at) => items[at % items.length];
   const tables = (contest) =>

@@ -1,11 +1,11 @@
 import { changedEntries } from '../differences';
 import { entryOf, isEntered } from '../entries';
-import { BOXES_PER_TABLE, isOnePanel } from '../judges/seating';
+import { BOXES_PER_TABLE } from '../judges/seating';
 import { findById, judgedCategories, rulesOf, tablesOf } from '../lookup';
 import type { Category, Contest, EntryRef, PlannedTray } from '../types';
 import { withLatecomers, withTablesOpened } from './placing';
 import { freeCategories, isScored, withFreshTrays } from './planTables';
-import { isClosed, openTables, reopenTable, tablesFor, trayCapacity } from './tables';
+import { isClosed, openTables, reopenTable, tablesFor } from './tables';
 import { hasPlan, offTrays, placeOf, traysOf } from './trays';
 
 const PARTS = ['teams', 'categories', 'judges', 'rules', 'closedTables'] as const;
@@ -52,8 +52,10 @@ function needsFreshTrays(before: Contest, after: Contest, { id: categoryId, coun
   const trays = traysOf(after, categoryId);
   if (trays.length === 0) return enteredIn(before, categoryId).length === 0;
   if (was.countsForOverall !== countsForOverall) return true;
-  // A lone panel's one long tray is too long once there is a second table.
-  if (isOnePanel(before) && trays.some(({ teamIds }) => teamIds.length > trayCapacity(after))) return true;
+  // With twice the boxes or twice the tables, too little of the old plan would be left to be worth building on.
+  const doubles = (listed: typeof tablesFor | typeof enteredIn) =>
+    listed(after, categoryId).length >= 2 * listed(before, categoryId).length;
+  if (countsForOverall && (doubles(enteredIn) || doubles(tablesFor))) return true;
   const [took, takes] = [before, after].map((contest) => rulesOf(contest, { categoryId }).judgesPerEntry);
   const tables = tablesFor(after, categoryId);
   return took !== takes && trays.some(({ table }) => !tables.includes(table));

@@ -103,9 +103,9 @@ export function withTablesOpened(contest: Contest, categoryId: string, opened: r
 
   for (;;) {
     const table = cheapest(opened, boxesAt) ?? 0;
-    const givers = loose
-      .filter(({ load }) => load.entrants.length > 0)
-      .map(({ load }) => ({ load, boxes: boxesAt(load.table) }));
+    // A table gives from its last tray, so that it ends with fewer trays and not with thinner ones.
+    const lastLoads = new Map(loose.flatMap(({ load }) => (load.entrants.length > 0 ? [[load.table, load]] : [])));
+    const givers = [...lastLoads.values()].map((load) => ({ load, boxes: boxesAt(load.table) }));
     const most = Math.max(...givers.map(({ boxes }) => boxes));
     if (most <= Math.max(fewest, boxesAt(table) + 1)) break;
     const target = slotsAt(table).at(-1)?.load ?? { table, entrants: [] };

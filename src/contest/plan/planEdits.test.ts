@@ -21,14 +21,14 @@ test('a moved box goes last, and the repeat that it makes is flagged until it is
   const after = moveBox(contest, box, second);
   assert.deepEqual(traysAt(after, 'Ribs', 2)[0].teamIds, [...second.teamIds, box.teamId]);
   assertEveryBoxOnOneTray(after);
-  assert.equal(describeRepeat(after, box), `Table 2 also has its ${metAtTable2}`);
+  assert.equal(describeRepeat(after, box), `Meets table 2 in ${metAtTable2} too`);
   assert.deepEqual(messages(after), ['1 team meets a table again']);
   assert.deepEqual(messages(ruled(after, 'Ribs', [box.teamId], 'noTurnIn')), []);
 });
 
 test('where a box was really judged overrides the plan', () => {
   const after = withCards(contest, 'Ribs', teamOf(contest, box.teamId).turnInNumber, '999', 2);
-  assert.equal(describeRepeat(after, { ...box, categoryId: metAtTable2 }), 'Table 2 also has its Ribs');
+  assert.equal(describeRepeat(after, { ...box, categoryId: metAtTable2 }), 'Meets table 2 in Ribs too');
 });
 
 test('no repeat is flagged that the number of tables makes unavoidable', () => {

@@ -37,11 +37,11 @@ export function repeatAt(contest: Contest, { categoryId, teamId }: EntryRef, tab
   return others.length >= allowed ? others : [];
 }
 
-/** "Table 2 also has its Ribs", where the box is a repeat at that table, or at its own. */
+/** "Meets table 2 in Ribs too", where the box is a repeat at that table, or at its own. */
 export function describeRepeat(contest: Contest, box: EntryRef, table = tableOfBox(contest, box)): string | undefined {
   if (table === undefined || isAbsent(entryOf(contest, box))) return undefined;
   const names = repeatAt(contest, box, table).map(({ name }) => name);
-  return names.length > 0 ? `Table ${table} also has its ${listOf(names)}` : undefined;
+  return names.length > 0 ? `Meets table ${table} in ${listOf(names)} too` : undefined;
 }
 
 /** The teams that meet a table more often than they must, in a box that can still be moved. */

@@ -28,11 +28,12 @@ export function BoxSheet({ contest, box, onClose }: BoxSheetProps) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const [step, setStep] = useState<'move' | 'swap'>();
-  const name = `box ${teamOf(contest, box.teamId).turnInNumber}`;
+  const { turnInNumber } = teamOf(contest, box.teamId);
+  const name = `box ${turnInNumber}`;
   const placed = placeOf(contest, box);
   const [trays, others] = [traysToJoin(contest, box), boxesToSwapWith(contest, box)];
   const change = (outcome: string, edit: Edit) =>
-    attempt(() => editContestWithUndo(`${describeBox(contest, box)} ${outcome}`, edit));
+    attempt(() => editContestWithUndo(`Box ${turnInNumber} ${outcome}`, edit));
 
   if (step === 'move') {
     const move = (to: (typeof trays)[number]['value']) =>

@@ -63,7 +63,7 @@ export async function closeOrReopen(table: number): Promise<void> {
     moving.length === 0 ||
     (await confirm({
       title: `Close table ${table}?`,
-      message: `Its boxes in ${namesOf(moving)} go last on other tables’ trays. A category that has a card stays as it is, so first key one of any that this table has already tasted.`,
+      message: `Its boxes in ${namesOf(moving)} go last on other tables’ trays. If it has already tasted one of these, key a card of that category first, and it will be left as it is.`,
       confirmLabel: 'Close table',
     }));
   if (goAhead) editContestWithUndo(`Table ${table} closed`, (current) => closeTable(current, table));
