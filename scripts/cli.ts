@@ -6,7 +6,7 @@ const USAGE = `Usage:
   bbq-contest-scoring [--port N]                            Serve the app on this computer
   bbq-contest-scoring tally FILE [--json] [--reports DIR]   Print a contest file's standings
   bbq-contest-scoring plan FILE                             Print a contest file with its tables planned
-  bbq-contest-scoring read-teams FILE                       Print the teams in a team list`;
+  bbq-contest-scoring read-teams FILE [--sheet NAME]        Print the teams in a team list`;
 
 // Loaded on demand, so that no command pays for another's libraries.
 const COMMANDS = new Map<string, () => Promise<Command>>([

@@ -3,17 +3,9 @@ import { countOf } from '../../text/wording';
 import { storedEntries } from '../entries';
 import { LIMITS } from '../limits';
 import { judgeOf, tablesOf } from '../lookup';
+import { seatsPerTable } from '../rules/seats';
 import type { Contest, EditContext, Judge } from '../types';
-import {
-  describeSeat,
-  freeSeats,
-  fullPanel,
-  judgeAt,
-  nextTableNumber,
-  type Seat,
-  seatNumbers,
-  seatsPerTable,
-} from './seating';
+import { describeSeat, freeSeats, fullPanel, judgeAt, nextTableNumber, type Seat, seatNumbers } from './seating';
 
 export function cardsWrittenBy(contest: Contest, judges: readonly Judge[]): number {
   const ids = new Set(judges.map(({ id }) => id));

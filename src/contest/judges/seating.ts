@@ -1,5 +1,6 @@
 import { countOf } from '../../text/wording';
-import { judgedCategories, rulesOf, type Table, tablesOf } from '../lookup';
+import { type Table, tablesOf } from '../lookup';
+import { seatsIn, seatsPerTable } from '../rules/seats';
 import type { Contest, Judge, RuleSet } from '../types';
 
 /** How many boxes one table tastes in a category. */
@@ -53,17 +54,9 @@ export const isOnePanel = (contest: Contest): boolean => tablesOf(contest).lengt
 export const tablesMissing = (contest: Contest): number =>
   Math.max(0, tablesNeeded(contest) - tablesOf(contest).length);
 
-/** The seats that score in some category: the rules', or more where a category's scorecard takes more judges. */
-export const seatsPerTable = (contest: Contest): number =>
-  Math.max(contest.rules.judgesPerEntry, ...judgedCategories(contest).map(({ id }) => seatsFor(contest, id)));
-
-/** Where a category takes fewer judges than the contest's rules, any of the contest's seats may fill it. */
-export const seatsFor = (contest: Contest, categoryId: string): number =>
-  Math.max(contest.rules.judgesPerEntry, rulesOf(contest, { categoryId }).judgesPerEntry);
-
 /** The judges of a table who may score a category, or with none given, who may score any. */
 export function scoringJudges(contest: Contest, table: number, categoryId?: string): Judge[] {
-  const seats = categoryId === undefined ? seatsPerTable(contest) : seatsFor(contest, categoryId);
+  const seats = categoryId === undefined ? seatsPerTable(contest) : seatsIn(contest, { categoryId });
   const judges = tablesOf(contest).find(({ number }) => number === table)?.judges ?? [];
   return judges.filter(({ seat }) => seat <= seats);
 }

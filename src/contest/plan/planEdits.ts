@@ -4,7 +4,7 @@ import { isSameBox } from '../entries';
 import { findById, judgedCategories } from '../lookup';
 import type { Contest, EntryRef, PlannedTray } from '../types';
 import { withWaitingPlaced } from './keepPlan';
-import { planTables } from './planTables';
+import { isScored, planTables } from './planTables';
 import { offTrays, placeOf, traysOf, withTrays } from './trays';
 
 // What a person does to a plan. Unlike the app, a person may change a tray that is fixed.
@@ -45,10 +45,12 @@ export function swapBoxes(contest: Contest, { categoryId, teamId }: EntryRef, ot
   );
 }
 
-/** Plans what is free to be planned, and in the other planned categories finds a tray for any box without one. */
+/** Plans what is free to be planned, and in the other categories without cards finds a tray for any box without one. */
 export function completePlan(contest: Contest): Contest {
   const planned = planTables(contest);
-  const withTraysAlready = judgedCategories(planned).filter(({ id }) => traysOf(planned, id).length > 0);
+  const withTraysAlready = judgedCategories(planned).filter(
+    ({ id }) => !isScored(planned, id) && traysOf(planned, id).length > 0,
+  );
   return withWaitingPlaced(planned, withTraysAlready);
 }
 
