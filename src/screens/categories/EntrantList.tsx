@@ -9,6 +9,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { entryOf } from '../../contest/entries';
 import { settledBy, takesLatecomers } from '../../contest/setup/entrants';
 import { distinctName } from '../../contest/teams/namesakes';
+import { inKnownOrder, knownNumber } from '../../contest/teams/numberRanges';
 import type { Contest } from '../../contest/types';
 
 interface EntrantListProps extends PropsWithChildren {
@@ -47,7 +48,7 @@ export function EntrantList({ contest, categoryId, countsForOverall, entrants, o
   );
   return (
     <List
-      data={teams}
+      data={inKnownOrder(teams)}
       extraData={entrants}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
@@ -62,7 +63,9 @@ export function EntrantList({ contest, categoryId, countsForOverall, entrants, o
         <ToggleRow
           kind="checkbox"
           title={distinctName(teams, team)}
-          detail={[`Box ${team.turnInNumber}`, settled(team.id)].filter(Boolean).join(' · ')}
+          detail={[`${contest.doubleBlind ? 'Team' : 'Box'} ${knownNumber(team)}`, settled(team.id)]
+            .filter(Boolean)
+            .join(' · ')}
           disabled={settled(team.id) !== undefined}
           value={ticked.has(team.id)}
           onChange={(enters) => tick((id) => (id === team.id ? enters : ticked.has(id)))}
