@@ -62,7 +62,9 @@ export function PaperSteps({ contest }: PaperProps) {
     : { icon: 'table-restaurant', detail: 'Optional. Spreads each team over the tables' };
   const kit: Look =
     kitFault(contest) ??
-    (contest.kitPrinted ? done('Up to date') : { icon: 'print', detail: 'Slips, labels and lists' });
+    (contest.kitPrinted
+      ? done('What was printed is up to date')
+      : { icon: 'print', detail: 'Slips, labels and lists' });
   return (
     <>
       {isWorthPlanning(contest) && <PaperRow flat screen="TablePlan" {...plan} />}

@@ -39,7 +39,8 @@ export function SetupChecklist() {
   if (statusOf(contest) !== 'setup') return null;
   const { rules } = contest;
   const problems = setupProblems(contest);
-  const onPaper = runsOnPaper(contest);
+  const isJudged = needsJudges(contest);
+  const onPaper = isJudged && runsOnPaper(contest);
   const notice = noticeFor(rules.preset);
   return (
     <Panel testID="setup-checklist" className="px-0">
@@ -47,7 +48,7 @@ export function SetupChecklist() {
         <Text role="heading" variant="headline" className="flex-1 pb-2">
           {problems.length === 0 ? 'Ready to score' : 'Before you score'}
         </Text>
-        {problems.length === 0 && !onPaper && needsJudges(contest) && (
+        {problems.length === 0 && !onPaper && isJudged && (
           <View className="-mt-3">
             <IconButton icon="print" label="Contest kit" onPress={() => navigation.navigate('ContestKit')} />
           </View>
@@ -68,20 +69,24 @@ export function SetupChecklist() {
           />
         ))
       )}
-      <Row
-        flat
-        icon={notice ? 'warning' : 'check-circle'}
-        color={notice ? 'warning' : 'success'}
-        title={`${rules.name} rules`}
-        detail={notice ?? summariseRules(rules)}
-        trailing={<Icon name="chevron-right" color="muted" />}
-        onPress={() => navigation.navigate('Rules')}
-      />
+      {isJudged && (
+        <Row
+          flat
+          icon={notice ? 'warning' : 'check-circle'}
+          color={notice ? 'warning' : 'success'}
+          title={`${rules.name} rules`}
+          detail={notice ?? summariseRules(rules)}
+          trailing={<Icon name="chevron-right" color="muted" />}
+          onPress={() => navigation.navigate('Rules')}
+        />
+      )}
       {onPaper && <PaperSteps contest={contest} />}
       <SubscriptionStep contest={contest} />
-      <View className="px-3.5 pt-2">
-        <Note>{CATEGORY_LOCK_NOTICE}</Note>
-      </View>
+      {isJudged && (
+        <View className="px-3.5 pt-2">
+          <Note>{CATEGORY_LOCK_NOTICE}</Note>
+        </View>
+      )}
     </Panel>
   );
 }

@@ -52,7 +52,7 @@ export const CountRow = memo(function CountRow(props: CountRowProps) {
           }}
           onBlur={() => {
             setTyping(false);
-            onLeave(teamId);
+            if (isTyping) onLeave(teamId);
           }}
           // A browser would leave the field on Enter, even one that holds a fault.
           blurOnSubmit={false}
