@@ -17,7 +17,7 @@ export function SampleCard({ form }: RuleSectionProps) {
   const isRoomy = draft.criteria.length <= ROOMY_CRITERIA;
   return (
     <View testID="sample-card" className="gap-2 rounded-card border border-hairline bg-card px-4 py-3">
-      <View className="min-h-[46px] flex-row gap-2">
+      <View className="min-h-[46px] flex-row gap-0.5">
         {draft.criteria.map(({ key, label }, index) => {
           const mark = sample?.marks[index];
           return (
