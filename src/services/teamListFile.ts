@@ -9,7 +9,8 @@ export async function openTeamList(bytes: Uint8Array): Promise<[Sheet, ...Sheet[
   // A phone's own decodes only UTF-8, and jschardet asks it for others.
   globalThis.TextDecoder = FullTextDecoder;
   try {
-    const { sheetsIn } = await import('../directory/teamList/file');
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- The app is one bundle, so this is what defers it.
+    const { sheetsIn } = require('../directory/teamList/file') as typeof import('../directory/teamList/file');
     return await sheetsIn(bytes);
   } finally {
     globalThis.TextDecoder = OwnTextDecoder;
