@@ -39,7 +39,7 @@ export function Chart({ averages, axis, frame: { width, showsEnds }, color }: Ch
       <path d={`M${inset} ${MIDDLE}H${width - inset}`} stroke={INK.hairline} />
       {showsEnds && (
         <g className="ends">
-          <text x={inset - LABEL_GAP} y={HEIGHT - 2.5} text-anchor="end">
+          <text x={inset - LABEL_GAP} y={HEIGHT - 2.5} textAnchor="end">
             {axis.low}
           </text>
           <text x={width - inset + LABEL_GAP} y={HEIGHT - 2.5}>
