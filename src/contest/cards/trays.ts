@@ -36,10 +36,13 @@ export const openBoxes = (contest: Contest, categoryId: string): string[] =>
       (teamId) => isEntered(entryOf(contest, { categoryId, teamId })) && roomOn(contest, { categoryId, teamId }) > 0,
     );
 
-/** The boxes that have a card from this table, in the order that they were first keyed. */
-function boxesAt(contest: Contest, categoryId: string, table: number): string[] {
+const isOnAny = (trays: readonly Tray[], teamId: string) => trays.some(({ teamIds }) => teamIds.includes(teamId));
+
+/** The boxes that have a card from this table and are on none of these trays, in the order that they were first keyed. */
+function boxesBeside(contest: Contest, { categoryId, table }: AtTable, trays: readonly Tray[]): string[] {
   const judged = new Set(scoringJudges(contest, table).flatMap(({ id }) => slipTeams(contest, categoryId, id)));
-  const begun = inTurnInOrder([...judged].map((id) => teamOf(contest, id))).flatMap(({ id: teamId }) => {
+  const others = [...judged].filter((id) => !isOnAny(trays, id));
+  const begun = inTurnInOrder(others.map((id) => teamOf(contest, id))).flatMap(({ id: teamId }) => {
     const times = entryOf(contest, { categoryId, teamId })
       .cards.filter(({ judgeId, averaged }) => !averaged && judgeOf(contest, judgeId).table === table)
       .map(({ enteredAt }) => Date.parse(enteredAt));
@@ -55,8 +58,6 @@ function evenRuns(teamIds: readonly string[]): string[][] {
   return Array.from({ length: count }, (_, run) => teamIds.slice(startOf(run), startOf(run + 1)));
 }
 
-const isOnAny = (trays: readonly Tray[], teamId: string) => trays.some(({ teamIds }) => teamIds.includes(teamId));
-
 /**
  * A table's trays as they really were, and otherwise as they are planned. `tapped` are those that were tapped in on this
  * device: each stands in for the planned tray that it is most like. A box that another table has judged is left out.
@@ -71,7 +72,7 @@ export function knownTrays(contest: Contest, { categoryId, table }: AtTable, tap
   const [only, ...others] = left;
   if (only && others.length + tapped.length === 0) {
     // Boxes that came here against the plan can have been on no other tray.
-    only.teamIds = [...new Set([...only.teamIds, ...boxesAt(contest, categoryId, table)])];
+    only.teamIds.push(...boxesBeside(contest, only, left));
   }
   const likest = tapped.map((tray) => {
     const shared = planned.map(({ teamIds }) => teamIds.filter((id) => tray.teamIds.includes(id)).length);
@@ -89,7 +90,7 @@ export function trayHolding(contest: Contest, { categoryId, teamId, judgeId }: C
   const { table } = judgeOf(contest, judgeId);
   const own = known.find(({ teamIds }) => teamIds.includes(teamId));
   if (own) return own;
-  const others = boxesAt(contest, categoryId, table).filter((id) => !isOnAny(known, id));
+  const others = boxesBeside(contest, { categoryId, table }, known);
   const teamIds = evenRuns(others).find((each) => each.includes(teamId));
   return { categoryId, table, teamIds: teamIds ?? [teamId] };
 }
