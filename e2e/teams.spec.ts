@@ -106,11 +106,11 @@ test('a scored team is renumbered by a swap, and its removal names its cards and
   await expect(text(page, /100% complete/)).toBeVisible();
 });
 
-test('a broken workbook is refused, and pasted rows with no team column can be mapped', async ({ page }) => {
+test('a zip that is no workbook is refused, and pasted rows with no team column can be mapped', async ({ page }) => {
   await createContest(page);
   await button(page, 'Import a list').click();
   await chooseFile(page, button(page, /^Choose a file/), 'PK\x03\x04', 'teams.xlsx');
-  await expect(dialog(page)).toContainText('Save it as .xlsx or CSV');
+  await expect(dialog(page)).toContainText('not a workbook');
   await button(dialog(page), 'OK').click();
   await field(page, 'Or paste rows').fill('Captain\tOutfit\tPhone\nPat Lee\tZenith\t816-555-0100');
   await button(page, 'Preview').click();

@@ -4,7 +4,7 @@ import { checkLimit } from '../limits';
 import { findById, inTurnInOrder, teamOf } from '../lookup';
 import { offTrays } from '../plan/trays';
 import { withLatecomersEntered } from '../setup/entrants';
-import type { Contest, ContestTeam, EditContext, TeamDetails } from '../types';
+import type { Contest, EditContext, TeamDetails } from '../types';
 import { checkDivision } from './divisions';
 import { withBlindTeams } from './doubleBlind';
 import { isWithin, knownKind, type NumberKind, numbersOf, rangeFault, roomFor } from './numberRanges';

@@ -3,14 +3,7 @@ import { findById, teamOf } from '../../contest/lookup';
 import { assignDivision, hasDivisions } from '../../contest/teams/divisions';
 import { knownKind, NUMBER_KINDS, type NumberKind } from '../../contest/teams/numberRanges';
 import { detailsOf, rosterOf } from '../../contest/teams/teamDetails';
-import {
-  addTeams,
-  type Entrant,
-  renumberTeam,
-  reviseTeam,
-  setSites,
-  teamNumbered,
-} from '../../contest/teams/teamEdits';
+import { addTeams, renumberTeam, reviseTeam, setSites, teamNumbered } from '../../contest/teams/teamEdits';
 import { nextKnownNumber } from '../../contest/teams/turnInNumbers';
 import type { Contest, ContestTeam, Division, Edit, TeamDetails } from '../../contest/types';
 import { storedDetails } from '../../directory/details';
