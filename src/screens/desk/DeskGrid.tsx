@@ -51,7 +51,11 @@ export function DeskGrid({ boxes, highestNumber, shownTeamId, onPick }: DeskGrid
   const [width, setWidth] = useState(0);
   const cellWidth = Math.max(3, String(highestNumber).length) * DIGIT_WIDTH * Math.min(fontScale, LARGEST_SCALE) + 32;
   return (
-    <View className="flex-1 px-3" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 24)}>
+    <View
+      testID="desk-grid"
+      className="flex-1 px-3"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 24)}
+    >
       {width > 0 && (
         <List
           flush
