@@ -27,7 +27,7 @@ test('a season ranks its Final contests on an edited table, outlasts a restart a
   await field(page, 'Season name').fill('State Cup');
   await page.getByRole('radio', { name: 'Points', exact: true }).click();
   await field(page, '1st place').fill('lots');
-  await expect(text(page, /whole number/)).toBeVisible();
+  await expect(text(page, 'Use 0 to 9999.')).toBeVisible();
   await field(page, '1st place').fill('100');
 
   await page.reload();

@@ -6,6 +6,7 @@ import { TEAM_LIST_LIMIT } from '../src/contest/limits';
 import { DIRECTORY_ONLY } from '../src/directory/teamList/columns';
 import { sheetsIn } from '../src/directory/teamList/file';
 import { planImport } from '../src/directory/teamList/plan/plan';
+import { whereIs } from '../src/directory/teamList/plan/wording';
 import type { Sheet } from '../src/directory/teamList/rows';
 import { tableOf } from '../src/directory/teamList/table';
 import { readList } from '../src/directory/teamList/teams';
@@ -35,8 +36,18 @@ export const readTeams: Command = async (args) => {
   const { rows, teams } = planImport(list.rows, []);
   list.doubts.forEach(tell);
   if (list.leftOut.length > 0) tell(`Columns left out: ${namesOf(list.leftOut)}.`);
-  for (const { row, reason } of rows) {
+  for (const {
+    row,
+    reason,
+    outcome,
+    candidates: [other],
+  } of rows) {
     if (reason) tell(`Skipped row ${row.line}. ${reason}: ${JSON.stringify(row.text)}`);
+    if (outcome === 'unsure' && other) {
+      tell(
+        `Row ${row.line}. Taken as a new team, but it may be ${JSON.stringify(other.details.name)}, ${whereIs(other)}. ${other.reason}.`,
+      );
+    }
     if (!row.skipped) for (const flag of row.flags) tell(`Row ${row.line}. ${flag}`);
   }
   printJson(teams.map(({ details }) => details));

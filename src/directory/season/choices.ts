@@ -4,7 +4,9 @@ import { idField, optionalNameField, wholeNumber } from '../../contest/fields';
 
 export const SEASON_LIMITS = { contests: 500, places: 50 } as const;
 
-export const placePointsField = wholeNumber(0, 9999, 'Points');
+const POINTS_ADVICE = 'Use 0 to 9999.';
+
+export const placePointsField = z.int(POINTS_ADVICE).min(0, POINTS_ADVICE).max(9999, POINTS_ADVICE);
 
 export const seasonSchema = z.object({
   name: optionalNameField,

@@ -146,7 +146,9 @@ export function guessColumns(columns: readonly SheetColumn[], target: ListTarget
   const headings = columns.map(({ heading }) => heading);
   const doubts = new Map<number, string>();
   mapping.forEach((column, at) => {
-    const isUnsureName = column === 'name' && (headed[at] === 'company' || (headed[at] === 'bareName' && !hasCaptain));
+    const isVague = headed[at] === 'company' || (headed[at] === 'bareName' && !hasCaptain);
+    const isFigures = !isOurs && mostly(columns[at]?.values ?? [], (value) => /^\d+$/.test(value));
+    const isUnsureName = column === 'name' && (isVague || isFigures);
     if (!column || columns.length === 1 || (headed[at] && !isUnsureName)) return;
     doubts.set(at, `${quoted(headingAt(headings, at))} as ${labels.get(column)}`);
   });

@@ -130,6 +130,13 @@ const SHEETS: Record<string, [string, ...(typeof MAIL | typeof HOME)[]]> = {
      open spot,,,
      0,0,0,`,
   ],
+  'a tick box on every row, headings included': [
+    `No.,Team,Captain,Phone,Paid
+     1,PRO DIVISION,,,FALSE
+     2,Oak Hollow,Mia Tran,9135550111,TRUE
+     3,Two Hogs Down,Cy Young,9135550112,FALSE
+     4,,,,FALSE`,
+  ],
   'an order number headed Name': [
     `Name,Financial Status,Billing Name,Billing Phone,Team or Business Name
      #1001,paid,Mia Tran,9135550111,Oak Hollow
@@ -179,6 +186,7 @@ test('what was a close call is said, with its cause', () => {
   assert.match(doubtsOf('Hogs\tPat Lee'), /no headings.*“Column 1” as Team name, “Column 2” as Captain name/);
   assert.match(doubtsOf('Name,Phone\nPat Lee,9135550111'), /“Name” as Team name/);
   assert.match(doubtsOf('Team,Home phone,Cell\nHogs,9135550111,9135550112'), /phone is taken from “Cell”/);
+  assert.match(doubtsOf('Team,Captain\n17,Pat Lee'), /“Team” as Team name/);
   assert.match(doubtsOf('Team,Team\nHogs,Pigs'), /name is taken from “Team”/);
   assert.match(doubtsOf('Team,Captain\nHogs,Pat\nCaptain,Team\nSam,Pigs'), /Row 3 heads the columns in another way/);
 });

@@ -65,7 +65,10 @@ export function readList(table: ListTable, region: string): ReadList {
       doubts.push(`Row ${row.number} heads the columns in another way. Check the rows under it, or import them apart.`);
     }
     if (repeat) return 'Repeats the headings';
-    const opened = isLone(row) && sectionOf(row.cells.find(Boolean) ?? '', target);
+    // A heading's row may also hold a row number or an unticked box.
+    const isBare = !details.captainName && !details.phone && !details.email && !details.address;
+    const words = isLone(row) ? row.cells.find(Boolean) : isBare && details.name;
+    const opened = words && sectionOf(words, target);
     if (opened) section = opened;
     if (opened) return 'A heading, not a team';
     return headings && row.cells.slice(headings.cells.length).some(Boolean) ? EXTRA_CELLS : junkIn(details);
