@@ -31,9 +31,14 @@ test('tally prints the standings as JSON, and writes the reports', () => {
     { turnInNumber: 102, team: 'Hickory Hogs', total: '180.0000', place: 1, tieBrokenBy: 'dropped' },
     { turnInNumber: 101, team: 'Ember Crew', total: '180.0000', place: 2, tieBrokenBy: 'dropped' },
     { turnInNumber: 103, team: 'Mesquite Smokers', total: '0.0000', place: null, tieBrokenBy: null },
-  ];
+  ].map((placing) => ({ ...placing, division: null }));
   assert.equal(status, 0);
-  assert.deepEqual(JSON.parse(stdout), { gaps: [], categories: [{ name: 'Ribs', placings }], overall: placings });
+  assert.deepEqual(JSON.parse(stdout), {
+    gaps: [],
+    payouts: [],
+    categories: [{ name: 'Ribs', placings }],
+    overall: placings,
+  });
   for (const report of ['winners.html', 'teams.html'])
     assert.match(readFileSync(join(folder, 'made', report), 'utf8'), /Hickory Hogs/);
 });
@@ -57,6 +62,7 @@ test('with a score missing, tally lists the gap and writes no report', () => {
   assert.equal(status, 0);
   assert.deepEqual(JSON.parse(stdout), {
     gaps: [{ category: 'Ribs', turnInNumber: 103, cards: 5 }],
+    payouts: [],
     categories: [],
     overall: [],
   });
