@@ -1,18 +1,15 @@
+import { localTimeOf } from '../../text/calendarDate';
 import { formatClock } from '../../text/clock';
 import type { TurnInWindow } from '../types';
 
 const MINUTE = 60;
 const DAY = 24 * 60 * MINUTE;
 
-function secondOfDay(time: string): number {
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return (hours * 60 + minutes) * MINUTE;
-}
+const secondOfDay = (instant: Date) => (instant.getHours() * 60 + instant.getMinutes()) * MINUTE + instant.getSeconds();
 
 /** By the wall clock, from the nearest such time, so that a category may be due on any of a contest's days. */
 export function secondsPast({ time }: TurnInWindow, instant: Date): number {
-  const now = (instant.getHours() * 60 + instant.getMinutes()) * MINUTE + instant.getSeconds();
-  return ((now - secondOfDay(time) + 1.5 * DAY) % DAY) - DAY / 2;
+  return ((secondOfDay(instant) - secondOfDay(localTimeOf(time)) + 1.5 * DAY) % DAY) - DAY / 2;
 }
 
 /** Negative before the window opens, positive after it closes, and 0 within it. Its last second is on the minute. */
@@ -35,6 +32,6 @@ export function describeOutside(seconds: number): string {
 
 /** "11:55 AM to 12:05 PM". */
 export function describeWindow({ time, minutesBefore, minutesAfter }: TurnInWindow, locale: string): string {
-  const at = (minutes: number) => formatClock(new Date(2001, 0, 15, 0, minutes, secondOfDay(time)), locale);
+  const at = (minutes: number) => formatClock(new Date(localTimeOf(time).getTime() + minutes * MINUTE * 1000), locale);
   return minutesBefore + minutesAfter === 0 ? at(0) : `${at(-minutesBefore)} to ${at(minutesAfter)}`;
 }

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { context, unscoredContest } from '../../../testing/contests';
 import { DESSERT, unscoredCookOff } from '../../../testing/scorecards';
 import { withVote } from '../../../testing/votes';
+import { completePlan } from '../plan/planEdits';
 import { ruleSetSchema } from '../rules/rules';
 import type { Contest, Judge } from '../types';
 import { setupProblems } from './readiness';
@@ -30,6 +31,7 @@ test('too few tables for the field', () => {
   const contest = withJudges(48, ({ table }) => table <= 5);
   assert.deepEqual(shown(contest), [['48 teams need 8 tables', 'Add 3 tables']]);
   assert.deepEqual(shown(fixed(contest, 'Add 3 tables')), []);
+  assert.deepEqual(shown(completePlan(contest)), []);
 });
 
 test('four judges can score as four, whichever seats they have, or be joined by two more', () => {

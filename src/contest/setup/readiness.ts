@@ -2,6 +2,7 @@ import { countOf } from '../../text/wording';
 import { addTables, fillSeats, removeJudges } from '../judges/judgeEdits';
 import { fitsOnePanel, isOnePanel, scoringJudges, tablesMissing, tablesNeeded } from '../judges/seating';
 import { divisionOf, judgedCategories, rulesOf, tablesOf } from '../lookup';
+import { hasPlan } from '../plan/trays';
 import { scoringHasStarted } from '../progress';
 import { scoreWithAtMost } from '../rules/ruleEdits';
 import { seatsPerTable } from '../rules/seats';
@@ -58,6 +59,8 @@ const tooFewTables: Check = (contest) => {
     const panel = missing > 1 && fitsOnePanel(contest) ? [ONE_PANEL] : [];
     return { step: 'Judges', message: 'Seat the judges', fixes: [moreTables(missing), ...panel] };
   }
+  // A plan has settled how these tables share the boxes, and a late team must not reopen that.
+  if (hasPlan(contest)) return false;
   const message = `${countOf(contest.teams.length, 'team')} need ${countOf(tablesNeeded(contest), 'table')}`;
   return { step: 'Judges', message, fixes: [moreTables(missing)] };
 };
