@@ -94,10 +94,12 @@ test('next year’s sheet doubles no team and loses no detail', async ({ page })
   const entered = EXPECTED.map(({ Team }) => Team).filter((name) => !['Smoker 39', 'Smoker 40'].includes(name));
   expect(await teamNames()).toEqual(entered.sort());
 
+  await goToDirectory(page);
   await previewList(page, sheet);
   await expectCounts(page, '0 new', '1 updated', '38 unchanged');
+  await page.getByRole('checkbox', { name: 'Include row 6' }).click();
   await button(page, 'Back').click();
-  await goToDirectory(page);
+  await button(dialog(page), 'Discard').click();
   expect(new Set(await directoryRows(page))).toEqual(new Set(EXPECTED));
 });
 

@@ -1,4 +1,4 @@
-import { findLookalikes, type Lookalike } from './likeness';
+import { findLookalikes, type Lookalike } from './lookalikes';
 import { withRecords } from './records';
 import type { Directory, DirectoryTeam } from './types';
 import { sharedContests, type Usage } from './usage';
@@ -34,7 +34,7 @@ export function findDuplicates(teams: Directory, usage: Usage, bothScored: (pair
       earlier.has(other) &&
       !rulesOut(team, other) &&
       !rulesOut(other, team) &&
-      (sharedContests(usage, other, team).length === 0 || (clue.isName && !bothScored([other, team])));
+      (sharedContests(usage, other, team).length === 0 || (clue.isName === true && !bothScored([other, team])));
     const twin = lookalikesOf(team).find(mayBeIt);
     earlier.add(team);
     return twin ? [{ teams: [twin.item, team] as const, reason: twin.clue.reason }] : [];

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { findLookalikes } from '../../directory/likeness';
+import { findLookalikes } from '../../directory/lookalikes';
 import { recordFor } from '../../directory/records';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import type { RouteProps } from '../../routes/routes';

@@ -31,12 +31,19 @@ export function AbsentTeamsSheet({ preview: { plan, choices, choose }, contest, 
   const allDropped = unscored.every(({ dropped }) => dropped);
   const dropAll = unscored.length < plan.absent.length ? 'Drop all unscored' : 'Drop all';
 
+  const unanswered = new Map(
+    plan.teams.flatMap(({ outcome, candidates, row }) =>
+      outcome === 'unsure' ? [[candidates[0]?.match, row.line]] : [],
+    ),
+  );
+
   function rowOf(absent: AbsentTeam) {
     const { team, dropped, skippedRow } = absent;
     const work = workOf(contest, team.id);
     const lines = [
       teamRow(team).detail,
       skippedRow && `Skipped row ${skippedRow.row.line}. ${skippedRow.reason}.`,
+      unanswered.has(team.directoryId) && `It may be row ${unanswered.get(team.directoryId)}, which is unanswered.`,
       work && `Dropping it also removes its ${work}.`,
     ];
     return (

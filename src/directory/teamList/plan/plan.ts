@@ -44,9 +44,15 @@ function planTeams(
     const { refused, division: picked } = choiceFor(choices, first);
     const division = plan.names.find((name) => name === picked) ?? values.division;
     const planned = changesToTeam({ ...values, division }, { record, entered, contest }, refused);
-    return { listed, brought, entered, ...planned };
+    // The row's own details are the same, and what has been worked out about them is cached.
+    const details = record || brought.length > 0 ? planned.details : first.details;
+    return { listed, brought, entered, ...planned, details };
   });
-  const candidatesFor = candidateFinder(known.records, new Map(found.map(({ listed, details }) => [listed, details])));
+  const candidatesFor = candidateFinder(
+    known.records,
+    new Map(found.map(({ listed, details }) => [listed, details])),
+    choices,
+  );
 
   const teams = found.map(({ listed, entered, details, changes, warnings }) => {
     const { first: row, record, id } = listed;

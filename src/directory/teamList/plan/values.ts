@@ -1,7 +1,7 @@
 import { entryOf, isEntered } from '../../../contest/entries';
 import { divisionOf } from '../../../contest/lookup';
 import { knownNumber } from '../../../contest/teams/numberRanges';
-import { BLANK_TEAM, DETAIL_FIELDS, detailsOf } from '../../../contest/teams/teamDetails';
+import { BLANK_TEAM, DETAIL_FIELDS } from '../../../contest/teams/teamDetails';
 import type { Contest, ContestTeam, TeamDetails } from '../../../contest/types';
 import { matchKey } from '../../../text/fold';
 import { joinNotes } from '../../notes';
@@ -20,11 +20,12 @@ export const categoryIdIn = (aspect: Aspect): string | undefined => /^enters ([^
 export const isDetail = (aspect: Aspect): aspect is keyof TeamDetails => aspect in BLANK_TEAM;
 
 export function valuesOfRow({ details, division, site, wantedNumber, enters = {} }: ListRow): Values {
-  const all = [
-    ...Object.entries({ ...detailsOf(details), division, site, number: wantedNumber?.toString() }),
-    ...Object.entries(enters).map(([id, isIn]) => [entersAspect(id), isIn ? YES : NO]),
-  ];
-  return Object.fromEntries(all.filter(([, value]) => value));
+  const values: Partial<Record<Aspect, string>> = { ...detailsIn(details) };
+  if (division) values.division = division;
+  if (site) values.site = site;
+  if (wantedNumber !== undefined) values.number = String(wantedNumber);
+  for (const [id, isIn] of Object.entries(enters)) values[entersAspect(id)] = isIn ? YES : NO;
+  return values;
 }
 
 /** What a team has in a contest, beyond its details. */
@@ -54,5 +55,8 @@ export function changesTo(held: Values, listed: Values, refused: readonly Aspect
 export const acceptedOf = (changes: readonly PlannedChange[]): Values =>
   Object.fromEntries(changes.filter(({ refused }) => !refused).map(({ aspect, after }) => [aspect, after]));
 
-export const detailsIn = (values: Partial<TeamDetails>): Partial<TeamDetails> =>
-  Object.fromEntries(DETAIL_FIELDS.flatMap((field) => (values[field] ? [[field, values[field]]] : [])));
+export function detailsIn(values: Partial<TeamDetails>): Partial<TeamDetails> {
+  const details: Partial<Record<keyof TeamDetails, string>> = {};
+  for (const field of DETAIL_FIELDS) if (values[field]) details[field] = values[field];
+  return details;
+}
