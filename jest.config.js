@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Packages that ship only as ES modules or untranspiled source.
-const TRANSPILED = ['nativewind', '@exodus', '@gorhom', '@shopify/flash-list', 'preact'];
+const TRANSPILED = ['nativewind', '@exodus', '@gorhom', '@shopify/flash-list', 'preact', 'qr'];
 
 const phone = (platform) => ({
   displayName: platform,

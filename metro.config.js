@@ -4,4 +4,8 @@ const { withNativeWind } = require('nativewind/metro');
 const { NATIVEWIND } = require('./plugins/nativewindOptions');
 const { withOfflineApp } = require('./plugins/offlineApp');
 
-module.exports = withNativeWind(withOfflineApp(getDefaultConfig(__dirname)), NATIVEWIND);
+const config = getDefaultConfig(__dirname);
+// The browser's QR decoder is bundled, so that it works offline.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(withOfflineApp(config), NATIVEWIND);
