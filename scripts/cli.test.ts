@@ -9,6 +9,7 @@ import { setRuling } from '../src/contest/cards/rulings';
 import { readContestFile } from '../src/contest/file/read';
 import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
+import { phoneWith } from '../testing/crew';
 import { assertFair, fieldOf } from '../testing/plans';
 import { withEveryName, withNoOverall } from '../testing/reports';
 
@@ -35,6 +36,7 @@ test('tally prints the standings as JSON, and writes the reports', () => {
   assert.equal(status, 0);
   assert.deepEqual(JSON.parse(stdout), {
     gaps: [],
+    conflicts: [],
     payouts: [],
     categories: [{ name: 'Ribs', placings }],
     overall: placings,
@@ -62,6 +64,7 @@ test('with a score missing, tally lists the gap and writes no report', () => {
   assert.equal(status, 0);
   assert.deepEqual(JSON.parse(stdout), {
     gaps: [{ category: 'Ribs', turnInNumber: 103, cards: 5 }],
+    conflicts: [],
     payouts: [],
     categories: [],
     overall: [],
@@ -103,4 +106,21 @@ test('plan gives no trays to a category with cards, and refuses a contest with n
   const { stdout, stderr, status } = npmRun('plan', writeContestFile(fieldOf(12, 0)));
   assert.deepEqual([status, stdout], [1, '']);
   assert.match(stderr, /^The tables can't be planned\. The contest has no table of judges/);
+});
+
+test('merge prints one file with the work of all, in which tally finds the conflict', () => {
+  const [ours, theirs] = ['999', '989'].map((card) => {
+    const phone = phoneWith(unfinished);
+    phone.key('Ribs', 103, `- - - - - ${card}`);
+    return writeContestFile(phone.contest);
+  });
+  writeFileSync(join(folder, 'theirs'), theirs);
+  const merged = npmRun('merge', ours, 'theirs');
+  const { gaps, conflicts, overall } = JSON.parse(npmRun('tally', merged.stdout, '--json').stdout);
+  assert.deepEqual([gaps, conflicts, overall], [[], [{ category: 'Ribs', turnInNumber: 103, table: 1, seat: 6 }], []]);
+
+  writeFileSync(join(folder, 'theirs'), writeContestFile(contestOf({ Pork: ['999'] })));
+  const { status, stdout, stderr } = npmRun('merge', ours, 'theirs');
+  assert.deepEqual([status, stdout], [1, '']);
+  assert.match(stderr, /^This is another contest/);
 });

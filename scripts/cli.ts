@@ -6,6 +6,7 @@ const USAGE = `Usage:
   bbq-contest-scoring [--port N]                            Serve the app on this computer
   bbq-contest-scoring tally FILE [--json] [--reports DIR]   Print a contest file's standings
   bbq-contest-scoring plan FILE                             Print a contest file with its tables planned
+  bbq-contest-scoring merge FILE FILE...                    Print one contest file with the work of all
   bbq-contest-scoring read-teams FILE [--sheet NAME]        Print the teams in a team list`;
 
 // Loaded on demand, so that no command pays for another's libraries.
@@ -13,6 +14,7 @@ const COMMANDS = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./serve')).serve],
   ['tally', async () => (await import('./tally')).tally],
   ['plan', async () => (await import('./plan')).plan],
+  ['merge', async () => (await import('./merge')).merge],
   ['read-teams', async () => (await import('./readTeams')).readTeams],
 ]);
 

@@ -1,3 +1,4 @@
+import { conflictsInOrder, describePlace, placeOf } from '../src/contest/conflicts/wording';
 import { describeBox } from '../src/contest/entries';
 import { categoryOf, findById, rulesOf, takesVotes, teamOf } from '../src/contest/lookup';
 import { describeGap, type Gap } from '../src/contest/progress';
@@ -27,6 +28,7 @@ export function standingsAsData(contest: Contest) {
       turnInNumber: teamOf(contest, teamId).turnInNumber,
       cards,
     })),
+    conflicts: conflictsInOrder(contest).map((conflict) => placeOf(contest, conflict)),
     // A contest has no prizes, so no team is owed any.
     payouts: [],
     categories: categories.map(({ category, placings }) => ({
@@ -61,8 +63,15 @@ function gapLine(contest: Contest, gap: Gap): string {
 
 function bodyLines(contest: Contest): string[] {
   const standings = standingsOf(contest);
-  if (standings.gaps.length > 0) {
-    return ['', 'No results yet. Scores are missing:', ...standings.gaps.map((gap) => gapLine(contest, gap))];
+  const gaps = standings.gaps.map((gap) => gapLine(contest, gap));
+  const conflicts = conflictsInOrder(contest).map((conflict) => `  ${describePlace(placeOf(contest, conflict))}`);
+  if (gaps.length + conflicts.length > 0) {
+    return [
+      ...(gaps.length > 0 ? ['', 'No results yet. Scores are missing:', ...gaps] : []),
+      ...(conflicts.length > 0
+        ? ['', 'No results yet. Import the file in the app, and settle these conflicts:', ...conflicts]
+        : []),
+    ];
   }
   if (standings.categories.length === 0) return ['', 'No results yet. The contest needs teams and categories.'];
   return everyRankingOf(standings).flatMap((ranking) => [

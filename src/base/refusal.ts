@@ -11,6 +11,9 @@ export class Refusal extends Error {
 /** A refusal that a subscription would lift. */
 export class SubscriptionNeeded extends Refusal {}
 
+/** A refusal that taking the lead would lift. */
+export class LeadNeeded extends Refusal {}
+
 /** A refusal that saving or discarding the cards in score entry would lift. */
 export class UnsavedInTheWay extends Refusal {
   constructor(cards: string) {

@@ -1,4 +1,5 @@
 import { Refusal, SubscriptionNeeded } from '../base/refusal';
+import { checkAuthority } from './crew/authority';
 import { changedBeyond, rulesChanged, setupChanged } from './differences';
 import { checkCardsNeeded, checkLimit, LIMITS } from './limits';
 import { contestProgress } from './progress';
@@ -12,7 +13,7 @@ export interface Access {
 }
 
 export const canScore = (contest: Contest, { subscribed, allowedTeams }: Access): boolean =>
-  subscribed || contest.teams.length <= Math.max(allowedTeams, LIMITS.freeTeams);
+  subscribed || contest.isHelperCopy === true || contest.teams.length <= Math.max(allowedTeams, LIMITS.freeTeams);
 
 export const finalLock = () => new Refusal('This contest is final', 'Reopen it from Results to change it.');
 
@@ -28,16 +29,25 @@ export interface Proposal {
   readonly after: Contest;
   /** It only brings back what once was: an import, a restore or an Undo. */
   readonly bringsBack?: boolean;
+  /** Its changes are on its record already: a merge, which minds the Final lock itself, or what follows from one. */
+  readonly recorded?: boolean;
 }
 
 /** What the gate holds every change to, however it was made. */
-export function checkChange({ before, after, bringsBack }: Proposal, access: Access): void {
-  if (before) checkFinalLock(before, after);
+export function checkChange({ before, after, bringsBack, recorded }: Proposal, access: Access): void {
+  if (before && !recorded) {
+    checkFinalLock(before, after);
+    checkAuthority(before, after);
+  }
   checkLimit('teams', after.teams.length);
   checkLimit('categories', after.categories.length);
   checkLimit('cards', contestProgress(after).stored);
   // Work that exists is never kept from its owner, by a lapsed subscription or by a limit that came later.
   if (bringsBack) return;
+  if (recorded) {
+    if (!canScore(after, access)) throw scoringLocked();
+    return;
+  }
 
   checkCardsNeeded(after, before);
   if (!before || setupChanged(before, after)) checkExactTotals(after);
@@ -54,3 +64,12 @@ export function checkChange({ before, after, bringsBack }: Proposal, access: Acc
 
 export const scoringLocked = () =>
   new SubscriptionNeeded('Scoring is read-only', `Scoring more than ${LIMITS.freeTeams} teams needs a subscription.`);
+
+/** A helper needs no subscription, so the lead's must cover the contest. */
+export function checkMayInvite({ teams }: Contest, { subscribed }: Access): void {
+  if (subscribed || teams.length <= LIMITS.freeTeams) return;
+  throw new SubscriptionNeeded(
+    'Helper not invited',
+    `Inviting a helper for more than ${LIMITS.freeTeams} teams needs a subscription.`,
+  );
+}

@@ -28,7 +28,7 @@ type Part = keyof Contest;
 
 /** Whether any part differs, other than the given one and the record of changes. */
 export function changedBeyond(allowed: Part, before: Contest, after: Contest): boolean {
-  const ignored: Part[] = [allowed, 'changes', 'updatedAt'];
+  const ignored: Part[] = [allowed, 'changes', 'conflicts', 'updatedAt'];
   const parts = Object.keys({ ...before, ...after }) as Part[];
   return parts.some((part) => !ignored.includes(part) && before[part] !== after[part]);
 }

@@ -1,8 +1,9 @@
 import { Refusal } from '../base/refusal';
 import { remember } from '../base/remember';
 import { countOf } from '../text/wording';
+import { disputedBoxes, disputedJudges } from './conflicts/disputed';
 import { entryOf, fittingCards, isAbsent, keyedCards, missingCards, needsCards } from './entries';
-import { categoryOf, rulesOf, takesVotes } from './lookup';
+import { categoryOf, findById, rulesOf, takesVotes } from './lookup';
 import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
 
 export interface Progress {
@@ -68,6 +69,14 @@ const countVotes = remember((byTeam: ReadonlyMap<string, Entry>) => {
   return { absent: byTeam.size - present.length, keyed: present.filter((entry) => !lacksCount(entry)).length };
 });
 
+/** The cards that conflicts hold on a box. They have been keyed, so they are no gap, but they block results all the same. */
+function disputedOn(contest: Contest, box: EntryRef): Progress {
+  const stored = disputedJudges(contest, box).size;
+  const isEntered = findById(contest.teams, box.teamId) !== undefined;
+  const missing = isEntered ? missingCards(entryOf(contest, box), rulesOf(contest, box)) : 0;
+  return { ...NO_PROGRESS, stored, counted: Math.min(stored, missing) };
+}
+
 export function categoryProgress(contest: Contest, categoryId: string): Progress {
   const { teams, entries } = contest;
   const rules = rulesOf(contest, { categoryId });
@@ -76,7 +85,8 @@ export function categoryProgress(contest: Contest, categoryId: string): Progress
     const { absent, keyed } = countVotes(byTeam);
     return { ...NO_PROGRESS, votesIn: keyed, votesDue: teams.length - absent };
   }
-  const begun = countersFor(rules).ofEntries(byTeam);
+  const disputed = disputedBoxes(contest).filter((box) => box.categoryId === categoryId);
+  const begun = addUp([countersFor(rules).ofEntries(byTeam), ...disputed.map((box) => disputedOn(contest, box))]);
   return { ...begun, expected: begun.expected + (teams.length - byTeam.size) * rules.judgesPerEntry };
 }
 
@@ -89,15 +99,15 @@ export const hasGap = ({ counted, expected, votesIn, votesDue }: Progress): bool
 /** By a card. Votes lock nothing. */
 export const scoringHasStarted = (contest: Contest): boolean => contestProgress(contest).stored > 0;
 
-/** There is something to rank, and no score is missing. */
+/** There is something to rank, and no score is missing or in dispute. */
 export const isComplete = (contest: Contest): boolean =>
-  contest.teams.length > 0 && contest.categories.length > 0 && !hasGap(contestProgress(contest));
+  contest.teams.length > 0 && contest.categories.length > 0 && !hasGap(contestProgress(contest)) && !contest.conflicts;
 
-/** Rounded down, so that it reads 100 only with no gap. */
+/** Rounded down, so that it reads 100 only with no gap or conflict. */
 export function percentComplete(contest: Contest): number {
   const { counted, expected, votesIn, votesDue } = contestProgress(contest);
   if (expected + votesDue === 0) return isComplete(contest) ? 100 : 0;
-  return Math.floor(((counted + votesIn) * 100) / (expected + votesDue));
+  return Math.min(Math.floor(((counted + votesIn) * 100) / (expected + votesDue)), contest.conflicts ? 99 : 100);
 }
 
 export function gapsOf(contest: Contest): Gap[] {
@@ -106,7 +116,8 @@ export function gapsOf(contest: Contest): Gap[] {
     const rules = rulesOf(contest, { categoryId });
     return contest.teams.flatMap(({ id: teamId }) => {
       const entry = entryOf(contest, { categoryId, teamId });
-      const isGap = takesVotes(category) ? lacksCount(entry) : missingCards(entry, rules) > 0;
+      const disputed = contest.conflicts ? disputedJudges(contest, { categoryId, teamId }).size : 0;
+      const isGap = takesVotes(category) ? lacksCount(entry) : missingCards(entry, rules) > disputed;
       return isGap ? [{ categoryId, teamId, cards: fittingCards(entry, rules).length }] : [];
     });
   });
@@ -120,6 +131,7 @@ export const describeGap = (contest: Contest, gap: Gap): string =>
 
 export function statusOf(contest: Contest): ContestStatus {
   if (contest.finalized) return 'final';
+  if (contest.conflicts) return 'scoring';
   const progress = contestProgress(contest);
   // Votes may be counted days ahead, so they end the setup only where there are no cards to wait for.
   if (progress.stored === 0 && (progress.expected > 0 || progress.votesIn === 0)) return 'setup';
@@ -134,7 +146,8 @@ export const STATUS_LABELS: Record<ContestStatus, string> = {
 };
 
 export function finalize(contest: Contest): Contest {
-  if (!isComplete(contest)) throw new Refusal("This contest can't be finalized", 'Scores are still missing.');
+  const cause = contest.conflicts ? 'Conflicts are still to be settled.' : 'Scores are still missing.';
+  if (!isComplete(contest)) throw new Refusal("This contest can't be finalized", cause);
   return { ...contest, finalized: true };
 }
 

@@ -1,3 +1,5 @@
+import type { Conflict } from './conflicts/types';
+import type { Crew } from './crew/types';
 import type { Change } from './history/types';
 
 export type Preset = 'kc' | 'pnw' | 'custom';
@@ -113,6 +115,8 @@ export interface Card {
   readonly surplus: boolean;
   /** It joined an entry that was already tied to another table. */
   readonly guest: boolean;
+  /** The phone that keyed it, where several score. */
+  readonly keyedBy?: string;
 }
 
 export interface Penalty {
@@ -194,8 +198,16 @@ export interface Contest {
   readonly closedTables?: readonly number[];
   /** The table plan. A table's trays are in the order that they are served. */
   readonly trays?: readonly PlannedTray[];
+  /** The phones that score it, where there are several. */
+  readonly crew?: Crew;
+  /** Which of them this device is. It is in no file. */
+  readonly phoneId?: string;
+  /** It came by invitation, and so has no names. */
+  readonly isHelperCopy?: boolean;
   /** By category id, then team id. An entry with nothing on it may be absent. They follow from `changes`. */
   readonly entries: ReadonlyMap<string, ReadonlyMap<string, Entry>>;
+  /** What merging left for a person to settle. They follow from `changes` too, and no entry holds what they dispute. */
+  readonly conflicts?: readonly Conflict[];
   /** The record of what was done, oldest first. An edit leaves it to the gate to add to. */
   readonly changes: readonly Change[];
 }

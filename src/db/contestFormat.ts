@@ -1,20 +1,19 @@
 import { setupChanged } from '../contest/differences';
-import { storedEntries } from '../contest/entries';
 import { replayed } from '../contest/history/derive';
 import { packChanges, type PackedChanges, unpackChanges } from '../contest/history/packed';
 import type { Contest } from '../contest/types';
 import { contestFromVersion1 } from './migrations/contestV1';
 import type { Format } from './replay';
-import { checkEntry, checkScores, checkSetup, editionsSchema } from './shapes';
+import { checkScores, checkSetup, editionsSchema } from './shapes';
 
-/** Entries are never stored. They are worked out from the changes. */
+/** Entries and conflicts are never stored. They are worked out from the changes. */
 interface Patch {
   readonly updatedAt: string;
   readonly changes: PackedChanges;
 }
 
 interface PackedContest {
-  readonly setup: Omit<Contest, keyof Patch | 'entries'>;
+  readonly setup: Omit<Contest, keyof Patch | 'entries' | 'conflicts'>;
   readonly scores: Patch;
 }
 
@@ -34,7 +33,7 @@ const patchFrom = (first: number, { updatedAt, changes }: Contest): Patch => ({
 });
 
 export function packContest(contest: Contest): PackedContest {
-  const { updatedAt, entries, changes, ...setup } = contest;
+  const { updatedAt, entries, conflicts, changes, ...setup } = contest;
   return { setup, scores: patchFrom(0, contest) };
 }
 
@@ -43,9 +42,7 @@ export function unpackContest({ setup, scores }: PackedContest, later: readonly 
   checkSetup(setup);
   patches.forEach(checkScores);
   const changes = patches.flatMap((patch) => unpackChanges(patch.changes));
-  const contest = replayed({ ...setup, updatedAt: (later.at(-1) ?? scores).updatedAt, changes });
-  for (const placed of storedEntries(contest)) checkEntry(contest, placed);
-  return contest;
+  return replayed({ ...setup, updatedAt: (later.at(-1) ?? scores).updatedAt, changes });
 }
 
 const addsTo = ({ changes }: Contest, after: Contest) => after.changes[changes.length - 1] === changes.at(-1);

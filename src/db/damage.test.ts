@@ -44,7 +44,7 @@ test('such a contest can be deleted or imported again without being opened', () 
   assert.deepEqual([launch().readContest(id), launch().readReplaced(id).entries], [saves[0], stood.entries]);
 });
 
-test('a card for a team that another tab removed is damage', () => {
+test('a card for a team that another tab removed is kept, as a conflict', () => {
   const { launch, id, saves } = device({ phone: false });
   const [scorer, remover] = [launch(), launch()];
   const [mine, theirs] = [scorer, remover].map((each) => each.readContest(id));
@@ -53,7 +53,8 @@ test('a card for a team that another tab removed is damage', () => {
   save(scorer, id, 104);
   const before = scorer.readContest(id);
   scorer.commit({ contest: { before, after: withCards(before, 'Ribs', mine.teams[5].turnInNumber, '999') } });
-  assert.deepEqual(launch().readContest(id), fewer);
+  const { teams, entries, conflicts } = launch().readContest(id);
+  assert.deepEqual([teams, entries, conflicts.map(({ kind }) => kind)], [fewer.teams, fewer.entries, ['removed']]);
 });
 
 test('on a phone, a record that cannot be applied is taken from the second copy', () => {

@@ -24,7 +24,7 @@ export interface Rankings {
   readonly overall: readonly Placing[];
 }
 
-/** While there is a gap, the rankings are empty. */
+/** While there is a gap or a conflict, the rankings are empty. */
 export interface Standings extends Rankings {
   readonly gaps: readonly Gap[];
 }
@@ -109,7 +109,7 @@ export const standingsOf = remember((contest: Contest): Standings => {
   // Only a box without a score can be a gap, so a complete contest is spared a second pass over its cards.
   const isWhole = scores.every(({ contenders }) => contenders.every(({ score, absence }) => score ?? absence));
   const hasField = contest.teams.length > 0 && contest.categories.length > 0;
-  return isWhole && hasField
+  return isWhole && hasField && !contest.conflicts
     ? { gaps: [], ...rankScores(contest, scores) }
     : { gaps: gapsOf(contest), divisions: [], categories: [], overall: [] };
 });

@@ -1,6 +1,7 @@
 import { digestOf } from '../../base/hash';
 import { Refusal } from '../../base/refusal';
 import { countOf } from '../../text/wording';
+import { isInConflict } from '../conflicts/disputed';
 import { cardAt, describeBox, describeCard, entryOf, roomOn, tableOfEntry, updateEntry, valuesFit } from '../entries';
 import { categoryOf, judgeOf, rulesOf, takesVotes } from '../lookup';
 import { seatsIn } from '../rules/seats';
@@ -23,7 +24,7 @@ export const newCard = (judgeId: string, values: CardValues, { now, newId }: Edi
 });
 
 export interface Obstacle {
-  readonly kind: 'duplicate' | 'seatBeyondRules' | 'entryFull';
+  readonly kind: 'duplicate' | 'inConflict' | 'seatBeyondRules' | 'entryFull';
   readonly refusal: Refusal;
 }
 
@@ -41,6 +42,10 @@ export function obstacleTo(contest: Contest, ref: CardRef): Obstacle | null {
   if (cardAt(contest, ref)) {
     const refusal = new Refusal('Duplicate card', `${describeCard(contest, ref)} is already saved.`);
     return { kind: 'duplicate', refusal };
+  }
+  if (isInConflict(contest, ref)) {
+    const reason = `The phones disagree about ${describeCard(contest, ref)}. Settle it first, from the Scoring tab.`;
+    return { kind: 'inConflict', refusal: new Refusal('Card in conflict', reason) };
   }
   if (!isScoringSeat(contest, ref)) {
     const judges = countOf(seatsIn(contest, ref), 'judge');

@@ -2,11 +2,13 @@ import type { EntryRef } from '../types';
 
 const LEVELS = {
   duplicate: 'stop',
+  inConflict: 'stop',
   seatBeyondRules: 'stop',
   entryFull: 'stop',
   otherTable: 'ask',
   surplusTap: 'warn',
   twinSheet: 'warn',
+  twoTables: 'warn',
   noTurnIn: 'warn',
   notCounting: 'warn',
   skippedSeat: 'warn',

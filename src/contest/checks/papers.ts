@@ -1,5 +1,6 @@
 import { remember } from '../../base/remember';
 import type { KeyedCard } from '../cards/cardEdits';
+import { isKeyedElsewhere } from '../crew/secondKeying';
 import { entryOf, isSameBox, keyedCards } from '../entries';
 import { rulesOf } from '../lookup';
 import type { Contest, Entry, EntryRef, Judge, RuleSet } from '../types';
@@ -27,11 +28,13 @@ export const savedPapers = rememberByEntry((contest, { categoryId, teamId }): re
   })),
 );
 
-/** The same, with a batch's unsaved cards in their places. */
+/** The same, with a batch's unsaved cards in their places, and without those whose values a warning would give away. */
 export function papersWith(contest: Contest, ref: EntryRef, unsaved: readonly KeyedCard[]): KeyedCard[] {
   const onBox = unsaved.filter((card) => isSameBox(card, ref));
   return [
-    ...savedPapers(contest, ref).filter((paper) => !onBox.some((card) => card.judgeId === paper.judgeId)),
+    ...savedPapers(contest, ref).filter(
+      (paper) => !onBox.some((card) => card.judgeId === paper.judgeId) && !isKeyedElsewhere(contest, paper),
+    ),
     ...onBox,
   ];
 }

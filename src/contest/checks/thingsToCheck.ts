@@ -1,6 +1,8 @@
 import { remember } from '../../base/remember';
 import { countOf, listOf } from '../../text/wording';
 import { emptySeats, slipTeams } from '../cards/slips';
+import { conflictsOn } from '../conflicts/disputed';
+import { hasCardsKeyedElsewhere } from '../crew/secondKeying';
 import { absenceOf, cardFits, entryOf, missingCards, updateEntry, valuesFit } from '../entries';
 import { ABSENCE_LABELS } from '../history/wording';
 import { judgedCategories, judgeOf, rulesOf } from '../lookup';
@@ -43,6 +45,16 @@ function skippedSeats(contest: Contest, ref: EntryRef, { cards }: Entry): Findin
   return [finding('skippedSeat', { ...ref, judgeId: skipped[0]?.id }, message, seats)];
 }
 
+/** On one phone a card from another table asks first. Across two, nobody was asked. */
+function twoTables(contest: Contest, ref: EntryRef, { cards }: Entry): Finding[] {
+  const tables = [
+    ...new Set(cards.filter(({ guest }) => !guest).map(({ judgeId }) => judgeOf(contest, judgeId).table)),
+  ];
+  return tables.length > 1
+    ? [finding('twoTables', ref, `It has cards from tables ${listOf(tables)}.`, tables.join())]
+    : [];
+}
+
 const isBlank = ({ cards, rulings }: Entry) => cards.length + rulings.length === 0;
 
 /** The categories that scoring has moved on from with just a few boxes blank. */
@@ -63,8 +75,10 @@ const scoreWarnings = rememberByEntry((contest, ref) => {
 });
 
 function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
+  // A warning would quote values that a helper must not see yet, or miss the cards that a conflict holds.
+  if ((contest.isHelperCopy && hasCardsKeyedElsewhere(contest, ref)) || conflictsOn(contest, ref).length > 0) return [];
   const entry = entryOf(contest, ref);
-  if (isBlank(entry) && categoriesLeftBehind(contest).includes(ref.categoryId)) {
+  if (isBlank(entry) && !contest.isHelperCopy && categoriesLeftBehind(contest).includes(ref.categoryId)) {
     const message = entry.arrivedAt ? 'No cards, though the desk checked it in.' : 'No cards. Was it turned in?';
     return [finding('skippedBox', ref, message)];
   }
@@ -79,6 +93,7 @@ function boxWarnings(contest: Contest, ref: EntryRef): Finding[] {
   const firstOfSlips = box.filter(({ judgeId }) => slipTeams(contest, ref.categoryId, judgeId)[0] === ref.teamId);
   return [
     ...cardsNotCounting(contest, ref, entry),
+    ...twoTables(contest, ref, entry),
     ...skippedSeats(contest, ref, entry),
     ...twinBox(contest, ref),
     ...firstOfSlips.flatMap((card) => twinSlip(contest, card)),

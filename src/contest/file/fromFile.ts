@@ -2,10 +2,11 @@ import { reasonOf, unreadableFile } from '../../base/refusal';
 import { countOf } from '../../text/wording';
 import { withNonEntrantsMarked, withRulingAdded } from '../cards/rulings';
 import { describeBox, describeCard, fittingCards, storedEntries } from '../entries';
+import { isOfEntry } from '../history/inForce';
 import { packChanges, unpackChanges } from '../history/packed';
 import { inheritEntries } from '../history/record';
 import type { Change } from '../history/types';
-import { inTurnInOrder, rulesOf } from '../lookup';
+import { findById, inTurnInOrder, rulesOf } from '../lookup';
 import { isComplete } from '../progress';
 import { checkExactTotals } from '../rules/exactTotals';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
@@ -48,12 +49,18 @@ function entriesOf(file: ContestFile): Contest['entries'] {
   return entries;
 }
 
-function changesOf({ changes: packed = packChanges([]) }: ContestFile): Change[] {
+export function changesFromFile(packed = packChanges([])): Change[] {
   try {
     return unpackChanges(packed);
   } catch {
     throw unreadableFile('Its record of changes is damaged. Ask for it to be shared again.');
   }
+}
+
+/** Only enough to keep what they hold from being taken for deleted. The conflicts themselves are worked out afresh. */
+function listedConflicts({ disputed }: ContestFile, changes: readonly Change[]): Contest['conflicts'] {
+  const held = disputed.flatMap((id) => findById(changes, id) ?? []).filter(isOfEntry);
+  return held.length > 0 ? held.map((change) => ({ ...change, kind: 'card', changes: [change] })) : undefined;
 }
 
 function checkCards(contest: Contest): void {
@@ -88,6 +95,7 @@ export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
     const entry = entered.get(team.id);
     return entry ? [{ ...team, directoryId: team.id, revision: 0, ...entry }] : [];
   });
+  const changes = changesFromFile(file.changes);
   const contest: Contest = {
     ...basics,
     ...(teams.some(({ teamNumber }) => teamNumber !== undefined) && { doubleBlind: true }),
@@ -101,12 +109,13 @@ export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
     teams: inTurnInOrder(teams),
     judges: file.judges.map(({ id, name, table, seat }) => ({ id, name, table, seat })),
     entries: entriesOf(file),
-    changes: changesOf(file),
+    changes,
+    conflicts: listedConflicts(file, changes),
   };
   checkCards(contest);
   checkTotals(contest);
-  // A file's word that it is final must never hide a gap.
-  const finalized = status === 'final' && isComplete(contest);
   // The cards and rulings that the file lists are what counts, since it may have been made or mended elsewhere.
-  return inheritEntries({ ...(writtenAs === 1 ? withNonEntrantsMarked(contest) : contest), finalized });
+  const read = inheritEntries(writtenAs === 1 ? withNonEntrantsMarked(contest) : contest);
+  // A file's word that it is final must never hide a gap.
+  return { ...read, finalized: status === 'final' && isComplete(read) };
 }

@@ -40,3 +40,6 @@ export function readJson(bytes: Uint8Array, limit: FileLimit = CONTEST_FILE_LIMI
 /** Back up everything writes JSON too, and holds its contests within. */
 export const isBackup = (json: unknown): boolean =>
   typeof json === 'object' && json !== null && 'backupVersion' in json;
+
+export const isExchange = (json: unknown): boolean =>
+  typeof json === 'object' && json !== null && 'exchangeVersion' in json;

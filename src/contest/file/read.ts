@@ -5,7 +5,7 @@ import { limitMessage, LIMITS } from '../limits';
 import type { Contest } from '../types';
 import { validate } from './firstFault';
 import { contestFromFile } from './fromFile';
-import { isBackup, readJson } from './json';
+import { isBackup, isExchange, readJson } from './json';
 import { checkReferences } from './references';
 import { contestFileSchema, SCHEMA_VERSION } from './schema';
 import { notYet, upgraded } from './versions';
@@ -47,6 +47,11 @@ export function contestFromJson(json: unknown): Contest {
   if (isBackup(json)) {
     throw unreadableFile(
       'It is a backup of everything, not one contest. Import it in the app, then use Share contest.',
+    );
+  }
+  if (isExchange(json)) {
+    throw unreadableFile(
+      'It is an exchange between phones, not a whole contest. Import it in the app, then use Share contest.',
     );
   }
   validate(envelopeSchema, json, ({ message }) => message);

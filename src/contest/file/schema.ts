@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { crewSchema } from '../crew/schema';
 import { countField, dateField, idField, instantField, nameField } from '../fields';
 import { type PackedChanges, rowSchema } from '../history/packed';
 import { absenceSchema, happeningSchema, penaltySchema, valuesSchema } from '../history/schema';
@@ -13,7 +14,7 @@ const text = z.string().default('');
 const filledText = z.string().refine((name) => name.trim() !== '', 'A name cannot be blank.');
 const entryRef = { categoryId: idField, teamId: idField };
 
-const changesSchema: z.ZodType<PackedChanges> = z.object({ words: records(idField), rows: records(rowSchema) });
+export const changesSchema: z.ZodType<PackedChanges> = z.object({ words: records(idField), rows: records(rowSchema) });
 
 export const contestFileSchema = z.object({
   schemaVersion: z.literal([1, SCHEMA_VERSION]),
@@ -31,6 +32,7 @@ export const contestFileSchema = z.object({
       kitPrinted: z.boolean().optional(),
       kitParts: z.record(z.string(), z.string()).optional(),
       doubleBlind: z.boolean().optional(),
+      crew: crewSchema.optional(),
       closedTables: z.array(z.int().nonnegative()).optional(),
     }),
   ),
@@ -101,6 +103,8 @@ export const contestFileSchema = z.object({
   /** Version 1's log, which `changes` replaces. */
   history: records(z.intersection(z.object({ at: instantField }), happeningSchema)).default([]),
   changes: changesSchema.optional(),
+  /** The ids of the changes that conflicts hold, and that the lists above therefore leave out. */
+  disputed: records(idField).default([]),
 });
 
 export type ContestFile = z.output<typeof contestFileSchema>;

@@ -11,7 +11,7 @@ export const contestFileName = (contest: Contest): string => fileName(contest.na
 /** The contest file, ready for `JSON.stringify`. */
 export function contestAsJson(contest: Contest) {
   const { id: contestId, name, date, createdAt, updatedAt, drawSeed, rules } = contest;
-  const { retiredNumbers, kitPrinted, kitParts, doubleBlind, closedTables, divisions, trays } = contest;
+  const { retiredNumbers, kitPrinted, kitParts, doubleBlind, closedTables, crew, divisions, trays } = contest;
   const entries = storedEntries(contest);
   return {
     schemaVersion: SCHEMA_VERSION,
@@ -29,6 +29,7 @@ export function contestAsJson(contest: Contest) {
       kitParts,
       doubleBlind,
       closedTables,
+      crew,
     },
     categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
     divisions,
@@ -67,6 +68,7 @@ export function contestAsJson(contest: Contest) {
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],
     ),
     changes: packChanges(contest.changes),
+    disputed: contest.conflicts?.flatMap(({ changes }) => changes.map(({ id }) => id)).sort(),
   };
 }
 

@@ -3,7 +3,8 @@ import { isSameCard } from '../entries';
 import { findById, takesVotes } from '../lookup';
 import { distinctName } from '../teams/namesakes';
 import type { Contest, EntryRef, Ruling } from '../types';
-import type { CardFact, Change, Happening, HistoryEvent, NamedBox, NamedCard, Stamp } from './types';
+import { namesIn } from './names';
+import type { CardFact, Change, Happening, HistoryEvent, NamedBox, Stamp } from './types';
 
 type PlacedCard = CardFact & EntryRef;
 
@@ -23,22 +24,10 @@ export type EntryHappening = { readonly box: NamedEntry } & (
   | { readonly kind: 'arrival'; readonly arrivedAt: string; readonly undone: boolean }
 );
 
-export type HistoryLine = HistoryEvent | (EntryHappening & Pick<Stamp, 'id' | 'at'>);
+export type HistoryLine = HistoryEvent | (EntryHappening & Pick<Stamp, 'id' | 'at' | 'by'>);
 
-/** Names things as they are now called, or as they were when they were removed. */
 function namerFor(contest: Contest) {
-  const removals = contest.changes.filter((change) => change.kind === 'removal');
-  const categories = [...removals.flatMap((each) => each.categories), ...contest.categories];
-  const teams = [...removals.flatMap((each) => each.teams), ...contest.teams];
-  const judges = [...removals.flatMap((each) => each.judges), ...contest.judges];
-  const box = ({ categoryId, teamId }: EntryRef): NamedBox => ({
-    category: findById(categories, categoryId)?.name ?? 'Removed category',
-    turnInNumber: findById(teams, teamId)?.turnInNumber ?? 0,
-  });
-  const card = (fact: PlacedCard): NamedCard => {
-    const { table = 0, seat = 0 } = findById(judges, fact.judgeId) ?? {};
-    return { ...box(fact), table, seat, values: fact.values ?? {}, averaged: fact.averaged };
-  };
+  const { box, card } = namesIn(contest);
   const voted = (ref: EntryRef): NamedTeam => {
     const team = findById(contest.teams, ref.teamId);
     return { category: box(ref).category, team: team ? distinctName(contest.teams, team) : 'a removed team' };
@@ -67,7 +56,7 @@ function withdrawalOf(was: Change | undefined, name: Namer): Happening | EntryHa
 
 function happeningOf(change: Change, was: Change | undefined, name: Namer): Happening | EntryHappening | false {
   if (change.kind === 'note') return change.note;
-  if (change.kind === 'withdrawal') return withdrawalOf(was, name);
+  if (change.kind === 'withdrawal') return !change.silent && withdrawalOf(was, name);
   if (change.kind === 'ruling') {
     const { ruling } = change;
     const old = was?.kind === 'ruling' && was.ruling;
@@ -99,6 +88,6 @@ export const historyOf = remember((contest: Contest): readonly HistoryLine[] => 
     const [replaced] = change.replaces;
     const was = replaced === undefined ? undefined : findById(contest.changes, replaced);
     const happening = !change.inherited && happeningOf(change, was, name);
-    return happening ? { ...happening, id: change.id, at: change.at } : [];
+    return happening ? { ...happening, id: change.id, at: change.at, ...(change.by && { by: change.by }) } : [];
   });
 });

@@ -1,49 +1,13 @@
 import { addToGroup } from '../../base/lists';
 import { averageOf } from '../cards/lostCard';
+import { isCardDisputed, undisputedOn } from '../conflicts/disputed';
 import { textOf } from '../differences';
 import { entryOf } from '../entries';
 import { rulesOf } from '../lookup';
 import type { Card, Contest, EntryRef } from '../types';
-import { inForceOn } from './derive';
+import { saySame, subjectOf, withdrawalOf } from './subjects';
+import { type StandingCard, standingCards } from './twins';
 import type { EntryChange, Fact } from './types';
-
-/** What a fact is about. A later change on the same subject replaces it. */
-function subjectOf(fact: Fact): string {
-  if (fact.kind === 'withdrawal') return fact.subject;
-  if (fact.kind === 'card') return `card ${fact.cardId}`;
-  if (fact.kind === 'verification') return `verification ${fact.checked}`;
-  if (fact.kind === 'count' || fact.kind === 'arrival')
-    return `${fact.kind} ${JSON.stringify([fact.categoryId, fact.teamId])}`;
-  return JSON.stringify([fact.categoryId, fact.teamId, fact.kind === 'tick' ? fact.key : fact.ruling.kind]);
-}
-
-function detailsOf(fact: Fact): unknown[] {
-  if (fact.kind === 'ruling') {
-    const { ruling } = fact;
-    const reason = ruling.reason ? [null, ruling.reason] : [];
-    return ruling.kind === 'penalty' ? [ruling.partial, ...ruling.criteria, ...reason] : reason;
-  }
-  if (fact.kind === 'count') return [fact.count];
-  if (fact.kind === 'arrival') return [fact.arrivedAt];
-  if (fact.kind !== 'card') return fact.kind === 'verification' ? [fact.outcome] : [];
-  const { judgeId, values, enteredAt, saved, averaged, surplus, guest } = fact;
-  const keys = Object.keys(values ?? {}).sort();
-  return [judgeId, enteredAt, saved, averaged, surplus, guest, !values, ...keys, ...keys.map((key) => values?.[key])];
-}
-
-/** Equal for facts that say the same, on any device. Inherited ids hang on it, so it must not change. */
-export const partsOf = (fact: Fact): unknown[] => [
-  fact.kind,
-  subjectOf(fact),
-  fact.categoryId,
-  fact.teamId,
-  ...detailsOf(fact),
-];
-
-function saySame(a: Fact, b: Fact): boolean {
-  const [ours, theirs] = [partsOf(a), partsOf(b)];
-  return ours.length === theirs.length && ours.every((part, index) => part === theirs[index]);
-}
 
 function cardFact(contest: Contest, { categoryId, teamId }: EntryRef, card: Card): Fact {
   const { id: cardId, judgeId, enteredAt, saved, averaged, surplus, guest } = card;
@@ -57,10 +21,32 @@ function cardFact(contest: Contest, { categoryId, teamId }: EntryRef, card: Card
 
 export type Stamper = (fact: Fact, replaces: readonly string[]) => EntryChange;
 
-/** The changes that it takes for the contest's record to say what these of its entries hold. */
+/** Whether a card is just as its keyings on several phones make it. */
+const isAsKeyed = (contest: Contest, card: Card, { change, verified }: StandingCard) =>
+  verified === card.verified && saySame(change, cardFact(contest, change, card));
+
+/**
+ * The changes that it takes for the contest's record to say what these of its entries hold.
+ * What a conflict disputes is left alone, since only a person settles that.
+ */
 export function changesToRecord(contest: Contest, refs: readonly EntryRef[], stamp: Stamper): EntryChange[] {
   const unmatched = new Map<string, EntryChange[]>();
-  for (const change of refs.flatMap((ref) => inForceOn(contest, ref))) addToGroup(unmatched, subjectOf(change), change);
+  const untouched = new Set<Card>();
+  const copies = new Set<EntryChange>();
+  for (const ref of refs) {
+    const changes = undisputedOn(contest, ref);
+    const left = new Set<string>();
+    for (const standing of standingCards(changes).filter(({ twins }) => twins.length > 0)) {
+      const card = entryOf(contest, ref).cards.find((each) => isAsKeyed(contest, each, standing));
+      for (const twin of standing.twins) if (twin.cardId !== standing.change.cardId) copies.add(twin);
+      if (!card) continue;
+      untouched.add(card);
+      for (const { id } of [standing.change, ...standing.twins]) left.add(id);
+    }
+    for (const change of changes) {
+      if (!left.has('checked' in change ? change.checked : change.id)) addToGroup(unmatched, subjectOf(change), change);
+    }
+  }
   const made: EntryChange[] = [];
 
   /** Returns the id of the change that now says so. */
@@ -68,8 +54,9 @@ export function changesToRecord(contest: Contest, refs: readonly EntryRef[], sta
     const subject = subjectOf(fact);
     const held = unmatched.get(subject) ?? [];
     unmatched.delete(subject);
-    const [only] = held;
-    if (only && held.length === 1 && saySame(only, fact)) return only.id;
+    const [first] = held;
+    const isAgreed = held.length === 1 || fact.kind !== 'card';
+    if (first && isAgreed && held.every((change) => saySame(change, fact))) return first.id;
     const change = stamp(
       fact,
       held.map(({ id }) => id),
@@ -83,6 +70,8 @@ export function changesToRecord(contest: Contest, refs: readonly EntryRef[], sta
     const ref = { categoryId, teamId };
     const { cards, rulings, checked, count, arrivedAt } = entryOf(contest, ref);
     for (const card of cards) {
+      if (untouched.has(card)) continue;
+      if (!unmatched.has(`card ${card.id}`) && isCardDisputed(contest, card.id)) continue;
       const id = state(cardFact(contest, ref, card));
       if (card.verified !== 'no') state({ kind: 'verification', ...ref, checked: id, outcome: card.verified });
     }
@@ -93,7 +82,7 @@ export function changesToRecord(contest: Contest, refs: readonly EntryRef[], sta
   }
   // A card comes before its verification here, and takes that with it.
   for (const [subject, [first]] of unmatched) {
-    if (first) state({ kind: 'withdrawal', categoryId: first.categoryId, teamId: first.teamId, subject });
+    if (first) state(withdrawalOf(first, subject, copies.has(first)));
   }
   return made;
 }

@@ -14,14 +14,25 @@ const word = z.int();
 const time = z.union([z.int(), instantField]);
 /** Another change: how many rows above, or its id where it is not among these. */
 const reference = z.union([z.int(), idField]);
+/** Bits, and above them the position in `words` of the phone that made the change, from 1. */
 const flags = z.int();
 const head = [idField, flags, time, word, word, z.array(reference)] as const;
 
 export const rowSchema = z.union([
   // The usual verification: of the card so many rows above, and so of that card's entry.
   z.tuple([idField, flags, time, z.int()]),
-  // A card: its id, its judge, its criteria and their values, and when it was first keyed if that was earlier.
-  z.tuple([...head, idField, word, word, z.array(z.number()).nullable(), instantField.optional()]),
+  // A card: its id, its judge, its criteria and their values, when it was first keyed if that was earlier, and the
+  // number and criteria that it was keyed under.
+  z.tuple([
+    ...head,
+    idField,
+    word,
+    word,
+    z.array(z.number()).nullable(),
+    instantField.nullish(),
+    z.int().optional(),
+    word.optional(),
+  ]),
   // Any other verification.
   z.tuple([...head, reference]),
   rareChangeSchema,
@@ -35,7 +46,7 @@ export interface PackedChanges {
   readonly rows: readonly (PackedRow | RareChange)[];
 }
 
-const [INHERITED, UNSAVED, AVERAGED, SURPLUS, GUEST, CORRECTED] = [1, 2, 4, 8, 16, 32];
+const [INHERITED, UNSAVED, AVERAGED, SURPLUS, GUEST, CORRECTED, PHONE] = [1, 2, 4, 8, 16, 32, 64];
 
 const flag = (bit: number, isSet = false) => (isSet ? bit : 0);
 
@@ -54,13 +65,15 @@ export function packChanges(changes: readonly Change[]): PackedChanges {
     return last.time - before;
   }
 
+  const stampBits = ({ inherited, by }: Change) => flag(INHERITED, inherited) + (by ? PHONE * (wordFor(by) + 1) : 0);
+
   function headOf(change: EntryChange, bits: number) {
     const { id, categoryId, teamId, replaces } = change;
     return [id, bits, timeOf(change), wordFor(categoryId), wordFor(teamId), replaces.map(referenceTo)] as const;
   }
 
   function verificationRow(change: EntryChange & VerificationFact): PackedRow {
-    const bits = flag(INHERITED, change.inherited) + flag(CORRECTED, change.outcome === 'corrected');
+    const bits = stampBits(change) + flag(CORRECTED, change.outcome === 'corrected');
     const checked = referenceTo(change.checked);
     const card = changes[positions.get(change.checked) ?? -1];
     const isUsual = card?.kind === 'card' && isSameBox(card, change) && change.replaces.length === 0;
@@ -70,12 +83,14 @@ export function packChanges(changes: readonly Change[]): PackedChanges {
   }
 
   function cardRow(change: EntryChange & CardFact): PackedRow {
-    const { inherited, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest } = change;
+    const { under, cardId, judgeId, values, enteredAt, saved, averaged, surplus, guest } = change;
     const state = flag(UNSAVED, !saved) + flag(AVERAGED, averaged) + flag(SURPLUS, surplus) + flag(GUEST, guest);
-    const head = headOf(change, flag(INHERITED, inherited) + state);
+    const head = headOf(change, stampBits(change) + state);
     const keys = wordFor(JSON.stringify(Object.keys(values ?? {})));
     const card = [cardId, wordFor(judgeId), keys, values && Object.values(values)] as const;
-    return enteredAt === change.at ? [...head, ...card] : [...head, ...card, enteredAt];
+    const earlier = enteredAt === change.at ? null : enteredAt;
+    if (under) return [...head, ...card, earlier, under.turnInNumber, wordFor(under.criteria)];
+    return earlier ? [...head, ...card, earlier] : [...head, ...card];
   }
 
   const rows = changes.map((change, position) => {
@@ -113,7 +128,8 @@ export function unpackChanges({ words, rows }: PackedChanges): Change[] {
     }
     const [categoryId, teamId] = [wordAt(row[3]), wordAt(row[4])];
     if (row.length === 7) return { kind: 'verification', categoryId, teamId, checked: idOf(row[6]), outcome };
-    const [, , , , , , cardId, judge, keys, scores, enteredAt = at] = row;
+    const [, , , , , , cardId, judge, keys, scores, enteredAt, turnInNumber, criteria] = row;
+    const isUnder = turnInNumber !== undefined && criteria !== undefined;
     return {
       kind: 'card',
       categoryId,
@@ -121,17 +137,19 @@ export function unpackChanges({ words, rows }: PackedChanges): Change[] {
       cardId,
       judgeId: wordAt(judge),
       values: scores && Object.fromEntries(keysAt(keys).map((key, index) => [key, itemAt(scores, index)])),
-      enteredAt,
+      enteredAt: enteredAt ?? at,
       saved: !has(UNSAVED),
       averaged: has(AVERAGED),
       surplus: has(SURPLUS),
       guest: has(GUEST),
+      ...(isUnder && { under: { turnInNumber, criteria: wordAt(criteria) } }),
     };
   }
 
   function changeOf(row: PackedRow): Change {
     const stamp = { id: row[0], at: instantOf(row[2]), replaces: row.length === 4 ? [] : row[5].map(idOf) };
-    return Object.assign(factOf(row, stamp.at), stamp, row[1] & INHERITED ? { inherited: true } : null);
+    const by = row[1] >= PHONE ? { by: wordAt(Math.floor(row[1] / PHONE) - 1) } : null;
+    return Object.assign(factOf(row, stamp.at), stamp, row[1] & INHERITED ? { inherited: true } : null, by);
   }
 
   for (const row of rows) changes.push(Array.isArray(row) ? changeOf(row) : row);

@@ -1,34 +1,55 @@
 import { digestOf } from '../../base/hash';
-import { changedEntries } from '../differences';
+import { keyedUnder } from '../conflicts/keyedUnder';
+import { changedEntries, setupChanged } from '../differences';
 import { storedEntries } from '../entries';
 import { findById } from '../lookup';
 import type { Contest, EditContext, Judge } from '../types';
-import { changedRefs, withChanges } from './derive';
-import { changesToRecord, partsOf, type Stamper } from './facts';
+import { withChanges } from './derive';
+import { changesToRecord, type Stamper } from './facts';
+import { changedRefs } from './inForce';
 import { remarksOn } from './remarks';
+import { partsOf } from './subjects';
 import type { Change, Happening, Milestone, Stamp } from './types';
 
-const freshStamp = ({ now, newId }: EditContext, replaces: readonly string[] = []): Stamp => ({
+export const freshStamp = (
+  { phoneId }: Contest,
+  { now, newId }: EditContext,
+  replaces: readonly string[] = [],
+): Stamp => ({
   id: digestOf(newId()),
   at: now,
   replaces,
+  ...(phoneId && { by: phoneId }),
 });
+
+/** Stamps what a person does now, on this phone. */
+export const stamperFor =
+  (contest: Contest, context: EditContext): Stamper =>
+  (fact, replaces) => {
+    const under = contest.crew && fact.kind === 'card' && keyedUnder(contest, fact);
+    return { ...freshStamp(contest, context, replaces), ...fact, ...(under && { under }) };
+  };
+
+const emptiedRefs = (contest: Contest) =>
+  changedRefs(contest).filter(({ categoryId, teamId }) => !contest.entries.get(categoryId)?.has(teamId));
 
 /**
  * Turns an edit into changes by comparing its two sides, and works the entries out again from those. What no change
  * records is therefore not in the contest, so History cannot miss anything. An Undo is an edit like any other.
  */
 export function recordEdit(before: Contest, edited: Contest, context: EditContext): Contest {
-  const after = { ...edited, changes: before.changes };
+  const after = { ...edited, changes: before.changes, conflicts: before.conflicts };
   const touched = changedEntries(before, after);
-  const remarks = remarksOn(before, after, touched).map((remark) => ({ ...freshStamp(context), ...remark }));
-  const changes = changesToRecord(after, touched, (fact, replaces) => ({ ...freshStamp(context, replaces), ...fact }));
-  return withChanges(after, [...remarks, ...changes], touched);
+  const remarks = remarksOn(before, after, touched).map((remark) => ({ ...freshStamp(after, context), ...remark }));
+  const changes = changesToRecord(after, touched, stamperFor(after, context));
+  // A team that is back, or a seat more, can give a place to what had none.
+  const waiting = setupChanged(before, after) ? (after.conflicts ? changedRefs : emptiedRefs)(after) : [];
+  return withChanges(after, [...remarks, ...changes], [...touched, ...waiting]);
 }
 
 /** Records what no comparison can show, because the whole contest came back or took another's place. */
 export const withMilestone = (contest: Contest, kind: Milestone, context: EditContext): Contest =>
-  withChanges(contest, [{ ...freshStamp(context), kind: 'note', note: { kind } }]);
+  withChanges(contest, [{ ...freshStamp(contest, context), kind: 'note', note: { kind } }]);
 
 /**
  * Gives a change to each card and ruling that has none, as in version 1 or a file made elsewhere. Each id follows from
@@ -44,10 +65,7 @@ export function inheritEntries(contest: Contest): Contest {
     inherited: true,
     ...fact,
   });
-  const emptied = changedRefs(contest).filter(
-    ({ categoryId, teamId }) => !contest.entries.get(categoryId)?.has(teamId),
-  );
-  const refs = [...storedEntries(contest), ...emptied];
+  const refs = [...storedEntries(contest), ...emptiedRefs(contest)];
   return withChanges(contest, changesToRecord(contest, refs, stamp), refs);
 }
 

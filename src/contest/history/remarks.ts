@@ -3,6 +3,7 @@ import { findById } from '../lookup';
 import { scoringHasStarted } from '../progress';
 import { numbersAreOnPaper } from '../teams/turnInNumbers';
 import type { Contest } from '../types';
+import { removalBetween } from './names';
 import type { Happening, Remark, Removal } from './types';
 
 /** Each distinct change of a number, among the items that are on both sides. */
@@ -43,15 +44,10 @@ function ruleNotes(before: Contest, after: Contest, entries: readonly EntryDiffe
 const lockNotes = (before: Contest, after: Contest): Happening[] =>
   before.finalized === after.finalized ? [] : [{ kind: after.finalized ? 'finalized' : 'reopened' }];
 
-const missingFrom = <Item extends { id: string }>(is: readonly Item[], was: readonly Item[]) =>
-  was === is ? [] : was.filter(({ id }) => !findById(is, id));
-
 function removals(before: Contest, after: Contest): Removal[] {
-  const categories = missingFrom(after.categories, before.categories).map(({ id, name }) => ({ id, name }));
-  const teams = missingFrom(after.teams, before.teams).map(({ id, turnInNumber }) => ({ id, turnInNumber }));
-  const judges = missingFrom(after.judges, before.judges).map(({ id, table, seat }) => ({ id, table, seat }));
-  const mayBeNamed = before.changes.length > 0 && categories.length + teams.length + judges.length > 0;
-  return mayBeNamed ? [{ kind: 'removal', categories, teams, judges }] : [];
+  // Another phone may hold cards that this one has not seen.
+  const removal = (before.changes.length > 0 || before.crew) && removalBetween(before, after);
+  return removal ? [removal] : [];
 }
 
 /** What an edit did beyond its cards and rulings. */

@@ -26,6 +26,7 @@ export const happeningSchema: z.ZodType<Happening> = z.discriminatedUnion('kind'
   z.object({ kind: z.literal('ruling'), box: namedBox, ruling: ruling.nullable(), lifted: ruling.optional() }),
   z.object({ kind: z.enum(['renumbered', 'reseated']), numbers: z.array(z.tuple([z.int(), z.int()])) }),
   z.object({ kind: z.literal('rulesChanged'), setAside: z.int().optional(), countedAgain: z.int().optional() }),
+  z.object({ kind: z.literal('settled'), box: namedBox }),
   z.object({ kind: z.enum(['finalized', 'reopened', 'restored', 'replaced']) }),
 ]);
 
@@ -34,6 +35,7 @@ const stamp = z.object({
   at: instantField,
   replaces: z.array(idField),
   inherited: z.boolean().optional(),
+  by: idField.optional(),
 });
 const ofEntry = stamp.extend({ categoryId: idField, teamId: idField });
 
@@ -43,7 +45,13 @@ export const rareChangeSchema = z.discriminatedUnion('kind', [
   ofEntry.extend({ kind: z.literal('count'), count: z.int() }),
   ofEntry.extend({ kind: z.literal('arrival'), arrivedAt: instantField }),
   ofEntry.extend({ kind: z.literal('tick'), key: z.string() }),
-  ofEntry.extend({ kind: z.literal('withdrawal'), subject: z.string() }),
+  ofEntry.extend({ kind: z.literal('withdrawal'), subject: z.string(), silent: z.boolean().optional() }),
+  ofEntry.extend({
+    kind: z.literal('doubt'),
+    checked: idField,
+    cause: z.enum(['renumbered', 'criteria', 'seat']),
+    turnInNumber: z.int(),
+  }),
   stamp.extend({ kind: z.literal('note'), note: happeningSchema }),
   stamp.extend({
     kind: z.literal('removal'),

@@ -105,6 +105,8 @@ export function describeEvent(event: Happening | EntryHappening, contest: Contes
       const lines = [boxOf(event.box), `Arrived at ${formatClock(new Date(event.arrivedAt), locale, 'seconds')}`];
       return { title: event.undone ? 'Check-in undone' : 'Checked in again', lines };
     }
+    case 'settled':
+      return { title: 'Conflict settled', lines: [boxOf(event.box)] };
     case 'renumbered':
     case 'reseated': {
       const { title, subject } = NUMBERS[event.kind];

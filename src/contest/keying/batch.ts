@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type KeyedCard, type Obstacle, obstacleTo, oneTooMany } from '../cards/cardEdits';
 import { usualJudges } from '../cards/slips';
 import { isStruck, type Tray } from '../cards/trays';
+import { isKeyedElsewhere } from '../crew/secondKeying';
 import { cardAt, cardFits, entryOf, isSameBox, roomOn, valuesFit } from '../entries';
 import { scoringJudges } from '../judges/seating';
 import { judgeOf, rulesOf } from '../lookup';
@@ -65,11 +66,13 @@ export function isCounted(contest: Contest, ref: CardRef): boolean {
 /** Keying here replaces a saved card: one that was opened on purpose, or one that counts for nothing as it is. */
 export function replacesSaved(contest: Contest, card: BatchCard): boolean {
   const saved = cardAt(contest, card);
+  if (isKeyedElsewhere(contest, card)) return false;
   return saved !== undefined && (saved.id === card.revising || !cardFits(saved, rulesOf(contest, card)));
 }
 
 /** What keeps the cursor off a card. The batch's other unsaved cards count towards filling its box. */
 export function obstacleOn(contest: Contest, batch: Batch, card: BatchCard): Obstacle | null {
+  if (isKeyedElsewhere(contest, card)) return null;
   const obstacle = obstacleTo(contest, card);
   if (obstacle && (isCounted(contest, card) || !replacesSaved(contest, card))) return obstacle;
   const rivals = unsavedCards(batch).filter(

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import type { Tray } from '../cards/trays';
+import { isOwnWork } from '../crew/crew';
+import { hasCardsKeyedElsewhere } from '../crew/secondKeying';
+import { cardAt } from '../entries';
 import { scoringJudges } from '../judges/seating';
 import { findById, judgedCategories, tablesOf } from '../lookup';
 import type { Contest } from '../types';
@@ -57,10 +60,21 @@ export function withoutValues(place: Place): Place {
   return batch ? placeOn(blanked(batch)) : place;
 }
 
+/** Someone who is keying a category a second time stays in it, though it has no gap. */
+function isKeyingAgain(contest: Contest, { categoryId, cards }: Batch): boolean {
+  const keyedFirst = cards.flatMap((card) => cardAt(contest, card) ?? []);
+  return (
+    keyedFirst.some(({ keyedBy, verified }) => verified !== 'no' && !isOwnWork(contest, keyedBy)) &&
+    contest.teams.some(({ id: teamId }) => hasCardsKeyedElsewhere(contest, { categoryId, teamId }))
+  );
+}
+
 /** After a finished batch: the tray's next slip, or else a chooser. A box or a table is never guessed. */
 export function placeAfter(contest: Contest, batch: Batch, order: Order): Place {
   const slip = batch.order === 'judge' && nextSlip(contest, trayOf(batch), batch.cards[0]?.judgeId);
-  return slip ? placeOn(slip) : chooserIn(unfinishedCategory(contest, batch.categoryId) ?? batch.categoryId, order);
+  if (slip) return placeOn(slip);
+  const next = isKeyingAgain(contest, batch) ? undefined : unfinishedCategory(contest, batch.categoryId);
+  return chooserIn(next ?? batch.categoryId, order);
 }
 
 export const refitTray = (contest: Contest, tray: Tray): Tray => ({
@@ -93,7 +107,7 @@ export function resumedPlace(contest: Contest, left: Place | undefined, order: O
   const place = refitPlace(contest, left ?? chooserIn('', order));
   const batch = batchOf(place);
   if (place.order !== order || order === 'box' || place.step.kind === 'chooseTrayTable') {
-    return chooserIn(unfinishedCategory(contest, place.categoryId) ?? place.categoryId, order);
+    return chooserIn(unfinishedCategory(contest, left && place.categoryId) ?? place.categoryId, order);
   }
   return batch?.cursor === null ? placeAfter(contest, batch, order) : place;
 }

@@ -1,6 +1,9 @@
 import { reviseCard, saveCards } from '../cards/cardEdits';
 import { usualJudges } from '../cards/slips';
 import type { Tray } from '../cards/trays';
+import { verifyCard } from '../cards/verification';
+import { coversCategory, ownAssignment } from '../crew/assignments';
+import { isKeyedElsewhere } from '../crew/secondKeying';
 import { judgedCategories } from '../lookup';
 import { categoryProgress, hasGap } from '../progress';
 import type { Contest, EditContext } from '../types';
@@ -21,10 +24,10 @@ export const filledCards = (contest: Contest, batch: Batch): BatchCard[] =>
 
 /** Stores the complete cards: all of them or, on a refusal, none. */
 export function saveBatch(contest: Contest, batch: Batch, context: EditContext): Contest {
-  return filledCards(contest, batch).reduce(
-    (saved, card) => (replacesSaved(saved, card) ? reviseCard(saved, card) : saveCards(saved, [card], context)),
-    contest,
-  );
+  return filledCards(contest, batch).reduce((saved, card) => {
+    if (isKeyedElsewhere(saved, card)) return verifyCard(saved, card);
+    return replacesSaved(saved, card) ? reviseCard(saved, card) : saveCards(saved, [card], context);
+  }, contest);
 }
 
 /** What stays on screen once the complete cards are in `contest`. Its cursor is null where it is finished. */
@@ -48,9 +51,12 @@ export function nextSlip(contest: Contest, tray: Tray, afterJudgeId?: string): B
   return [...slips.slice(from), ...untouched].find(({ cursor }) => cursor !== null);
 }
 
-/** The first category with a missing card, looking from the given one onwards and then from the start. */
+/** The first category with a missing card, looking from the given one onwards and then from the start.
+ * After the given one, this phone's own come first. */
 export function unfinishedCategory(contest: Contest, fromId?: string): string | undefined {
   const ids = judgedCategories(contest).map(({ id }) => id);
   const from = fromId === undefined ? 0 : ids.indexOf(fromId);
-  return [...ids.slice(from), ...ids].find((id) => hasGap(categoryProgress(contest, id)));
+  const inTurn = [...ids.slice(from), ...ids];
+  const own = inTurn.filter((id) => id === fromId || coversCategory(ownAssignment(contest), id));
+  return [...own, ...inTurn].find((id) => hasGap(categoryProgress(contest, id)));
 }

@@ -1,6 +1,7 @@
 import { isScoringSeat } from '../cards/cardEdits';
 import { checkCards } from '../checks/checkCards';
 import type { Finding } from '../checks/finding';
+import { isKeyedElsewhere } from '../crew/secondKeying';
 import { cardAt, isSameCard } from '../entries';
 import { findById, judgedCategories, rulesOf } from '../lookup';
 import { valuesFor } from '../rules/scale';
@@ -68,7 +69,9 @@ export function refit(contest: Contest, batch: Batch): Batch | null {
       const usable = usableValues(contest, card);
       // The app can be killed between storing a Save and clearing the draft.
       const wasSaved =
-        isFilled(contest, card) && usable.every(([key, value]) => cardAt(contest, card)?.values[key] === value);
+        isFilled(contest, card) &&
+        !isKeyedElsewhere(contest, card) &&
+        usable.every(([key, value]) => cardAt(contest, card)?.values[key] === value);
       return { ...card, values: wasSaved ? {} : Object.fromEntries(usable) };
     });
   if (cards.length === 0) return null;
@@ -87,7 +90,7 @@ export function findingsOn(
   batch: Batch,
   cards = batch.cards.filter((card) => isBegun(card) || takesValues(contest, batch, card)),
 ): Finding[] {
-  const revising = cards.filter((card) => replacesSaved(contest, card));
+  const revising = cards.filter((card) => replacesSaved(contest, card) || isKeyedElsewhere(contest, card));
   const agreed = ({ level, teamId, judgeId }: Finding) =>
     level === 'ask' && cards.some((card) => card.agreed && card.teamId === teamId && card.judgeId === judgeId);
   return checkCards(contest, cards, { revising, surplusTap: batch.surplusTap }).filter((found) => !agreed(found));

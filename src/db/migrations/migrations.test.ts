@@ -21,7 +21,14 @@ import { StorageFull } from '../problems';
 import { seal } from '../record';
 import { createRepository } from '../repository';
 
-const resultsOf = (contest) => JSON.parse(JSON.stringify(standingsAsData(contest)));
+/** As version 1 printed them. What has been added since must say that there is nothing. */
+function resultsOf(contest) {
+  const { conflicts, payouts, ...results } = standingsAsData(contest);
+  assert.deepEqual([conflicts, payouts], [[], []]);
+  return JSON.parse(
+    JSON.stringify(results, (key, value) => (key === 'division' && value === null ? undefined : value)),
+  );
+}
 
 const oldRecords = (storage) =>
   Object.entries(dump(storage)).filter(
