@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { SubscriptionNeeded, UnsavedInTheWay } from '../base/refusal';
+import { LeadNeeded, SubscriptionNeeded, UnsavedInTheWay } from '../base/refusal';
 import { reportFailure } from '../stores/device/failures';
 import { confirm } from '../stores/prompts';
 
@@ -17,9 +17,13 @@ export function useAttempt(): Attempt {
         if (await confirm({ title, message, confirmLabel: 'Go to them' }))
           navigation.navigate('Keying', undefined, { pop: true });
       };
+      const offerLead = async ({ title, reason: message }: LeadNeeded) => {
+        if (await confirm({ title, message, confirmLabel: 'See the phones' })) navigation.navigate('Phones');
+      };
       const show = (error: unknown) => {
         if (error instanceof SubscriptionNeeded) navigation.navigate('Paywall', { reason: error.message });
         else if (error instanceof UnsavedInTheWay) void offerUnsaved(error);
+        else if (error instanceof LeadNeeded) void offerLead(error);
         else void reportFailure(error);
       };
       try {

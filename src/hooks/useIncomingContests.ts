@@ -6,6 +6,7 @@ import type { StackRoutes } from '../routes/routes';
 import { watchIncomingFiles } from '../services/incomingFiles';
 import { type CheckedFile, checkFile } from '../stores/files/importFile';
 import { confirm } from '../stores/prompts';
+import { landOn } from './landOn';
 import { useAttempt } from './useAttempt';
 
 type HomeNavigation = NavigationProp<StackRoutes>;
@@ -31,8 +32,7 @@ async function receive({ name, kind, open }: CheckedFile, navigation: HomeNaviga
   };
   if (!navigation.isFocused() && !(await confirm(question))) return;
   await returnHome(navigation);
-  const next = await open();
-  if (next) navigation.navigate(next);
+  landOn(navigation, await open());
 }
 
 /** Imports the files that other apps share or open. For the home screen, which is always mounted. */

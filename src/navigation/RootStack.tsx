@@ -2,7 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { StackRoutes } from '../routes/routes';
+import { AwardsScreen } from '../screens/awards/AwardsScreen';
+import { CeremonyScreen } from '../screens/awards/CeremonyScreen';
 import { CategoryScreen } from '../screens/categories/CategoryScreen';
+import { ConflictsScreen } from '../screens/conflicts/ConflictsScreen';
 import { BoxScreen } from '../screens/corrections/BoxScreen';
 import { ChecksScreen } from '../screens/corrections/ChecksScreen';
 import { HistoryScreen } from '../screens/corrections/HistoryScreen';
@@ -22,10 +25,18 @@ import { RunAgainScreen } from '../screens/home/RunAgainScreen';
 import { JudgeScreen } from '../screens/judges/JudgeScreen';
 import { PasteJudgesScreen } from '../screens/judges/PasteJudgesScreen';
 import { KeyingScreen } from '../screens/keying/KeyingScreen';
+import { ExchangeScreen } from '../screens/phones/ExchangeScreen';
+import { JoinScreen } from '../screens/phones/JoinScreen';
+import { PhoneScreen } from '../screens/phones/PhoneScreen';
+import { PhonesScreen } from '../screens/phones/PhonesScreen';
 import { TablePlanScreen } from '../screens/plan/TablePlanScreen';
+import { PayoutsScreen } from '../screens/prizes/PayoutsScreen';
+import { PrizesScreen } from '../screens/prizes/PrizesScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
+import { JudgesReportScreen } from '../screens/reports/JudgesReportScreen';
 import { TeamReportsScreen } from '../screens/reports/TeamReportsScreen';
 import { WinnersReportScreen } from '../screens/reports/WinnersReportScreen';
+import { CategoryPlacesScreen } from '../screens/results/CategoryPlacesScreen';
 import { PlacingScreen } from '../screens/results/PlacingScreen';
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
@@ -45,7 +56,7 @@ import { VerifyScreen } from '../screens/verify/VerifyScreen';
 import { VotesScreen } from '../screens/votes/VotesScreen';
 import { useTheme } from '../theme/useTheme';
 import { Coverable, KEEP_LAID_OUT } from './coveredScreens';
-import { HubTabs } from './HubTabs';
+import { Hub } from './Hub';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -70,7 +81,7 @@ export function RootStack() {
         <Stack.Screen name="ContestDetails" component={ContestDetailsScreen} />
         <Stack.Screen name="RunAgain" component={RunAgainScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-        <Stack.Screen name="Hub" component={HubTabs} />
+        <Stack.Screen name="Hub" component={Hub} />
         <Stack.Screen name="Judge" component={JudgeScreen} />
         <Stack.Screen name="PasteJudges" component={PasteJudgesScreen} />
         <Stack.Screen name="Category" component={CategoryScreen} />
@@ -106,10 +117,23 @@ export function RootStack() {
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Verify" component={VerifyScreen} options={HAS_WHEEL} />
 
+        {/* Several phones */}
+        <Stack.Screen name="Phones" component={PhonesScreen} />
+        <Stack.Screen name="Phone" component={PhoneScreen} />
+        <Stack.Screen name="Exchange" component={ExchangeScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+
         {/* Results and reports */}
         <Stack.Screen name="Placing" component={PlacingScreen} />
         <Stack.Screen name="WinnersReport" component={WinnersReportScreen} />
         <Stack.Screen name="TeamReports" component={TeamReportsScreen} />
+        <Stack.Screen name="JudgesReport" component={JudgesReportScreen} />
+        <Stack.Screen name="CategoryPlaces" component={CategoryPlacesScreen} />
+        <Stack.Screen name="Prizes" component={PrizesScreen} />
+        <Stack.Screen name="Payouts" component={PayoutsScreen} />
+        <Stack.Screen name="Ceremony" component={CeremonyScreen} />
+        <Stack.Screen name="Awards" component={AwardsScreen} />
         <Stack.Screen name="ContestKit" component={ContestKitScreen} />
 
         {/* Settings, subscription and help */}

@@ -13,8 +13,11 @@ export type HelpTopic =
   | 'corrections'
   | 'checks'
   | 'verifying'
+  | 'phones'
   | 'results'
   | 'reports'
+  | 'prizes'
+  | 'awards'
   | 'directory'
   | 'teamList'
   | 'season'
@@ -25,6 +28,14 @@ export type HelpTopic =
 interface BoxParams {
   categoryId: string;
   teamId: string;
+}
+
+/** What one leg of an exchange brought. */
+export interface Received {
+  /** The phone that it came from. */
+  readonly phoneId: string;
+  readonly summary: string;
+  readonly needsAnswer: boolean;
 }
 
 export type HubRoutes = {
@@ -85,12 +96,29 @@ export type StackRoutes = {
   History: undefined;
   Verify: undefined;
 
+  // Several phones
+  Phones: undefined;
+  /** Without params it adds a helper. */
+  Phone: { phoneId: string } | undefined;
+  /** With a phone, or with the one whose first leg has just come. Without params it starts by scanning. */
+  Exchange: { phoneId: string } | Received | undefined;
+  Join: undefined;
+  Conflicts: undefined;
+
   // Results and reports
   /** "Why this place?", in a category or, with null, overall. */
   Placing: { categoryId: string | null; teamId: string };
   WinnersReport: undefined;
   /** Every team's report, or one team's. */
   TeamReports: { teamId: string } | undefined;
+  JudgesReport: undefined;
+  /** A finished category's places, while others are still being judged. */
+  CategoryPlaces: { categoryId: string };
+  Prizes: undefined;
+  Payouts: undefined;
+  /** The order and depth of the awards. */
+  Ceremony: undefined;
+  Awards: undefined;
   ContestKit: undefined;
 
   // Settings, subscription and help

@@ -16,14 +16,17 @@ interface BoxCellProps {
   readonly entry: Entry;
   readonly rules: RuleSet;
   readonly selected: boolean;
+  /** What other phones have left to do on it. */
+  readonly awaits?: 'settling' | 'keyingAgain';
   /** From 1, or 0 where it is not in the tray. */
   readonly placeInTray: number;
   readonly onPick: (teamId: string) => void;
 }
 
-function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
+function lookOf({ entry, rules, placeInTray, awaits }: BoxCellProps) {
   const { counted, expected } = entryProgress(entry, rules);
   if (placeInTray > 0) return { spoken: `${ordinal(placeInTray)} in the tray`, caption: ordinal(placeInTray) };
+  if (awaits === 'settling') return { spoken: 'in conflict', icon: 'call-split', color: 'error' } as const;
   const penalised = penaltyOn(entry) ? ', penalty' : '';
   const absence = absenceOf(entry);
   if (absence) {
@@ -38,6 +41,7 @@ function lookOf({ entry, rules, placeInTray }: BoxCellProps) {
     if (counted === 0 && !penalised) return { spoken: 'no cards' };
     return { spoken: `${counted} of ${expected} cards${penalised}`, caption: `${counted}/${expected}` };
   }
+  if (awaits) return { spoken: 'keyed on another phone', icon: 'devices', color: 'progress' } as const;
   const averaged = fittingCards(entry, rules).some((card) => card.averaged) ? ', averaged' : '';
   const spoken = `complete${penalised}${averaged}`;
   if (!penalised && !averaged) return { spoken, icon: 'check', color: 'success' } as const;

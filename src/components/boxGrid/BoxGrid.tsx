@@ -1,10 +1,12 @@
 import { memo, useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
+import { conflictsOn } from '../../contest/conflicts/disputed';
+import { hasCardsKeyedElsewhere } from '../../contest/crew/secondKeying';
 import { entryOf, isEntered } from '../../contest/entries';
 import { findBoxes } from '../../contest/keying/boxSearch';
 import { rulesOf } from '../../contest/lookup';
-import type { Contest } from '../../contest/types';
+import type { Contest, EntryRef } from '../../contest/types';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
@@ -33,6 +35,11 @@ interface BoxGridProps {
   readonly onPick: (teamId: string) => void;
   /** Enter, with nothing typed. */
   readonly onEnter?: () => void;
+}
+
+function awaitedOn(contest: Contest, box: EntryRef) {
+  if (conflictsOn(contest, box).length > 0) return 'settling';
+  return hasCardsKeyedElsewhere(contest, box) ? 'keyingAgain' : undefined;
 }
 
 /** A category's turn-in numbers, each with its state, under a search. Boxes that are not entered show only when asked for. */
@@ -105,6 +112,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
               entry={entryOf(contest, { categoryId, teamId: team.id })}
               rules={rulesOf(contest, { categoryId })}
               selected={team.id === chosen}
+              awaits={awaitedOn(contest, { categoryId, teamId: team.id })}
               placeInTray={(tray?.indexOf(team.id) ?? -1) + 1}
               onPick={pick}
             />

@@ -11,7 +11,10 @@ const MARKS = {
   saved: { icon: 'check', color: 'success', spoken: 'saved' },
   editing: { icon: 'edit', color: 'muted', spoken: 'being edited' },
   warning: { icon: 'warning', color: 'warning', spoken: 'has a warning' },
+  elsewhere: { icon: 'devices', color: 'progress', spoken: 'keyed on another phone' },
 } as const;
+
+export const KEYED_ELSEWHERE = { values: {}, excuse: 'Keyed', mark: 'elsewhere' } as const;
 
 export interface CardTileProps {
   readonly title: string;

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { Note } from '../../components/Note';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { NOT_ENTERED } from '../../contest/cards/rulings';
+import { leadName, leads } from '../../contest/crew/crew';
 import { absenceOf, entryOf, hostCard, penaltyOn } from '../../contest/entries';
 import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
 import type { Contest, EntryRef, Ruling } from '../../contest/types';
@@ -23,17 +25,19 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
   const absence = absenceOf(entry);
   const host = hostCard(contest, box);
   const isVote = takesVotes(categoryOf(contest, box.categoryId));
+  const move = host && (
+    <Row
+      icon="swap-horiz"
+      title="Move or swap box"
+      detail="Keyed under the wrong box, table or category"
+      onPress={() => navigation.navigate('Move', { scope: 'box', from: { ...box, judgeId: host.judgeId } })}
+    />
+  );
+  if (!leads(contest)) return move || <Note>{`${leadName(contest)} makes the rulings.`}</Note>;
 
   return (
     <Section title={isVote ? 'Rulings' : 'The whole box'}>
-      {host && (
-        <Row
-          icon="swap-horiz"
-          title="Move or swap box"
-          detail="Keyed under the wrong box, table or category"
-          onPress={() => navigation.navigate('Move', { scope: 'box', from: { ...box, judgeId: host.judgeId } })}
-        />
-      )}
+      {move}
       {!isVote && absence?.kind !== 'noTurnIn' && (
         <Row
           icon="block"

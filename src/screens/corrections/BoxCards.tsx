@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
 import { Section } from '../../components/Section';
+import { KEYED_ELSEWHERE } from '../../components/wheel/CardTile';
 import { emptySeats } from '../../contest/cards/slips';
 import type { Finding } from '../../contest/checks/finding';
+import { isInConflict } from '../../contest/conflicts/disputed';
+import { isHiddenFromHelper } from '../../contest/crew/secondKeying';
 import { cardAt, cardFits, entryOf, isAbsent, missingCards, tableOfEntry } from '../../contest/entries';
 import { describeSeat } from '../../contest/judges/seating';
 import { judgeOf, rulesOf } from '../../contest/lookup';
@@ -33,7 +36,7 @@ export function BoxCards({ contest, box, warnings }: BoxCardsProps) {
   if (entry.cards.length === 0) return null;
 
   const table = tableOfEntry(contest, box);
-  const empty = emptySeats(contest, box);
+  const empty = emptySeats(contest, box).filter(({ id }) => !isInConflict(contest, { ...box, judgeId: id }));
   const judges = [...entry.cards.map(({ judgeId }) => judgeOf(contest, judgeId)), ...empty];
   // Where the category takes fewer judges than the table seats, no one seat's card is missing.
   const vacancy = empty.length > missingCards(entry, rules) ? 'no card' : 'missing';
@@ -44,6 +47,7 @@ export function BoxCards({ contest, box, warnings }: BoxCardsProps) {
       title: [seat, card ? stateOf(card, entry, rules) : vacancy].filter(Boolean).join(' · '),
       values: card?.values ?? {},
       mark: warnings.some(({ judgeId }) => judgeId === judge.id) ? 'warning' : undefined,
+      ...(isHiddenFromHelper(contest, { ...box, judgeId: judge.id }) && KEYED_ELSEWHERE),
       onPress: contest.finalized ? undefined : () => setChosen({ ...box, judgeId: judge.id }),
     };
   };

@@ -5,6 +5,7 @@ import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { finalLock } from '../../contest/access';
 import { thingsToCheckOn } from '../../contest/checks/thingsToCheck';
+import { conflictsOn, disputedJudges } from '../../contest/conflicts/disputed';
 import { entryOf, missingCards, tableOfEntry } from '../../contest/entries';
 import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
 import { entryProgress } from '../../contest/progress';
@@ -15,6 +16,7 @@ import type { RouteProps } from '../../routes/routes';
 import { deviceLocale } from '../../services/locale';
 import { formatClock } from '../../text/clock';
 import { countOf, formatCount } from '../../text/wording';
+import { ConflictsRow } from '../conflicts/ConflictsRow';
 import { BoxActions } from './BoxActions';
 import { BoxCards } from './BoxCards';
 import { RulingBanner } from './RulingBanner';
@@ -39,7 +41,7 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
   const entry = entryOf(contest, box);
   const isVote = takesVotes(categoryOf(contest, box.categoryId));
   const warnings = contest.finalized || isVote ? [] : thingsToCheckOn(contest, box);
-  const missing = isVote ? 0 : missingCards(entry, rulesOf(contest, box));
+  const missing = isVote ? 0 : missingCards(entry, rulesOf(contest, box)) - disputedJudges(contest, box).size;
   return (
     <Screen
       title={describeEntry(contest, box)}
@@ -55,6 +57,7 @@ export function BoxScreen({ route }: RouteProps<'Box'>) {
       }
     >
       {contest.finalized && <Note>{finalLock().message}</Note>}
+      {conflictsOn(contest, box).length > 0 && <ConflictsRow contest={contest} />}
       {entry.rulings.map((ruling) => (
         <RulingBanner key={ruling.kind} box={box} ruling={ruling} contest={contest} />
       ))}

@@ -4,6 +4,7 @@ import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { deleteCard } from '../../contest/cards/cardEdits';
 import { averageOf } from '../../contest/cards/lostCard';
 import { awaitedFromSlip, slipTeams } from '../../contest/cards/slips';
+import { leads } from '../../contest/crew/crew';
 import { boxNumbers, cardAt, describeCard, entryOf } from '../../contest/entries';
 import { BOXES_PER_TABLE } from '../../contest/judges/seating';
 import { rulesOf } from '../../contest/lookup';
@@ -28,9 +29,10 @@ export function CardMenu({ contest, place, onPickLostBoxes, onClose }: CardMenuP
   const correct = useCorrect();
   const card = cardAt(contest, place);
   const isKeyed = card?.averaged === false;
-  const average = averageOf(entryOf(contest, place), rulesOf(contest, place));
+  // Giving a card up for lost is a ruling of a kind, and another phone may hold it.
+  const average = leads(contest) ? averageOf(entryOf(contest, place), rulesOf(contest, place)) : null;
   const tray = slipHolding(contest, place).teamIds;
-  const awaited = card ? [] : awaitedFromSlip(contest, place).map(({ teamId }) => teamId);
+  const awaited = card || !leads(contest) ? [] : awaitedFromSlip(contest, place).map(({ teamId }) => teamId);
   const lost = tray.filter((teamId) => awaited.includes(teamId));
 
   const items: (MenuItem | false)[] = [

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { phoneName } from '../../contest/crew/crew';
 import { historyOf } from '../../contest/history/events';
 import { describeEvent } from '../../contest/history/wording';
 import { useContest } from '../../hooks/useContest';
@@ -36,7 +37,10 @@ export function HistoryScreen() {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => {
             const { title, lines } = describeEvent(item, contest, deviceLocale);
-            return <Row title={title} detail={[...lines, clock.format(new Date(item.at))].join('\n')} />;
+            const stamp = [clock.format(new Date(item.at)), contest.crew && phoneName(contest, item.by)].filter(
+              Boolean,
+            );
+            return <Row title={title} detail={[...lines, stamp.join(' · ')].join('\n')} />;
           }}
         />
       )}

@@ -1,5 +1,7 @@
 import { Section } from '../../components/Section';
+import { KEYED_ELSEWHERE } from '../../components/wheel/CardTile';
 import { cardsInScope, type Move } from '../../contest/cards/cardMoves';
+import { isHiddenFromHelper } from '../../contest/crew/secondKeying';
 import { cardAt, describeBox } from '../../contest/entries';
 import { describeSeat } from '../../contest/judges/seating';
 import { categoryOf, judgeOf, rulesOf, teamOf } from '../../contest/lookup';
@@ -23,6 +25,7 @@ export function MovingCards({ contest, move, side, verb }: MovingCardsProps) {
   const tiles = cardsInScope(contest, move, side).map((card) => ({
     title: isSlip ? `Box ${teamOf(contest, card.teamId).turnInNumber}` : seatOf(card),
     values: cardAt(contest, card)?.values ?? {},
+    ...(isHiddenFromHelper(contest, card) && KEYED_ELSEWHERE),
   }));
   return (
     <Section title={`${verb} ${source}`}>

@@ -5,6 +5,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { liftRuling, setRuling } from '../../contest/cards/rulings';
+import { leads } from '../../contest/crew/crew';
 import { describeRuling } from '../../contest/history/wording';
 import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
 import type { Contest, EntryRef, Ruling } from '../../contest/types';
@@ -36,7 +37,7 @@ export function RulingBanner({ box, ruling, contest }: RulingBannerProps) {
           ? penaltyEffect(rules, ruling.criteria)
           : absenceEffect(ruling.kind, takesVotes(categoryOf(contest, box.categoryId)))}
       </Text>
-      {!contest.finalized && (
+      {!contest.finalized && leads(contest) && (
         <ButtonRow>
           <Button
             tone="tonal"

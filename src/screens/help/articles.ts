@@ -1,4 +1,5 @@
 import type { HelpTopic } from '../../routes/routes';
+import { AWARDS_HELP } from './topics/awards';
 import { CATEGORIES_HELP } from './topics/categories';
 import { CHECKS_HELP } from './topics/checks';
 import { CONTESTS_HELP } from './topics/contests';
@@ -8,7 +9,9 @@ import { DIRECTORY_HELP } from './topics/directory';
 import { DIVISIONS_HELP } from './topics/divisions';
 import { JUDGES_HELP } from './topics/judges';
 import { KIT_HELP } from './topics/kit';
+import { PHONES_HELP } from './topics/phones';
 import { PLAN_HELP } from './topics/plan';
+import { PRIZES_HELP } from './topics/prizes';
 import { REPORTS_HELP } from './topics/reports';
 import { RESULTS_HELP } from './topics/results';
 import { RULES_HELP } from './topics/rules';
@@ -40,8 +43,11 @@ export const ARTICLES: Record<HelpTopic, Article> = {
   checks: CHECKS_HELP,
   corrections: CORRECTIONS_HELP,
   verifying: VERIFYING_HELP,
+  phones: PHONES_HELP,
   results: RESULTS_HELP,
   reports: REPORTS_HELP,
+  prizes: PRIZES_HELP,
+  awards: AWARDS_HELP,
   directory: DIRECTORY_HELP,
   season: SEASON_HELP,
   sharing: SHARING_HELP,

@@ -6,6 +6,7 @@ import { Frame } from '../../components/Screen';
 import { percentComplete, STATUS_LABELS, statusOf } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import type { HelpTopic, HubRoutes } from '../../routes/routes';
+import { LeadBanner } from '../phones/LeadBanner';
 import { UnsavedBanner, UnsavedVotesBanner } from '../scoring/UnsavedBanner';
 import { ReadOnlyBanner } from '../subscription/ReadOnlyBanner';
 import { HubMenu } from './HubMenu';
@@ -35,6 +36,7 @@ export function HubFrame({ tab, children }: PropsWithChildren<{ readonly tab: ke
         </>
       }
     >
+      {tab !== 'Results' && <LeadBanner contest={contest} />}
       {tab !== 'Results' && <ReadOnlyBanner contest={contest} />}
       {tab !== 'Scoring' && <UnsavedBanner contest={contest} />}
       <UnsavedVotesBanner contest={contest} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { MenuSheet } from '../../components/MenuSheet';
+import { leads } from '../../contest/crew/crew';
 import { judgedCategories } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -29,11 +30,18 @@ export function HubMenu({ contest, onClose }: HubMenuProps) {
         },
         { icon: 'print', title: 'Contest kit', onPress: () => navigation.navigate('ContestKit') },
         !contest.finalized &&
+          leads(contest) &&
           judgedCategories(contest).length > 0 && {
             icon: 'inbox',
             title: 'Turn-in desk',
             onPress: () => navigation.navigate('Desk'),
           },
+        (contest.crew !== undefined || !contest.finalized) && {
+          icon: 'devices',
+          title: 'Helpers',
+          detail: 'Score on two or more phones',
+          onPress: () => navigation.navigate('Phones'),
+        },
         {
           icon: 'share',
           title: 'Share contest',

@@ -1,8 +1,10 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
-import { CardTile, type CardTileProps } from '../../components/wheel/CardTile';
+import { CardTile, type CardTileProps, KEYED_ELSEWHERE } from '../../components/wheel/CardTile';
 import { isStruck } from '../../contest/cards/trays';
+import { isInConflict } from '../../contest/conflicts/disputed';
+import { isKeyedElsewhere } from '../../contest/crew/secondKeying';
 import { absenceOf, cardAt, entryOf, isSameBox } from '../../contest/entries';
 import { ABSENCE_LABELS } from '../../contest/history/wording';
 import {
@@ -29,9 +31,11 @@ function faceOf({ contest, findings }: KeyingState, batch: Batch, card: BatchCar
   const saved = cardAt(contest, card);
   const isCurrent = card === cursorCard(batch);
   if (saved && !isCurrent && !isBegun(card)) {
+    if (isKeyedElsewhere(contest, card)) return KEYED_ELSEWHERE;
     return { values: saved.values, mark: isCounted(contest, card) ? 'saved' : 'warning' };
   }
   if (!isCurrent && !isBegun(card)) {
+    if (isInConflict(contest, card)) return { values: card.values, excuse: 'In conflict', mark: 'warning' };
     const absence = batch.order === 'judge' && isStruck(contest, card) && absenceOf(entryOf(contest, card));
     if (absence) return { values: card.values, excuse: ABSENCE_LABELS[absence.kind], struck: true };
     if (obstacleOn(contest, batch, card)?.kind === 'entryFull') return { values: card.values, excuse: 'Not needed' };
@@ -42,7 +46,7 @@ function faceOf({ contest, findings }: KeyingState, batch: Batch, card: BatchCar
     values: card.values,
     replacing,
     awaited: isCurrent ? awaitedCriterion(contest, card)?.key : undefined,
-    mark: warned ? 'warning' : replacing && 'editing',
+    mark: warned ? 'warning' : isKeyedElsewhere(contest, card) ? 'elsewhere' : replacing && 'editing',
   };
 }
 

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
+import { describeOwnWork } from '../../contest/crew/assignments';
+import { leads } from '../../contest/crew/crew';
 import { unfinishedCategory } from '../../contest/keying/saving';
 import { categoryOf, teamOf } from '../../contest/lookup';
 import { isComplete } from '../../contest/progress';
@@ -41,7 +43,7 @@ export function ChooserPrompt({ keying }: { readonly keying: KeyingState }) {
 
   const { name } = categoryOf(contest, categoryId);
   const question = step.kind === 'chooseBox' ? `${name}: which box is next?` : `${name}: which table's slips are next?`;
-  const lacksVotes = isDone && !isComplete(contest);
+  const lacksVotes = isDone && !isComplete(contest) && leads(contest);
   return (
     <View className="gap-2 pt-2">
       {isDone && (
@@ -56,7 +58,7 @@ export function ChooserPrompt({ keying }: { readonly keying: KeyingState }) {
         </ButtonRow>
       )}
       {!isDone && <ShortTable contest={contest} categoryId={categoryId} />}
-      <Question title={isDone ? 'Every card is entered' : question} detail={note} />
+      <Question title={isDone ? 'Every card is entered' : question} detail={note ?? describeOwnWork(contest)} />
     </View>
   );
 }

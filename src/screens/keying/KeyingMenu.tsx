@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
+import { leads } from '../../contest/crew/crew';
 import { boxNumbers, tableOfEntry } from '../../contest/entries';
 import { cursorCard, trayOf } from '../../contest/keying/batch';
 import { batchOf, onlyTable } from '../../contest/keying/place';
@@ -43,7 +44,7 @@ export function KeyingMenu({ keying, onPickBox, onClose }: KeyingMenuProps) {
         {
           icon: 'rule',
           title: teamId ? `Correct box ${teamOf(contest, teamId).turnInNumber}` : 'Correct a box',
-          detail: 'Move cards, No turn-in, Penalty, Lost card',
+          detail: leads(contest) ? 'Move cards, No turn-in, Penalty, Lost card' : 'Edit, move or delete cards',
           onPress: teamId ? () => navigation.navigate('Box', { categoryId, teamId }) : onPickBox,
         },
         batch !== null && {

@@ -9,6 +9,7 @@ import type { Gap } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { standingsOf } from '../../scoring/standings';
 import { countOf } from '../../text/wording';
+import { ConflictsRow } from '../conflicts/ConflictsRow';
 import { BoxGapRow, CountsGapRow } from './GapRows';
 import { ResultsActions } from './ResultsActions';
 
@@ -29,15 +30,18 @@ export function GapList({ contest }: { readonly contest: Contest }) {
       }
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          <Panel className="flex-row items-center gap-4">
-            <Icon name="warning" color="warning" />
-            <View className="flex-1">
-              <Text role="heading" variant="title">
-                {`${countOf(gaps.length, 'entry is', 'entries are')} missing scores`}
-              </Text>
-              <Text color="muted">{advice}</Text>
-            </View>
-          </Panel>
+          <ConflictsRow contest={contest} />
+          {gaps.length > 0 && (
+            <Panel className="flex-row items-center gap-4">
+              <Icon name="warning" color="warning" />
+              <View className="flex-1">
+                <Text role="heading" variant="title">
+                  {`${countOf(gaps.length, 'entry is', 'entries are')} missing scores`}
+                </Text>
+                <Text color="muted">{advice}</Text>
+              </View>
+            </Panel>
+          )}
           <ResultsActions contest={contest} />
         </View>
       }

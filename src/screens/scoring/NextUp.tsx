@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
+import { leads } from '../../contest/crew/crew';
 import { describeSeat } from '../../contest/judges/seating';
 import { cursorCard, unsavedCards } from '../../contest/keying/batch';
 import { batchOf } from '../../contest/keying/place';
@@ -11,11 +12,12 @@ import { categoryProgress, contestProgress, hasGap, isComplete, statusOf } from 
 import type { Category, Contest } from '../../contest/types';
 import { nextUp } from '../../stores/keying/drafts';
 import { countOf, formatCount } from '../../text/wording';
+import { WayOn } from '../verify/WayOn';
 
 interface Step {
   readonly title: string;
   readonly detail: string;
-  readonly leadsTo: 'scoring' | 'votes' | 'verifying' | 'results';
+  readonly leadsTo: 'scoring' | 'votes' | 'verifying' | 'results' | 'handOver';
 }
 
 function scoringStep(contest: Contest): Step | undefined {
@@ -46,9 +48,18 @@ function votingStep(contest: Contest, vote: Category | undefined): Step | undefi
 
 function closingStep(contest: Contest): Step {
   if (contest.finalized) return { title: 'Awards', detail: 'The contest is final.', leadsTo: 'results' };
-  if (!isComplete(contest))
-    return { title: 'Scoring', detail: 'Add teams, judges and categories first.', leadsTo: 'scoring' };
+  if (contest.conflicts)
+    return { title: 'Conflicts', detail: 'Every card is in, but the phones disagree.', leadsTo: 'handOver' };
   const { keyed, verified } = contestProgress(contest);
+  if (contest.isHelperCopy && verified === keyed) {
+    return {
+      title: 'Exchange',
+      detail: 'Every card here is verified. The lead phone has the results.',
+      leadsTo: 'handOver',
+    };
+  }
+  if (!isComplete(contest) && !contest.isHelperCopy)
+    return { title: 'Scoring', detail: 'Add teams, judges and categories first.', leadsTo: 'scoring' };
   if (keyed === 0) return { title: 'Results', detail: 'Nothing is missing.', leadsTo: 'results' };
   if (verified === keyed) return { title: 'Results', detail: 'Every card is in and verified.', leadsTo: 'results' };
   const detail = `Every card is in. ${formatCount(verified)} of ${formatCount(keyed)} checked against the paper.`;
@@ -57,7 +68,7 @@ function closingStep(contest: Contest): Step {
 
 export function NextUp({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();
-  const votes = contest.categories.filter(takesVotes);
+  const votes = leads(contest) ? contest.categories.filter(takesVotes) : [];
   const vote = votes.find(({ id }) => hasGap(categoryProgress(contest, id))) ?? votes[0];
   const openVote = vote && (() => navigation.navigate('Votes', { categoryId: vote.id }));
   const onlyVote = judgedCategories(contest).length === 0 ? openVote : undefined;
@@ -75,6 +86,7 @@ export function NextUp({ contest }: { readonly contest: Contest }) {
         {detail}
       </Text>
       {leadsTo === 'votes' && openVote && !onlyVote && <Button label="Key the votes" onPress={openVote} />}
+      {leadsTo === 'handOver' && <WayOn contest={contest} />}
       {leadsTo === 'verifying' && <Button label="Continue verifying" onPress={() => navigation.navigate('Verify')} />}
       {leadsTo === 'results' && (
         <Button label="See results" onPress={() => navigation.navigate('Hub', { screen: 'Results' })} />

@@ -8,8 +8,10 @@ import { takesVotes } from '../../contest/lookup';
 import { contestProgress, statusOf } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { useContest } from '../../hooks/useContest';
+import { ConflictsRow } from '../conflicts/ConflictsRow';
 import { PaperFaults } from '../hub/PaperSteps';
 import { SetupChecklist } from '../hub/SetupChecklist';
+import { ExchangeRow } from '../phones/ExchangeRow';
 import { CategoryProgress } from './CategoryProgress';
 import { DeskRow } from './DeskRow';
 import { NextUp } from './NextUp';
@@ -25,6 +27,8 @@ export function ScoringTab() {
     <Page>
       <SetupChecklist />
       <NextUp contest={contest} />
+      <ConflictsRow contest={contest} />
+      {!contest.finalized && <ExchangeRow contest={contest} />}
       {!contest.finalized && <DeskRow contest={contest} />}
       {!contest.finalized && <ThingsToCheck contest={contest} />}
       {settled && statusOf(settled) === 'scoring' && <PaperFaults contest={settled} />}

@@ -48,6 +48,12 @@ export function SettingsScreen() {
       <Section title="Contests">
         <DefaultRuleSetRow onChange={bind('defaultRuleSetId').onChange} />
         <Row
+          icon="devices"
+          title="Join as a helper"
+          detail="Key cards for another phone’s contest"
+          onPress={() => navigation.navigate('Join')}
+        />
+        <Row
           icon="workspace-premium"
           title="Subscription"
           detail={describeSubscription(subscription)}

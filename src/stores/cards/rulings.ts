@@ -1,5 +1,6 @@
 import type { Leg } from '../../contest/cards/cardMoves';
 import { carryPenalties, liftRuling, NO_TURN_IN, setRuling } from '../../contest/cards/rulings';
+import { leadName, leads } from '../../contest/crew/crew';
 import { absenceOf, describeBox, entryOf, isSameBox, penaltyOn } from '../../contest/entries';
 import { ABSENCE_LABELS, describeRuling } from '../../contest/history/wording';
 import { rulesOf } from '../../contest/lookup';
@@ -44,9 +45,9 @@ function askToLift(contest: Contest, box: EntryRef, { kind, reason }: Absence) {
   const label = ABSENCE_LABELS[kind];
   return ask({
     title: kind === 'noTurnIn' ? 'Lift the No turn-in?' : `Lift the ${label} ruling?`,
-    message: `${describeBox(contest, box)} is ruled ${label}${reason ? ` (${reason})` : ''}. While that stands, it scores 0 whatever its cards say.`,
+    message: `${describeBox(contest, box)} is ruled ${label}${reason ? ` (${reason})` : ''}. While that stands, it scores 0 whatever its cards say.${leads(contest) ? '' : ` Only ${leadName(contest)} can lift it.`}`,
     choices: [
-      { label: 'Lift the ruling', answer: 'lift' },
+      ...(leads(contest) ? [{ label: 'Lift the ruling', answer: 'lift' } as const] : []),
       { label: 'Keep the ruling', answer: 'keep' },
     ],
   });
@@ -60,7 +61,7 @@ function askToCarry(contest: Contest, steps: readonly Leg<EntryRef>[]) {
     title: 'Does the penalty go with the cards?',
     message: lines.join('\n'),
     choices: [
-      { label: 'Move the penalty too', answer: 'carry' },
+      ...(leads(contest) ? [{ label: 'Move the penalty too', answer: 'carry' } as const] : []),
       { label: 'Leave the penalty', answer: 'leave' },
     ],
   });

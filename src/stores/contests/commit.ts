@@ -2,8 +2,11 @@ import { create } from 'zustand';
 
 import { UnsavedInTheWay } from '../../base/refusal';
 import { checkChange, type Proposal } from '../../contest/access';
+import { withRevision } from '../../contest/crew/authority';
+import { withOwnPhoneId } from '../../contest/crew/crewEdits';
 import { setupChanged } from '../../contest/differences';
 import { inheritEntries, recordEdit } from '../../contest/history/record';
+import { isDisturbed } from '../../contest/exchange/unsaved';
 import { losesValues } from '../../contest/keying/values';
 import { describeUnsaved } from '../../contest/keying/wording';
 import { statusOf } from '../../contest/progress';
@@ -23,18 +26,19 @@ import { refreshContestList } from './contestList';
 export const useOpenContest = create<{ contest: Contest | null }>(() => ({ contest: null }));
 
 /** No change to the setup may take away the box, the seat or the criterion that a keyed value is waiting under. */
-function checkUnsaved(before: Contest, after: Contest): void {
-  const draft = setupChanged(before, after) && readDraft(before);
-  if (draft && losesValues(after, draft)) throw new UnsavedInTheWay(describeUnsaved(before, draft));
+function checkUnsaved(before: Contest, after: Contest, isMerge = false): void {
+  const draft = (isMerge || setupChanged(before, after)) && readDraft(before);
+  if (draft && (losesValues(after, draft) || (isMerge && isDisturbed(draft, before, after))))
+    throw new UnsavedInTheWay(describeUnsaved(before, draft));
 }
 
 /** The contest as it may be stored: checked, and with what was done to it on record. */
 function admit(proposal: Proposal): Contest {
-  const { before, after, bringsBack } = proposal;
+  const { before, after, bringsBack, recorded } = proposal;
   checkChange(proposal, accessTo(after.id));
-  if (!before) return bringsBack ? after : inheritEntries(after);
-  checkUnsaved(before, after);
-  return recordEdit(before, after, editContext());
+  if (!before) return withOwnPhoneId(bringsBack ? after : inheritEntries(after), editContext());
+  checkUnsaved(before, after, recorded);
+  return withRevision(before, recorded ? after : recordEdit(before, after, editContext()));
 }
 
 export function commitDirectory(directory: Directory): void {

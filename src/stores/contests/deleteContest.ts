@@ -6,6 +6,7 @@ import { repository } from '../../services/deviceRepository';
 import { editContext } from '../../services/editContext';
 import { countOf, listOf } from '../../text/wording';
 import { unsavedIn } from '../keying/drafts';
+import { unsentWork } from '../phones/contacts';
 import { confirm, notify } from '../prompts';
 import { useOpenContest } from './commit';
 import { refreshContestList } from './contestList';
@@ -36,7 +37,10 @@ function describeWork(contest: Contest): string {
   const cards = [saved > 0 && countOf(saved, 'card'), unsaved > 0 && countOf(unsaved, 'unsaved card')];
   const counts = listOf(cards.filter((count) => count !== false));
   const facts = [contest.finalized && 'is Final', counts !== '' && `has ${counts}`].filter((fact) => fact !== false);
-  return facts.length > 0 ? `It ${listOf(facts)}.` : '';
+  const unsent = unsentWork(contest);
+  const warning =
+    unsent && `The lead phone has not been sent ${unsent}. Exchange first, or they are left out of the results.`;
+  return [warning, facts.length > 0 && `It ${listOf(facts)}.`].filter(Boolean).join(' ');
 }
 
 function moveToRecentlyDeleted(contest: Contest): void {

@@ -5,6 +5,7 @@ import { contestProgress, finalize } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
 import { countOf } from '../../text/wording';
 import { discardUnsaved, readDraft } from '../keying/drafts';
+import { helpersOutstanding } from '../phones/crew';
 import { confirm } from '../prompts';
 import { describeTyped, dropTyped } from '../votes/typedCounts';
 import { currentContest, editContest } from './contests';
@@ -19,6 +20,7 @@ function stillOpen(contest: Contest): string[] {
     draft && `${describeUnsaved(contest, draft)} Finalizing discards that keying.`,
     typed && `${typed} Finalizing discards that typing.`,
     undecided > 0 && `${countOf(undecided, 'box', 'boxes')} came outside the turn-in window, and nobody has decided.`,
+    ...helpersOutstanding(contest),
     toCheck > 0 && `${countOf(toCheck, 'thing')} to check, on the Scoring tab.`,
     keyed > verified && `${countOf(keyed - verified, 'card has', 'cards have')} not been verified.`,
   ].filter((line) => typeof line === 'string');

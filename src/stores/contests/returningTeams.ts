@@ -19,6 +19,7 @@ export function noteOutsiders(contest: Contest): void {
 
 /** The contest has its own copy of each team, so it is whole even where there is no room for this. */
 export function returnTeams(contest: Contest): void {
+  if (contest.isHelperCopy) return;
   const neverIn = outsiders(contest).read() ?? [];
   const lost = teamsWithoutRecord(contest, directoryTeams()).filter(({ id }) => !neverIn.includes(id));
   if (lost.length > 0) ifRoom(() => commitDirectory(withHiddenRecords(directoryTeams(), lost)));

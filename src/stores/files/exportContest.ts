@@ -1,10 +1,13 @@
 import { Refusal } from '../../base/refusal';
+import { messageFor, writeMessage } from '../../contest/exchange/message';
 import { contestFileName, writeContestFile } from '../../contest/file/write';
 import { describeUnsaved } from '../../contest/keying/wording';
 import type { Contest } from '../../contest/types';
 import { repository } from '../../services/deviceRepository';
 import { shareFile } from '../../services/shareFile';
 import { readDraft } from '../keying/drafts';
+import { usualPartner } from '../phones/contacts';
+import { shareMessage } from '../phones/exchange';
 import { confirm } from '../prompts';
 import { describeTyped } from '../votes/typedCounts';
 
@@ -19,6 +22,11 @@ export async function exportContest(contest: Contest): Promise<void> {
     .join('\n\n');
   if (message && !(await confirm({ title: 'Share without unsaved scores?', message, confirmLabel: 'Share anyway' })))
     return;
+  if (contest.isHelperCopy) {
+    // It has no names, and so is no contest by itself. All that it holds goes to the lead instead.
+    const to = usualPartner(contest);
+    return shareMessage(contest, to, writeMessage(messageFor(contest, to)));
+  }
   await shareFile({ name: contestFileName(contest), type: 'contest', contents: writeContestFile(contest) });
 }
 

@@ -10,7 +10,8 @@ import { commitContest } from '../contests/commit';
 import { currentContest, openContest } from '../contests/contests';
 import { askWhichCopy, cautionsOn, copyOf, describeCopy } from '../contests/copies';
 import { returnTeams } from '../contests/returningTeams';
-import { confirm, notify } from '../prompts';
+import { mergeImported } from '../phones/merge';
+import { confirm, inform, notify } from '../prompts';
 import { directoryTeams } from '../teams/directory';
 
 function storeAndOpen(imported: Contest): void {
@@ -32,19 +33,31 @@ export function costOfReplacing(contestId: string): string[] {
   return [`It deletes the copy that was set aside before (${describeCopy(setAside)}), with any unsaved cards on it.`];
 }
 
-/** Stores a contest from a file and opens it. False where the user cancels. */
-export async function importContest(imported: Contest): Promise<boolean> {
+async function mergeAndOpen(existing: Contest, imported: Contest): Promise<'Hub' | 'Conflicts'> {
+  const { summary, hasConflicts } = mergeImported(existing, imported);
+  openContest(existing.id);
+  await inform('Merged', `${summary}.`);
+  return hasConflicts ? 'Conflicts' : 'Hub';
+}
+
+/** Stores a contest from a file and opens it. Gives the screen that follows, or nothing where the user cancels. */
+export async function importContest(imported: Contest): Promise<'Hub' | 'Conflicts' | undefined> {
   const existing = repository.readIntact(imported.id);
   if (!existing) {
     storeAndOpen(imported);
-    return true;
+    return 'Hub';
   }
-  const answer = await askWhichCopy(existing, `In the file: ${describeCopy(imported)}.`, [
+  const consequences = [
+    'Merge adds the file’s cards to this device’s.',
     'Replace sets this device’s copy aside, and the contest menu can restore it.',
     ...costOfReplacing(existing.id),
-  ]);
+  ];
+  const answer = await askWhichCopy(existing, `In the file: ${describeCopy(imported)}.`, consequences, {
+    canMerge: true,
+  });
+  if (answer === 'merge') return mergeAndOpen(existing, imported);
   if (answer) storeAndOpen(answer === 'keepBoth' ? copyOf(imported) : asReplacement(imported));
-  return answer !== undefined;
+  return answer && 'Hub';
 }
 
 export const hasReplacedCopy = (contestId: string): boolean => repository.readReplaced(contestId) !== undefined;

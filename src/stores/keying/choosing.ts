@@ -1,5 +1,6 @@
 import { obstacleTo } from '../../contest/cards/cardEdits';
 import { isStruck } from '../../contest/cards/trays';
+import { hasCardsKeyedElsewhere } from '../../contest/crew/secondKeying';
 import { describeBox, hostCard, roomOn, tableOfEntry } from '../../contest/entries';
 import { scoringJudges } from '../../contest/judges/seating';
 import { type Batch, blankCard, boxBatch, type Order, slipBatch, trayOf } from '../../contest/keying/batch';
@@ -36,7 +37,7 @@ export function placeForBox(contest: Contest, box: EntryRef): Place {
 export async function chooseBox(teamId: string): Promise<void> {
   const { contest, categoryId, step } = keyingState();
   const box = { categoryId, teamId };
-  const isFull = roomOn(contest, box) <= 0;
+  const isFull = roomOn(contest, box) <= 0 && !hasCardsKeyedElsewhere(contest, box);
   const first = isFull && hostCard(contest, box);
   if (step.kind === 'fillTray' && (!first || isOnTray(step, teamId))) return tapOnTray(step, teamId);
   if (!first) return leaveBatch(() => goTo({ ...placeForBox(contest, box), onErrand: false }));

@@ -1,3 +1,4 @@
+import { isKeyedElsewhere } from '../../contest/crew/secondKeying';
 import { cardAt, entryOf, isAbsent, isSameBox, withEntries } from '../../contest/entries';
 import { type Batch, unsavedCards } from '../../contest/keying/batch';
 import { batchOf, placeAfter } from '../../contest/keying/place';
@@ -11,6 +12,7 @@ import { currentContest, editContest, editContestWithUndo } from '../contests/co
 import { feel } from '../device/settings';
 import { confirm } from '../prompts';
 import { lastOrder, placeToTakeUp } from './drafts';
+import { mismatchesIn, withMismatchesSettled } from './mismatches';
 import { agreesTo, wantsExisting } from './questions';
 import { goTo, hasUnsaved, type KeyingBasis, keyingState, openBatch, update } from './state';
 import { reviseOn } from './values';
@@ -26,7 +28,7 @@ function store(batch: Batch, settle: Settlement): void {
   const before = keyingState().contest;
   const cards = filledCards(before, batch);
   const edit: Edit = (contest, context) => settle(saveBatch(contest, batch, context));
-  const revised = cards.filter((card) => cardAt(before, card)).length;
+  const revised = cards.filter((card) => cardAt(before, card) && !isKeyedElsewhere(before, card)).length;
   // Undo takes back the whole Save, so it is not offered where that would also drop new cards.
   if (revised === cards.length) editContestWithUndo(`${countOf(revised, 'card')} changed`, edit);
   else editContest(edit);
@@ -65,7 +67,10 @@ export async function save(): Promise<boolean> {
   // Only a question may come between the touch and the write, so that a second touch finds the cards saved.
   const settle = cards.some((card) => isAbsent(entryOf(state.contest, card))) ? await settleRulings(cards) : NO_CHANGE;
   if (!settle) return false;
-  store(batch, settle);
+  const agreed =
+    mismatchesIn(state.contest, batch).length > 0 ? await withMismatchesSettled(state.contest, batch) : batch;
+  if (!agreed) return false;
+  store(agreed, settle);
   return !hasUnsaved(keyingState());
 }
 

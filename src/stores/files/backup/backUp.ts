@@ -23,6 +23,8 @@ import { describeTyped } from '../../votes/typedCounts';
 function gather({ id, name }: ContestSummary): { contest?: Contest; omission?: string } {
   const contest = repository.readIntact(id);
   if (!contest) return { omission: `${name} cannot be read, so it is left out.` };
+  if (contest.isHelperCopy)
+    return { omission: `${name} is left out, because this phone only helps with it. Exchange with its lead phone.` };
   try {
     contestFromBackup(contestInBackup(contest));
   } catch (error) {

@@ -1,0 +1,3 @@
+export function AwardsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CeremonyScreen() {
+  return null;
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Row } from '../../components/Row';
+import { conflictsOf } from '../../contest/conflicts/disputed';
+import type { Contest } from '../../contest/types';
+import { countOf } from '../../text/wording';
+
+export function ConflictsRow({ contest }: { readonly contest: Contest }) {
+  const navigation = useNavigation();
+  const { length } = conflictsOf(contest);
+  if (length === 0) return null;
+  return (
+    <Row
+      icon="call-split"
+      color="error"
+      title={`${countOf(length, 'conflict')} to settle`}
+      detail="Results wait until each is settled from the paper"
+      onPress={() => navigation.navigate('Conflicts')}
+    />
+  );
+}

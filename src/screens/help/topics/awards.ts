@@ -1,0 +1,3 @@
+import type { Article } from '../types';
+
+export const AWARDS_HELP: Article = { title: 'Awards mode', icon: 'campaign', passages: [] };

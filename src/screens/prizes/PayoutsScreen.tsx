@@ -1,0 +1,3 @@
+export function PayoutsScreen() {
+  return null;
+}

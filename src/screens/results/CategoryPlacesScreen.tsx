@@ -1,0 +1,3 @@
+export function CategoryPlacesScreen() {
+  return null;
+}
