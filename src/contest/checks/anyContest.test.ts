@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boxRef, cardRef, contestOf, rulesWith, times, unscoredContest, withCards } from '../../../testing/contests';
+import { keyed, unscoredCookOff } from '../../../testing/scorecards';
 import { saveCards } from '../cards/cardEdits';
 import { setRuling } from '../cards/rulings';
 import { describeBox } from '../entries';
@@ -80,4 +81,9 @@ test('a second visit warns before the first value is keyed, whichever category c
   assert.deepEqual(said(contest, [blank(102, 1), blank(101, 1)]), [
     "Box 101: Table 1 also judged this team's Pork. Is the table right?",
   ]);
+});
+
+test('a box that any seats may fill lacks a number of cards, not one from each empty seat', () => {
+  const contest = keyed(keyed(unscoredCookOff(), 'Dessert', 101, '54 44 44'), 'Dessert', 102, '- 44 - - 44');
+  assert.deepEqual(listed(contest), ['Dessert, box 102: Lacks 1 card, from any of seats 1, 3, 4 and 6.']);
 });

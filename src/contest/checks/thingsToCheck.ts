@@ -34,14 +34,18 @@ function cardsNotCounting(contest: Contest, ref: EntryRef, entry: Entry): Findin
 }
 
 /** Slips come in any order, so a seat is skipped only once its judge's slip is in, or it is the one hole in the box. */
-function skippedSeats(contest: Contest, ref: EntryRef, { cards }: Entry): Finding[] {
+function skippedSeats(contest: Contest, ref: EntryRef, entry: Entry): Finding[] {
   const empty = emptySeats(contest, ref);
   const isHole = (seat: number) =>
-    empty.length === 1 && cards.some((card) => judgeOf(contest, card.judgeId).seat > seat);
+    empty.length === 1 && entry.cards.some((card) => judgeOf(contest, card.judgeId).seat > seat);
   const skipped = empty.filter(({ id, seat }) => slipTeams(contest, ref.categoryId, id).length > 0 || isHole(seat));
   if (skipped.length === 0) return [];
   const seats = listOf(skipped.map(({ seat }) => seat));
-  const message = `No card from ${skipped.length === 1 ? 'seat' : 'seats'} ${seats}.`;
+  const missing = missingCards(entry, rulesOf(contest, ref));
+  const message =
+    empty.length > missing
+      ? `Lacks ${countOf(missing, 'card')}, from any of seats ${listOf(empty.map(({ seat }) => seat))}.`
+      : `No card from ${skipped.length === 1 ? 'seat' : 'seats'} ${seats}.`;
   return [finding('skippedSeat', { ...ref, judgeId: skipped[0]?.id }, message, seats)];
 }
 
