@@ -18,7 +18,7 @@ export const DIRECTORY_HELP: Article = {
     },
     {
       heading: 'One team, twice',
-      text: 'Find duplicates suggests pairs, and Not the same dismisses one for good. For any other pair, use Merge with… on a team’s page. You pick between details that differ, and notes and histories are joined. Two teams that were both scored in one contest cannot be merged.',
+      text: 'Find duplicates lists possible duplicates, and Not the same dismisses a pair for good. For any other pair, use Merge with… on a team’s page. You pick between details that differ, and notes and histories are joined. Two teams that were both scored in one contest cannot be merged.',
     },
     {
       heading: 'Deleting',

@@ -6,7 +6,7 @@ export const TEAM_LIST_HELP: Article = {
   passages: [
     {
       heading: 'Import a list',
-      text: 'Choose an .xlsx workbook, a CSV or a text file, or paste rows. Save any other spreadsheet as one of those first. Headings are optional, columns such as Team, Captain, Phone, Email and Address can come in any order, and one team name on each line is enough.',
+      text: 'Choose a file, in .xlsx, CSV or plain text, or paste rows. Save any other spreadsheet as one of those first. Headings are optional, columns such as Team, Captain, Phone, Email and Address can come in any order, and one team name on each line is enough.',
     },
     {
       heading: 'The preview',
