@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { withBrowserBuilds } = require('./plugins/browserBuilds');
 const { NATIVEWIND } = require('./plugins/nativewindOptions');
 const { withOfflineApp } = require('./plugins/offlineApp');
 
@@ -8,4 +9,4 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is bundled, so that it works offline.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withNativeWind(withOfflineApp(config), NATIVEWIND);
+module.exports = withNativeWind(withOfflineApp(withBrowserBuilds(config)), NATIVEWIND);
