@@ -1,8 +1,9 @@
 import { addToGroup } from '../base/lists';
 import { remember } from '../base/remember';
+import { disputedBoxes } from '../contest/conflicts/disputed';
 import { absenceOf, BLANK_ENTRY, isAbsent } from '../contest/entries';
 import { divisionOf, findById, rulesOf, takesVotes } from '../contest/lookup';
-import { type Gap, gapsOf } from '../contest/progress';
+import { categoryProgress, type Gap, gapsOf, hasGap } from '../contest/progress';
 import type { Category, Contest, Division, Entry } from '../contest/types';
 import { drawFor } from './draw';
 import { addScores, type Score, sumEntry } from './entryScore';
@@ -51,8 +52,8 @@ interface CategoryScores {
 const voteScore = (entry: Entry): Score | null =>
   entry.count === undefined || isAbsent(entry) ? null : { total: entry.count, sums: [], droppedTotal: 0 };
 
-const scoresOf = (contest: Contest): CategoryScores[] =>
-  contest.categories.map((category) => {
+const scoresOf = (contest: Contest, categories = contest.categories): CategoryScores[] =>
+  categories.map((category) => {
     const rules = rulesOf(contest, { categoryId: category.id });
     const entries = contest.entries.get(category.id);
     const scoreOf = takesVotes(category) ? voteScore : sumEntry;
@@ -160,12 +161,25 @@ export const everyRankingOf = remember((rankings: Rankings): readonly Ranking[] 
 export const rankingsOf = (rankings: Rankings): Ranking[] =>
   everyRankingOf(rankings).filter(({ placings }) => placings.length > 0);
 
+/** No score of the category is missing or in dispute, whatever the state of the others. */
+export const isFinished = (contest: Contest, categoryId: string): boolean =>
+  contest.teams.length > 0 &&
+  !hasGap(categoryProgress(contest, categoryId)) &&
+  !disputedBoxes(contest).some((box) => box.categoryId === categoryId);
+
+/** One category's rankings, by division, while others may still be judged. Empty until it is finished. */
+export function finishedRankings(contest: Contest, categoryId: string): Ranking[] {
+  const category = findById(contest.categories, categoryId);
+  if (!category || !isFinished(contest, categoryId)) return [];
+  return rankingsOf({ ...rankScores(contest, scoresOf(contest, [category])), overall: [] });
+}
+
 export const ranksVotes = ({ category }: Pick<Ranking, 'category'>): boolean =>
   category !== null && takesVotes(category);
 
 /** The contest has divisions, and this ranking sets them aside. */
 export const spansDivisions = (contest: Contest, { division }: Ranking): boolean =>
-  division === null && standingsOf(contest).divisions.length > 1;
+  division === null && membersByDivision(contest).length > 1;
 
 /** Empty for a category. */
 export const championsIn = ({ category, placings }: Ranking): Placing[] => (category ? [] : championsAmong(placings));
