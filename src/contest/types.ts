@@ -168,6 +168,17 @@ export interface PlannedTray {
   readonly vacant?: readonly number[];
 }
 
+/** Names one list of places. A null category is overall, and a null division the whole field. */
+export interface RankingRef {
+  readonly categoryId: string | null;
+  readonly divisionId: string | null;
+}
+
+export interface PrizeList extends RankingRef {
+  /** By place, from first, in the currency's smallest unit. */
+  readonly cents: readonly number[];
+}
+
 /** Immutable. An edit shares every part that it leaves alone, and storage and caches rely on that. */
 export interface Contest {
   readonly id: string;
@@ -198,6 +209,12 @@ export interface Contest {
   readonly closedTables?: readonly number[];
   /** The table plan. A table's trays are in the order that they are served. */
   readonly trays?: readonly PlannedTray[];
+  /** An ISO 4217 code. Read it through `currencyOf`. */
+  readonly currency?: string;
+  /** At most one list a ranking, and none that pays nothing. */
+  readonly prizes?: readonly PrizeList[];
+  /** A PNG or JPEG, as a data URI that `logoField` has passed. */
+  readonly logo?: string;
   /** The phones that score it, where there are several. */
   readonly crew?: Crew;
   /** Which of them this device is. It is in no file. */

@@ -7,6 +7,8 @@ import { packChanges, unpackChanges } from '../history/packed';
 import { inheritEntries } from '../history/record';
 import type { Change } from '../history/types';
 import { findById, inTurnInOrder, rulesOf } from '../lookup';
+import { keepPrizes } from '../prizes/keepPrizes';
+import { withPrizes } from '../prizes/prizes';
 import { isComplete } from '../progress';
 import { checkExactTotals } from '../rules/exactTotals';
 import type { Card, Contest, EntryRef, Ruling } from '../types';
@@ -96,7 +98,7 @@ export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
     return entry ? [{ ...team, directoryId: team.id, revision: 0, ...entry }] : [];
   });
   const changes = changesFromFile(file.changes);
-  const contest: Contest = {
+  const unpaid: Contest = {
     ...basics,
     ...(teams.some(({ teamNumber }) => teamNumber !== undefined) && { doubleBlind: true }),
     ...(file.divisions.length > 0 && { divisions: file.divisions }),
@@ -112,6 +114,7 @@ export function contestFromFile(file: ContestFile, writtenAs: number): Contest {
     changes,
     conflicts: listedConflicts(file, changes),
   };
+  const contest = keepPrizes(unpaid, withPrizes(unpaid, file.prizes));
   checkCards(contest);
   checkTotals(contest);
   // The cards and rulings that the file lists are what counts, since it may have been made or mended elsewhere.

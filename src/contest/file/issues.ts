@@ -12,6 +12,7 @@ const RECORDS = new Map<PropertyKey | undefined, string>([
   ['rulings', 'Ruling'],
   ['votes', 'Vote'],
   ['trays', 'Tray'],
+  ['prizes', 'Prize list'],
   ['arrivals', 'Arrival'],
   ['checkedWarnings', 'Checked warning'],
   ['history', 'History line'],

@@ -8,7 +8,7 @@ import { contestFromFile } from './fromFile';
 import { isBackup, isExchange, readJson } from './json';
 import { checkReferences } from './references';
 import { contestFileSchema, SCHEMA_VERSION } from './schema';
-import { notYet, upgraded } from './versions';
+import { upgraded } from './versions';
 
 const listOfAtMost = (most: number, message: string) =>
   z.custom((list) => !Array.isArray(list) || list.length <= most, message).optional();
@@ -37,7 +37,7 @@ const envelopeSchema = z.object(
     votes: fewerThanCards('votes'),
     trays: fewerThanCards('trays'),
     arrivals: fewerThanCards('arrivals'),
-    prizes: notYet('prizes'),
+    prizes: fewerThanCards('prizes'),
   },
   NOT_A_CONTEST,
 );

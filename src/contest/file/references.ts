@@ -1,6 +1,7 @@
 import { unreadableFile } from '../../base/refusal';
 import { describeSeat } from '../judges/seating';
 import { findById, takesVotes } from '../lookup';
+import { rankingKey } from '../prizes/prizes';
 import type { EntryRef } from '../types';
 import type { ContestFile } from './schema';
 
@@ -38,6 +39,23 @@ function checkDivisions(file: ContestFile): void {
   if (!mixed) return;
   const cause = takesVotes(mixed) ? 'takes votes' : 'is ranked across divisions';
   throw unreadableFile(`${mixed.name} ${cause}, so it cannot count overall.`);
+}
+
+function checkPrizes({ prizes, categories, divisions }: ContestFile): void {
+  const nameIn = (records: readonly { id: string; name: string }[], id: string | null, kind: string) => {
+    if (id === null) return undefined;
+    checkKnown(new Set(records.map((record) => record.id)), id, 'A prize list', kind);
+    return findById(records, id)?.name;
+  };
+  const seen = new Set<string>();
+  for (const list of prizes) {
+    const category = nameIn(categories, list.categoryId, 'category') ?? 'Overall';
+    const division = nameIn(divisions, list.divisionId, 'division');
+    if (seen.has(rankingKey(list))) {
+      throw unreadableFile(`${category} has two prize lists${division ? ` for ${division}` : ''}.`);
+    }
+    seen.add(rankingKey(list));
+  }
 }
 
 function checkTeamNumbers(file: ContestFile): void {
@@ -121,6 +139,7 @@ export function checkReferences(file: ContestFile): void {
   }
   for (const { categoryId } of file.trays) checkKnown(categories, categoryId, 'A tray', 'category');
   checkDivisions(file);
+  checkPrizes(file);
   checkTeamNumbers(file);
   checkBoxes(file);
 }

@@ -5,6 +5,8 @@ import { countField, dateField, idField, instantField, nameField } from '../fiel
 import { type PackedChanges, rowSchema } from '../history/packed';
 import { absenceSchema, happeningSchema, penaltySchema, valuesSchema } from '../history/schema';
 import { LIMITS } from '../limits';
+import { logoField } from '../logo';
+import { currencyField, MOST_CENTS, MOST_PAID_PLACES } from '../prizes/prizes';
 import { categoryFields, ruleSetSchema } from '../rules/rules';
 import { oneRecord, records } from './firstFault';
 
@@ -13,6 +15,10 @@ export const SCHEMA_VERSION = 2;
 const text = z.string().default('');
 const filledText = z.string().refine((name) => name.trim() !== '', 'A name cannot be blank.');
 const entryRef = { categoryId: idField, teamId: idField };
+const amount = z
+  .int('An amount must be a whole number of cents.')
+  .min(0, 'An amount cannot be negative.')
+  .max(MOST_CENTS, 'This amount is too large.');
 
 export const changesSchema: z.ZodType<PackedChanges> = z.object({ words: records(idField), rows: records(rowSchema) });
 
@@ -32,6 +38,8 @@ export const contestFileSchema = z.object({
       kitPrinted: z.boolean().optional(),
       kitParts: z.record(z.string(), z.string()).optional(),
       doubleBlind: z.boolean().optional(),
+      currency: currencyField.optional(),
+      logo: logoField.optional(),
       crew: crewSchema.optional(),
       closedTables: z.array(z.int().nonnegative()).optional(),
     }),
@@ -96,6 +104,13 @@ export const contestFileSchema = z.object({
       teamIds: z.array(idField),
       printed: z.boolean().optional(),
       vacant: z.array(z.int().min(1).max(LIMITS.teams)).optional(),
+    }),
+  ).default([]),
+  prizes: records(
+    z.object({
+      categoryId: idField.nullable().default(null),
+      divisionId: idField.nullable().default(null),
+      cents: z.array(amount).max(MOST_PAID_PLACES, `At most ${MOST_PAID_PLACES} places can be paid.`),
     }),
   ).default([]),
   arrivals: records(z.object({ ...entryRef, arrivedAt: instantField })).default([]),

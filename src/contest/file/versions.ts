@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { addToGroup } from '../../base/lists';
 import { packChanges } from '../history/packed';
 import { inheritNotes, withGuestsMarked } from '../history/record';
@@ -18,9 +16,3 @@ const STEPS = [fromVersion1];
 /** A file of any version as today's. Without a record of changes, it holds no more than version 1 did. */
 export const upgraded = (file: ContestFile): ContestFile =>
   STEPS.slice(file.changes ? file.schemaVersion - 1 : 0).reduce((older, step) => step(older), file);
-
-const isUnused = (value: unknown) => !value || (Array.isArray(value) && value.length === 0);
-
-/** A key of version 2 that the app cannot act on yet. Passing over it would change results, or lose what it holds. */
-export const notYet = (feature: string) =>
-  z.custom(isUnused, `It uses ${feature}, which needs a newer version of the app.`).optional();

@@ -30,6 +30,8 @@ export function contestAsJson(contest: Contest) {
       doubleBlind,
       closedTables,
       crew,
+      currency: contest.currency,
+      logo: contest.logo,
     },
     categories: contest.categories.map((category, order) => ({ ...category, contestId, order })),
     divisions,
@@ -63,6 +65,7 @@ export function contestAsJson(contest: Contest) {
     rulings: entries.flatMap(({ entry, ...ref }) => entry.rulings.map((ruling) => ({ ...ref, ...ruling }))),
     votes: entries.flatMap(({ entry: { count }, ...ref }) => (count === undefined ? [] : { ...ref, count })),
     trays,
+    prizes: contest.prizes,
     arrivals: entries.flatMap(({ entry: { arrivedAt }, ...ref }) => (arrivedAt ? { ...ref, arrivedAt } : [])),
     checkedWarnings: entries.flatMap(({ entry, ...ref }) =>
       entry.checked.length > 0 ? [{ ...ref, keys: entry.checked }] : [],

@@ -1,3 +1,4 @@
+import { prizesOf, withPrizes } from '../prizes/prizes';
 import { withKeys, withKeysOf } from '../rules/criterionKeys';
 import { drawBlindNumbers } from '../teams/doubleBlind';
 import type { Contest, EditContext } from '../types';
@@ -19,8 +20,12 @@ export function runAgain(past: Contest, { name, date, withTeams }: Rerun, contex
   const withNewId = <Item>(item: Item) => ({ ...item, id: context.newId() });
   const rules = withKeys(past.rules);
   const copies = past.categories.map((old) => ({ old, category: withNewId(withKeysOf(rules, old)) }));
+  const newIds = new Map<string | null, string>(copies.map(({ old, category }) => [old.id, category.id]));
+  const prizes = prizesOf(past).map((list) => ({ ...list, categoryId: newIds.get(list.categoryId) ?? null }));
   const fresh: Contest = {
-    ...newContest({ name, date, rules }, context),
+    ...withPrizes(newContest({ name, date, rules }, context), prizes),
+    ...(past.currency && { currency: past.currency }),
+    ...(past.logo && { logo: past.logo }),
     ...(past.divisions && { divisions: past.divisions }),
     categories: copies.map(({ category }) => category),
     judges: past.judges.map(withNewId),
