@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { writeContestFile } from '../src/contest/file/write';
 import { rulesWith, times, unscoredContest, withCards } from '../testing/contests';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
-import { chooseBox, save, tile } from './support/entry';
+import { chooseBox, save } from './support/entry';
 import {
   addHelper,
   anotherPhone,
@@ -77,8 +77,7 @@ test('two phones key a contest, exchange by camera and by file, and settle a mis
   await openTab(lead, 'scoring');
   await lead.getByTestId('continue-scoring').click();
   await chooseBox(lead, 103);
-  await expect(tile(lead, 'Seat 2')).toHaveAccessibleName(/keyed on another phone/);
-  await expect(tile(lead, 'Seat 2')).not.toContainText('7');
+  await expect(button(lead, 'Seat 2, Keyed, keyed on another phone')).not.toContainText('7');
   await lead.keyboard.type('7'.repeat(18));
   await save(lead);
   await back(lead);
