@@ -11,8 +11,9 @@ const STORES = Object.entries({
   '.': ['prompts'],
   cards: ['lostCards', 'rulings'],
   contests: ['contests', 'finalize'],
-  files: ['exportContest'],
-  teams: ['turnInNumbers'],
+  files: ['exportContest', 'importFile'],
+  phones: ['conflicts', 'crew', 'exchange'],
+  teams: ['directory', 'turnInNumbers'],
   keying: ['choosing', 'drafts', 'moves', 'opening', 'questions', 'saving', 'state', 'trays', 'values'],
 }).flatMap(([subject, names]) => names.map((name) => `${subject}/${name}`));
 
@@ -26,6 +27,7 @@ export function deviceWith(contest, answer) {
     app: undefined,
     asked: [],
     shared: [],
+    subscribed: true,
     /** The keys of the keying screens that are open, the one in front last. */
     screens: [],
 
@@ -38,7 +40,7 @@ export function deviceWith(contest, answer) {
       jest.doMock('../src/services/haptics', () => ({ playHaptic() {} }));
       jest.doMock('../src/services/locale', () => ({ deviceLocale: 'en-US', deviceRegion: 'US' }));
       jest.doMock('../src/services/shareFile', () => ({ shareFile: async (file) => device.shared.push(file) }));
-      jest.doMock('../src/stores/device/subscription', () => ({ isSubscribed: () => true }));
+      jest.doMock('../src/stores/device/subscription', () => ({ isSubscribed: () => device.subscribed }));
       device.app = Object.assign({}, ...STORES.map((name) => jest.requireActual(`../src/stores/${name}`)));
       device.screens = [];
       device.app.usePrompts.subscribe(({ questions: [question] }, before) => {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { canScore, scoringLocked } from '../contest/access';
+import { leadNeeded } from '../contest/crew/authority';
+import { leads } from '../contest/crew/crew';
 import { judgedCategories } from '../contest/lookup';
 import type { Contest } from '../contest/types';
 import type { HubRoutes } from '../routes/routes';
@@ -37,6 +39,11 @@ export function useScoringBar(contest: Contest, { needsJudges = true } = {}): Ba
       reason: 'Reopen it from Results to change it.',
       tab: 'Results',
     };
+  }
+  // What needs no judges is the desk and the votes, which are the lead's.
+  if (!needsJudges && !leads(contest)) {
+    const { title, reason } = leadNeeded(contest);
+    return { icon: 'devices', title, reason, tab: 'Scoring' };
   }
   if (contest.teams.length === 0) return lacking('Teams', 'groups');
   const isAllVotes = contest.categories.length > 0 && judgedCategories(contest).length === 0;

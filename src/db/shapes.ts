@@ -4,6 +4,7 @@ import type { PlacedEntry } from '../contest/entries';
 import { dateField } from '../contest/fields';
 import { rareChangeSchema } from '../contest/history/schema';
 import { categoryOf, judgeOf, teamOf } from '../contest/lookup';
+import { currencyField } from '../contest/prizes/prizes';
 import type { Contest } from '../contest/types';
 import type { Directory } from '../directory/types';
 
@@ -27,6 +28,16 @@ const setupSchema = named.extend({
   categories: z.array(named),
   teams: z.array(team.extend({ directoryId: text, turnInNumber: z.number() })),
   judges: z.array(named.extend({ table: z.number(), seat: z.number() })),
+  divisions: z.array(named).optional(),
+  trays: z.array(z.object({ categoryId: text, table: z.number(), teamIds: z.array(text) })).optional(),
+  currency: currencyField.optional(),
+  prizes: z
+    .array(z.object({ categoryId: text.nullable(), divisionId: text.nullable(), cents: z.array(z.int()) }))
+    .optional(),
+  logo: text.optional(),
+  crew: z
+    .object({ phones: z.array(named.extend({ tables: z.array(z.number()), categoryIds: z.array(text) })) })
+    .optional(),
 });
 
 // The rows of cards and verifications are too many to check one by one, and unpacking them finds what matters.

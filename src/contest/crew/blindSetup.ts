@@ -1,4 +1,5 @@
 import { findById, inTurnInOrder } from '../lookup';
+import { keepPrizes } from '../prizes/keepPrizes';
 import { knownNumber } from '../teams/numberRanges';
 import { BLANK_TEAM } from '../teams/teamDetails';
 import type { Contest, ContestTeam } from '../types';
@@ -40,7 +41,7 @@ function namedTeams(own: Contest, blind: Contest): ContestTeam[] {
 /** A later setup in place of this device's own, with whatever names the device knows. Its entries are out of date. */
 export function underSetup(own: Contest, blind: Contest): Contest {
   const { name, date, finalized, rules, categories, divisions, trays, closedTables, crew } = blind;
-  const told = { ...own, name, date, rules, categories, divisions, trays, closedTables, crew };
+  const told = keepPrizes(own, { ...own, name, date, rules, categories, divisions, trays, closedTables, crew });
   if (own.isHelperCopy) return { ...told, finalized, teams: blind.teams, judges: blind.judges };
   return {
     ...told,

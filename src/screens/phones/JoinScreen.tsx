@@ -18,7 +18,7 @@ export function JoinScreen() {
   return (
     <Screen title="Join as a helper" help="phones">
       <ScanLeg
-        hint="On the lead phone, open the contest’s menu and tap Add a helper. Then scan its code."
+        hint="On the lead phone, open Helpers in the contest’s menu and tap Add a helper. Then scan its code."
         onMessage={join}
       />
       <Note>A helper needs no signal and no subscription, and is sent no names.</Note>

@@ -74,7 +74,9 @@ export function PhoneScreen({ route: { params } }: RouteProps<'Phone'>) {
           <ChipChoice title="Its categories" options={categories} chosen={field.value} onChange={field.onChange} />
         )}
       />
-      <Note>Choosing its work is optional. It guides the phone, and forbids nothing.</Note>
+      {Math.max(tables.length, categories.length) > 1 && (
+        <Note>Choosing its work is optional. It guides the phone, and forbids nothing.</Note>
+      )}
       {helper && (
         <Row
           icon="qr-code"

@@ -7,7 +7,7 @@ import { FRAMES_A_SECOND } from '../../contest/exchange/frames';
 
 const LARGEST = 560;
 /** What the bar, the switch and the buttons take of a window's height. */
-const AROUND = 300;
+const AROUND = 350;
 
 /** One stroke for each run of dark modules in a row. */
 function drawingOf(frame: string) {

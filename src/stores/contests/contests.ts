@@ -1,5 +1,6 @@
 import { Refusal } from '../../base/refusal';
 import { withPlanKept } from '../../contest/plan/keepPlan';
+import { keepPrizes } from '../../contest/prizes/keepPrizes';
 import { withFreedNumbersRetired } from '../../contest/teams/turnInNumbers';
 import type { Contest, Edit, EditContext } from '../../contest/types';
 import type { DirectoryTeam } from '../../directory/types';
@@ -35,7 +36,7 @@ export function createContest(make: (context: EditContext) => Contest, directory
 /** Puts an edit to the open contest through the gate, or throws with nothing changed. */
 export function editContest(edit: Edit, directory?: readonly DirectoryTeam[]): void {
   const [before, context] = [currentContest(), editContext()];
-  const edited = withPlanKept(before, edit(before, context));
+  const edited = keepPrizes(before, withPlanKept(before, edit(before, context)));
   const after = { ...withFreedNumbersRetired(withPaperNoted(before), edited), updatedAt: context.now };
   earnAllowance(after, accessTo(before.id));
   commitContest({ before, after, directory });

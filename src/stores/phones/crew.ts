@@ -6,7 +6,8 @@ import type { CrewPhone } from '../../contest/crew/types';
 import type { Contest } from '../../contest/types';
 import { editContext } from '../../services/editContext';
 import { deviceLocale } from '../../services/locale';
-import { formatInstant } from '../../text/calendarDate';
+import { calendarDateOf, formatInstant } from '../../text/calendarDate';
+import { formatClock } from '../../text/clock';
 import { countOf } from '../../text/wording';
 import { accessTo } from '../contests/access';
 import { commitContest } from '../contests/commit';
@@ -36,7 +37,10 @@ export async function removeHelper(phone: CrewPhone): Promise<boolean> {
 
 export function lastHeard(contest: Contest, phoneId: string): string {
   const contact = contactWith(contest, phoneId);
-  return contact ? `Last heard from ${formatInstant(contact.heardAt, deviceLocale)}` : 'Not heard from yet';
+  if (!contact) return 'Not heard from yet';
+  const heard = new Date(contact.heardAt);
+  const isToday = calendarDateOf(heard) === calendarDateOf(new Date(editContext().now));
+  return `Last heard from ${isToday ? `at ${formatClock(heard, deviceLocale)}` : `on ${formatInstant(contact.heardAt, deviceLocale)}`}`;
 }
 
 /** A line for each helper that may still hold assigned work. */

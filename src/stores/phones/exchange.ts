@@ -38,6 +38,12 @@ const agreesToFollow = (own: Contest, { crew }: Message) =>
     confirmLabel: 'Merge',
   });
 
+function summaryOf(own: Contest | null, merged: Contest, { from, changes }: Message): string {
+  if (!own) return `This phone is now ${phoneName(merged, merged.phoneId)}`;
+  const hasJoined = changes.length === 0 && isUninvited(merged, from);
+  return hasJoined ? `${phoneName(merged, from)} has joined` : describeMerge(own, merged);
+}
+
 /**
  * Merges a message, or joins the contest that it invites to, and opens that contest. Undefined where the user cancels.
  * `expected` is the contest that it must be for, where one is on screen.
@@ -50,8 +56,8 @@ export async function takeMessage(message: Message, expected?: Contest): Promise
   if (asked && leads(asked) && bringsSetup(asked, message) && !(await agreesToFollow(asked, message))) return undefined;
   const own = stored();
   const merged = storeMerge(own, own ? receive(own, message, editContext()) : join(message));
+  const summary = summaryOf(own, merged, message);
   keepContact(merged, { phoneId: from, heardAt: editContext().now, crew, holdings });
   openContest(contestId);
-  const summary = own ? describeMerge(own, merged) : `This phone is now ${phoneName(merged, merged.phoneId)}`;
   return { phoneId: from, summary, needsAnswer: !own || needsAnswer(merged, message) };
 }
