@@ -1,10 +1,12 @@
 import { addToGroup } from '../base/lists';
 import { rulesOf } from '../contest/lookup';
 import { addExactly } from '../contest/points';
+import { amountsFor, rankingsIn } from '../contest/prizes/prizes';
 import type { Category, Contest } from '../contest/types';
 import { perfectScore } from './entryScore';
+import { prizesIn } from './prizeShares';
 import type { Placing } from './ranking';
-import { NO_DIVISION, type Ranking, rankingsOf, ranksVotes, standingsOf } from './standings';
+import { isHonoured, NO_DIVISION, type Ranking, rankingsOf, ranksVotes, standingsOf } from './standings';
 
 /** What the organizer has set. Whatever is left out follows the contest. */
 export interface CeremonyChoices {
@@ -21,9 +23,13 @@ const USUAL_DEPTH = 10;
 /** Overall always calls Reserve and Grand. */
 export const leastDepth = (categoryId: string | null): number => (categoryId === null ? 2 : 0);
 
-export function calledDepth(_contest: Contest, { depths }: CeremonyChoices, categoryId: string | null): number {
+/** The last place that is paid, in any division. */
+export const paidDepth = (contest: Contest, categoryId: string | null): number =>
+  Math.max(0, ...rankingsIn(contest, categoryId).map((ranking) => amountsFor(contest, ranking).length));
+
+export function calledDepth(contest: Contest, { depths }: CeremonyChoices, categoryId: string | null): number {
   const chosen = depths.find((depth) => depth.categoryId === categoryId)?.places;
-  return Math.max(chosen ?? USUAL_DEPTH, leastDepth(categoryId));
+  return Math.max(chosen ?? Math.max(USUAL_DEPTH, paidDepth(contest, categoryId)), leastDepth(categoryId));
 }
 
 export const withDepth = (choices: CeremonyChoices, categoryId: string | null, places: number): CeremonyChoices => ({
@@ -44,7 +50,11 @@ export interface Call {
   readonly place: number | null;
   /** More than one where the place is shared. */
   readonly placings: readonly Placing[];
+  /** The teams of one call are level on it. */
+  readonly total: number;
   readonly isPerfect: boolean;
+  /** In cents, to each of its teams. */
+  readonly prize: number;
 }
 
 /** One ranking's calls, from the last called place to the first. */
@@ -65,16 +75,16 @@ function roundOf(contest: Contest, ranking: Ranking, depth: number): Round {
   const byPlace = new Map<number | null, Placing[]>();
   for (const placing of ranking.placings) {
     const { place, total } = placing;
-    if (place === null || (ranksVotes(ranking) && total === 0)) continue;
+    if (place === null || !isHonoured(ranking, placing)) continue;
     if (place <= depth) addToGroup(byPlace, place, placing);
     else if (total === perfect && depth > 0) addToGroup(byPlace, null, placing);
   }
-  const calls = [...byPlace].map(([place, placings]) => ({
-    ranking,
-    place,
-    placings,
-    isPerfect: placings[0]?.total === perfect,
-  }));
+  const prizes = prizesIn(contest, ranking);
+  const calls = [...byPlace].map(([place, placings]) => {
+    const { teamId, total } = placings[0] as Placing;
+    const prize = place === null ? 0 : (prizes.get(teamId) ?? 0);
+    return { ranking, place, placings, total, isPerfect: total === perfect, prize };
+  });
   return { ranking, calls: calls.reverse() };
 }
 

@@ -14,3 +14,6 @@ export function tieFigures({ step, own, rival }: TieComparison): string {
     .map((figure) => (step === DROPPED_STEP ? formatPoints(figure) : formatValue(figure)))
     .join(' to ');
 }
+
+/** "Tie: taste", to fit a row. "Why this place?" has the figures. */
+export const tieBadge = (rules: RuleSet, { step }: TieComparison): string => `Tie: ${tieStepName(rules, step)}`;

@@ -53,9 +53,15 @@ const CRITERION_COLORS: Record<Scheme, readonly string[]> = {
 export const criterionColor = (scheme: Scheme, position: number): string =>
   CRITERION_COLORS[scheme][position] ?? PALETTES[scheme].ink;
 
-/** Gold, silver and bronze on paper, for first to third. */
+/** Gold, silver and bronze, for first to third. `ink` reads on `fill` in either theme and on paper. */
 export const MEDALS = [
   { fill: '#f6d878', wash: '#fdf6dd', ink: '#5c4400' },
   { fill: '#c9d6e6', wash: '#eff4fa', ink: '#2c4160' },
   { fill: '#f0c4a0', wash: '#fcf0e6', ink: '#6b3608' },
 ] as const;
+
+export const medalFor = (place: number | null) => (place === null ? undefined : MEDALS[place - 1]);
+
+/** For words in a medal's colour, on the screen's own ground. */
+export const medalTextColor = (scheme: Scheme, place: number | null): string =>
+  medalFor(place)?.[scheme === 'dark' ? 'fill' : 'ink'] ?? PALETTES[scheme].ink;
