@@ -1,8 +1,11 @@
 import { conflictsInOrder, describePlace, placeOf } from '../src/contest/conflicts/wording';
 import { describeBox } from '../src/contest/entries';
 import { categoryOf, findById, rulesOf, takesVotes, teamOf } from '../src/contest/lookup';
+import { moneyIn } from '../src/contest/prizes/wording';
 import { describeGap, type Gap } from '../src/contest/progress';
 import type { Category, Contest } from '../src/contest/types';
+import { payoutsOf } from '../src/scoring/payouts';
+import { awardName } from '../src/scoring/payoutWording';
 import { formatTotal, nameInResults, plainTotal, rankingTitle, unplacedReason } from '../src/scoring/placingWording';
 import type { Placing } from '../src/scoring/ranking';
 import { everyRankingOf, type Ranking, standingsOf } from '../src/scoring/standings';
@@ -29,8 +32,11 @@ export function standingsAsData(contest: Contest) {
       cards,
     })),
     conflicts: conflictsInOrder(contest).map((conflict) => placeOf(contest, conflict)),
-    // A contest has no prizes, so no team is owed any.
-    payouts: [],
+    payouts: (payoutsOf(contest)?.teams ?? []).map(({ team, cents }) => ({
+      turnInNumber: team.turnInNumber,
+      team: team.name,
+      cents,
+    })),
     categories: categories.map(({ category, placings }) => ({
       name: category.name,
       placings: placings.map((placing) => placingData(category, placing)),
@@ -81,10 +87,28 @@ function bodyLines(contest: Contest): string[] {
   ]);
 }
 
+function payoutLines(contest: Contest): string[] {
+  const payouts = payoutsOf(contest);
+  if (!payouts?.purse) return [];
+  const money = moneyIn(contest, 'en-US', true);
+  const line = (cents: number, text: string) => `${money(cents).padStart(16)}  ${text}`;
+  return [
+    '',
+    'Payouts',
+    ...payouts.teams.map(({ team, awards, cents }) => {
+      const parts = awards.map((award) => `${awardName(award)} ${money(award.cents)}`);
+      return line(cents, `${teamLabel(contest, team.id)}  (${parts.join('; ')})`);
+    }),
+    line(payouts.paid, 'Paid out'),
+    ...payouts.unpaid.map(({ title, reason, cents }) => line(cents, `Not paid: ${title}. ${reason}.`)),
+    line(payouts.purse, 'Purse'),
+  ];
+}
+
 export function standingsAsText(contest: Contest): string {
   const title = `${contest.name}, ${contest.date}${contest.finalized ? '' : ' (Provisional)'}`;
   // A control character in a name could forge a line, turn it round, or be obeyed by the terminal.
-  return [title, ...bodyLines(contest)]
+  return [title, ...bodyLines(contest), ...payoutLines(contest)]
     .map((line) => withoutDirectionControls(line).replace(/\p{Cc}/gu, ' '))
     .join('\n');
 }

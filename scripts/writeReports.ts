@@ -6,8 +6,10 @@ import { isComplete } from '../src/contest/progress';
 import type { Contest } from '../src/contest/types';
 import { documentOf, type ReportFont } from '../src/reports/document';
 import { paperFor } from '../src/reports/paper';
+import { payoutSheet } from '../src/reports/payouts/payoutSheet';
 import { teamReport } from '../src/reports/team/teamReport';
 import { winnersReport } from '../src/reports/winners/winnersReport';
+import { payoutsOf } from '../src/scoring/payouts';
 
 const FONT_FILES = [
   { weight: 400, file: '@expo-google-fonts/onest/400Regular/Onest_400Regular.ttf' },
@@ -26,10 +28,13 @@ export function writeReports(contest: Contest, folder: string): void {
   const fonts = installedFonts();
   const winners = documentOf(winnersReport(contest, setting), fonts);
   const teams = documentOf(teamReport(contest, setting), fonts);
+  const payouts = payoutsOf(contest);
+  const sheet = payouts?.purse && documentOf(payoutSheet(contest, payouts, setting), fonts);
   try {
     mkdirSync(folder, { recursive: true });
     writeFileSync(join(folder, 'winners.html'), winners);
     writeFileSync(join(folder, 'teams.html'), teams);
+    if (sheet) writeFileSync(join(folder, 'payouts.html'), sheet);
   } catch (error) {
     throw new Refusal("The reports can't be written", messageOf(error));
   }

@@ -10,6 +10,8 @@ export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: 
   else groups.set(key, [item]);
 }
 
+export const sumOf = (numbers: readonly number[]): number => numbers.reduce((sum, each) => sum + each, 0);
+
 /** Swaps an item with the one before it (-1) or after it (1). */
 export function shifted<Item>(items: readonly Item[], index: number, by: -1 | 1): Item[] {
   const moved = [...items];

@@ -31,6 +31,7 @@ import { PhoneScreen } from '../screens/phones/PhoneScreen';
 import { PhonesScreen } from '../screens/phones/PhonesScreen';
 import { TablePlanScreen } from '../screens/plan/TablePlanScreen';
 import { PayoutsScreen } from '../screens/prizes/PayoutsScreen';
+import { PrizeListScreen } from '../screens/prizes/PrizeListScreen';
 import { PrizesScreen } from '../screens/prizes/PrizesScreen';
 import { ContestKitScreen } from '../screens/reports/ContestKitScreen';
 import { JudgesReportScreen } from '../screens/reports/JudgesReportScreen';
@@ -131,6 +132,7 @@ export function RootStack() {
         <Stack.Screen name="JudgesReport" component={JudgesReportScreen} />
         <Stack.Screen name="CategoryPlaces" component={CategoryPlacesScreen} />
         <Stack.Screen name="Prizes" component={PrizesScreen} />
+        <Stack.Screen name="PrizeList" component={PrizeListScreen} />
         <Stack.Screen name="Payouts" component={PayoutsScreen} />
         <Stack.Screen name="Ceremony" component={CeremonyScreen} />
         <Stack.Screen name="Awards" component={AwardsScreen} />

@@ -3,13 +3,17 @@ import { absenceOf, entryOf } from '../contest/entries';
 import { ABSENCE_LABELS } from '../contest/history/wording';
 import { divisionOf, judgedCategories, judgeOf, rulesOf, teamOf } from '../contest/lookup';
 import { formatPoints } from '../contest/points';
+import { currencyOf, prizesOf } from '../contest/prizes/prizes';
 import type { Category, Contest, ContestTeam, RuleSet, Verification } from '../contest/types';
 import { writeCsv } from '../directory/csv';
 import { describePenalty } from '../scoring/analysis/wording';
 import { scoredCards, scoreEntry } from '../scoring/entryScore';
+import { payoutsOf } from '../scoring/payouts';
+import { inSigningOrder } from '../scoring/payoutWording';
 import { ALL_DIVISIONS, nameInResults, plainTotal, unplacedReason } from '../scoring/placingWording';
 import { rankingsOf, standingsOf } from '../scoring/standings';
 import { withoutDirectionControls } from '../text/direction';
+import { plainMoney } from '../text/money';
 import { tieNote } from './tieNote';
 
 // Before the cells are guarded, so that no formula can hide behind a direction control.
@@ -39,6 +43,27 @@ export function standingsCsv(contest: Contest): string {
   const number = contest.doubleBlind ? 'Team number' : 'Turn-in number';
   return csvOf([
     ['Category', ...inDivisionColumn(contest, 'Division'), 'Place', 'Team', number, 'Total', 'Note'],
+    ...rows,
+  ]);
+}
+
+/** A row for each team that is owed money and no row of sums, so that any column can be added up. */
+export function payoutsCsv(contest: Contest): string {
+  const currency = currencyOf(contest);
+  const paying = [{ id: null, name: 'Overall' }, ...contest.categories].filter(({ id }) =>
+    prizesOf(contest).some(({ categoryId }) => categoryId === id),
+  );
+  const rows = inSigningOrder(payoutsOf(contest)?.teams ?? []).map(({ team, awards, cents }) => [
+    ...[team.name, team.captainName, ...inDivisionColumn(contest, divisionOf(contest, team)?.name)],
+    ...paying.flatMap(({ id }) => {
+      const award = awards.find(({ ranking }) => ranking.categoryId === id);
+      return award ? [award.placing.place ?? '', plainMoney(award.cents, currency)] : ['', ''];
+    }),
+    ...[plainMoney(cents, currency), currency],
+  ]);
+  const awardColumns = paying.flatMap(({ name }) => [`${name} place`, `${name} prize`]);
+  return csvOf([
+    ['Team', 'Captain', ...inDivisionColumn(contest, 'Division'), ...awardColumns, 'Total', 'Currency'],
     ...rows,
   ]);
 }

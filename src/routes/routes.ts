@@ -115,6 +115,8 @@ export type StackRoutes = {
   /** A finished category's places, while others are still being judged. */
   CategoryPlaces: { categoryId: string };
   Prizes: undefined;
+  /** One ranking's amounts. A null category is overall, and a null division the whole field. */
+  PrizeList: { categoryId: string | null; divisionId: string | null };
   Payouts: undefined;
   /** The order and depth of the awards. */
   Ceremony: undefined;

@@ -1,4 +1,5 @@
-import { amountsFor, sumOf } from '../contest/prizes/prizes';
+import { sumOf } from '../base/lists';
+import { amountsFor } from '../contest/prizes/prizes';
 import type { Contest, RankingRef } from '../contest/types';
 import type { Ranking } from './standings';
 

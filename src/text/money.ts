@@ -38,3 +38,7 @@ export const decimalsShown = (cents: number, { currency, aligned }: MoneyStyle):
 /** "$1,000", "$62.50". */
 export const formatMoney = (cents: number, style: MoneyStyle): string =>
   numberFormat(style.locale, decimalsShown(cents, style), style.currency).format(cents / centsPerUnit(style.currency));
+
+/** "1000.00", as a program reads it. */
+export const plainMoney = (cents: number, currency: string): string =>
+  (cents / centsPerUnit(currency)).toFixed(decimalsOf(currency));

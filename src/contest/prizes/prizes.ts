@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sumOf } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { findById } from '../lookup';
 import type { Contest, PrizeList, RankingRef } from '../types';
@@ -25,8 +26,6 @@ const byRanking = remember((lists: readonly PrizeList[]) => new Map(lists.map((l
 /** What each place pays, from first to the last that pays anything. */
 export const amountsFor = (contest: Contest, ranking: RankingRef): readonly number[] =>
   byRanking(prizesOf(contest)).get(rankingKey(ranking))?.cents ?? NONE;
-
-export const sumOf = (cents: readonly number[]): number => cents.reduce((sum, amount) => sum + amount, 0);
 
 export const worthOf = (lists: readonly PrizeList[]): number => sumOf(lists.map(({ cents }) => sumOf(cents)));
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { MenuSheet } from '../../components/MenuSheet';
 import { leads } from '../../contest/crew/crew';
 import { judgedCategories } from '../../contest/lookup';
+import { hasPrizes } from '../../contest/prizes/prizes';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { exportContest } from '../../stores/files/exportContest';
@@ -35,6 +36,12 @@ export function HubMenu({ contest, onClose }: HubMenuProps) {
             icon: 'inbox',
             title: 'Turn-in desk',
             onPress: () => navigation.navigate('Desk'),
+          },
+        !contest.isHelperCopy &&
+          (hasPrizes(contest) || !contest.finalized) && {
+            icon: 'payments',
+            title: 'Prizes',
+            onPress: () => navigation.navigate('Prizes'),
           },
         (contest.crew !== undefined || !contest.finalized) && {
           icon: 'devices',

@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 
 import type { Contest } from '../../contest/types';
-import { cardsCsv, standingsCsv } from '../../reports/csv';
+import { cardsCsv, payoutsCsv, standingsCsv } from '../../reports/csv';
 import { documentOf } from '../../reports/document';
 import { titleOf } from '../../reports/layout/report';
 import { teamReport, teamsByName } from '../../reports/team/teamReport';
@@ -17,6 +17,8 @@ const shareCsv = (contest: Contest, subject: string, contents: string) =>
 
 export const shareStandings = (contest: Contest): Promise<void> =>
   shareCsv(contest, 'Standings', standingsCsv(contest));
+
+export const sharePayouts = (contest: Contest): Promise<void> => shareCsv(contest, 'Payouts', payoutsCsv(contest));
 
 export const shareCards = (contest: Contest): Promise<void> => shareCsv(contest, 'Cards', cardsCsv(contest));
 
