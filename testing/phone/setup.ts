@@ -35,3 +35,9 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   globalThis.Buffer = Buffer;
   return encoding;
 });
+
+// The library looks at its platform once, so the decoder must be the first of it to load.
+jest.mock('@exodus/bytes/base32.js', () => {
+  jest.requireMock('@exodus/bytes/encoding.js');
+  return jest.requireActual('@exodus/bytes/base32.js');
+});

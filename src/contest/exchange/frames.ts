@@ -1,5 +1,4 @@
 import { fromBase32, toBase32 } from '@exodus/bytes/base32.js';
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { deflateSync, inflateSync } from 'fflate';
 
 import { hashOf } from '../../base/hash';
@@ -25,7 +24,7 @@ const tagOf = (body: string) => hashOf(body).toString(36).toUpperCase();
 /** Undefined for a message that is too long. */
 export function framesOf(message: string): string[] | undefined {
   if (message.length > LONGEST_MESSAGE) return undefined;
-  const body = toBase32(deflateSync(utf8fromString(message), { level: 9, mem: 12 }));
+  const body = toBase32(deflateSync(new TextEncoder().encode(message), { level: 9, mem: 12 }));
   const count = Math.ceil(body.length / FRAME_LENGTH);
   if (count > MOST_FRAMES) return undefined;
   const [length, tag] = [Math.ceil(body.length / count), tagOf(body)];
