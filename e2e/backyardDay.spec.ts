@@ -87,7 +87,14 @@ async function readResults(page: Page) {
 async function finalizeAndPrint(page: Page) {
   await changeLock(page, 'Finalize');
   const winners = await reportPdf(page);
-  for (const lines of Object.values(STANDINGS)) expect(winners.text).toContain(lines.join(' '));
+  const { Overall, Chicken, Ribs } = STANDINGS;
+  const totalIn = (lines: string[], line: string) =>
+    lines
+      .find((each) => each.includes(line.replace(/^\S+|\S+$/g, '')))
+      .split(' ')
+      .at(-1);
+  const overall = Overall.map((line) => `${line} ${totalIn(Chicken, line)} ${totalIn(Ribs, line)}`);
+  for (const lines of [overall, Chicken, Ribs]) expect(winners.text).toContain(lines.join(' '));
   expect(winners.text).not.toContain('Provisional');
   expect((await reportPdf(page, 'Team PDFs')).pages).toHaveLength(TEAMS.length);
 

@@ -97,7 +97,11 @@ test('a charity cook-off is set up in 60 touches, keyed, and prints both divisio
     const [grand, reserve] = ranked(teams, overall);
     expect(winners).toContain(`Grand Champion · ${division} ${grand} ${overall(grand).toFixed(4)}`);
     expect(winners).toContain(`Reserve Champion · ${division} ${reserve} ${overall(reserve).toFixed(4)}`);
-    expect(winners).toContain(`Overall · ${division} Place Team Total ${asPrinted(teams, overall)}`);
+    const rows = ranked(teams, overall).map((team, index) => {
+      const totals = [overall, ...Object.keys(SLIPS).map(totalIn)].map((totalOf) => totalOf(team).toFixed(4));
+      return [index + 1, team, ...totals].join(' ');
+    });
+    expect(winners).toContain(['Overall ·', division, 'Place Team Total', ...Object.keys(SLIPS), ...rows].join(' '));
     for (const category of Object.keys(SLIPS)) {
       expect(winners).toContain(`${category} · ${division} Place Team Total ${asPrinted(teams, totalIn(category))}`);
     }

@@ -2,26 +2,42 @@ import { expect, test } from '@playwright/test';
 
 import { setRuling } from '../src/contest/cards/rulings';
 import { LIMITS } from '../src/contest/limits';
+import { MOST_CENTS } from '../src/contest/prizes/prizes';
 import type { Contest } from '../src/contest/types';
+import { announcerReport } from '../src/reports/announcer/announcerReport';
+import { judgesReport } from '../src/reports/judges/judgesReport';
 import { teamReport } from '../src/reports/team/teamReport';
-import { announcerReport, winnersReport } from '../src/reports/winners/winnersReport';
+import { winnersReport } from '../src/reports/winners/winnersReport';
 import { boxRef, rulesWith, scoredContest } from '../testing/contests';
 import { countyFair, withCount } from '../testing/countyFair';
 import {
   A4,
+  calledTo,
   contestJudgedOn,
   criteriaNamed,
   LETTER,
+  LOGO,
   LONGEST_NAMES,
   withNoOverall,
   withPenalty,
+  withSides,
   withTeamNames,
 } from '../testing/reports';
 import { overflowing } from './support/layout';
 
 // Pages are broken from estimates of text, so each is laid out here with the real font and then measured.
 
-const longNames = (contest: Contest) => ({ ...withTeamNames(contest, LONGEST_NAMES), name: LONGEST_NAMES[0] });
+const longNames = (contest: Contest): Contest => ({
+  ...withTeamNames(contest, LONGEST_NAMES),
+  name: LONGEST_NAMES[0],
+  logo: LOGO,
+  judges: contest.judges.map((judge, index) => ({ ...judge, name: LONGEST_NAMES[index] ?? '' })),
+  prizes: [null, contest.categories[0].id].map((categoryId) => ({
+    categoryId,
+    divisionId: null,
+    cents: [MOST_CENTS, 1],
+  })),
+});
 const longRules = rulesWith({ criteria: criteriaNamed(LONGEST_NAMES), tieBreakOrder: ['c0'] }, LONGEST_NAMES);
 const twentyCategories = Array.from({ length: 20 }, (_, index) => `Category ${index + 1}`);
 
@@ -44,6 +60,7 @@ const CASES = [
   { name: 'the longest divisions, reasons and counts', contest: longestFair() },
   { name: 'a penalty in every category', contest: penalised(scoredContest(12)), pagesEach: 1 },
   { name: 'nothing counting overall', contest: withNoOverall(longNames(scoredContest(5))), pagesEach: 1 },
+  { name: 'six categories', contest: withSides(12, ['Dessert', 'Sausage']), pagesEach: 1 },
   { name: '20 categories', contest: scoredContest(2, { rules: rulesWith({}, twentyCategories) }) },
 ];
 
@@ -52,7 +69,12 @@ for (const { name, contest, pagesEach } of CASES) {
     for (const setting of [LETTER, A4]) {
       const teams = teamReport(contest, setting);
       if (pagesEach) expect(teams.pages).toHaveLength(contest.teams.length * pagesEach);
-      const reports = [teams, ...[winnersReport, announcerReport].map((make) => make(contest, setting, null))];
+      const reports = [
+        teams,
+        winnersReport(contest, setting, { cut: null, showsPrizes: true }),
+        announcerReport(contest, setting, calledTo(contest, contest.teams.length)),
+        judgesReport(contest, setting),
+      ];
       for (const report of reports) expect(await overflowing(page, report), report.title).toEqual([]);
     }
   });

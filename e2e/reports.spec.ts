@@ -62,7 +62,9 @@ for (const { locale, size } of [
       const winners = await printToPdf(page);
       expect(winners.size).toEqual(size);
       winners.pages.forEach((words, index) => {
-        expect(words).toMatch(/^Spring Smoke .*2027 Winners Provisional .*Place Team Total \d/);
+        expect(words).toMatch(
+          /^Spring Smoke .*2027 Winners Provisional .*Place Team Total (Chicken Ribs Pork Brisket )?\d/,
+        );
         expect(words).toMatch(new RegExp(`\\.\\d{4} Made .* Page ${index + 1} of ${winners.pages.length}$`));
       });
       expect(winners.text.match(/ \d\d? [A-Z][a-z][A-Za-z ]+ \d+\.\d{4}/g)).toHaveLength(5 * 60);
@@ -85,10 +87,11 @@ test('the preview zooms, turns to later pages, and narrows to one team', async (
   await expect.poll(shareInSight).toBeCloseTo(1.04 / 1.5, 1);
 
   await button(page, 'Later pages').click();
-  await expect(preview(page).getByText('Page 12 of 12')).toBeAttached();
+  await expect(preview(page).locator('.page')).toHaveCount(2);
+  await expect(text(page, '12 pages · Letter')).toBeVisible();
   await button(page, 'All teams').click();
   await page.getByRole('radio', { name: 'Ember Crew' }).click();
-  await expect(preview(page).getByText('Page 1 of 1', { exact: true })).toBeAttached();
+  await expect(preview(page).locator('h1')).toHaveText(['Ember Crew']);
   expect(await capturePrint(page)).toContain('<title>Spring Smoke - Ember Crew</title>');
 });
 

@@ -50,7 +50,7 @@ test('the CSV has a column for each criterion, blank where a category lacks it',
 });
 
 test('the reports show each category under its own scorecard', () => {
-  assertHas(textOf(winnersReport(contest, LETTER)), '1 Birch Tie broken by creativity 57.0000');
+  assertHas(textOf(winnersReport(contest, LETTER)), '1 Birch Tie broken by creativity, 14 to 12 57.0000');
   const text = textOf(teamReport(contest, LETTER, ash));
   // Each chart shows the top half of its scale: 5 to 9, and 3 to 5.
   assertHas(text, 'Card 5 Dropped You Field Top ¼ Appearance 8 8 8 8 8 8 5 9 8.00 8.33 9.00');

@@ -66,3 +66,20 @@ export const LONGEST_NAMES = [
   '🔥'.repeat(40),
   'Ш'.repeat(80),
 ];
+
+/** The ceremony's choices that call so many places in every list. */
+export const calledTo = ({ categories }: Contest, places: number) => ({
+  order: [],
+  depths: [null, ...categories.map(({ id }) => id)].map((categoryId) => ({ categoryId, places })),
+});
+
+/** The four meats, and side categories that do not count overall. */
+export function withSides(teams: number, sides: string[]): Contest {
+  const { defaultCategories } = rulesWith({});
+  const all = [...defaultCategories, ...sides.map((name) => ({ name, countsForOverall: false }))];
+  return scoredContest(teams, { rules: rulesWith({ defaultCategories: all, showTieMethod: true }) });
+}
+
+/** A PNG of one pixel. */
+export const LOGO =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';

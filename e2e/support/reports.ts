@@ -92,7 +92,11 @@ export const preview = (page: Page) => page.frameLocator('iframe[title="Report p
 export async function openReport(page: Page, name: 'Winners PDF' | 'Team PDFs') {
   await openTab(page, 'results');
   await button(page, name).click();
-  await expect(preview(page).getByText(/^Page 1 of/)).toBeAttached();
+  await expect(
+    preview(page)
+      .getByText(/^Page 1 of/)
+      .first(),
+  ).toBeAttached();
 }
 
 /** From the hub, through the preview and Print, and back to Results. */

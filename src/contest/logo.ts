@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import type { FileLimit } from './limits';
+import type { Contest } from './types';
+
+/** Of the file that is picked, before it is shrunk. */
+export const LOGO_FILE_LIMIT: FileLimit = { kind: 'A logo', megabytes: 15 };
+
 /** It is stored with the setup and printed inline, so it has to be small. */
 export const MOST_LOGO_BYTES = 150 * 1024;
 
@@ -16,3 +22,20 @@ export const logoField = z
     abort: true,
   })
   .refine((uri) => PICTURE.test(uri) && lengthOfData(uri) % 4 === 0, 'A logo must be a PNG or JPEG picture.');
+
+const SIGNATURES = [
+  { mimeType: 'image/png', opening: /^\x89PNG/ },
+  { mimeType: 'image/jpeg', opening: /^\xff\xd8\xff/ },
+  { mimeType: 'image/gif', opening: /^GIF8/ },
+  { mimeType: 'image/webp', opening: /^RIFF[^]{4}WEBP/ },
+  { mimeType: 'image/heic', opening: /^[^]{4}ftyp(hei[cx]|mif1)/ },
+];
+
+/** Told by its first bytes, since a file's name and type may say anything. Undefined for anything else. */
+export function pictureTypeOf(bytes: Uint8Array): string | undefined {
+  const start = String.fromCharCode(...bytes.subarray(0, 12));
+  return SIGNATURES.find(({ opening }) => opening.test(start))?.mimeType;
+}
+
+export const withLogo = ({ logo: _old, ...contest }: Contest, logo: string | undefined): Contest =>
+  logo ? { ...contest, logo } : contest;

@@ -12,7 +12,7 @@ export interface ReportFont {
   readonly bytes: Uint8Array;
 }
 
-const NO_SCRIPT_OR_NETWORK = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
+const NO_SCRIPT_OR_NETWORK = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
 // Neither phone's renderer waits for a font to load, so each is embedded.
 const fontFace = remember(

@@ -4,15 +4,16 @@ import { test } from 'node:test';
 
 import { boxRef } from '../../testing/contests';
 import { countyFair } from '../../testing/countyFair';
-import { A4, htmlOf, LETTER, textOf, withPenalty } from '../../testing/reports';
+import { A4, calledTo, htmlOf, LETTER, textOf, withPenalty } from '../../testing/reports';
 import { setRuling } from '../contest/cards/rulings';
 import type { Contest } from '../contest/types';
 import { resultOf } from '../scoring/analysis/team';
+import { announcerReport } from './announcer/announcerReport';
 import { cardsCsv, standingsCsv } from './csv';
 import { formatAverage } from './team/averages';
 import { insightsOf } from './team/insights';
 import { teamReport } from './team/teamReport';
-import { announcerReport, winnersReport } from './winners/winnersReport';
+import { winnersReport } from './winners/winnersReport';
 
 const fair = countyFair();
 const [ash, birch, cedar, dogwood, elm] = fair.teams.map(({ id }) => id);
@@ -25,7 +26,9 @@ function assertHas(text: string, ...passages: string[]) {
 }
 
 test('each division has a page of the Winners report, with its own champions', () => {
-  const [pro, backyard, ...others] = winnersReport(fair, LETTER, null).pages.map((page) => textOf({ pages: [page] }));
+  const [pro, backyard, ...others] = winnersReport(fair, LETTER, { cut: null }).pages.map((page) =>
+    textOf({ pages: [page] }),
+  );
   assert.deepEqual(others, []);
   assertHas(
     pro,
@@ -41,7 +44,7 @@ test('each division has a page of the Winners report, with its own champions', (
 });
 
 test('the announcer calls each category by division, and then each division’s champions', () => {
-  const calls = announcerReport(fair, LETTER, 1).pages.map((page) =>
+  const calls = announcerReport(fair, LETTER, calledTo(fair, 1)).pages.map((page) =>
     textOf({ pages: [page] })
       .match(/\w+ · (Pro|Backyard)|Pie|Grand|Reserve|Ash|Birch|Cedar|Dogwood|Elm/g)
       .join(' '),
@@ -52,7 +55,7 @@ test('the announcer calls each category by division, and then each division’s 
     'Steak · Pro Cedar',
     'Steak · Backyard Dogwood',
     'Pie Dogwood',
-    'Crowd · Pro Cedar Ash',
+    'Crowd · Pro Ash Cedar',
     'Crowd · Backyard Dogwood',
     'Overall · Pro Reserve Champion · Pro Ash Grand Champion · Pro Cedar',
     'Overall · Backyard Reserve Champion · Backyard Dogwood Grand Champion · Backyard Birch',
@@ -119,7 +122,7 @@ test('a ruling’s reason is on that team’s report and nowhere else', () => {
     'penalty cost 4.0000 Reason for the penalty: Garnish on the plate',
   );
   const others = [ash, birch, cedar].map((id) => reportFor(id));
-  const posted = [winnersReport, announcerReport].map((make) => textOf(make(fair, LETTER, null)));
+  const posted = [winnersReport(fair, LETTER, { cut: null }), announcerReport(fair, LETTER)].map(textOf);
   assert.doesNotMatch([...others, ...posted, standingsCsv(fair), cardsCsv(fair)].join(), /Foil|Garnish/);
 });
 
@@ -141,7 +144,7 @@ test('a penalty names each criterion’s own lowest value', () => {
 test('under double-blind numbers, nothing that a team is sent has a turn-in number', () => {
   const teams = fair.teams.map((team, index) => ({ ...team, teamNumber: 11 + index, turnInNumber: 7701 + index }));
   const contest = { ...fair, doubleBlind: true, teams };
-  const reports = [winnersReport, announcerReport, teamReport].map((make) => make(contest, LETTER, null));
+  const reports = [winnersReport, announcerReport, teamReport].map((make) => make(contest, LETTER));
   const sent = [...reports, teamReport(contest, LETTER, ash)].map((report) => report.title + textOf(report));
   assert.doesNotMatch([...sent, standingsCsv(contest)].join(), /770\d|turn-in number/i);
   assertHas(reportFor(cedar, contest), 'Team 13 · Division: Pro');

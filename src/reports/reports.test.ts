@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { boxRef, contestOf, rulesWith, scoredContest, times } from '../../testing/contests';
 import {
+  calledTo,
   htmlOf,
   LETTER,
   textOf,
@@ -15,13 +16,15 @@ import {
 import { setRuling } from '../contest/cards/rulings';
 import { updateEntry } from '../contest/entries';
 import type { Contest } from '../contest/types';
+import { announcerReport } from './announcer/announcerReport';
 import { documentOf } from './document';
+import { judgesReport } from './judges/judgesReport';
 import { boxLabels } from './kit/boxLabels';
 import { judgesSlips } from './kit/judgesSlips';
 import { organizersKey } from './kit/organizersKey';
 import { paperFor } from './paper';
 import { teamReport } from './team/teamReport';
-import { announcerReport, winnersReport } from './winners/winnersReport';
+import { winnersReport } from './winners/winnersReport';
 
 const RESULTS = [winnersReport, announcerReport, teamReport];
 const KIT = [judgesSlips, boxLabels, organizersKey];
@@ -34,7 +37,7 @@ test('whatever a user typed stays text in every report', () => {
   const criteria = rulesWith({}).criteria.map((criterion) => ({ ...criterion, label: markup }));
   const scored = withTeamNames(scoredContest(2, { name: markup, rules: rulesWith({ criteria }, [markup]) }), [markup]);
   const contest = { ...scored, judges: scored.judges.map((judge) => ({ ...judge, name: markup })) };
-  for (const make of [...RESULTS, ...KIT]) {
+  for (const make of [...RESULTS, judgesReport, ...KIT]) {
     const html = documentOf(make(contest, LETTER), []);
     assert.ok(html.includes('&lt;img src=x>') && !html.includes('<img'), make.name);
   }
@@ -55,7 +58,8 @@ test('results say Provisional until the contest is final', () => {
 });
 
 test('the announcer counts down, and ends on Reserve and Grand', () => {
-  const order = textOf(announcerReport(named(['999', '888', '777', '666']), LETTER, 3)).match(
+  const contest = named(['999', '888', '777', '666']);
+  const order = textOf(announcerReport(contest, LETTER, calledTo(contest, 3))).match(
     /Ribs|Overall|Ash|Birch|Cedar|Elm|\w+ Champion/g,
   );
   assert.equal(order.join(' '), 'Ribs Cedar Birch Ash Overall Cedar Reserve Champion Birch Grand Champion Ash');
@@ -69,7 +73,7 @@ test('teams that share first are co-champions, with no Reserve', () => {
 
 test('a no turn-in is listed only among everyone, and a contest of them still has a page', () => {
   const contest = withNoTurnIn(named(['999']), 'Ribs', 101);
-  assert.match(textOf(winnersReport(contest, LETTER, null)), /Ribs .* – Ash No turn-in 0\.0000/);
+  assert.match(textOf(winnersReport(contest, LETTER, { cut: null })), /Ribs .* – Ash No turn-in 0\.0000/);
   assert.match(textOf(winnersReport(contest, LETTER)), /No team placed/);
 });
 
@@ -119,14 +123,15 @@ test('the paper follows the region', () => {
 
 test('no direction control that a user typed reaches a report', () => {
   const contest = withEveryName(scoredContest(3), 'Ash \u202e\u202d\u202b\u2067\u2069\u200f');
-  for (const make of [...RESULTS, ...KIT]) {
+  for (const make of [...RESULTS, judgesReport, ...KIT]) {
     assert.doesNotMatch(documentOf(make(contest, LETTER), []), /\p{Bidi_Control}/u, make.name);
   }
 });
 
 test('the announcer’s champions start a page headed Overall, however few places are printed', () => {
+  const contest = named(['999', '888', '777']);
   for (const cut of [1, 2, 3]) {
-    const pages = announcerReport(named(['999', '888', '777']), LETTER, cut).pages.map((draw) => draw());
+    const pages = announcerReport(contest, LETTER, calledTo(contest, cut)).pages.map((draw) => draw());
     assert.deepEqual(
       pages.map((page) => page.match(/Ribs|Overall|\w+ Champion/g)),
       [['Ribs'], ['Overall', 'Reserve Champion', 'Grand Champion']],

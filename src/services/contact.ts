@@ -11,9 +11,11 @@ const handOver = (url: string, purpose: string): Promise<unknown> =>
 
 export const callPhone = (phone: string): Promise<unknown> => handOver(`tel:${encodeURI(phone)}`, 'calls');
 
-// Encoded, so that an imported address cannot add recipients or a body.
-export const writeEmail = (address: string): Promise<unknown> =>
-  handOver(`mailto:${encodeURIComponent(address).replace('%40', '@')}`, 'e-mail');
+/** Everything is encoded, so that an imported address or name cannot add recipients or a body. */
+export function writeEmail(address: string, draft?: { subject: string; body: string }): Promise<unknown> {
+  const query = draft ? `?subject=${encodeURIComponent(draft.subject)}&body=${encodeURIComponent(draft.body)}` : '';
+  return handOver(`mailto:${encodeURIComponent(address).replace('%40', '@')}${query}`, 'e-mail');
+}
 
 export async function copyText(text: string): Promise<void> {
   if (!(await setStringAsync(text))) throw new Error('The clipboard is not available.');

@@ -2,6 +2,7 @@ export const FILE_TYPES = {
   contest: { mimeType: 'application/json', UTI: 'public.json' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 } as const;
 

@@ -6,11 +6,19 @@ export interface PrintJob {
   readonly html: string;
 }
 
+export interface Letter {
+  readonly address: string;
+  readonly subject: string;
+  readonly body: string;
+}
+
 /** A report that has been rendered, so that its dialog opens at once. */
 export interface Printable {
   /** Rejects where nothing was printed. Resolving does not prove that anything was. */
   print(): Promise<void>;
   share(): Promise<void>;
+  /** Opens an e-mail with the PDF attached, or gives false. Absent in a browser, which can attach nothing. */
+  readonly mail?: (letter: Letter) => Promise<boolean>;
 }
 
 export interface Printing {

@@ -6,6 +6,7 @@ import { Refusal } from '../base/refusal';
 import { fileName } from '../text/fileName';
 import { fold } from '../text/fold';
 import { cachedFile } from './cachedFile';
+import { composeMail } from './mail';
 import type { Printing, PrintJob } from './printTypes';
 import { shareFile } from './shareFile';
 
@@ -54,9 +55,11 @@ export const printing: Printing = {
   async prepare(job) {
     const { title } = job.report;
     const contents = await pdfBytes(job);
+    const file = { name: fileName(title, '.pdf'), type: 'pdf', contents } as const;
     return {
       print: async () => printAsync({ uri: cachedFile({ name: fileName(jobTitle(title), '.pdf'), contents }).uri }),
-      share: () => shareFile({ name: fileName(title, '.pdf'), type: 'pdf', contents }),
+      share: () => shareFile(file),
+      mail: (letter) => composeMail(letter, file),
     };
   },
   pdfBytes,

@@ -1,12 +1,12 @@
 /** @jsxImportSource preact */
-import { addToGroup } from '../../base/lists';
+import { addToGroup, sumOf } from '../../base/lists';
 import { describeWindow } from '../../contest/desk/turnInWindow';
 import type { KitItem } from '../../contest/kit/item';
 import { type CaptainContent, captainItems } from '../../contest/kit/trayItems';
 import type { Contest } from '../../contest/types';
 import { heightOf } from '../layout/measure';
 import { CUT_LINE, INK } from '../layout/pageStyle';
-import { type Chapter, type Piece, sumOf } from '../layout/paginate';
+import { type Chapter, type Piece } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { BLANK, inRunsOf, sizeToFit } from './fitting';
 

@@ -1,10 +1,10 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { keyItems, type KeyRow } from '../../contest/kit/boxItems';
 import type { KitItem } from '../../contest/kit/item';
 import type { Contest } from '../../contest/types';
 import { inNameOrder } from '../../directory/search';
 import { heightOf } from '../layout/measure';
-import { sumOf } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, tableSection } from '../layout/table';
 import { widestOf } from './fitting';

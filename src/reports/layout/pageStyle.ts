@@ -12,8 +12,11 @@ export const PAGE = {
   footer: 24,
   nameSize: 14,
   kindWidth: 150,
-  /** The header's date line, rule and margin. */
-  headerRest: 38,
+  mastheadSize: 22,
+  logo: { width: 140, height: 56, gap: 14 },
+  dateLine: 15,
+  /** The header's rule and margin. */
+  headerRest: 23,
 } as const;
 
 /** The grey around each page in the preview. */
@@ -24,6 +27,11 @@ export const previewWidthOf = (paper: Paper): number => pixelsOf(paper.width) + 
 export const INK = PALETTES.light;
 
 export const CUT_LINE = `1px dashed ${INK.outline}`;
+
+/** In the style sheet, so that the picture is in the document once however many pages show it. */
+export const logoStyle = (logo: string): string => `
+.logo { content: url(${logo}); height: ${PAGE.logo.height}px; max-width: ${PAGE.logo.width}px;
+  margin-right: ${PAGE.logo.gap}px; object-fit: contain; flex: none }`;
 
 export const pageStyle = (paper: Paper): string => `
 @page { size: ${paper.name}; margin: 0 }
@@ -46,6 +54,8 @@ header { display: flex; margin-bottom: 14px; padding-bottom: 7px; border-bottom:
 header b { display: block; font-size: ${PAGE.nameSize}px }
 header p { color: ${INK.muted} }
 header .kind { width: ${PAGE.kindWidth}px; text-align: right }
+.masthead { align-items: center }
+.masthead .grow b { font-size: ${PAGE.mastheadSize}px }
 header .provisional { color: ${INK.warning}; font-weight: 600 }
 footer { position: absolute; left: ${PAGE.side}px; right: ${PAGE.side}px; bottom: 0; display: flex;
   justify-content: space-between; font-size: 10px; color: ${INK.faint} }

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { paginate, SECTION_GAP, sumOf } from './paginate';
+import { sumOf } from '../../base/lists';
+import { paginate, SECTION_GAP } from './paginate';
 
 const PAGE_HEIGHT = 900;
 
@@ -14,7 +15,7 @@ const anySection = fc.record({
   draw: fc.constant(() => null),
 });
 
-test('every row lands once and in order, on pages that neither overflow nor strand a head', () => {
+test('every row lands once and in order, on pages that neither overflow nor strand a head or a row', () => {
   fc.assert(
     fc.property(fc.array(anySection), (sections) => {
       const pages = paginate(sections, PAGE_HEIGHT);
@@ -27,6 +28,7 @@ test('every row lands once and in order, on pages that neither overflow nor stra
         const heights = parts.map((part) => part.section.headHeight + sumOf(rowsOf(part)));
         assert.ok(parts.length > 0 && parts.every(({ from, to }) => to > from));
         assert.ok(sumOf(heights) + (parts.length - 1) * SECTION_GAP <= PAGE_HEIGHT);
+        for (const { section, from, to } of parts) assert.ok(from === 0 || section.headHeight === 0 || to - from > 1);
         assert.ok(parts.slice(1).every(({ section }) => !section.startsPage));
       }
     }),
@@ -41,4 +43,13 @@ test('a short section moves to the next page whole', () => {
     pages.map((parts) => parts.map(({ from, to }) => [from, to])),
     [[[0, 26]], [[0, 10]]],
   );
+});
+
+test('a last row that would be alone takes the one before it along, unless they cannot share a page', () => {
+  const spansOf = (rowHeights: number[]) =>
+    paginate([{ headHeight: 40, rowHeights, draw: () => null }], PAGE_HEIGHT).map(([{ from, to }]) => to - from);
+  assert.deepEqual(spansOf(Array(34).fill(25)), [34]);
+  assert.deepEqual(spansOf(Array(35).fill(25)), [33, 2]);
+  assert.deepEqual(spansOf(Array(5).fill(400)), [1, 2, 2]);
+  assert.deepEqual(spansOf([100, 500, 500]), [2, 1]);
 });

@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { entryOf, isEntered } from '../../contest/entries';
 import { divisionOf } from '../../contest/lookup';
 import type { Contest, ContestTeam } from '../../contest/types';
@@ -6,7 +7,6 @@ import { formatPhone } from '../../directory/phone';
 import { byName } from '../../text/alphabetical';
 import { countOf, listOf } from '../../text/wording';
 import { heightOf, widthOf } from '../layout/measure';
-import { sumOf } from '../layout/paginate';
 import { layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, tableSection } from '../layout/table';
 

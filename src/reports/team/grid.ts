@@ -1,10 +1,10 @@
+import { itemAt, sumOf } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { formatPoints } from '../../contest/points';
 import { perfectCard } from '../../contest/rules/scale';
 import type { RuleSet } from '../../contest/types';
 import { weigh } from '../../scoring/entryScore';
 import { heightOf, widthOf } from '../layout/measure';
-import { sumOf } from '../layout/paginate';
 
 /** The measurements of a category's table: a row for each criterion, and a column for each card. */
 export interface Grid {
@@ -50,10 +50,14 @@ function gridAt(pitch: number, rules: RuleSet, width: number): Grid {
   };
 }
 
-export type GridChooser = (rules: RuleSet, height: number) => Grid;
+/** How many sizes of grid there are. Size 0 is the most spacious. */
+export const GRID_SIZES = PITCHES.length;
 
-/** Gives the most spacious grid that is no taller than asked, or else the tightest. */
-export function gridChooser(width: number): GridChooser {
-  const gridsFor = remember((rules: RuleSet) => PITCHES.map((pitch) => gridAt(pitch, rules, width)));
-  return (rules, height) => gridsFor(rules).reduce((chosen, tighter) => (chosen.height <= height ? chosen : tighter));
+const gridsByWidth = remember((_rules: RuleSet) => new Map<number, Grid[]>());
+
+export function gridFor(rules: RuleSet, width: number, size: number): Grid {
+  const known = gridsByWidth(rules);
+  const grids = known.get(width) ?? PITCHES.map((pitch) => gridAt(pitch, rules, width));
+  known.set(width, grids);
+  return itemAt(grids, size);
 }

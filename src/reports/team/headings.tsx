@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { divisionOf, takesVotes, teamOf } from '../../contest/lookup';
 import type { Contest, RuleSet } from '../../contest/types';
 import type { Position } from '../../scoring/analysis/field';
@@ -14,10 +15,10 @@ import {
 import { ALL_DIVISIONS, championTitle, formatTotal, nameInResults, unplacedReason } from '../../scoring/placingWording';
 import { hasOverall, spansDivisions, standingsOf } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
-import { MEDALS } from '../../theme/palette';
+import { medalFor } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';
-import { type Piece, sumOf } from '../layout/paginate';
+import { type Piece } from '../layout/paginate';
 import { tieNote } from '../tieNote';
 
 const TEXT = { facts: 10, category: 15 };
@@ -33,8 +34,7 @@ export const HEADINGS_STYLE = `
 const totalOf = ({ ranking, placing }: Position) => formatTotal(ranking.category, placing.total);
 
 function Rank({ label, position }: { readonly label: string; readonly position: Position }) {
-  const { place } = position.placing;
-  const medal = place === null ? undefined : MEDALS[place - 1];
+  const medal = medalFor(position.placing.place);
   return (
     <>
       <b className="rank" style={medal ? { background: medal.fill, color: medal.ink } : { background: INK.raised }}>

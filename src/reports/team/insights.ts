@@ -1,12 +1,12 @@
-import { remember } from '../../base/remember';
 import { isPenalised, penaltyOn } from '../../contest/entries';
 import { addExactly, exact, formatPoints, type Points, pointsOf } from '../../contest/points';
 import { countedCardsPerEntry } from '../../contest/rules/rules';
-import { highestFor, lowestFor } from '../../contest/rules/scale';
+import { highestFor } from '../../contest/rules/scale';
 import type { Absence, Category, Contest, Criterion, RuleSet } from '../../contest/types';
 import { bestChange, type Climb } from '../../scoring/analysis/bestChange';
+import { cardRangeOf } from '../../scoring/analysis/cardRange';
 import type { CategoryResult, CriterionResult, TeamResult } from '../../scoring/analysis/team';
-import { perfectScore, weigh } from '../../scoring/entryScore';
+import { perfectScore } from '../../scoring/entryScore';
 import { fieldName } from '../../scoring/placingWording';
 import { listOf, ordinal } from '../../text/wording';
 import { averagesOf, formatAverage, scaleOf } from './averages';
@@ -48,10 +48,7 @@ const perfectSum = ({ rules, criterion }: Mark) =>
   exact(highestFor(rules, criterion.key) * countedCardsPerEntry(rules));
 
 /** The points between a category's worst score and its best. */
-const spreadOf = remember((rules: RuleSet) => {
-  const worstCard = rules.criteria.map(({ key }) => lowestFor(rules, key));
-  return perfectScore(rules) - weigh(worstCard, rules) * countedCardsPerEntry(rules);
-});
+const spreadOf = (rules: RuleSet) => cardRangeOf(rules).span * countedCardsPerEntry(rules);
 
 /**
  * A remark on each mark whose difference, once weighted, shows at two decimals. The largest share of its category's

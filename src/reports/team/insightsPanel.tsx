@@ -1,7 +1,8 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { heightOf } from '../layout/measure';
 import { INK } from '../layout/pageStyle';
-import { type Piece, sumOf } from '../layout/paginate';
+import { type Piece } from '../layout/paginate';
 import { KeyMark } from './chart';
 import type { Insights } from './insights';
 

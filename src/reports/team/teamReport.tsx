@@ -1,19 +1,20 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { takesVotes } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import { type CategoryResult, resultOf, type TeamResult } from '../../scoring/analysis/team';
 import { fieldName, nameInResults } from '../../scoring/placingWording';
 import { byName } from '../../text/alphabetical';
-import { type Piece, type Chapter, sumOf } from '../layout/paginate';
-import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
+import { type Piece, type Chapter } from '../layout/paginate';
+import { type Area, layOutHandouts, type Report, type ReportSetting } from '../layout/report';
 import { type ChartFrame, chartFrameFor } from './averages';
 import { CARDS_STYLE, CardsTable } from './CardsTable';
-import { type Grid, type GridChooser, gridChooser } from './grid';
+import { type Grid, GRID_SIZES, gridFor } from './grid';
 import { categoryHeading, HEADINGS_STYLE, teamHeading } from './headings';
 import { insightsOf } from './insights';
 import { INSIGHTS_STYLE, insightsPanel } from './insightsPanel';
 
-const TABLES_A_PAGE = 4;
+const TABLES_A_PAGE = 6;
 const CATEGORY_GAP = 6;
 
 const hasCards = ({ criteria }: CategoryResult) => criteria.length > 0;
@@ -43,22 +44,41 @@ function categoryPiece(result: CategoryResult, top: Piece, grid: Grid, frame: Ch
 
 const NOTHING_ENTERED: Piece = { height: 24, draw: () => <p>No category was entered.</p> };
 
-function teamSection(contest: Contest, teamId: string, area: Area, gridFor: GridChooser): Chapter {
+interface Category {
+  readonly result: CategoryResult;
+  readonly top: Piece;
+}
+
+const SIZES = Array.from({ length: GRID_SIZES }, (_, size) => size);
+
+/**
+ * The most spacious grid that puts the categories on as few pages as can be, given the room on the first. Where they
+ * take several, it shares them out evenly rather than cramming the first.
+ */
+function gridSizeFor(categories: readonly Category[], room: number, width: number): number {
+  const sizeFor = (count: number) => {
+    const first = categories.slice(0, count);
+    const tables = first.filter(({ result }) => hasCards(result));
+    const left = room - sumOf(first.map(({ top }) => top.height + CATEGORY_GAP));
+    const fits = (size: number) => sumOf(tables.map(({ result }) => gridFor(result.rules, width, size).height)) <= left;
+    return tables.length > TABLES_A_PAGE ? undefined : SIZES.find(fits);
+  };
+  let most = categories.length;
+  while (most > 1 && sizeFor(most) === undefined) most--;
+  const pages = Math.ceil(categories.length / most);
+  return sizeFor(Math.ceil(categories.length / pages)) ?? GRID_SIZES - 1;
+}
+
+function teamSection(contest: Contest, teamId: string, area: Area): Chapter {
   const team = resultOf(contest, teamId);
   const heading = teamHeading(contest, team, area.width);
   const opening = team.categories.length > 0 ? overview(contest, team, area.width) : [NOTHING_ENTERED];
   const categories = team.categories.map((result) => ({ result, top: categoryHeading(contest, result, area.width) }));
 
-  // A category without cards is only a heading, so it never pushes a table onto another page.
+  const room = area.height - sumOf([heading, ...opening].map(({ height }) => height));
+  const size = gridSizeFor(categories, room, area.width);
+  const gridOf = ({ rules }: CategoryResult) => gridFor(rules, area.width, size);
   const tables = categories.filter(({ result }) => hasCards(result));
-  const overflow = tables[TABLES_A_PAGE];
-  const onFirstPage = overflow ? categories.slice(0, categories.indexOf(overflow)) : categories;
-  const taken =
-    sumOf([heading, ...opening].map(({ height }) => height)) +
-    sumOf(onFirstPage.map(({ top }) => top.height + CATEGORY_GAP));
-  const tableHeight = (area.height - taken) / Math.min(tables.length, TABLES_A_PAGE);
-
-  const gridOf = ({ rules }: CategoryResult) => gridFor(rules, tableHeight);
   const frame = chartFrameFor(team, Math.min(...tables.map(({ result }) => gridOf(result).chartWidth)));
   const pieces = [
     ...opening,
@@ -76,18 +96,19 @@ function teamSection(contest: Contest, teamId: string, area: Area, gridFor: Grid
 export const teamsByName = (contest: Contest): { id: string; name: string }[] =>
   contest.teams.map(({ id }) => ({ id, name: nameInResults(contest, id) })).sort((a, b) => byName(a.name, b.name));
 
-/** One team's report, or every team's with each starting a page. */
-export function teamReport(contest: Contest, setting: ReportSetting, teamId: string | null = null): Report {
-  const teamIds = teamId === null ? teamsByName(contest).map(({ id }) => id) : [teamId];
-  return layOut(contest, setting, {
+/** One team's report, those of the teams listed, or every team's. Each starts a page. */
+export function teamReport(
+  contest: Contest,
+  setting: ReportSetting,
+  whose: string | readonly string[] | null = null,
+): Report {
+  const teamIds = whose === null ? teamsByName(contest).map(({ id }) => id) : [whose].flat();
+  return layOutHandouts(contest, setting, {
     kind: 'Team report',
-    subject: teamId === null ? 'Team reports' : nameInResults(contest, teamId),
+    subject: typeof whose === 'string' ? nameInResults(contest, whose) : 'Team reports',
     showsResults: true,
     oneSided: teamIds.length > 1,
     style: HEADINGS_STYLE + INSIGHTS_STYLE + CARDS_STYLE,
-    sections: (area) => {
-      const gridFor = gridChooser(area.width);
-      return teamIds.map((id) => teamSection(contest, id, area, gridFor));
-    },
+    handouts: teamIds.map((id) => (area) => [teamSection(contest, id, area)]),
   });
 }

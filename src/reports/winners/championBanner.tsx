@@ -18,7 +18,7 @@ const LABEL_SIZE = 14;
 export const BANNER_STYLE = `
 .banner { display: flex; align-items: center; padding: 0 ${PADDING}px; border-radius: 16px; font-size: ${LABEL_SIZE}px }
 .banner .grow { padding: 0 ${PADDING}px }
-.banner .figure { font-size: ${TOTAL_SIZE}px }`;
+.banner .figure b { font-size: ${TOTAL_SIZE}px }`;
 
 const Cup = ({ fill, ink }: { readonly fill: string; readonly ink: string }) => (
   <svg width={CUP_SIZE} height={CUP_SIZE} viewBox="0 0 56 56" aria-hidden>
@@ -35,13 +35,14 @@ export function championBanner(
   placing: Placing,
   size: number,
   area: Area,
+  prize = '',
 ): Chapter {
   const medal = MEDALS[placing.place === 1 ? 0 : 1];
   const name = nameInResults(contest, placing.teamId);
   const label = championLabel(overall, placing);
   const total = formatPoints(placing.total);
   const note = tieNote(contest.rules, placing);
-  const width = area.width - 4 * PADDING - CUP_SIZE - widthOf(total, TOTAL_SIZE);
+  const width = area.width - 4 * PADDING - CUP_SIZE - Math.max(widthOf(total, TOTAL_SIZE), widthOf(prize, LABEL_SIZE));
   const text = heightOf(name, size, width) + (note ? heightOf(note, LABEL_SIZE, width) : 0);
   const height = heightOf(label, LABEL_SIZE, width) + text + 2 * PADDING;
   return block(height, () => (
@@ -52,7 +53,10 @@ export function championBanner(
         <h2 style={{ fontSize: size }}>{name}</h2>
         {note && <p className="quiet">{note}</p>}
       </div>
-      <b className="figure">{total}</b>
+      <div className="figure">
+        <b>{total}</b>
+        {prize && <p>{prize}</p>}
+      </div>
     </div>
   ));
 }

@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { sumOf } from '../../base/lists';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest } from '../../contest/types';
 import {
@@ -11,12 +12,14 @@ import {
 } from '../../scoring/placingWording';
 import { type Ranking, spansDivisions } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
-import { MEDALS } from '../../theme/palette';
+import { medalFor } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
-import type { Piece, Chapter } from '../layout/paginate';
+import { INK } from '../layout/pageStyle';
+import { type Chapter, type Piece } from '../layout/paginate';
 import type { Area } from '../layout/report';
-import { tableSection } from '../layout/table';
+import { BAND_INSET, tableSection } from '../layout/table';
 import { tieNote } from '../tieNote';
+import { BREAKDOWN_SIZE, breakdownOf, NO_BREAKDOWN } from './breakdown';
 
 /** How many places are printed, or null for everyone. */
 export type Cut = number | null;
@@ -31,46 +34,77 @@ export const PLACINGS_STYLE = `
 .place { display: block; width: 2.4em; height: 1.5em; border-radius: 1em; line-height: 1.5em; text-align: center;
   white-space: nowrap }
 .note { font-size: 0.8em }
-span.note { margin-left: 0.6em }`;
+span.note { margin-left: 0.6em }
+.led { display: flex; align-items: baseline }
+.led::after { content: ''; flex: 1; margin-left: 0.5em; border-bottom: 1.5px dotted ${INK.outline} }`;
 
-export const TITLE_SCALE = 1.4;
+/** Of a team's name, and of the small print beside or under it. */
+const SIZE = 13;
+const NOTE_SIZE = 0.8 * SIZE;
+/** No more than lets three lists of ten share a page. */
+const ROW_PADDING = 7;
+const NARROWEST_NAME = 170;
 
-interface Look {
-  /** Of a team's name. Everything else in the table is in proportion to it. */
-  readonly size: number;
-  readonly startsPage?: boolean;
-}
-
-export function placingsTable(contest: Contest, ranking: Ranking, { size, startsPage }: Look, area: Area): Chapter {
-  const placeWidth = size * 3.2;
+/** `prizes` are as they are written, by team id. Without any, there is no column for them. */
+export function placingsTable(
+  contest: Contest,
+  ranking: Ranking,
+  prizes: ReadonlyMap<string, string>,
+  area: Area,
+): Chapter {
+  const placeWidth = SIZE * 3.2 + BAND_INSET;
+  const columnFor = (figures: readonly string[]) =>
+    Math.max(3 * SIZE, ...figures.map((figure) => widthOf(figure, SIZE))) + SIZE / 2 + BAND_INSET;
   const highest = Math.max(0, ...ranking.placings.map(({ total }) => total));
-  const totalWidth = Math.max(widthOf(formatTotal(ranking.category, highest), size), 3 * size) + size;
-  const nameWidth = area.width - placeWidth - totalWidth;
+  const totalWidth = columnFor([formatTotal(ranking.category, highest)]);
+  const prizeWidth = prizes.size > 0 ? columnFor([...prizes.values()]) + SIZE : 0;
+  const rest = area.width - placeWidth - totalWidth - prizeWidth;
+  const breakdown = ranking.category ? NO_BREAKDOWN : breakdownOf(contest, rest - NARROWEST_NAME);
+  const nameWidth = rest - sumOf(breakdown.columns.map(({ width = 0 }) => width)) - SIZE / 2;
 
   const rowOf = (placing: Placing): Piece => {
     const { teamId, place, total } = placing;
     const name = nameInResults(contest, teamId);
     const note = place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing);
-    const medal = place === null ? undefined : MEDALS[place - 1];
-    const isNoteBeside = widthOf(name, size) + widthOf(note, size * 0.8) + size <= nameWidth;
-    const noteHeight = note && !isNoteBeside ? heightOf(note, size * 0.8, nameWidth) : 0;
+    const medal = medalFor(place);
+    const isNoteBeside = widthOf(name, SIZE) + widthOf(note, NOTE_SIZE) + SIZE <= nameWidth;
+    const under = [isNoteBeside ? '' : note, place === null ? '' : breakdown.lineOf(teamId)].filter(Boolean);
+    const underHeight = sumOf(under.map((line) => heightOf(line, NOTE_SIZE, nameWidth)));
     return {
-      height: heightOf(name, size, nameWidth) + noteHeight + Math.round(size * 0.65),
+      height: heightOf(name, SIZE, nameWidth) + underHeight + ROW_PADDING,
       draw: () => (
         <>
-          <td style={{ fontSize: size }}>
+          <td style={{ fontSize: SIZE }}>
             <b className="place" style={medal && { background: medal.fill, color: medal.ink }}>
               {place ?? '–'}
             </b>
           </td>
-          <td style={{ fontSize: size }}>
-            {medal ? <b>{name}</b> : name}
-            {note &&
-              (isNoteBeside ? <span className="note quiet"> {note}</span> : <p className="note quiet">{note}</p>)}
+          <td style={{ fontSize: SIZE }}>
+            <div className={under.length > 0 ? undefined : 'led'}>
+              <span>
+                {medal ? <b>{name}</b> : name}
+                {note && isNoteBeside && <span className="note quiet"> {note}</span>}
+              </span>
+            </div>
+            {under.map((line, index) => (
+              <p key={index} className="note quiet">
+                {line}
+              </p>
+            ))}
           </td>
-          <td className="figure" style={{ fontSize: size }}>
-            {formatTotal(ranking.category, total)}
+          <td className="figure" style={{ fontSize: SIZE }}>
+            <b>{formatTotal(ranking.category, total)}</b>
           </td>
+          {breakdown.cellsOf(teamId).map((figure, index) => (
+            <td key={index} className="figure quiet" style={{ fontSize: BREAKDOWN_SIZE }}>
+              {figure}
+            </td>
+          ))}
+          {prizeWidth > 0 && (
+            <td className="figure" style={{ fontSize: SIZE }}>
+              {prizes.get(teamId)}
+            </td>
+          )}
         </>
       ),
     };
@@ -80,11 +114,10 @@ export function placingsTable(contest: Contest, ranking: Ranking, { size, starts
     { label: 'Place', width: placeWidth },
     { label: 'Team' },
     { label: totalLabel(ranking), width: totalWidth, isFigure: true },
+    ...breakdown.columns,
+    ...(prizeWidth > 0 ? [{ label: 'Prize', width: prizeWidth, isFigure: true }] : []),
   ];
   const rows = ranking.placings.map(rowOf);
   const subtitle = spansDivisions(contest, ranking) ? ALL_DIVISIONS : undefined;
-  return tableSection(
-    { title: rankingTitle(ranking), subtitle, titleSize: size * TITLE_SCALE, columns, rows, startsPage },
-    area,
-  );
+  return tableSection({ title: rankingTitle(ranking), subtitle, columns, rows, isBanded: true }, area);
 }

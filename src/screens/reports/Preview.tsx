@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TouchPace } from '../../components/TouchPace';
 import { previewWidthOf } from '../../reports/layout/pageStyle';
-import type { Report } from '../../reports/layout/report';
+import { piecesOf, type Report } from '../../reports/layout/report';
 import { reportFailure } from '../../stores/device/failures';
 import { previewOf } from '../../stores/reports/reports';
 import { PageViewer } from './PageViewer';
@@ -16,7 +16,8 @@ const PAGES_AT_ONCE = 10;
 export function Preview({ report }: { readonly report: Report }) {
   const [turned, setTurned] = useState({ report, from: 0 });
   const [html, setHtml] = useState<string>();
-  const count = report.pages.length;
+  const count = piecesOf(report).length;
+  const noun = report.handouts ? 'Reports' : 'Pages';
   const from = turned.report === report ? turned.from : 0;
   const to = Math.min(count, from + PAGES_AT_ONCE);
 
@@ -40,7 +41,7 @@ export function Preview({ report }: { readonly report: Report }) {
               disabled={from === 0}
               onPress={() => setTurned({ report, from: from - PAGES_AT_ONCE })}
             />
-            <Text color="muted">{`Pages ${from + 1} to ${to} of ${count}`}</Text>
+            <Text color="muted">{`${noun} ${from + 1} to ${to} of ${count}`}</Text>
             <IconButton
               icon="chevron-right"
               label="Later pages"

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { printReport, shareReport } from '../../stores/reports/reports';
 import { countOf } from '../../text/wording';
 import { JobDialog } from './JobDialog';
 import { Preview } from './Preview';
+import { usePageCount } from './usePageCount';
 
 const PAPER_NAMES = { letter: 'Letter', A4: 'A4' };
 
@@ -17,13 +18,16 @@ interface ReportScreenProps extends PropsWithChildren {
   readonly title: string;
   readonly report: Report;
   readonly help?: HelpTopic;
+  /** In the app bar. */
+  readonly actions?: ReactNode;
   /** Called as the report is printed or shared. */
   readonly onSend?: () => void;
 }
 
 /** A report's real pages, under the controls that shape it and over Print and Share. */
-export function ReportScreen({ title, report, help = 'reports', onSend, children }: ReportScreenProps) {
+export function ReportScreen({ title, report, help = 'reports', actions, onSend, children }: ReportScreenProps) {
   const attempt = useAttempt();
+  const pages = usePageCount(report);
   const send = (deliver: typeof printReport) => () => {
     onSend?.();
     attempt(() => deliver(report));
@@ -33,8 +37,9 @@ export function ReportScreen({ title, report, help = 'reports', onSend, children
       wide
       scroll={false}
       title={title}
-      subtitle={`${countOf(report.pages.length, 'page')} · ${PAPER_NAMES[report.paper.name]}`}
+      subtitle={`${pages === undefined ? 'Counting pages' : countOf(pages, 'page')} · ${PAPER_NAMES[report.paper.name]}`}
       help={help}
+      actions={actions}
       footer={
         <View className="w-full max-w-[720px] flex-row gap-2 self-center">
           <Button icon="print" label="Print" className="flex-1" onPress={send(printReport)} />

@@ -87,7 +87,7 @@ test.each([
   ["every team's report", true, teamReport(field, A4, null)],
   ["one team's report", false, teamReport(field, A4, field.teams[0].id)],
   ['the key', false, organizersKey(field, A4)],
-  ['the winners', false, winnersReport(field, A4, null)],
+  ['the winners', false, winnersReport(field, A4, { cut: null })],
 ])('iOS warns of double-sided printing for %s: %s', async (_, warns, printed) => {
   const printing = printReport(printed);
   await pass();

@@ -1,10 +1,6 @@
-import { z } from 'zod';
-
 import { documentOf } from '../../reports/document';
-import type { Report, ReportSetting } from '../../reports/layout/report';
+import { piecesOf, type Report, type ReportSetting } from '../../reports/layout/report';
 import { paperFor } from '../../reports/paper';
-import { type Cut, DEFAULT_CUT } from '../../reports/winners/placingsTable';
-import { repository } from '../../services/deviceRepository';
 import { deviceLocale, deviceRegion } from '../../services/locale';
 import { printing } from '../../services/printing';
 import type { Printable } from '../../services/printTypes';
@@ -12,30 +8,26 @@ import { reportFonts } from '../../services/reportFonts';
 import { runJob } from '../job';
 import { confirm, notify } from '../prompts';
 
+export { winnersChoices as winnersCut } from './winnersChoices';
+
 export const reportSetting = (): ReportSetting => ({
   now: new Date().toISOString(),
   locale: deviceLocale,
   paper: paperFor(deviceRegion),
 });
 
-const cutSlot = (contestId: string) =>
-  repository.contestSlot(contestId, 'winnersCut', z.object({ cut: z.int().positive().nullable() }));
+const drawn = (piece: () => Report['pages']) => piece().map((draw) => draw());
 
-/** How many places this contest's Winners report prints. */
-export const winnersCut = (contestId: string): Cut => (cutSlot(contestId).read() ?? { cut: DEFAULT_CUT }).cut;
-
-export const setWinnersCut = (contestId: string, cut: Cut): void => cutSlot(contestId).write({ cut });
-
-/** The same document as is printed, holding only the pages from `from` up to `to`. */
+/** The same document as is printed, holding only the pages or handouts from `from` up to `to`. */
 export async function previewOf(report: Report, from: number, to: number): Promise<string> {
-  const pages = report.pages.slice(from, to).map((draw) => draw());
+  const pages = piecesOf(report).slice(from, to).flatMap(drawn);
   return documentOf(report, await reportFonts(), pages);
 }
 
-const prepare = (report: Report) =>
+export const prepare = (report: Report): Promise<Printable | undefined> =>
   runJob('Making the PDF', async (eachOf) => {
     const fonts = await reportFonts();
-    const pages = await eachOf(report.pages, (draw) => draw());
+    const pages = (await eachOf(piecesOf(report), drawn)).flat();
     return printing.prepare({ report, html: documentOf(report, fonts, pages) });
   });
 
