@@ -38,13 +38,17 @@ test('a table closes, and a plan that is on paper is changed or removed only aft
   await openTab(page, 'judges');
   await button(page, /^Table plan /).click();
   await planAction(page, 'Close a table');
-  await dialog(page).getByRole('radio', { name: 'Close table 1' }).click();
-  await button(dialog(page), 'Close table').click();
+  await button(dialog(page), 'Close table 1').click();
+  await dialog(page)
+    .getByRole('radio', { name: /^Before Ribs/ })
+    .click();
+  await expect(plannedTray(page, 'Table 1')).toContainText('Tasted before the table closed');
+  await page.getByRole('radio', { name: 'Ribs', exact: true }).click();
   await expect(plannedTray(page, 'Table 1')).toBeHidden();
   await expect(page.getByRole('heading', { name: /^Table \d, tray 2$/ })).toBeAttached();
 
   await planAction(page, 'Plan again');
-  await expect(dialog(page)).toContainText('Chicken, Ribs, Pork and Brisket would have to be printed again');
+  await expect(dialog(page)).toContainText('for Ribs, Pork and Brisket would have to be printed again');
   await button(dialog(page), 'Cancel').click();
   await planAction(page, 'Remove the plan');
   await button(dialog(page), 'Remove').click();

@@ -18,6 +18,8 @@ interface BoxCellProps {
   readonly selected: boolean;
   /** What other phones have left to do on it. */
   readonly awaits?: 'settling' | 'keyingAgain';
+  /** It goes to a table that another phone keys, so it falls back. */
+  readonly isOthers: boolean;
   /** From 1, or 0 where it is not in the tray. */
   readonly placeInTray: number;
   readonly onPick: (teamId: string) => void;
@@ -50,19 +52,23 @@ function lookOf({ entry, rules, placeInTray, awaits }: BoxCellProps) {
 
 /** Boxes that still need cards stand out, and finished ones fall back. */
 export const BoxCell = memo(function BoxCell(props: BoxCellProps) {
-  const { team, selected, placeInTray, onPick } = props;
+  const { team, selected, placeInTray, isOthers, onPick } = props;
   const { spoken, caption, icon, color } = lookOf(props);
   const isChosen = selected || placeInTray > 0;
   const waiting = caption ? 'border-warning bg-raised' : 'border-hairline bg-raised';
-  const surface = isChosen ? 'border-action bg-action' : icon ? 'border-hairline bg-ground' : waiting;
+  const surface = isChosen ? 'border-action bg-action' : icon || isOthers ? 'border-hairline bg-ground' : waiting;
   return (
     <Touchable
       testID={`box-${team.turnInNumber}`}
-      aria-label={`Box ${team.turnInNumber}, ${spoken}`}
+      aria-label={`Box ${team.turnInNumber}, ${spoken}${isOthers ? ', not at this phone’s tables' : ''}`}
       onPress={() => onPick(team.id)}
       className={`min-h-[52px] flex-1 items-center justify-center rounded-input border ${surface}`}
     >
-      <Text variant="title" color={isChosen ? 'onAction' : icon ? 'faint' : 'ink'} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="title"
+        color={isChosen ? 'onAction' : icon || isOthers ? 'faint' : 'ink'}
+        maxFontSizeMultiplier={1.4}
+      >
         {team.turnInNumber}
       </Text>
       {icon && <Icon name={icon} size={16} color={isChosen ? 'onAction' : color} />}

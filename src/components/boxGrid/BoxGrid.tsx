@@ -5,6 +5,7 @@ import { conflictsOn } from '../../contest/conflicts/disputed';
 import { hasCardsKeyedElsewhere } from '../../contest/crew/secondKeying';
 import { entryOf, isEntered } from '../../contest/entries';
 import { findBoxes } from '../../contest/keying/boxSearch';
+import { isAtOthersTable } from '../../contest/keying/ownWork';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest, EntryRef } from '../../contest/types';
 import { Button } from '../Button';
@@ -113,6 +114,7 @@ export const BoxGrid = memo(function BoxGrid(props: BoxGridProps) {
               rules={rulesOf(contest, { categoryId })}
               selected={team.id === chosen}
               awaits={awaitedOn(contest, { categoryId, teamId: team.id })}
+              isOthers={isAtOthersTable(contest, { categoryId, teamId: team.id })}
               placeInTray={(tray?.indexOf(team.id) ?? -1) + 1}
               onPick={pick}
             />

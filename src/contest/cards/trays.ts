@@ -1,3 +1,4 @@
+import { hasCardsKeyedElsewhere } from '../crew/secondKeying';
 import { entryOf, isAbsent, isEntered, missingCards, roomOn, tableOfEntry } from '../entries';
 import { BOXES_PER_TABLE, scoringJudges } from '../judges/seating';
 import { inTurnInOrder, judgeOf, rulesOf, teamOf } from '../lookup';
@@ -27,6 +28,9 @@ export const lacksCards = (contest: Contest, { categoryId, teamIds }: Tray): boo
   teamIds.some(
     (teamId) => missingCards(entryOf(contest, { categoryId, teamId }), rulesOf(contest, { categoryId })) > 0,
   );
+
+export const waitsForSecondKeying = (contest: Contest, { categoryId, teamIds }: Tray): boolean =>
+  teamIds.some((teamId) => hasCardsKeyedElsewhere(contest, { categoryId, teamId }));
 
 /** The entered boxes that have room for a card, by number. */
 export const openBoxes = (contest: Contest, categoryId: string): string[] =>

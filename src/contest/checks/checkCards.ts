@@ -10,7 +10,7 @@ import { papersWith } from './papers';
 import { secondVisit } from './secondVisit';
 import { twinBox, twinSlip } from './twins';
 
-export interface CheckOptions {
+interface CheckOptions {
   /** Saved cards that were opened on purpose, and so are no duplicates. */
   readonly revising?: readonly CardRef[];
   /** The wheel was tapped after the batch's last value. */

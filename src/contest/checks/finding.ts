@@ -18,10 +18,10 @@ const LEVELS = {
   secondVisit: 'warn',
 } as const;
 
-export type FindingKind = keyof typeof LEVELS;
+type FindingKind = keyof typeof LEVELS;
 
 /** A box, and one card of it where the finding is about that card. */
-export interface Spot extends EntryRef {
+interface Spot extends EntryRef {
   readonly judgeId?: string;
 }
 

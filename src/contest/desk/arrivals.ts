@@ -1,3 +1,4 @@
+import { onItsOwnClock, withLocalOffset } from '../../text/clock';
 import { NO_TURN_IN, withReason, withRuling } from '../cards/rulings';
 import { entryOf, isAbsent, updateEntry, withEntries } from '../entries';
 import type { Category, Contest, EditContext, Entry, EntryRef } from '../types';
@@ -11,7 +12,7 @@ export type DeskState = 'out' | 'in' | 'undecided' | 'ruled';
 
 /** Seconds early (negative) or late. It follows the window, so correcting a wrong time clears the marks. */
 export const outsideBy = ({ turnIn }: Category, { arrivedAt }: Entry): number =>
-  turnIn && arrivedAt ? secondsOutside(turnIn, new Date(arrivedAt)) : 0;
+  turnIn && arrivedAt ? secondsOutside(turnIn, onItsOwnClock(arrivedAt)) : 0;
 
 export function deskStateOf(category: Category, entry: Entry): DeskState {
   if (isAbsent(entry)) return 'ruled';
@@ -20,14 +21,23 @@ export function deskStateOf(category: Category, entry: Entry): DeskState {
   return outsideBy(category, entry) === 0 || entry.checked.includes(ACCEPTED) ? 'in' : 'undecided';
 }
 
-/** A box keeps the time that it first came. */
+/** A box keeps the time that it first came, by the desk's clock, so that it is marked alike wherever its file is opened. */
 export const checkIn = (contest: Contest, box: EntryRef, { now }: EditContext): Contest =>
-  updateEntry(contest, box, (entry) => ({ ...entry, arrivedAt: entry.arrivedAt ?? now }));
+  updateEntry(contest, box, (entry) => ({ ...entry, arrivedAt: entry.arrivedAt ?? withLocalOffset(now) }));
 
 const unaccepted = ({ checked }: Entry) => checked.filter((key) => key !== ACCEPTED);
 
 export const undoCheckIn = (contest: Contest, box: EntryRef): Contest =>
   updateEntry(contest, box, (entry) => ({ ...entry, arrivedAt: undefined, checked: unaccepted(entry) }));
+
+const HALF_A_DAY = 12 * 3_600_000;
+
+/** Checked in long ago and never judged, as after a rehearsal. The real box would find its time taken. */
+export const isLeftOver = (entry: Entry, now: Date): boolean =>
+  entry.arrivedAt !== undefined &&
+  entry.cards.length === 0 &&
+  !isAbsent(entry) &&
+  now.getTime() - Date.parse(entry.arrivedAt) > HALF_A_DAY;
 
 export const acceptBox = (contest: Contest, box: EntryRef): Contest =>
   updateEntry(contest, box, (entry) => ({ ...entry, checked: [...unaccepted(entry), ACCEPTED] }));

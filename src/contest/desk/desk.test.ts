@@ -11,7 +11,7 @@ import { recordEdit } from '../history/record';
 import { describeEvent } from '../history/wording';
 import type { Contest } from '../types';
 import { acceptBox, checkIn, ruleNeverCame, undoCheckIn } from './arrivals';
-import { boxesStarting, callsForDesk, categoryInHand, deskOf, isReady, undecidedBoxes } from './desk';
+import { boxesStarting, callsForDesk, categoryInHand, deskOf, isReady, leftOverBoxes, undecidedBoxes } from './desk';
 import { describeOutside, describeWindow, secondsOutside } from './turnInWindow';
 
 const at = (clock: string) => new Date(`2027-05-15T${clock}`);
@@ -50,6 +50,30 @@ test('a box outside its window is marked and never ruled, until a person accepts
   assert.deepEqual(states(accepted), ['101 in', '102 in', '103 out']);
   const again = arrive(undoCheckIn(accepted, chicken(late, 102)), 102, '12:30:00');
   assert.equal(states(again)[1], '102 undecided');
+});
+
+test('a box is marked by the clock of the desk that took it, wherever the file is opened', (t) => {
+  const zone = process.env.TZ;
+  t.after(() => (zone === undefined ? delete process.env.TZ : (process.env.TZ = zone)));
+  for (const [desk, elsewhere] of [
+    ['America/Chicago', 'Asia/Kathmandu'],
+    ['Asia/Kathmandu', 'UTC'],
+    ['UTC', 'America/St_Johns'],
+  ]) {
+    process.env.TZ = desk;
+    const contest = arrive(arrive(timed(2), 101), 102, '12:05:01');
+    assert.equal(Date.parse(entryOf(contest, chicken(contest, 101)).arrivedAt), at('12:00:00').getTime());
+    process.env.TZ = elsewhere;
+    assert.deepEqual(states(readContestFile(Buffer.from(writeContestFile(contest)))), ['101 in', '102 undecided']);
+  }
+});
+
+test('a check-in of the day before is left over, unless its category has a card', () => {
+  const contest = arrive(timed(2), 101);
+  const leftOver = (current: Contest, now: string) => leftOverBoxes(current, contest.categories[0].id, new Date(now));
+  assert.deepEqual(leftOver(contest, '2027-05-15T18:00'), []);
+  assert.deepEqual(leftOver(contest, '2027-05-16T11:50'), [chicken(contest, 101)]);
+  assert.deepEqual(leftOver(withCards(contest, 'Chicken', 102, '999'), '2027-05-16T11:50'), []);
 });
 
 test('a second tap keeps the first time', () => {

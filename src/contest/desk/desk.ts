@@ -1,10 +1,11 @@
 import { remember } from '../../base/remember';
 import { entryOf, isEntered } from '../entries';
 import { categoryOf, judgedCategories } from '../lookup';
+import { isScored } from '../plan/planTables';
 import { hasPlan, traysOf } from '../plan/trays';
 import { inKnownOrder, knownNumber } from '../teams/numberRanges';
 import type { Category, Contest, ContestTeam, EntryRef, PlannedTray } from '../types';
-import { type DeskState, deskStateOf } from './arrivals';
+import { type DeskState, deskStateOf, isLeftOver } from './arrivals';
 import { secondsPast } from './turnInWindow';
 
 export interface DeskBox extends EntryRef {
@@ -67,6 +68,14 @@ export const undecidedBoxes = (contest: Contest): EntryRef[] =>
       deskStateOf(category, entry) === 'undecided' ? { categoryId: category.id, teamId } : [],
     ),
   );
+
+/** Check-ins that a rehearsal may have left. There are none once the category has a card, which shows that it was real. */
+export const leftOverBoxes = (contest: Contest, categoryId: string, now: Date): EntryRef[] =>
+  isScored(contest, categoryId)
+    ? []
+    : [...(contest.entries.get(categoryId) ?? [])].flatMap(([teamId, entry]) =>
+        isLeftOver(entry, now) ? { categoryId, teamId } : [],
+      );
 
 const NEAR_SECONDS = 30 * 60;
 

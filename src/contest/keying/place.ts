@@ -8,6 +8,7 @@ import { scoringJudges } from '../judges/seating';
 import { findById, judgedCategories, tablesOf } from '../lookup';
 import type { Contest } from '../types';
 import { type Batch, batchSchema, blanked, type Order, orderSchema, trayOf } from './batch';
+import { nextOwnCategory } from './ownWork';
 import { nextSlip, unfinishedCategory } from './saving';
 import { refit } from './values';
 
@@ -73,7 +74,9 @@ function isKeyingAgain(contest: Contest, { categoryId, cards }: Batch): boolean 
 export function placeAfter(contest: Contest, batch: Batch, order: Order): Place {
   const slip = batch.order === 'judge' && nextSlip(contest, trayOf(batch), batch.cards[0]?.judgeId);
   if (slip) return placeOn(slip);
-  const next = isKeyingAgain(contest, batch) ? undefined : unfinishedCategory(contest, batch.categoryId);
+  const next =
+    nextOwnCategory(contest, batch.categoryId, batch.table) ??
+    (isKeyingAgain(contest, batch) ? undefined : unfinishedCategory(contest, batch.categoryId));
   return chooserIn(next ?? batch.categoryId, order);
 }
 

@@ -1,9 +1,7 @@
 import { UnsavedInTheWay } from '../../base/refusal';
 import { countOf } from '../../text/wording';
-import type { Tray } from '../cards/trays';
-import { describeCard, tableOfEntry } from '../entries';
+import { describeCard } from '../entries';
 import { categoryOf, judgeOf, teamOf } from '../lookup';
-import { placeOf } from '../plan/trays';
 import type { CardRef, Contest } from '../types';
 import { type Batch, unsavedCards } from './batch';
 import { filledCards } from './saving';
@@ -36,13 +34,3 @@ export function describeUnsaved(contest: Contest, batch: Batch): string {
 
 export const unsavedOn = (contest: Contest, card: CardRef): UnsavedInTheWay =>
   new UnsavedInTheWay(`${describeCard(contest, card)} has scores that are not saved.`);
-
-/** Says why a tray lacks rows that its printed slips have. Null where no other table has judged any of them. */
-export function describeStrays(contest: Contest, { categoryId, table, teamIds: [first = ''] }: Tray): string | null {
-  const planned = placeOf(contest, { categoryId, teamId: first })?.tray;
-  const strays = (planned?.table === table ? planned.teamIds : []).flatMap((teamId) => {
-    const judgedAt = tableOfEntry(contest, { categoryId, teamId }) ?? table;
-    return judgedAt === table ? [] : `Box ${teamOf(contest, teamId).turnInNumber} went to table ${judgedAt}.`;
-  });
-  return strays.join(' ') || null;
-}

@@ -1,19 +1,11 @@
 import { entryOf, isAbsent, isEntered } from '../entries';
 import { divisionOf, judgedCategories } from '../lookup';
 import { isScored } from '../plan/planTables';
-import { hasPlan, placeOf, trayNumber, traysAt } from '../plan/trays';
+import { type Destination, destinationOf, hasPlan, placeOf, traysOf } from '../plan/trays';
 import { distinctName } from '../teams/namesakes';
 import { inKnownOrder, knownNumber } from '../teams/numberRanges';
 import type { Category, Contest, ContestTeam, Entry, TurnInWindow } from '../types';
 import type { KitItem } from './item';
-
-/** Where the desk sends a box. */
-export interface Destination {
-  readonly table: number;
-  /** Only where the table takes several. */
-  readonly tray?: number;
-  readonly place: number;
-}
 
 /** It goes to a team, so it holds no hidden number. */
 export interface LabelContent {
@@ -45,14 +37,6 @@ export interface KeyRow extends Pick<ContestTeam, 'id' | 'name' | 'turnInNumber'
   readonly division?: string;
 }
 
-function destinationOf(contest: Contest, categoryId: string, teamId: string): Destination | undefined {
-  const found = placeOf(contest, { categoryId, teamId });
-  if (!found) return undefined;
-  const { tray, place } = found;
-  const hasSeveral = traysAt(contest, categoryId, tray.table).length > 1;
-  return { table: tray.table, tray: hasSeveral ? trayNumber(contest, tray) : undefined, place };
-}
-
 const boxesOf = (contest: Contest, { id: categoryId }: Category, teams: readonly ContestTeam[]) =>
   teams
     .map((team) => ({ team, entry: entryOf(contest, { categoryId, teamId: team.id }) }))
@@ -63,7 +47,7 @@ const hasCome = ({ cards, arrivedAt }: Entry) => cards.length > 0 || arrivedAt !
 function labelsFor<Content>(
   contest: Contest,
   teams: readonly ContestTeam[],
-  label: (team: ContestTeam, category: Category) => { number: number; content: Content },
+  label: (team: ContestTeam, category: Category) => Pick<KitItem<Content>, 'number' | 'content' | 'trays'>,
 ): KitItem<Content>[] {
   return judgedCategories(contest).flatMap((category) =>
     boxesOf(contest, category, teams)
@@ -86,10 +70,12 @@ export const labelItems = (contest: Contest): KitItem<LabelContent>[] =>
 const deskHasWork = (contest: Contest) => contest.doubleBlind === true || hasPlan(contest);
 
 export const coverItems = (contest: Contest): KitItem<CoverContent>[] =>
-  labelsFor(contest, deskHasWork(contest) ? contest.teams : [], ({ id, turnInNumber }, category) => ({
-    number: turnInNumber,
-    content: { turnInNumber, categoryName: category.name, destination: destinationOf(contest, category.id, id) },
-  }));
+  labelsFor(contest, deskHasWork(contest) ? contest.teams : [], ({ id: teamId, turnInNumber }, category) => {
+    const box = { categoryId: category.id, teamId };
+    const tray = placeOf(contest, box)?.tray;
+    const content = { turnInNumber, categoryName: category.name, destination: destinationOf(contest, box) };
+    return { number: turnInNumber, content, trays: tray && [tray] };
+  });
 
 export function deskItems(contest: Contest): KitItem<DeskContent>[] {
   const teams = deskHasWork(contest) ? inKnownOrder(contest.teams) : [];
@@ -98,12 +84,12 @@ export function deskItems(contest: Contest): KitItem<DeskContent>[] {
     const rows = boxes.map(({ team, entry }) => ({
       arriving: knownNumber(team),
       turnInNumber: team.turnInNumber,
-      destination: destinationOf(contest, category.id, team.id),
+      destination: destinationOf(contest, { categoryId: category.id, teamId: team.id }),
       isStruck: isAbsent(entry),
     }));
     const isUsed = isScored(contest, category.id) || boxes.every(({ entry }) => hasCome(entry) || isAbsent(entry));
     const content = { categoryName: category.name, turnIn: category.turnIn, rows };
-    return rows.length > 0 ? [{ category, content, isUsed }] : [];
+    return rows.length > 0 ? [{ category, content, isUsed, trays: traysOf(contest, category.id) }] : [];
   });
 }
 

@@ -10,6 +10,6 @@ export interface KitItem<Content = unknown> {
   readonly number?: number;
   /** It has done its job, so a change is no reason to print it again. */
   readonly isUsed: boolean;
-  /** The tray whose order it puts on paper. */
-  readonly tray?: PlannedTray;
+  /** The trays whose order it puts on paper. */
+  readonly trays?: readonly PlannedTray[];
 }

@@ -35,13 +35,13 @@ test('nothing is out of date until it is printed and then changed, even after an
   assert.deepEqual(details(reviseTeam(printed, noShow, { phone: '+18165550100', revision: 1 })), {});
 });
 
-test('slips and captains’ sheets fix only the trays that they show', () => {
+test('paper that shows places fixes their trays, and no others', () => {
   const ribs = itemsOf(planned, 'captains').filter(({ category }) => category.name === 'Ribs');
   const fixed = ({ trays }: Contest) => [
     ...new Set(trays.filter((tray) => tray.printed).map((tray) => tray.categoryId)),
   ];
   assert.deepEqual(fixed(withPrinted(planned, 'captains', ribs)), ['Ribs']);
-  assert.equal(fixed(print(planned, 'slips')).length, 4);
+  for (const part of ['slips', 'desk', 'covers'] as const) assert.equal(fixed(print(planned, part)).length, 4);
   assert.deepEqual(fixed(print(planned, 'labels')), []);
 });
 
@@ -59,7 +59,7 @@ test('a late team needs its own labels and one tray’s slips in each category',
   const late = withPlanKept(printed, addTeams(printed, [record('late', 'Late')], context));
   const everyCategory = 'Chicken, Ribs, Pork and Brisket';
   assert.deepEqual(
-    outOfDate(late, 'slips').map(({ tray }) => tray),
+    outOfDate(late, 'slips').flatMap(({ trays }) => trays),
     late.categories.map(({ id }) => placeOf(late, { categoryId: id, teamId: 'late' }).tray),
   );
   assert.equal(details(late).labels, `${everyCategory}, number 125`);
@@ -75,4 +75,9 @@ test('blanks are out of date once there is a plan, and a new category is missed 
   });
   assert.equal(details(withPie(printed)).labels, 'Pie, 24 numbers');
   assert.deepEqual(details(withPie(withPrinted(planned, 'labels', itemsOf(planned, 'labels').slice(0, 24)))), {});
+});
+
+test('the whole kit of 600 teams is remembered in under 50,000 characters', () => {
+  const { kitParts } = KIT_PARTS.reduce(print, withWholeKit(fieldOf(600, 100)));
+  assert.ok(JSON.stringify(kitParts).length < 50_000);
 });

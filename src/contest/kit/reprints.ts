@@ -6,6 +6,7 @@ import { markPrinted } from '../plan/trays';
 import type { Contest } from '../types';
 import type { KitItem } from './item';
 import { itemsOf, KIT, KIT_PARTS, type KitPart } from './parts';
+import { rowsPrinted } from './printedSlips';
 
 // `kitParts` holds the digests of the items that are on paper, under "slips/<category id>" and the like. The bare
 // "slips" says that the whole part was printed, so that a category that is added later is missed.
@@ -14,11 +15,16 @@ type Printed = Contest['kitParts'];
 
 const slotOf = (part: KitPart, { category }: KitItem) => (category ? `${part}/${category.id}` : part);
 
-const digestFor = remember(({ content }: KitItem) => digestOf(JSON.stringify(content)));
+/** One of 60 million, which is plenty among a category's labels. There are 4,800 to store at 600 teams. */
+const DIGEST_LENGTH = 5;
+
+const DIGEST = new RegExp(`.{${DIGEST_LENGTH}}`, 'g');
+
+const digestFor = remember(({ content }: KitItem) => digestOf(JSON.stringify(content)).slice(-DIGEST_LENGTH));
 
 const digestsBySlot = remember(
   (printed: NonNullable<Printed>) =>
-    new Map(Object.entries(printed).map(([slot, digests]) => [slot, new Set(digests.split(' '))])),
+    new Map(Object.entries(printed).map(([slot, digests]) => [slot, new Set(digests.match(DIGEST))])),
 );
 
 const onPaper = (printed: Printed, part: KitPart, item: KitItem) =>
@@ -36,6 +42,8 @@ export function outOfDate(contest: Contest, part: KitPart, printed = contest.kit
 export function withPrinted(contest: Contest, part: KitPart, items: readonly KitItem[]): Contest {
   const all = itemsOf(contest, part);
   const sent = new Set(items.map(digestFor));
+  const trays = items.flatMap((item) => item.trays ?? []);
+  const categoryIds = items.flatMap(({ category }) => category?.id ?? []);
   const slots = new Map<string, string[]>(items.map((item) => [slotOf(part, item), []]));
   for (const item of all) {
     const digest = digestFor(item);
@@ -44,19 +52,17 @@ export function withPrinted(contest: Contest, part: KitPart, items: readonly Kit
   }
   const noted: Record<string, string> = {
     ...(items.length === all.length && { [part]: '' }),
-    ...Object.fromEntries([...slots].map(([slot, digests]) => [slot, digests.join(' ')])),
+    ...Object.fromEntries([...slots].map(([slot, digests]) => [slot, digests.join('')])),
+    ...(part === 'slips' && rowsPrinted(contest, categoryIds, trays)),
   };
-  const marked = markPrinted(
-    contest,
-    items.flatMap(({ tray }) => tray ?? []),
-  );
+  const marked = markPrinted(contest, trays);
   const isKnown = Object.entries(noted).every(([slot, digests]) => contest.kitParts?.[slot] === digests);
   return isKnown && contest.kitPrinted
     ? marked
     : { ...marked, kitPrinted: true, kitParts: { ...contest.kitParts, ...noted } };
 }
 
-export interface Reprint {
+interface Reprint {
   readonly part: KitPart;
   /** "Judges’ slips". */
   readonly title: string;

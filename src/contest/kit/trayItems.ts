@@ -9,7 +9,7 @@ import type { KitItem } from './item';
 import { explainScale } from './scaleWording';
 
 /** A place on a tray. Without a number, it is for the judge to fill in or, where it is struck, stays empty. */
-export interface TrayRow {
+interface TrayRow {
   readonly number?: number;
   readonly isStruck: boolean;
 }
@@ -20,7 +20,7 @@ export interface SlipSeat {
   readonly name?: string;
 }
 
-export interface TrayContent {
+interface TrayContent {
   readonly categoryName: string;
   /** "Table 2, tray 1". Absent on blanks that serve any table. */
   readonly trayName?: string;
@@ -62,7 +62,7 @@ function trayItem(contest: Contest, category: Category, tray: PlannedTray): KitI
     rows: rowsOf(tray).map((teamId) => rowOf(contest, category.id, teamId)),
     seats: seatsAt(contest, category.id, tray.table),
   };
-  return { category, content, tray, number: tray.table, isUsed: hasCards(contest, tray) };
+  return { category, content, trays: [tray], number: tray.table, isUsed: hasCards(contest, tray) };
 }
 
 const trayItems = (contest: Contest, category: Category) =>

@@ -20,9 +20,10 @@ import { writeContestFile } from '../file/write';
 import { addTables } from '../judges/judgeEdits';
 import { removeTeam } from '../teams/teamEdits';
 import type { Contest } from '../types';
+import { categoriesAwaitedFrom, closeTable } from './closing';
 import { withPlanKept } from './keepPlan';
 import { planTables } from './planTables';
-import { closeTable, reopenTable } from './tables';
+import { reopenTable } from './tables';
 import { markPrinted, placeOf, rowsOf } from './trays';
 
 const edited = (contest: Contest, edit: (contest: Contest) => Contest) => withPlanKept(contest, edit(contest));
@@ -134,7 +135,7 @@ test('a table that closes or is removed gives up its own boxes only, and what it
     '999',
     placeOf(fresh, { categoryId: 'Chicken', teamId: fresh.teams[0].id }).tray.table,
   );
-  const closed = edited(before, (contest) => closeTable(contest, 3));
+  const closed = edited(before, (contest) => closeTable(contest, 3, contest.categories.slice(1)));
   assert.deepEqual(traysIn(closed, 'Chicken'), traysIn(before, 'Chicken'));
   assert.deepEqual(
     moved(before, closed).map(({ was }) => was.tray.table),
@@ -149,8 +150,26 @@ test('a table that closes or is removed gives up its own boxes only, and what it
     assertEveryBoxOnOneTray(contest);
     assert.equal(mostVisits(contest), 1);
   }
-  assert.throws(() => closeTable(planned(5, 1), 1), /only table/);
+  assert.throws(() => closeTable(planned(5, 1), 1, []), /only table/);
   assert.equal(edited(planned(5, 1), withoutTable(1)).trays, undefined);
+});
+
+test('a closed table keeps what it has tasted through later changes, and may close in mid-category', () => {
+  const fresh = planned(42, 7);
+  const atThree = (contest: Contest) => contest.trays.filter(({ table }) => table === 3);
+  const closed = edited(fresh, (contest) => closeTable(contest, 3, contest.categories.slice(2)));
+  assert.deepEqual(atThree(closed), atThree(fresh).slice(0, 2));
+  const later = [withLateTeam, (contest) => addTables(contest, 1, context), planTables].reduce(edited, closed);
+  assert.deepEqual(atThree(later), atThree(closed));
+  assertEveryBoxOnOneTray(later);
+
+  const { turnInNumber } = fresh.teams.find(({ id }) => id === traysIn(fresh, 'Chicken')[0].teamIds[0]);
+  const begun = withCards(fresh, 'Chicken', turnInNumber, '999', 1);
+  assert.deepEqual(
+    [1, 3].map((table) => categoriesAwaitedFrom(begun, table).length),
+    [3, 4],
+  );
+  assert.deepEqual(atThree(edited(begun, (contest) => closeTable(contest, 3, contest.categories))), []);
 });
 
 test('a table that opens takes its share, but nothing from a printed tray', () => {
@@ -164,7 +183,7 @@ test('a table that opens takes its share, but nothing from a printed tray', () =
   assert.deepEqual(sizesIn(edited(planned(20, 1), addTable), 'Ribs'), [5, 5, 5, 5]);
 
   const reopened = edited(
-    edited(after, (contest) => closeTable(contest, 2)),
+    edited(after, (contest) => closeTable(contest, 2, contest.categories)),
     (contest) => reopenTable(contest, 2),
   );
   assert.equal(traysIn(reopened, 'Ribs').find(({ table }) => table === 2).teamIds.length, 6);
@@ -203,7 +222,8 @@ test('through any run of edits, every box is on one tray, printed rows stay put,
       ),
     (contest, at) => markPrinted(contest, traysIn(contest, pick(contest.categories, at).id)),
     (contest) => addTables(contest, 1, context),
-    (contest, at) => (tables(contest).length > 1 ? closeTable(contest, pick(tables(contest), at)) : contest),
+    (contest, at) =>
+      tables(contest).length > 1 ? closeTable(contest, pick(tables(contest), at), contest.categories) : contest,
     (contest, at) => (tables(contest).length > 1 ? withoutTable(pick(tables(contest), at))(contest) : contest),
     (contest, at) => reopenTable(contest, (at % 8) + 1),
   ];

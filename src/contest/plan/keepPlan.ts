@@ -5,7 +5,7 @@ import { findById, judgedCategories, rulesOf, tablesOf } from '../lookup';
 import type { Category, Contest, EntryRef, PlannedTray } from '../types';
 import { withLatecomers, withTablesOpened } from './placing';
 import { freeCategories, isScored, withFreshTrays } from './planTables';
-import { isClosed, openTables, reopenTable, tablesFor } from './tables';
+import { openTables, reopenTable, tablesFor } from './tables';
 import { hasPlan, offTrays, placeOf, traysOf } from './trays';
 
 const PARTS = ['teams', 'categories', 'judges', 'rules', 'closedTables'] as const;
@@ -33,15 +33,13 @@ const withoutLostTables = (contest: Contest) =>
     .filter((table) => !contest.judges.some((judge) => judge.table === table))
     .reduce(reopenTable, contest);
 
-/** Takes off the boxes that no longer exist, and those whose table cannot take them. */
+/** Takes off the boxes that no longer exist, and those whose table is gone. */
 function withoutStrays(contest: Contest): Contest {
   const seated = new Set(tablesOf(contest).map(({ number }) => number));
   return offTrays(contest, (box: EntryRef, { table }: PlannedTray) => {
     if (!findById(contest.teams, box.teamId) || !findById(judgedCategories(contest), box.categoryId)) return true;
     const entry = entryOf(contest, box);
-    if (!seated.has(table) || (!isEntered(entry) && entry.cards.length === 0)) return true;
-    // A category that has any card has been served, though this table's slips may not be keyed yet.
-    return isClosed(contest, table) && !isScored(contest, box.categoryId);
+    return !seated.has(table) || (!isEntered(entry) && entry.cards.length === 0);
   });
 }
 

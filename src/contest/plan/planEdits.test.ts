@@ -13,7 +13,7 @@ import { markPrinted, offTrays, placeOf, rowsOf, trayName, traysAt } from './tra
 const contest = planTables(fieldOf(24, 4));
 const [first, second] = traysIn(contest, 'Ribs');
 const box = { categoryId: 'Ribs', teamId: first.teamIds[1] };
-const messages = (current) => planProblems(current).map(({ message }) => message);
+const messages = (current) => planProblems(current);
 const metAtTable2 = contest.trays.find(({ table, teamIds }) => table === 2 && teamIds.includes(box.teamId)).categoryId;
 
 test('a moved box goes last, and the repeat that it makes is flagged until it is a no-show', () => {

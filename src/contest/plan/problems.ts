@@ -9,10 +9,6 @@ import { isScored } from './planTables';
 import { countingCategories, isShortFor, unavoidableVisits } from './tables';
 import { hasPlan, tableOfBox, traysOf } from './trays';
 
-export interface PlanProblem {
-  readonly message: string;
-}
-
 const visitsOf = remember((contest: Contest) => {
   const byTeam = new Map<string, Map<number, Category[]>>(contest.teams.map(({ id }) => [id, new Map()]));
   for (const category of countingCategories(contest)) {
@@ -26,7 +22,7 @@ const visitsOf = remember((contest: Contest) => {
 });
 
 /** The other categories in which a box's team meets a table, where this box would be one visit too many. */
-export function repeatAt(contest: Contest, { categoryId, teamId }: EntryRef, table: number): Category[] {
+function repeatAt(contest: Contest, { categoryId, teamId }: EntryRef, table: number): Category[] {
   if (!contest.categories.some(({ id, countsForOverall }) => id === categoryId && countsForOverall)) return [];
   const { byTeam, allowed } = visitsOf(contest);
   const others =
@@ -71,10 +67,10 @@ function faultsOf(contest: Contest, { id, name }: Category): string[] {
 }
 
 /** What is wrong with the plan and can still be mended. */
-export function planProblems(contest: Contest): PlanProblem[] {
+export function planProblems(contest: Contest): string[] {
   if (!hasPlan(contest)) return [];
   const repeating = teamsRepeating(contest).length;
   const messages = new Set(judgedCategories(contest).flatMap((category) => faultsOf(contest, category)));
   if (repeating > 0) messages.add(`${countOf(repeating, 'team meets', 'teams meet')} a table again`);
-  return [...messages].map((message) => ({ message }));
+  return [...messages];
 }

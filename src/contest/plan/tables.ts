@@ -1,4 +1,3 @@
-import { Refusal } from '../../base/refusal';
 import { isOnePanel, scoringJudges } from '../judges/seating';
 import { judgedCategories, rulesOf, tablesOf } from '../lookup';
 import type { Category, Contest } from '../types';
@@ -33,14 +32,6 @@ export function unavoidableVisits(contest: Contest): number {
     .map(({ id }) => Math.max(1, tablesFor(contest, id).length))
     .sort((a, b) => a - b);
   return Math.max(1, ...choices.map((tables, index) => Math.ceil((index + 1) / tables)));
-}
-
-/** The table keeps its judges and its cards. Keeping the plan then moves its boxes. */
-export function closeTable(contest: Contest, table: number): Contest {
-  if (openTables(contest).every((open) => open === table)) {
-    throw new Refusal(`Table ${table} can't be closed`, 'It is the only table that is open.');
-  }
-  return { ...contest, closedTables: [...new Set([...(contest.closedTables ?? []), table])] };
 }
 
 export function reopenTable({ closedTables = [], ...contest }: Contest, table: number): Contest {

@@ -2,8 +2,9 @@ import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { entryOf, tableOfEntry } from '../entries';
 import type { Contest, EntryRef, PlannedTray } from '../types';
+import { isClosed } from './tables';
 
-export interface TrayPlace {
+interface TrayPlace {
   readonly tray: PlannedTray;
   /** From 1. It is the box's row on the tray's slips. */
   readonly place: number;
@@ -54,15 +55,34 @@ export const placeOf = (contest: Contest, { categoryId, teamId }: EntryRef): Tra
 export const tableOfBox = (contest: Contest, box: EntryRef): number | undefined =>
   tableOfEntry(contest, box) ?? placeOf(contest, box)?.tray.table;
 
-/** From 1, among its table's trays. */
-export const trayNumber = (contest: Contest, tray: PlannedTray): number =>
-  traysAt(contest, tray.categoryId, tray.table).indexOf(tray) + 1;
+/** From 1, among its table's trays. Undefined for a table's only one. */
+function numberAmong<Tray>(trays: readonly Tray[], tray: Tray): number | undefined {
+  return trays.length > 1 ? trays.indexOf(tray) + 1 : undefined;
+}
 
 /** "Table 2", or "Table 2, tray 2" where that table takes several. */
+export function nameAmong(trays: readonly PlannedTray[], tray: PlannedTray): string {
+  const number = numberAmong(trays, tray);
+  return number ? `Table ${tray.table}, tray ${number}` : `Table ${tray.table}`;
+}
+
 export const trayName = (contest: Contest, tray: PlannedTray): string =>
-  traysAt(contest, tray.categoryId, tray.table).length > 1
-    ? `Table ${tray.table}, tray ${trayNumber(contest, tray)}`
-    : `Table ${tray.table}`;
+  nameAmong(traysAt(contest, tray.categoryId, tray.table), tray);
+
+/** Where the desk sends a box. */
+export interface Destination {
+  readonly table: number;
+  /** Only where the table takes several. */
+  readonly tray?: number;
+  readonly place: number;
+}
+
+export function destinationOf(contest: Contest, box: EntryRef): Destination | undefined {
+  const found = placeOf(contest, box);
+  if (!found) return undefined;
+  const { tray, place } = found;
+  return { table: tray.table, tray: numberAmong(traysAt(contest, box.categoryId, tray.table), tray), place };
+}
 
 export const hasCards = (contest: Contest, { categoryId, teamIds }: PlannedTray): boolean =>
   teamIds.some((teamId) => entryOf(contest, { categoryId, teamId }).cards.length > 0);
@@ -72,9 +92,9 @@ export const isUnderWay = (contest: Contest, tray: PlannedTray): boolean =>
   hasCards(contest, tray) ||
   tray.teamIds.some((teamId) => entryOf(contest, { categoryId: tray.categoryId, teamId }).arrivedAt !== undefined);
 
-/** Its order is on paper or in the room, so only a person may change it. */
+/** Its order is on paper or in the room, so only a person may change it. A closed table keeps only what it tasted. */
 export const isFixed = (contest: Contest, tray: PlannedTray): boolean =>
-  tray.printed === true || isUnderWay(contest, tray);
+  tray.printed === true || isClosed(contest, tray.table) || isUnderWay(contest, tray);
 
 /** Notes that paper now carries these trays. */
 export function markPrinted(contest: Contest, printed: readonly PlannedTray[]): Contest {

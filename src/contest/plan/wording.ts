@@ -3,10 +3,12 @@ import { absenceOf, entryOf, tableOfEntry } from '../entries';
 import { ABSENCE_LABELS } from '../history/wording';
 import type { Contest, EntryRef, PlannedTray } from '../types';
 import { describeRepeat } from './problems';
+import { isClosed } from './tables';
 import { hasCards, isUnderWay, placeOf } from './trays';
 
 function stageOf(contest: Contest, tray: PlannedTray): string | undefined {
   if (hasCards(contest, tray)) return 'Has cards';
+  if (isClosed(contest, tray.table)) return 'Tasted before the table closed';
   if (isUnderWay(contest, tray)) return 'Checking in';
   return tray.printed ? 'Printed' : undefined;
 }

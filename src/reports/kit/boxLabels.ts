@@ -1,12 +1,7 @@
 import { addToGroup } from '../../base/lists';
-import {
-  type CoverContent,
-  coverItems,
-  type Destination,
-  type LabelContent,
-  labelItems,
-} from '../../contest/kit/boxItems';
+import { type CoverContent, coverItems, type LabelContent, labelItems } from '../../contest/kit/boxItems';
 import type { KitItem } from '../../contest/kit/item';
+import type { Destination } from '../../contest/plan/trays';
 import { describeSite } from '../../contest/teams/teamDetails';
 import type { Contest } from '../../contest/types';
 import type { Report, ReportSetting } from '../layout/report';

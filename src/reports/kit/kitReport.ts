@@ -9,7 +9,7 @@ import { judgesSlips } from './judgesSlips';
 import type { LabelStock } from './labelSheets';
 import { organizersKey } from './organizersKey';
 
-export interface KitOrder {
+interface KitOrder {
   readonly part: KitPart;
   /** Some of the part's items. All of them where absent. */
   readonly items?: readonly KitItem[];

@@ -12,6 +12,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { receive } from '../../stores/desk/desk';
 import { DeskGrid } from './DeskGrid';
+import { LeftOverNote } from './LeftOverNote';
 import { Readout } from './Readout';
 import { TrayList } from './TrayList';
 
@@ -75,6 +76,7 @@ export function CategoryDesk({ contest, categoryId, desk }: CategoryDeskProps) {
     <View className={`flex-1 ${hasTwoPanes ? 'flex-row' : ''}`}>
       <NumberKeys typed={typed} onType={setTyped} onEnter={submit} />
       <View className={`gap-2 px-4 pb-1 ${hasTwoPanes ? 'w-[45%] max-w-[420px]' : ''}`}>
+        <LeftOverNote contest={contest} categoryId={categoryId} />
         <Readout contest={contest} desk={desk} shown={box && { box, isNew: tapped?.isNew === true }} />
         {(desk.boxes.length > SEEN_AT_A_GLANCE || isSearching) && (
           <SearchField

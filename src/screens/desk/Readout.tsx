@@ -4,19 +4,20 @@ import { Chip } from '../../components/Chip';
 import { Note } from '../../components/Note';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { acceptBox, outsideBy, undoCheckIn } from '../../contest/desk/arrivals';
+import { acceptBox, isLeftOver, outsideBy, undoCheckIn } from '../../contest/desk/arrivals';
 import { type Desk, type DeskBox, isReady } from '../../contest/desk/desk';
 import { describeOutside } from '../../contest/desk/turnInWindow';
 import { absenceOf, entryOf } from '../../contest/entries';
 import { ABSENCE_LABELS } from '../../contest/history/wording';
 import { categoryOf, teamOf } from '../../contest/lookup';
-import { placeOf, trayNumber, traysAt } from '../../contest/plan/trays';
+import { destinationOf } from '../../contest/plan/trays';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { deviceLocale } from '../../services/locale';
 import { editContest, editContestWithUndo } from '../../stores/contests/contests';
 import { liftAndReceive, ruleOutsideWindow } from '../../stores/desk/desk';
-import { formatClock } from '../../text/clock';
+import { formatInstant } from '../../text/calendarDate';
+import { formatClock, onItsOwnClock } from '../../text/clock';
 
 export interface Shown {
   readonly box: DeskBox;
@@ -26,13 +27,14 @@ export interface Shown {
 
 /** Where the box goes. One that is ruled out goes nowhere. */
 function figuresOf(contest: Contest, box: DeskBox): [label: string, figure: number][] {
-  const spot = box.state === 'ruled' ? undefined : placeOf(contest, box);
-  const figures: [string, number][] = [['Turn-in no.', teamOf(contest, box.teamId).turnInNumber]];
-  if (!spot) return figures;
-  const { tray, place } = spot;
-  figures.push(['Table', tray.table]);
-  if (traysAt(contest, box.categoryId, tray.table).length > 1) figures.push(['Tray', trayNumber(contest, tray)]);
-  return [...figures, ['Place', place]];
+  const destination = box.state === 'ruled' ? undefined : destinationOf(contest, box);
+  const figures = [
+    ['Turn-in no.', teamOf(contest, box.teamId).turnInNumber],
+    ['Table', destination?.table],
+    ['Tray', destination?.tray],
+    ['Place', destination?.place],
+  ] as const;
+  return figures.flatMap(([label, figure]) => (figure === undefined ? [] : [[label, figure]]));
 }
 
 function accountOf(contest: Contest, { box, isNew }: Shown) {
@@ -41,7 +43,10 @@ function accountOf(contest: Contest, { box, isNew }: Shown) {
   const absence = absenceOf(entry);
   if (absence) return { tone: 'warning', text: `${subject} is ruled ${ABSENCE_LABELS[absence.kind]}` } as const;
   if (!entry.arrivedAt) return { tone: 'warning', text: `${subject} has already been judged` } as const;
-  const time = formatClock(new Date(entry.arrivedAt), deviceLocale, 'seconds');
+  const arrival = onItsOwnClock(entry.arrivedAt);
+  const time = isLeftOver(entry, new Date())
+    ? formatInstant(arrival.toISOString(), deviceLocale)
+    : formatClock(arrival, deviceLocale, 'seconds');
   const outside = outsideBy(categoryOf(contest, box.categoryId), entry);
   if (outside !== 0) {
     const isOpen = box.state === 'undecided';

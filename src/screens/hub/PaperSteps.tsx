@@ -25,12 +25,7 @@ const amiss = (detail?: string): Look | undefined =>
   detail ? { icon: 'warning', color: 'warning', detail } : undefined;
 const done = (detail: string): Look => ({ icon: 'check-circle', color: 'success', detail });
 
-const planFault = (contest: Contest) =>
-  amiss(
-    planProblems(contest)
-      .map(({ message }) => message)
-      .join('\n'),
-  );
+const planFault = (contest: Contest) => amiss(planProblems(contest).join('\n'));
 
 const kitFault = (contest: Contest) => amiss(describeReprints(contest));
 

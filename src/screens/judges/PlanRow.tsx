@@ -20,7 +20,7 @@ export function PlanRow({ contest }: { readonly contest: Contest }) {
   const fitsOneTray = hasOneTable && contest.teams.length <= BOXES_PER_TABLE;
   if (!isPlanned && (fitsOneTray || contest.finalized || whyNoPlan(contest))) return null;
 
-  const problem = planProblems(contest)[0]?.message;
+  const [problem] = planProblems(contest);
   const offer = hasOneTable
     ? 'Sets the order of boxes, and prints it on the slips'
     : 'Gives every box a table and a place on its tray';

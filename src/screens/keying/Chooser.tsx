@@ -16,7 +16,7 @@ export function Chooser({ keying: { contest, categoryId, step } }: { readonly ke
   const isHidden = step.kind === 'key' || step.kind === 'chooseTrayTable';
   return (
     <>
-      {step.kind === 'chooseTrayTable' && <TableChips contest={contest} traysOf={categoryId} />}
+      {step.kind === 'chooseTrayTable' && <TableChips contest={contest} categoryId={categoryId} offersTrays />}
       <View
         aria-hidden={isHidden}
         pointerEvents={isHidden ? 'none' : 'auto'}

@@ -31,7 +31,7 @@ export function ChooserPrompt({ keying }: { readonly keying: KeyingState }) {
           </Text>
           <Button tone="plain" label="No cards" onPress={() => navigation.navigate('Box', { categoryId, teamId })} />
         </View>
-        <TableChips key={teamId} contest={contest} />
+        <TableChips key={teamId} contest={contest} categoryId={categoryId} />
       </View>
     );
   }

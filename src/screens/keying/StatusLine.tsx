@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { type Batch, unsavedCards } from '../../contest/keying/batch';
+import { type Batch, trayOf, unsavedCards } from '../../contest/keying/batch';
+import { trayCautions } from '../../contest/keying/trayCautions';
 import type { KeyingState } from '../../stores/keying/state';
 import { inform } from '../../stores/prompts';
 import { countOf } from '../../text/wording';
@@ -12,8 +13,12 @@ const DRAFT_AT_RISK = 'This device is not storing anything. Is it full?';
 
 /** Two lines of fixed height: the gravest warning, or else how the batch stands. */
 export function StatusLine({ keying, batch }: { readonly keying: KeyingState; readonly batch: Batch }) {
-  const warnings = [...keying.findings.map(({ message }) => message), ...(keying.draftKept ? [] : [DRAFT_AT_RISK])];
   const unsaved = unsavedCards(batch).length;
+  const warnings = [
+    ...(batch.order === 'judge' && unsaved === 0 ? trayCautions(keying.contest, trayOf(batch)) : []),
+    ...keying.findings.map(({ message }) => message),
+    ...(keying.draftKept ? [] : [DRAFT_AT_RISK]),
+  ];
   const standing = keying.note ?? (unsaved > 0 ? `${countOf(unsaved, 'card')} not saved yet` : '');
   const showsWarning = warnings.length > 0 && !keying.note;
   const words = (

@@ -4,14 +4,20 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePaneWidth } from '../../components/wheel/useTileFit';
-import { lacksCards, type Tray } from '../../contest/cards/trays';
+import { lacksCards, type Tray, waitsForSecondKeying } from '../../contest/cards/trays';
 import { teamOf } from '../../contest/lookup';
+import { nameAmong } from '../../contest/plan/trays';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { chooseTray } from '../../stores/keying/plannedTrays';
 
 const GAP = 8;
 const NARROWEST = 150;
+
+const MARKS = {
+  complete: { spoken: 'complete', icon: 'check', color: 'success' },
+  keyedElsewhere: { spoken: 'keyed on another phone', icon: 'devices', color: 'progress' },
+} as const;
 
 interface TrayChipsProps {
   readonly contest: Contest;
@@ -25,18 +31,19 @@ export function TrayChips({ contest, trays, selected }: TrayChipsProps) {
   const attempt = useAttempt();
   const across = usePaneWidth() + GAP;
   const width = Math.floor(across / Math.max(1, Math.floor(across / (NARROWEST + GAP)))) - GAP;
-  const waiting = trays.filter((tray) => lacksCards(contest, tray));
+  const waiting = trays.filter((tray) => lacksCards(contest, tray) || waitsForSecondKeying(contest, tray));
   return trays.map((tray, index) => {
-    const name = trays.length > 1 ? `Table ${tray.table}, tray ${index + 1}` : `Table ${tray.table}`;
+    const name = nameAmong(trays, tray);
     const numbers = tray.teamIds.map((id) => teamOf(contest, id).turnInNumber).join(', ');
-    const isDone = !waiting.includes(tray);
+    const isDone = !lacksCards(contest, tray);
+    const mark = isDone && (waiting.includes(tray) ? MARKS.keyedElsewhere : MARKS.complete);
     const isNext = tray === (waiting[0] ?? trays[0]);
     const border = selected && isNext ? 'border-ink' : 'border-hairline';
     return (
       <Touchable
         key={index}
         testID={isNext ? `table-${tray.table}` : `table-${tray.table}-tray-${index + 1}`}
-        aria-label={`${name}, boxes ${numbers}${isDone ? ', complete' : ''}`}
+        aria-label={`${name}, boxes ${numbers}${mark ? `, ${mark.spoken}` : ''}`}
         onPress={() => attempt(() => chooseTray(tray))}
         className={`min-h-12 rounded-row border px-3 py-2 ${border} ${isDone ? 'bg-ground' : 'bg-raised'}`}
         style={{ width }}
@@ -45,9 +52,9 @@ export function TrayChips({ contest, trays, selected }: TrayChipsProps) {
           <Text variant="title" color={isDone ? 'faint' : 'ink'} className="shrink">
             {name}
           </Text>
-          {isDone && <Icon name="check" size={16} color="success" />}
+          {mark && <Icon name={mark.icon} size={16} color={mark.color} />}
         </View>
-        <Text variant="caption" color={isDone ? 'faint' : 'muted'} numberOfLines={2}>
+        <Text variant="caption" color={isDone ? 'faint' : 'muted'} numberOfLines={3}>
           {numbers}
         </Text>
       </Touchable>

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { type Filling, onlyTable } from '../../contest/keying/place';
+import { trayCautions } from '../../contest/keying/trayCautions';
 import { categoryOf, teamOf } from '../../contest/lookup';
 import { categoryProgress, hasGap } from '../../contest/progress';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -23,9 +25,11 @@ export function TrayPrompt({ keying, step }: { readonly keying: KeyingState; rea
   const { name } = categoryOf(contest, categoryId);
   const ofOnlyTable = numbers ? `${name}: the boxes in tray order` : `${name}: tap the boxes in tray order`;
   const hint = offersAll ? 'Or take them all, by number.' : 'Tap a box again to take it out.';
+  const cautions = was ? trayCautions(contest, was).join(' ') : '';
   return (
     <View className="gap-2 pt-2">
       {isOnlyTable && <ShortTable contest={contest} categoryId={categoryId} />}
+      {cautions !== '' && <Note tone="warning">{cautions}</Note>}
       {note && (
         <Text role="status" color="muted" className="px-1">
           {note}

@@ -45,7 +45,7 @@ export function TablePlanScreen({ route: { params } }: RouteProps<'TablePlan'>) 
   const notes = (locked || problems.length > 0) && (
     <View className="gap-2 pb-2">
       {locked && <FinalNote />}
-      {problems.map(({ message }) => (
+      {problems.map((message) => (
         <Note key={message} tone="warning">{`${message}.`}</Note>
       ))}
     </View>

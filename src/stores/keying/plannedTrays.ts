@@ -1,8 +1,8 @@
 import type { Tray } from '../../contest/cards/trays';
 import { boxNumbers } from '../../contest/entries';
-import { slipBatch } from '../../contest/keying/batch';
+import { type Batch, slipBatch } from '../../contest/keying/batch';
 import { nextSlip } from '../../contest/keying/saving';
-import { describeStrays } from '../../contest/keying/wording';
+import { slipsQuestion, trayCautions } from '../../contest/keying/trayCautions';
 import { hasCards, traysAt } from '../../contest/plan/trays';
 import { feel } from '../device/settings';
 import { ask } from '../prompts';
@@ -11,12 +11,28 @@ import { goTo, keyingState, openBatch } from './state';
 import { trayOnOffer } from './trayOnOffer';
 import { changeTray, judgesWhoScore, showTray } from './trays';
 
+async function openSlip(tray: Tray, slip: Batch): Promise<void> {
+  const { contest } = keyingState();
+  const question = slipsQuestion(contest, tray);
+  if (question || trayCautions(contest, tray).length > 0) feel('warning');
+  if (!question) return openBatch(slip);
+  const answer = await ask({
+    ...question,
+    choices: [
+      { label: 'Key it as it is now', answer: 'key', tone: 'tonal' },
+      { label: 'Change the tray', answer: 'change', tone: 'tonal' },
+    ],
+  });
+  if (answer === 'key') openBatch(slip);
+  if (answer === 'change') changeTray(tray);
+}
+
 /** Straight to the tray's first slip that has cards to key. */
 export async function chooseTray(tray: Tray): Promise<void> {
   const { contest } = keyingState();
   const [judge] = judgesWhoScore(contest, tray);
   const slip = nextSlip(contest, tray);
-  if (slip) return openBatch(slip, { note: describeStrays(contest, tray) });
+  if (slip) return openSlip(tray, slip);
   if (!hasCards(contest, tray)) return changeTray(tray);
   feel('warning');
   const answer = await ask({

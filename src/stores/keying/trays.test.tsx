@@ -5,6 +5,8 @@ import { DESSERT, unscoredCookOff } from '../../../testing/scorecards';
 import { firstCards, scorekeeper } from '../../../testing/scorekeeper';
 import { setRuling } from '../../contest/cards/rulings';
 import { boxNumbers, entryOf } from '../../contest/entries';
+import { trayOf } from '../../contest/keying/batch';
+import { trayCautions } from '../../contest/keying/trayCautions';
 import { teamOf } from '../../contest/lookup';
 
 const ruled = (contest, category, box, kind) => setRuling(contest, boxRef(contest, category, box), { kind });
@@ -89,7 +91,8 @@ describe('with a plan', () => {
     keeper.restart();
     await keeper.openKeying();
     await keeper.app.chooseTable(1);
-    expect([rowsOf(keeper), keeper.state().note]).toEqual([[103, 105], 'Box 101 went to table 2.']);
+    expect(rowsOf(keeper)).toEqual([103, 105]);
+    expect(trayCautions(keeper.contest(), trayOf(keeper.batch()))).toEqual(['Box 101 went to table 2.']);
     expect([slipOf(keeper, 102, 2), slipOf(keeper, 106, 2)]).toEqual(['101, 104 and 102', '107 and 106']);
   });
 

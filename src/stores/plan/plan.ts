@@ -1,9 +1,9 @@
 import { Refusal } from '../../base/refusal';
-import { judgedCategories } from '../../contest/lookup';
+import { closeTable } from '../../contest/plan/closing';
 import { completePlan, removePlan, withPaperDisowned } from '../../contest/plan/planEdits';
-import { freeCategories, isScored } from '../../contest/plan/planTables';
-import { closeTable, isClosed, reopenTable } from '../../contest/plan/tables';
-import { isFixed, traysAt } from '../../contest/plan/trays';
+import { freeCategories } from '../../contest/plan/planTables';
+import { reopenTable } from '../../contest/plan/tables';
+import { isFixed } from '../../contest/plan/trays';
 import type { Category } from '../../contest/types';
 import { listOf } from '../../text/wording';
 import { currentContest, editContestWithUndo } from '../contests/contests';
@@ -49,22 +49,8 @@ export async function discardPlan(): Promise<void> {
   if (goAhead) editContestWithUndo('Plan removed', removePlan);
 }
 
-export async function closeOrReopen(table: number): Promise<void> {
-  const contest = currentContest();
-  if (isClosed(contest, table)) {
-    return editContestWithUndo(`Table ${table} reopened`, (current) => reopenTable(current, table));
-  }
-  // Refuses the last open table before anything is asked.
-  closeTable(contest, table);
-  const moving = judgedCategories(contest).filter(
-    ({ id }) => !isScored(contest, id) && traysAt(contest, id, table).length > 0,
-  );
-  const goAhead =
-    moving.length === 0 ||
-    (await confirm({
-      title: `Close table ${table}?`,
-      message: `Its boxes in ${namesOf(moving)} go last on other tables’ trays. If it has already tasted one of these, key a card of that category first, and it will be left as it is.`,
-      confirmLabel: 'Close table',
-    }));
-  if (goAhead) editContestWithUndo(`Table ${table} closed`, (current) => closeTable(current, table));
-}
+export const closeBefore = (table: number, untasted: readonly Category[]): void =>
+  editContestWithUndo(`Table ${table} closed`, (contest) => closeTable(contest, table, untasted));
+
+export const reopen = (table: number): void =>
+  editContestWithUndo(`Table ${table} reopened`, (contest) => reopenTable(contest, table));

@@ -14,7 +14,7 @@ export const DESK_HELP: Article = {
     },
     {
       heading: 'A wrong tap',
-      text: 'Tap Undo, at once or later. Tapping a number that is already in changes nothing, and shows that box again with its Undo.',
+      text: 'Tap Undo, at once or later. Tapping a number that is already in changes nothing, and shows that box again with its Undo. After a rehearsal on an earlier day, the desk offers to clear the old check-ins.',
     },
     {
       heading: 'Early and late boxes',

@@ -18,11 +18,11 @@ export const PLAN_HELP: Article = {
     },
     {
       heading: 'A table closes or opens',
-      text: 'Close a table, in the plan’s menu, sends its boxes to the other tables in every category that has no card yet. A table that you add or reopen takes its share from trays that are not printed. Plan again starts afresh wherever no box is checked in or scored.',
+      text: 'Close a table, in the plan’s menu, asks for the first category that it will not taste, and sends its boxes from then on to the other tables. A table that you add or reopen takes its share from trays that are not printed. Plan again starts afresh wherever no box is checked in or scored.',
     },
     {
       heading: 'A box went to the wrong table',
-      text: 'Key what really happened. Cards always override the plan, which then says where the box was judged.',
+      text: 'Key what really happened. Cards always override the plan, which then says where the box was judged. If a tray has changed since its slips were printed, score entry says so before you key it.',
     },
   ],
 };

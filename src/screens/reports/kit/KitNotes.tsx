@@ -31,7 +31,7 @@ export function ReprintNote({ contest, offer: { choice } }: KitNotesProps) {
 /** Under slips that have no box numbers, the way to get some. */
 export function BlankSlipsNote({ contest, offer: { choice, items } }: KitNotesProps) {
   const attempt = useAttempt();
-  const blanks = choice.part === 'slips' ? items.filter(({ tray }) => !tray) : [];
+  const blanks = choice.part === 'slips' ? items.filter(({ trays }) => !trays) : [];
   if (blanks.length === 0) return null;
   const tables = tablesOf(contest).length;
   const isFree = blanks.some(({ category }) => freeCategories(contest).some(({ id }) => id === category?.id));

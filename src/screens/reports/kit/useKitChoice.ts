@@ -5,7 +5,7 @@ import { outOfDate, reprintsOf } from '../../../contest/kit/reprints';
 import type { Contest } from '../../../contest/types';
 import type { LabelStock } from '../../../reports/kit/labelSheets';
 
-export interface KitChoice {
+interface KitChoice {
   readonly part: KitPart;
   /** Null for every category. */
   readonly categoryId: string | null;
