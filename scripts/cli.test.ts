@@ -11,6 +11,7 @@ import { writeContestFile } from '../src/contest/file/write';
 import { boxRef, contestOf, times } from '../testing/contests';
 import { phoneWith } from '../testing/crew';
 import { assertFair, fieldOf } from '../testing/plans';
+import { paying } from '../testing/prizes';
 import { withEveryName, withNoOverall } from '../testing/reports';
 
 const folder = mkdtempSync(join(tmpdir(), 'bbq-'));
@@ -43,6 +44,19 @@ test('tally prints the standings as JSON, and writes the reports', () => {
   });
   for (const report of ['winners.html', 'teams.html'])
     assert.match(readFileSync(join(folder, 'made', report), 'utf8'), /Hickory Hogs/);
+});
+
+test('tally prints the payouts, and writes their sheet', () => {
+  const file = writeContestFile(paying(finished, { Overall: [100_000], Ribs: [30_000, 12_550, 5_000] }));
+  assert.deepEqual(JSON.parse(npmRun('tally', file, '--json', '--reports', 'paid').stdout).payouts, [
+    { turnInNumber: 101, team: 'Ember Crew', cents: 12_550 },
+    { turnInNumber: 102, team: 'Hickory Hogs', cents: 130_000 },
+  ]);
+  assert.match(readFileSync(join(folder, 'paid', 'payouts.html'), 'utf8'), /Signature/);
+  assert.match(
+    npmRun('tally', file).stdout,
+    /\$1,300.00 {2}#102 Hickory Hogs {2}\(Grand Champion \$1,000.00; Ribs, 1st \$300.00\)\s+\$1,425.50 {2}Paid out\s+\$50.00 {2}Not paid: Ribs.*\s+\$1,475.50 {2}Purse/,
+  );
 });
 
 test('tally prints readable standings with the reason for a tie', () => {

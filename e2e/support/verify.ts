@@ -19,7 +19,8 @@ async function pick(page: Page, chip: RegExp, option: string) {
   await expect(dialog(page)).toBeHidden();
 }
 
-export const verifyInOrder = (page: Page, order: 'Random' | 'Pile order') => pick(page, /^Order: /, order);
+export const verifyInOrder = (page: Page, order: 'Random' | 'Pile order' | 'Prize places first') =>
+  pick(page, /^Order: /, order);
 export const verifyCategory = (page: Page, category: string) => pick(page, /^Category: /, category);
 
 /** The card that Verify is asking for. */

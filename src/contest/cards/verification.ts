@@ -1,11 +1,13 @@
 import { cardAt, keyedCards } from '../entries';
 import { judgedCategories, judgeOf, rulesOf } from '../lookup';
-import type { Card, CardRef, CardValues, Contest, Criterion, RuleSet } from '../types';
+import type { Card, CardRef, CardValues, Contest, Criterion, EntryRef, RuleSet } from '../types';
 import { amendCard, checkValues, type KeyedCard } from './cardEdits';
 
+export const VERIFY_ORDERS = ['random', 'pile', 'prizes'] as const;
+
 export interface VerifyPlan {
-  /** `pile` is the order in which the cards were first keyed. */
-  readonly order: 'random' | 'pile';
+  /** `pile` is the order in which the cards were first keyed. `prizes` is that too, after some boxes are put first. */
+  readonly order: (typeof VERIFY_ORDERS)[number];
   /** Null for every category. */
   readonly categoryId: string | null;
 }
@@ -22,11 +24,21 @@ export function cardsToVerify(contest: Contest, plan: VerifyPlan, random: () => 
         .sort((a, b) => seatOf(a) - seatOf(b))
         .map(({ judgeId, enteredAt }) => ({
           ref: { categoryId, teamId, judgeId },
-          rank: plan.order === 'pile' ? Date.parse(enteredAt) : random(),
+          rank: plan.order === 'random' ? random() : Date.parse(enteredAt),
         })),
     ),
   );
   return waiting.sort((a, b) => a.rank - b.rank).map(({ ref }) => ref);
+}
+
+/** Brings the cards of the boxes to the front, a box at a time and seat by seat. The others keep their order. */
+export function withBoxesFirst(contest: Contest, cards: readonly CardRef[], boxes: readonly EntryRef[]): CardRef[] {
+  const keyOf = ({ categoryId, teamId }: EntryRef) => JSON.stringify([categoryId, teamId]);
+  const seatOf = ({ judgeId }: CardRef) => judgeOf(contest, judgeId).seat;
+  const first = new Map(boxes.map((box): [string, CardRef[]] => [keyOf(box), []]));
+  const others: CardRef[] = [];
+  for (const card of cards) (first.get(keyOf(card)) ?? others).push(card);
+  return [...first.values()].flatMap((box) => box.sort((a, b) => seatOf(a) - seatOf(b))).concat(others);
 }
 
 export const differingCriteria = (a: CardValues, b: CardValues, { criteria }: RuleSet): Criterion[] =>

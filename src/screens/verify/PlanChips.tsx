@@ -17,6 +17,11 @@ const ALL_CATEGORIES = 'All categories';
 const ORDERS = {
   random: { value: 'random', label: 'Random', detail: 'Cards come up in any order.' },
   pile: { value: 'pile', label: 'Pile order', detail: 'As they were keyed, so the next paper is on top.' },
+  prizes: {
+    value: 'prizes',
+    label: 'Prize places first',
+    detail: 'The boxes in or near a paid or called place, a box at a time.',
+  },
 } as const;
 
 function categoryOptions(contest: Contest) {
@@ -41,7 +46,12 @@ export function PlanChips({ contest, plan, canSkip }: PlanChipsProps) {
   const category = plan.categoryId ? categoryOf(contest, plan.categoryId).name : ALL_CATEGORIES;
   return (
     <View className="flex-row gap-2">
-      <Chip label={order} aria-label={`Order: ${order}`} icon="arrow-drop-down" onPress={() => setPicking('order')} />
+      <Chip
+        label={plan.order === 'prizes' ? 'Prizes first' : order}
+        aria-label={`Order: ${order}`}
+        icon="arrow-drop-down"
+        onPress={() => setPicking('order')}
+      />
       <Chip
         label={category}
         aria-label={`Category: ${category}`}
@@ -55,7 +65,7 @@ export function PlanChips({ contest, plan, canSkip }: PlanChipsProps) {
       {picking === 'order' && (
         <PickerSheet
           title="Order"
-          options={Object.values(ORDERS)}
+          options={Object.values(ORDERS).filter(({ value }) => value !== 'prizes' || !contest.isHelperCopy)}
           value={plan.order}
           onPick={(picked) => attempt(() => changePlan({ order: picked }))}
           onClose={close}

@@ -16,5 +16,9 @@ export const VERIFYING_HELP: Article = {
       heading: 'Going faster',
       text: 'Cards come in random order. Pile order follows the order in which they were keyed, so the next paper is on top. You can also verify one category while another is still being judged.',
     },
+    {
+      heading: 'Short of time',
+      text: 'The order Prize places first brings up the boxes in or near a paid place, then those of a called place, a box at a time and with their own count. A correction that changes the places changes those boxes. A category joins once it is finished, and overall once all that count are. Finalize says whether they are all verified.',
+    },
   ],
 };
