@@ -1,8 +1,9 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useWindowClass } from '../hooks/useWindowClass';
 import { usePrompts } from '../stores/prompts';
 import { Button } from './Button';
+import { CuedScroll } from './CuedScroll';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ export function DialogHost() {
       >
         <Panel className={`max-h-full w-full ${isSideways ? 'max-w-[560px]' : 'max-w-[400px]'}`}>
           {/* A long message scrolls by itself, so that the answers stay in sight. */}
-          <ScrollView className="shrink grow-0" contentContainerClassName="gap-2 p-2">
+          <CuedScroll key={title} className="shrink" contentContainerClassName="gap-2 p-2">
             <Text role="heading" variant="headline">
               {title}
             </Text>
@@ -32,9 +33,9 @@ export function DialogHost() {
                 {message}
               </Text>
             )}
-          </ScrollView>
-          <ScrollView
-            className="shrink-0 grow-0"
+          </CuedScroll>
+          <CuedScroll
+            className="shrink-0"
             style={{ maxHeight: height * 0.6 }}
             contentContainerClassName="gap-2 p-2 pt-4"
           >
@@ -47,7 +48,7 @@ export function DialogHost() {
               />
             ))}
             <Button label={dismissLabel} tone={choices.length > 0 ? 'plain' : 'primary'} onPress={dismiss} />
-          </ScrollView>
+          </CuedScroll>
         </Panel>
       </View>
     </Overlay>

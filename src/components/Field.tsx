@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { Note } from './Note';
 import { Text } from './Text';
+import { typingOver } from './typeOver';
 
 export interface FieldProps extends TextInputProps {
   readonly label: string;
@@ -29,7 +30,7 @@ export function FieldFrame({ label, hint, error, className = '', children }: Fie
   );
 }
 
-export function Field({ label, hint, error, className = '', bare, ...input }: FieldProps) {
+export function Field({ label, hint, error, className = '', bare, selectTextOnFocus, ...input }: FieldProps) {
   const { colors, scheme } = useTheme();
   const border = error ? 'border-error' : 'border-hairline focus:border-ink';
   const box = (
@@ -41,6 +42,7 @@ export function Field({ label, hint, error, className = '', bare, ...input }: Fi
       textAlignVertical={input.multiline ? 'top' : 'center'}
       className={`rounded-input border bg-raised py-3 font-regular text-input text-ink web:outline-none web:placeholder-shown:text-ink ${border} ${bare ? 'px-3' : 'px-4'} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
       {...input}
+      {...(selectTextOnFocus && typingOver(input))}
     />
   );
   if (bare) return <View className={className}>{box}</View>;

@@ -11,7 +11,7 @@ import { Text } from './Text';
 const WIDEST = 640;
 const SLIDE = { duration: 180 };
 
-export interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren {
   readonly title: string;
   readonly onClose: () => void;
   /** Full height, for content with a text field or its own list. Otherwise it fits its content and scrolls. */

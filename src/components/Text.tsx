@@ -22,7 +22,7 @@ function inOrder(children: ReactNode): ReactNode {
   return typeof children === 'string' ? withFiguresInOrder(children) : children;
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;
   readonly color?: ColorName;
 }

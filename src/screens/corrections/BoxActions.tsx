@@ -74,7 +74,7 @@ export function BoxActions({ contest, box }: { readonly contest: Contest; readon
           message={absenceEffect('disqualified', isVote)}
           ruling={{ kind: 'disqualified', reason: absence?.reason }}
           confirmLabel="Disqualify"
-          onConfirm={rule}
+          onConfirm={(ruling) => makeRuling(box, ruling)}
           onClose={close}
         />
       )}

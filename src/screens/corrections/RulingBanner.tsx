@@ -9,6 +9,7 @@ import { leads } from '../../contest/crew/crew';
 import { describeRuling } from '../../contest/history/wording';
 import { categoryOf, rulesOf, takesVotes } from '../../contest/lookup';
 import type { Contest, EntryRef, Ruling } from '../../contest/types';
+import { editContestWithUndo } from '../../stores/contests/contests';
 import { ReasonSheet } from './ReasonSheet';
 import { absenceEffect, penaltyEffect } from './rulingEffects';
 import { useCorrect } from './useCorrect';
@@ -25,7 +26,8 @@ export function RulingBanner({ box, ruling, contest }: RulingBannerProps) {
   const rules = rulesOf(contest, box);
   const title = describeRuling(ruling, rules);
   const reword = (reworded: Ruling) =>
-    reworded.reason === ruling.reason || correct('Reason saved', (current) => setRuling(current, box, reworded));
+    reworded.reason === ruling.reason ||
+    editContestWithUndo('Reason saved', (current) => setRuling(current, box, reworded));
   return (
     <Panel className="gap-2">
       <Text role="heading" variant="title" color="warning">

@@ -3,10 +3,10 @@ import { TextInput, View } from 'react-native';
 
 import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
+import { typingOver } from '../../components/typeOver';
 import { readCount } from '../../contest/votes/counts';
 import { formatCount } from '../../text/wording';
 import { useTheme } from '../../theme/useTheme';
-import { TYPE_OVER } from './typeOver';
 
 interface CountRowProps {
   readonly teamId: string;
@@ -41,7 +41,7 @@ export const CountRow = memo(function CountRow(props: CountRowProps) {
           inputMode="numeric"
           enterKeyHint="next"
           submitBehavior="submit"
-          {...TYPE_OVER}
+          {...typingOver()}
           autoComplete="off"
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.4}

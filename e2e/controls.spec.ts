@@ -1,0 +1,57 @@
+import { contestOf, times, unscoredContest } from '../testing/contests';
+import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
+import { field } from './support/setup';
+
+test('a field that is typed over keeps the digits that arrive with the focus', async ({ page }) => {
+  await importContest(page, unscoredContest(1));
+  await openTab(page, 'teams');
+  await button(page, /^101, /).click();
+  const number = field(page, 'Turn-in number');
+  await number.evaluate(async (input: HTMLInputElement) => {
+    input.focus();
+    document.execCommand('insertText', false, '2');
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    document.execCommand('insertText', false, '05');
+  });
+  await expect(number).toHaveValue('205');
+});
+
+test('a list may lose its rows while they are being measured', async ({ page }) => {
+  await importContest(page, unscoredContest(30));
+  await openTab(page, 'teams');
+  await field(page, 'Find or add a team').evaluate(async (input: HTMLInputElement) => {
+    input.focus();
+    for (let round = 0; round < 5; round++) {
+      input.select();
+      document.execCommand('insertText', false, '1');
+      // Rows are seen in one frame and measured from a timer. This observer runs between the two.
+      await new Promise<void>((resolve) => {
+        const observer = new ResizeObserver(() => {
+          observer.disconnect();
+          document.execCommand('insertText', false, '30');
+          setTimeout(resolve, 50);
+        });
+        observer.observe(input);
+      });
+    }
+  });
+  await expect(button(page, /^1\d\d, /)).toHaveCount(1);
+});
+
+test('a question that does not fit shows that there is more to read', async ({ page }) => {
+  await importContest(page, contestOf({ Ribs: [times(6, '999')] }));
+  await button(page, 'Rules').click();
+  await field(page, 'Judges per entry').fill('5');
+  await field(page, 'Criterion 1').fill('Look');
+  await button(page, 'Save').click();
+  await page.getByRole('checkbox', { name: /^Seat 1/ }).click();
+  await button(page, 'Continue').click();
+  const cue = dialog(page).getByTestId('more-below');
+  await expect(text(page, 'Change the rules?')).toBeVisible();
+  await expect(cue).toBeHidden();
+  await page.setViewportSize({ width: 320, height: 480 });
+  await expect(cue).toBeVisible();
+  await text(page, /every result is worked out again/).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(cue).toBeHidden();
+});
