@@ -215,6 +215,9 @@ test('what is cooked follows the rule set and the editor, and the rules take the
   await expect(button(page, 'Firehouse Start from another rule set')).toBeVisible();
 
   await page.reload();
+  await button(page, 'New contest').click();
+  await expect(page.getByRole('radio', { name: /^Firehouse .* own scorecard for Dessert/ })).toBeVisible();
+  await button(page, 'Back').click();
   await createContest(page, 'Fall Fire', { ruleSet: 'Firehouse' });
   await openTab(page, 'categories');
   await expect(rows).toHaveText([/^Steak/, /^Dessert.*own scorecard/]);
@@ -232,7 +235,7 @@ test('a new category gets a scorecard and a turn-in time, and turns into votes w
   await button(page, 'Fewer judges per entry').click();
   await expect(text(page, 'Any 5 of a table’s 6 judges may score a box.')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, 'Scorecard Its own: Appearance and Taste')).toBeVisible();
+  await expect(button(page, 'Scorecard Its own: Appearance and Taste · 1–9 · best 4 of 5 judges')).toBeVisible();
   await button(page, 'Back').click();
 
   const sauce = button(page, /^Sauce Counts overall · own scorecard · 1:30/);
@@ -259,4 +262,16 @@ test('a scorecard that has cards asks which seat stops, and recomputes', async (
   await button(page, 'Save').click();
   // Cedar keeps 32 and 43, Birch 55 and 45, and Ash 44 and 44.
   expect((await readStandings(page)).map(({ total }) => total)).toEqual(['208.5000', '202.0000', '196.0000']);
+});
+
+test('a stray touch on Counts overall does not cost a side category its ticks', async ({ page }) => {
+  await importContest(page, unscoredContest(3));
+  await openTab(page, 'categories');
+  await button(page, 'Add category').click();
+  await button(page, 'Dessert').click();
+  await page.getByRole('checkbox').first().click();
+  await toggle(page, 'Counts overall').click();
+  await expect(text(page, '3 of 3 teams enter')).toBeVisible();
+  await toggle(page, 'Counts overall').click();
+  await expect(text(page, '2 of 3 teams enter')).toBeVisible();
 });

@@ -26,8 +26,11 @@ function numberNotes(before: Contest, after: Contest): Happening[] {
   return notes.filter(({ numbers }) => numbers.length > 0 && [before, after].some(numbersAreOnPaper));
 }
 
-export const scorecardsChanged = ({ categories: was }: Contest, { categories: is }: Contest): boolean =>
-  was !== is && was.some((old) => textOf(old.scorecard) !== textOf((findById(is, old.id) ?? old).scorecard));
+const withNewScorecards = ({ categories: was }: Contest, { categories: is }: Contest) =>
+  was === is ? [] : was.filter((old) => textOf(old.scorecard) !== textOf((findById(is, old.id) ?? old).scorecard));
+
+export const scorecardsChanged = (before: Contest, after: Contest): boolean =>
+  withNewScorecards(before, after).length > 0;
 
 /** One line of History stands for all the cards that a rule change sets aside, since there may be thousands. */
 function ruleNotes(before: Contest, after: Contest, entries: readonly EntryDifference[]): Happening[] {
@@ -38,7 +41,8 @@ function ruleNotes(before: Contest, after: Contest, entries: readonly EntryDiffe
     ),
   );
   const setAside = turned.filter(({ surplus }) => surplus).length;
-  return [{ kind: 'rulesChanged', setAside, countedAgain: turned.length - setAside }];
+  const only = !rulesChanged(before, after) && { categories: withNewScorecards(before, after).map(({ name }) => name) };
+  return [{ kind: 'rulesChanged', setAside, countedAgain: turned.length - setAside, ...only }];
 }
 
 const lockNotes = (before: Contest, after: Contest): Happening[] =>

@@ -25,7 +25,12 @@ export const happeningSchema: z.ZodType<Happening> = z.discriminatedUnion('kind'
   z.object({ kind: z.literal('card'), cardId: z.string(), before: namedCard, after: namedCard }),
   z.object({ kind: z.literal('ruling'), box: namedBox, ruling: ruling.nullable(), lifted: ruling.optional() }),
   z.object({ kind: z.enum(['renumbered', 'reseated']), numbers: z.array(z.tuple([z.int(), z.int()])) }),
-  z.object({ kind: z.literal('rulesChanged'), setAside: z.int().optional(), countedAgain: z.int().optional() }),
+  z.object({
+    kind: z.literal('rulesChanged'),
+    setAside: z.int().optional(),
+    countedAgain: z.int().optional(),
+    categories: z.array(z.string()).readonly().optional(),
+  }),
   z.object({ kind: z.literal('settled'), box: namedBox }),
   z.object({ kind: z.enum(['finalized', 'reopened', 'restored', 'replaced']) }),
 ]);

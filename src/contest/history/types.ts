@@ -108,7 +108,13 @@ export type Happening =
     }
   | { readonly kind: 'ruling'; readonly box: NamedBox; readonly ruling: Ruling | null; readonly lifted?: Ruling }
   | { readonly kind: 'renumbered' | 'reseated'; readonly numbers: readonly (readonly [from: number, to: number])[] }
-  | { readonly kind: 'rulesChanged'; readonly setAside?: number; readonly countedAgain?: number }
+  | {
+      readonly kind: 'rulesChanged';
+      readonly setAside?: number;
+      readonly countedAgain?: number;
+      /** By name, where only their own scorecards changed. */
+      readonly categories?: readonly string[];
+    }
   | { readonly kind: 'settled'; readonly box: NamedBox }
   | { readonly kind: Milestone };
 

@@ -115,7 +115,7 @@ export function describeEvent(event: Happening | EntryHappening, contest: Contes
     case 'rulesChanged': {
       const line = (cards = 0, fate: string) => (cards > 0 ? [`${countOf(cards, 'card')} ${fate}`] : []);
       return {
-        title: 'Rules changed',
+        title: event.categories ? `Rules changed for ${listOf(event.categories)}` : 'Rules changed',
         lines: [...line(event.setAside, 'set aside'), ...line(event.countedAgain, 'counted again')],
       };
     }

@@ -94,11 +94,26 @@ export function withKeys<Rules extends Scorecard>(
   };
 }
 
+const keyOfNamesake = ({ criteria }: Scorecard, label: string) =>
+  criteria.find((criterion) => sameName(criterion.label, label))?.key;
+
+/** A criterion that takes no saved scores joins its namesake in the contest's rules, for overall ties to add them up. */
+export const withNamesakes = (
+  matches: CriterionMatches,
+  { criteria }: Scorecard,
+  scored: readonly ScoredCriterion[],
+  shared: Scorecard,
+): CriterionMatches =>
+  criteria.map(({ label }, index) => {
+    const key = keyOfNamesake(shared, label);
+    return matches[index] ?? (scored.some((old) => old.key === key) ? undefined : key);
+  });
+
 /** For rules that no score hangs on yet. A key stays only with its label, since results print it as `tieBrokenBy`. */
 export const withFittingKeys = <Rules extends Scorecard>(rules: Rules, before: Scorecard): Rules =>
   withKeys(
     rules,
-    rules.criteria.map(({ label }) => before.criteria.find((old) => sameName(old.label, label))?.key),
+    rules.criteria.map(({ label }) => keyOfNamesake(before, label)),
   );
 
 /** Overall ties add a criterion up by its key, so a scorecard that starts afresh shares the keys of the rules' names. */

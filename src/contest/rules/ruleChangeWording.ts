@@ -6,6 +6,7 @@ import { type TableChange, tableChanges } from '../judges/seatChange';
 import { rulesOf } from '../lookup';
 import type { Contest, RuleSet } from '../types';
 import { scoredCriteria } from './criterionKeys';
+import { followingTables, seatsIn } from './seats';
 
 const penaltiesIn = (contest: Contest) => storedEntries(contest).filter(({ entry }) => penaltyOn(entry)).length;
 
@@ -56,20 +57,32 @@ export function describeSeatChange(contest: Contest, { judgesPerEntry }: RuleSet
   return [...sentences, paper].filter(Boolean).join(' ');
 }
 
-/** The categories whose own scorecards shrink with the contest's tables. */
-export function describeShrunkScorecards(before: Contest, after: Contest): string {
-  const shrunk = after.categories.filter(
-    ({ id: categoryId, scorecard }) =>
-      scorecard && scorecard.judgesPerEntry < rulesOf(before, { categoryId }).judgesPerEntry,
+/** The categories whose own scorecards follow the contest's tables. */
+export function describeFollowingScorecards(before: Contest, after: Contest): string {
+  const { judgesPerEntry } = after.rules;
+  const following = before.categories.filter(
+    (category) => followingTables(category, before.rules.judgesPerEntry, judgesPerEntry) !== category,
   );
-  const judges = countOf(after.rules.judgesPerEntry, 'judge');
-  return shrunk.length > 0 ? `${listOf(shrunk.map(({ name }) => name))} will take ${judges} too.` : '';
+  const names = listOf(following.map(({ name }) => name));
+  return following.length > 0 ? `${names} will take ${countOf(judgesPerEntry, 'judge')} too.` : '';
 }
 
-export const describeSpareCards = (judgesPerEntry: number, stopping: readonly number[]): string =>
-  stopping.length === 0
-    ? ''
-    : `Where a box has more than ${countOf(judgesPerEntry, 'card')}, those of ${numbered(
-        'seat',
-        [...stopping].sort((a, b) => a - b),
-      )} are set aside first. Nobody changes seat.`;
+/** Whose cards are set aside where one category takes fewer judges. */
+export function describeSpareCards(
+  before: Contest,
+  after: Contest,
+  categoryId: string,
+  stopping: readonly number[],
+): string {
+  const [had, has] = [seatsIn(before, { categoryId }), seatsIn(after, { categoryId })];
+  const cards = countOf(rulesOf(after, { categoryId }).judgesPerEntry, 'card');
+  const picked = numbered(
+    'seat',
+    [...stopping].sort((a, b) => a - b),
+  );
+  const sentences = [
+    has < had && `Seats past ${has} stop scoring here, and their cards are set aside.`,
+    stopping.length > 0 && `Where a box has more than ${cards}, those of ${picked} are set aside first.`,
+  ].filter(Boolean);
+  return sentences.length > 0 ? `${sentences.join(' ')} Nobody changes seat.` : '';
+}

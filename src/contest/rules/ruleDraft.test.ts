@@ -126,15 +126,16 @@ test('a new criterion breaks ties before the dropped score and the draw', () => 
   assert.deepEqual(withCriterionStep(['taste'], 'aroma'), ['taste', 'aroma']);
 });
 
-test('a scorecard that fitted the tables shrinks with them, and one that took more judges stays', () => {
-  const defaultCategories = [6, 8].map((judgesPerEntry) => ({
+test('a scorecard that took the whole table follows it, a smaller one only shrinks, and a larger one stays', () => {
+  const defaultCategories = [5, 6, 8].map((judgesPerEntry) => ({
     name: `Panel of ${judgesPerEntry}`,
     countsForOverall: false,
     scorecard: { ...DESSERT, judgesPerEntry },
   }));
-  const { data } = parse({ ...draftOf(rulesWith({ defaultCategories })), judgesPerEntry: '4' });
-  assert.deepEqual(
-    data.defaultCategories.map(({ scorecard }) => scorecard.judgesPerEntry),
-    [4, 8],
-  );
+  const draft = draftOf(rulesWith({ defaultCategories }));
+  const panelsAt = (judgesPerEntry: string) =>
+    parse({ ...draft, judgesPerEntry }).data.defaultCategories.map(({ scorecard }) => scorecard.judgesPerEntry);
+  assert.deepEqual(panelsAt('4'), [4, 4, 8]);
+  assert.deepEqual(panelsAt('7'), [5, 7, 8]);
+  assert.equal(parse({ ...draft, judgesPerEntry: '13' }).error.issues.length, 1);
 });

@@ -4,13 +4,13 @@ import { numberFrom, sameName, uniqueNameField } from '../fields';
 import type { Category, Criterion, RuleSet } from '../types';
 import { DRAW_STEP, DROPPED_STEP, ruleSetSchema } from './rules';
 import { type ScaleDraft, scaleDraftOf, scaleFaults, scaleFrom } from './scaleDraft';
-import { takingOnly } from './seats';
+import { followingTables } from './seats';
 
 /** One of a rule set's categories or, with a `categoryId`, one that the contest in hand already has. */
-export interface CookedDraft extends Omit<Category, 'id'> {
+interface CookedDraft extends Omit<Category, 'id'> {
   readonly categoryId?: string;
-  /** Its scorecard took no more judges than the rules that it came with, and so shrinks with them. */
-  readonly fitsTable?: boolean;
+  /** How many judges the rules took that its scorecard came with. */
+  readonly tableWas?: number;
 }
 
 export function criterionDraftOf({ key, label, weight, allowedValues }: Criterion, shared: ScaleDraft) {
@@ -39,7 +39,7 @@ export function draftOf(rules: RuleSet, cooked: readonly CookedDraft[] = rules.d
     judgesPerEntry: String(rules.judgesPerEntry),
     tieBreakOrder: [...rules.tieBreakOrder],
     defaultCategories: cooked.map((each): CookedDraft => ({
-      fitsTable: (each.scorecard?.judgesPerEntry ?? 0) <= rules.judgesPerEntry,
+      tableWas: rules.judgesPerEntry,
       ...each,
     })),
   };
@@ -63,10 +63,10 @@ export function cookedUnder(rules: RuleSet, cooked: readonly CookedDraft[]): Coo
 /** One judge's card cannot be dropped, so the editor hides the switch. */
 export const canDrop = (judgesPerEntry: string): boolean => numberFrom(judgesPerEntry) !== 1;
 
-function fitted(category: CookedDraft, judges: number): CookedDraft {
-  const { scorecard, fitsTable } = category;
-  const shrinks = scorecard && fitsTable && judges < scorecard.judgesPerEntry;
-  return shrinks ? { ...category, scorecard: takingOnly(judges, scorecard) } : category;
+/** A category with the scorecard that it would be saved with. A count that is impossible leaves that as it was. */
+export function cookedAt(category: CookedDraft, judgesPerEntry: string): CookedDraft {
+  const judges = ruleSetSchema.shape.judgesPerEntry.safeParse(numberFrom(judgesPerEntry)).data;
+  return judges && category.tableWas ? followingTables(category, category.tableWas, judges) : category;
 }
 
 const rulesFrom = ({ scale, ...draft }: RuleDraft): z.input<typeof ruleSetSchema> => ({
@@ -81,7 +81,7 @@ const rulesFrom = ({ scale, ...draft }: RuleDraft): z.input<typeof ruleSetSchema
   })),
   judgesPerEntry: numberFrom(draft.judgesPerEntry),
   dropLowest: draft.dropLowest && canDrop(draft.judgesPerEntry),
-  defaultCategories: draft.defaultCategories.map((each) => fitted(each, numberFrom(draft.judgesPerEntry))),
+  defaultCategories: draft.defaultCategories.map((each) => cookedAt(each, draft.judgesPerEntry)),
 });
 
 /** The rules so far, for the sample card. Names that are still to be typed do not hold it up. */

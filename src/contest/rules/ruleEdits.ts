@@ -9,7 +9,7 @@ import type { Card, Category, Contest, Entry, RuleSet, Scorecard } from '../type
 import { sameCriteria } from './criterionKeys';
 import { isBuiltIn, PRESETS } from './presets';
 import { scorecardOf, scoresAlike } from './rules';
-import { seatsIn, takingOnly } from './seats';
+import { followingTables, seatsIn, takingOnly } from './seats';
 
 /**
  * A seat's cards are set aside as it stops scoring, and until it scores again. Where an entry still has more cards than
@@ -57,18 +57,13 @@ function refit(before: Contest, after: Contest, picked: readonly number[] = []):
   return toAverage.reduce(refreshAverages, withEntries(after, refitted));
 }
 
-/** Scorecards that fitted tables of `was` judges shrink to fit tables of `is`. */
-function shrunk(categories: readonly Category[], was: number, is: number): readonly Category[] {
-  const outgrows = ({ scorecard }: Category) =>
-    scorecard && scorecard.judgesPerEntry > is && scorecard.judgesPerEntry <= was;
-  if (!categories.some(outgrows)) return categories;
-  return categories.map((each) =>
-    each.scorecard && outgrows(each) ? { ...each, scorecard: takingOnly(is, each.scorecard) } : each,
-  );
+function underTablesOf(categories: readonly Category[], was: number, is: number): readonly Category[] {
+  const fitted = categories.map((category) => followingTables(category, was, is));
+  return fitted.every((category, index) => category === categories[index]) ? categories : fitted;
 }
 
 export function changeRules(contest: Contest, rules: RuleSet): Contest {
-  const categories = shrunk(contest.categories, contest.rules.judgesPerEntry, rules.judgesPerEntry);
+  const categories = underTablesOf(contest.categories, contest.rules.judgesPerEntry, rules.judgesPerEntry);
   return refit(contest, { ...contest, rules, categories });
 }
 
@@ -79,7 +74,7 @@ export const changeRulesAndSeats = (contest: Contest, rules: RuleSet, stopping: 
 /** Makes the rules and every scorecard fit tables of this many judges. */
 export function scoreWithAtMost(contest: Contest, judges: number): Contest {
   const { rules } = contest;
-  const fitted = refit(contest, { ...contest, categories: shrunk(contest.categories, Infinity, judges) });
+  const fitted = refit(contest, { ...contest, categories: underTablesOf(contest.categories, Infinity, judges) });
   if (rules.judgesPerEntry <= judges) return fitted;
   return changeRulesAndSeats(fitted, asModified(rules, { ...rules, ...takingOnly(judges, rules) }));
 }

@@ -16,7 +16,7 @@ export interface ScaleDraft {
 
 type Range = Omit<ScaleDraft, 'leftOut'>;
 
-export interface ScaleFault {
+interface ScaleFault {
   readonly field: keyof ScaleDraft;
   readonly message: string;
 }

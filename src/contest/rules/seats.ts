@@ -19,3 +19,18 @@ export const takingOnly = (judgesPerEntry: number, scorecard: Scorecard): Scorec
   judgesPerEntry,
   dropLowest: scorecard.dropLowest && judgesPerEntry > 1,
 });
+
+/**
+ * A category once the contest's judges go from `was` to `is`. A scorecard that took the whole table still does, so
+ * that changing back undoes the change. One that took fewer shrinks only as far as it must, and one that took more stays.
+ */
+export function followingTables<Held extends Pick<Category, 'scorecard'>>(
+  category: Held,
+  was: number,
+  is: number,
+): Held {
+  const { scorecard } = category;
+  const judges = scorecard?.judgesPerEntry ?? is;
+  const follows = judges === was ? judges !== is : is < judges && judges < was;
+  return scorecard && follows ? { ...category, scorecard: takingOnly(is, scorecard) } : category;
+}

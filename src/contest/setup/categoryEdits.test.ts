@@ -12,7 +12,7 @@ import { addTeams } from '../teams/teamEdits';
 import type { Contest } from '../types';
 import { countAllOverall, describeHeld, moveCategory, putCategory, removeCategory } from './categoryEdits';
 import { categoryDraft, categoryFormSchema, saveCategory } from './categoryForm';
-import { entrantsOf, setEntrants } from './entrants';
+import { entrantsOf, setEntrants, settledBy } from './entrants';
 
 const DESSERT = { id: 'dessert', name: 'Dessert', countsForOverall: false };
 
@@ -121,4 +121,11 @@ test('a turn-in time can move after the first card, and must be a real one', () 
   });
   assert.throws(() => filledIn(contest, id, timed('', '10')), /Enter a real time/);
   assert.throws(() => filledIn(contest, id, timed('13:30', '-1')), /whole number from 0/);
+});
+
+test('a scored box cannot be unticked, but one that was ruled Not entered can be ticked back in', () => {
+  const contest = scoredContest(1);
+  const box = boxRef(contest, 'Ribs', 101);
+  assert.equal(settledBy(entryOf(contest, box)), 'already scored');
+  assert.equal(settledBy(entryOf(setRuling(contest, box, { kind: 'notEntered' }), box)), undefined);
 });

@@ -8,7 +8,7 @@ import { categoryOf, findById, takesVotes } from '../lookup';
 import { scoringHasStarted } from '../progress';
 import { changeScorecard } from '../rules/ruleEdits';
 import type { Category, Contest, TurnInWindow } from '../types';
-import { setEntrants } from './entrants';
+import { entrantsOf, setEntrants } from './entrants';
 
 export const CATEGORY_LOCK_NOTICE = 'Categories lock when the first card is saved.';
 
@@ -91,3 +91,16 @@ export function describeHeld({ entries, trays = [] }: Contest, categoryId: strin
   ] as const;
   return listOf(held.filter(([count]) => count > 0).map(([count, noun]) => countOf(count, noun)));
 }
+
+/** What another list of categories would cost, for a form that shows only their names. */
+export const describeLosses = (before: Contest, after: Contest): string =>
+  before.categories
+    .flatMap((old) => {
+      const next = findById(after.categories, old.id);
+      const held = describeHeld(before, old.id);
+      if (!next) return held ? `${old.name} is removed, with its ${held}.` : [];
+      if (held && takesVotes(old) !== takesVotes(next)) return `${old.name} loses its ${held}.`;
+      const joining = entrantsOf(after, old.id).length - entrantsOf(before, old.id).length;
+      return joining > 0 ? `${next.name} will count overall, so it enters ${countOf(joining, 'more team')}.` : [];
+    })
+    .join(' ');

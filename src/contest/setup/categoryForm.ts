@@ -28,7 +28,7 @@ export function categoryDraft(contest: Contest, categoryId: string) {
   };
 }
 
-export type CategoryDraft = ReturnType<typeof categoryDraft>;
+type CategoryDraft = ReturnType<typeof categoryDraft>;
 
 /** The contest's scale and judges, with what a dessert is judged on. */
 function dessertScorecard({ rules }: Contest): Scorecard {

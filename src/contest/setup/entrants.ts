@@ -1,5 +1,5 @@
 import { NOT_ENTERED, withoutRuling, withRuling } from '../cards/rulings';
-import { absenceOf, BLANK_ENTRY, entryOf, isEntered, penaltyOn, withEntries } from '../entries';
+import { BLANK_ENTRY, entryOf, isEntered, withEntries } from '../entries';
 import { findById } from '../lookup';
 import type { Contest, Entry } from '../types';
 
@@ -23,8 +23,9 @@ export function setEntrants(contest: Contest, categoryId: string, teamIds: reado
 
 /** Why a tick may not change, since a stray tap must not take a score or a ruling out of the results. */
 export function settledBy(entry: Entry): string | undefined {
+  if (!isEntered(entry)) return undefined;
   if (entry.cards.length > 0 || entry.count !== undefined) return 'already scored';
-  return penaltyOn(entry) || (absenceOf(entry) && isEntered(entry)) ? 'has a ruling' : undefined;
+  return entry.rulings.length > 0 ? 'has a ruling' : undefined;
 }
 
 /** A side category that most teams stay out of is one that a team signs up for. */

@@ -15,7 +15,7 @@ const FIRST_WORDS =
 const LAST_WORDS = ['Crew', 'Hogs', 'Smokers', 'Barbecue', 'Cooks', 'Pitmasters', 'Kitchen'];
 const MOST_VOTES = 40;
 
-export interface ContestRecipe {
+interface ContestRecipe {
   readonly name: string;
   readonly date: string;
   readonly teams: number;

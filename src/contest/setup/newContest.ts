@@ -6,7 +6,7 @@ import type { Contest, EditContext, RuleSet } from '../types';
 
 export const nameAndDateSchema = z.object({ name: nameField, date: dateField });
 
-export interface ContestBasics {
+interface ContestBasics {
   readonly name: string;
   readonly date: string;
   readonly rules: RuleSet;

@@ -79,7 +79,7 @@ export const moveDivision = (contest: Contest, index: number, by: -1 | 1): Conte
   divisions: shifted(divisionsOf(contest), index, by),
 });
 
-export function withoutDivisions({ divisions: _divisions, ...contest }: Contest): Contest {
+function withoutDivisions({ divisions: _divisions, ...contest }: Contest): Contest {
   return { ...contest, teams: contest.teams.map(({ divisionId: _divisionId, ...team }) => team) };
 }
 

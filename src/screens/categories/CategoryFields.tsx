@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { Row } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { ToggleRow } from '../../components/ToggleRow';
 import { scoringHasStarted } from '../../contest/progress';
-import { CONTEST_RULES, criteriaOf } from '../../contest/rules/ruleWording';
+import { CONTEST_RULES, describeScorecard } from '../../contest/rules/ruleWording';
 import { suggestedCategories } from '../../contest/setup/categoryForm';
 import { hasDivisions } from '../../contest/teams/divisions';
 import type { Contest } from '../../contest/types';
@@ -33,16 +34,15 @@ function Basics({ form: { control, getValues, setValue, reset }, contest, isNew 
   const votes = useController({ control, name: 'takesVotes' }).field;
   const overall = useController({ control, name: 'countsForOverall' }).field;
   const suggestions = isNew && name === '' ? suggestedCategories(contest) : [];
+  const [sideEntrants, setSideEntrants] = useState<string[]>();
+  // A team that stayed out would lose a whole category's points overall. Switching back returns the ticks.
   const countOverall = (counts: boolean) => {
+    const entrants = counts ? contest.teams.map(({ id }) => id) : sideEntrants;
+    if (counts) setSideEntrants(getValues('entrants'));
+    if (entrants) setValue('entrants', entrants, { shouldDirty: true });
     overall.onChange(counts);
-    // A team that stayed out would lose a whole category's points overall.
-    if (counts)
-      setValue(
-        'entrants',
-        contest.teams.map(({ id }) => id),
-        { shouldDirty: true },
-      );
   };
+
   return (
     <>
       <FormField control={control} name="name" label="Category name" autoCapitalize="words" autoFocus={isNew} />
@@ -90,7 +90,7 @@ export function CategoryFields({ onOpenScorecard, ...props }: FieldsProps & { re
         <>
           <Row
             title="Scorecard"
-            detail={scorecard ? `Its own: ${criteriaOf(scorecard)}` : CONTEST_RULES}
+            detail={scorecard ? `Its own: ${describeScorecard(scorecard)}` : CONTEST_RULES}
             onPress={onOpenScorecard}
           />
           <TurnInFields form={form} />

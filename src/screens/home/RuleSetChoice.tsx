@@ -6,7 +6,7 @@ import { PresetNotice } from '../../components/PresetNotice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { noticeFor } from '../../contest/rules/presets';
-import { summariseRules } from '../../contest/rules/ruleWording';
+import { summariseRuleSet } from '../../contest/rules/ruleWording';
 import type { RuleSet } from '../../contest/types';
 import { useRuleSets } from '../../stores/rules/ruleSets';
 
@@ -27,7 +27,7 @@ export function RuleSetChoice({ chosen, onChoose }: RuleSetChoiceProps) {
             icon={rules === chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
             color={rules === chosen ? 'ink' : 'muted'}
             title={rules.name}
-            detail={[summariseRules(rules), rules !== chosen && noticeFor(rules.preset)].filter(Boolean).join('\n')}
+            detail={[summariseRuleSet(rules), rules !== chosen && noticeFor(rules.preset)].filter(Boolean).join('\n')}
             onPress={() => onChoose(rules.id)}
             action={
               <IconButton

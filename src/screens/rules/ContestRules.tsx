@@ -5,11 +5,11 @@ import { Note } from '../../components/Note';
 import { scoringHasStarted } from '../../contest/progress';
 import { cookedIn, cookedUnder, draftOf } from '../../contest/rules/ruleDraft';
 import { asModified } from '../../contest/rules/ruleEdits';
+import { withOwnScorecards } from '../../contest/rules/ruleWording';
 import type { Contest, RuleSet } from '../../contest/types';
 import { editContext } from '../../services/editContext';
 import { askToChangeRules } from '../../stores/rules/ruleChange';
 import { useRuleSets } from '../../stores/rules/ruleSets';
-import { listOf } from '../../text/wording';
 import { CookedSection } from './CookedSection';
 import { RuleEditor } from './RuleEditor';
 import { StartFromRow } from './StartFromRow';
@@ -18,8 +18,8 @@ import { useCardDecisions } from './useCardDecisions';
 import { useRuleForm } from './useRuleForm';
 
 function describeLock({ categories }: Contest): string {
-  const own = categories.filter(({ scorecard }) => scorecard).map(({ name }) => name);
-  const apart = own.length > 0 ? ` The scorecard for ${listOf(own)} is on the Categories tab.` : '';
+  const own = withOwnScorecards(categories);
+  const apart = own && ` The scorecard for ${own} is on the Categories tab.`;
   return `Scoring has started, so a change asks first, and the categories are locked.${apart}`;
 }
 

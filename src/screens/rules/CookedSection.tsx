@@ -1,4 +1,4 @@
-import { useController, useFieldArray, useFormState } from 'react-hook-form';
+import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormField } from '../../components/FormField';
@@ -8,8 +8,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { limitMessage, LIMITS } from '../../contest/limits';
 import { takesVotes } from '../../contest/lookup';
-import { criteriaOf } from '../../contest/rules/ruleWording';
+import { cookedAt } from '../../contest/rules/ruleDraft';
+import { describeScorecard } from '../../contest/rules/ruleWording';
 import { mayCountOverall } from '../../contest/setup/categoryEdits';
+import type { Category } from '../../contest/types';
 import { AddButton, ListRow } from './ListRow';
 import { Part } from './Part';
 import type { RuleSectionProps } from './useRuleForm';
@@ -29,8 +31,21 @@ function OverallSwitch({ form: { control }, index }: RuleSectionProps & { readon
   );
 }
 
+function Caption({ category }: { readonly category: Omit<Category, 'id'> }) {
+  const caption = category.scorecard
+    ? `Own scorecard: ${describeScorecard(category.scorecard)}`
+    : takesVotes(category) && 'Votes';
+  if (!caption) return null;
+  return (
+    <Text variant="caption" color="muted" className="px-1">
+      {caption}
+    </Text>
+  );
+}
+
 export function CookedSection({ form }: RuleSectionProps) {
   const { control } = form;
+  const judges = useWatch({ control, name: 'judgesPerEntry' });
   const { fields, append, remove } = useFieldArray({ control, name: 'defaultCategories' });
   const { defaultCategories: errors } = useFormState({ control }).errors;
   return (
@@ -57,11 +72,7 @@ export function CookedSection({ form }: RuleSectionProps) {
               label={`Category ${index + 1}`}
               autoCapitalize="words"
             />
-            {category.scorecard && (
-              <Text variant="caption" color="muted" className="px-1">
-                {`Own scorecard: ${criteriaOf(category.scorecard)}`}
-              </Text>
-            )}
+            <Caption category={cookedAt(category, judges)} />
           </View>
         </ListRow>
       ))}

@@ -48,6 +48,9 @@ export function StoredRules({ ruleSetId }: { readonly ruleSetId: string }) {
       )}
       <PresetNotice preset={stored.preset} />
       <CookedSection form={form} />
+      {stored.defaultCategories.some(({ scorecard }) => scorecard) && (
+        <Note>A category’s own scorecard is changed in a contest, on its Categories tab.</Note>
+      )}
     </RuleEditor>
   );
 }

@@ -2,13 +2,17 @@ import { expect, test } from '@jest/globals';
 
 import { boxRef, cardRef, contestOf, times, unscoredContest } from '../../../testing/contests';
 import { answerWith, pressUndo } from '../../../testing/questions';
-import { DESSERT, scoredCookOff, unscoredCookOff } from '../../../testing/scorecards';
+import { DESSERT, keyed, scoredCookOff, unscoredCookOff } from '../../../testing/scorecards';
 import { setRuling } from '../../contest/cards/rulings';
 import { entryOf, fittingCards, penaltyOn } from '../../contest/entries';
 import { historyOf } from '../../contest/history/events';
+import { describeEvent } from '../../contest/history/wording';
 import { freeSeats } from '../../contest/judges/seating';
 import { judgeOf, rulesOf } from '../../contest/lookup';
+import { setEntrants } from '../../contest/setup/entrants';
 import type { Contest, RuleSet } from '../../contest/types';
+import { setCounts } from '../../contest/votes/counts';
+import { standingsOf } from '../../scoring/standings';
 import { createContest, currentContest } from '../contests/contests';
 import { askToChangeRules, askToChangeScorecard, needsDecisions } from './ruleChange';
 
@@ -111,6 +115,7 @@ test('a scorecard with cards asks, sets the picked seat aside in its category on
   ]);
   expect(currentContest().judges).toBe(judges);
   expect(historyOf(currentContest()).at(-1)).toMatchObject({ kind: 'rulesChanged', setAside: 3 });
+  expect(describeEvent(historyOf(currentContest()).at(-1), currentContest()).title).toBe('Rules changed for Dessert');
 
   await Promise.all([askToChangeScorecard(dessertId(), dessertWith({ dropLowest: true })), answerWith('Change rules')]);
   expect(dessertSeats(101)).toEqual([2, 3]);
@@ -150,4 +155,74 @@ test('a scorecard shrinks with the tables, and the question says so', async () =
   ]);
   expect(words).toContain('Dessert will take 2 judges too.');
   expect(dessertSeats(101)).toEqual([1, 2]);
+});
+
+/** Dessert takes this many judges, and its one box has a card from each. */
+function cookOffOf(judgesPerEntry: number): Contest {
+  const blank = unscoredContest(1, { rules: { ...scored.rules, judgesPerEntry: Math.max(6, judgesPerEntry) } });
+  const categories = unscoredCookOff().categories.map((each) =>
+    each.scorecard ? { ...each, scorecard: { ...DESSERT, judgesPerEntry } } : each,
+  );
+  const contest = { ...blank, rules: scored.rules, categories };
+  return keyed(keyed(contest, 'Ribs', 101, times(6, '999')), 'Dessert', 101, times(judgesPerEntry, '54'));
+}
+
+test('a scorecard that takes the whole table follows it down and up again, so changing back restores every total', async () => {
+  const totals = () => standingsOf(currentContest()).overall.map(({ score }) => score.total);
+  open(cookOffOf(6));
+  const before = totals();
+  await Promise.all([
+    askToChangeRules(rulesWith({ judgesPerEntry: 5 }), { stopping: [3] }),
+    answerWith('Change rules'),
+  ]);
+  expect(totals()).not.toEqual(before);
+  const [, words] = await Promise.all([askToChangeRules(rulesWith({ judgesPerEntry: 6 })), answerWith('Change rules')]);
+  expect(words).toContain('Dessert will take 6 judges too.');
+  expect(totals()).toEqual(before);
+  expect(describeEvent(historyOf(currentContest()).at(-1), currentContest()).title).toBe('Rules changed');
+});
+
+test('a scorecard that gives up its extra seats says whose cards are set aside', async () => {
+  open(cookOffOf(8));
+  const [, words] = await Promise.all([
+    askToChangeScorecard(dessertId(), dessertWith({ judgesPerEntry: 6 })),
+    answerWith('Change rules'),
+  ]);
+  expect(words).toMatch(/Seats past 6 stop scoring here[^]*2 cards would stop counting/);
+});
+
+test('the rules editor asks before it costs a category its counts or its list of entrants', async () => {
+  const blank = unscoredCookOff();
+  const [ribs, dessert] = blank.categories;
+  const [{ id: teamId }] = blank.teams;
+  const money = { id: 'money', name: 'Money raised', countsForOverall: false, kind: 'votes' } as const;
+  const sides = { ...blank, categories: [ribs, { ...dessert, countsForOverall: false }, money] };
+  const before = open(
+    setCounts(setEntrants(sides, dessert.id, [teamId]), [{ categoryId: 'money', teamId, count: 900 }]),
+  );
+  const [changed, words] = await Promise.all([
+    askToChangeRules(before.rules, {}, [ribs, dessert]),
+    answerWith('Cancel'),
+  ]);
+  expect(words).toContain(
+    'Dessert will count overall, so it enters 2 more teams. Money raised is removed, with its 1 count.',
+  );
+  expect([changed, currentContest()]).toEqual([false, before]);
+});
+
+const dessertKeys = () => dessertWith({}).criteria.map(({ key }) => key);
+
+test('a rule set’s scorecard shares the keys of the criteria that it names, which overall ties add up', async () => {
+  const [ribs, dessert] = open(unscoredCookOff()).categories;
+  const criteria = [{ ...DESSERT.criteria[0], key: 'flavour' }, DESSERT.criteria[1]];
+  await askToChangeRules(rulesWith({}), {}, [ribs, { ...dessert, scorecard: { ...DESSERT, criteria } }]);
+  expect(dessertKeys()).toEqual(['taste', 'creativity']);
+});
+
+test('a criterion that joins a scored scorecard shares the key of its namesake in the rules', async () => {
+  open(scoredCookOff());
+  await Promise.all([askToChangeRules(labelled('Look', 'Taste', 'Tenderness')), answerWith('Change rules')]);
+  const criteria = [...DESSERT.criteria, { key: 'new', label: 'Look', weight: 1 }];
+  await Promise.all([askToChangeScorecard(dessertId(), dessertWith({ criteria })), answerWith('Change rules')]);
+  expect(dessertKeys()).toEqual(['taste', 'creativity', 'appearance']);
 });

@@ -15,16 +15,18 @@ import {
   scoredCriteria,
   withFittingKeys,
   withKeys,
+  withKeysOf,
+  withNamesakes,
 } from '../../contest/rules/criterionKeys';
 import {
   describeCriteriaChange,
   describeSeatChange,
-  describeShrunkScorecards,
+  describeFollowingScorecards,
   describeSpareCards,
 } from '../../contest/rules/ruleChangeWording';
 import { changeRulesAndSeats, changeScorecard } from '../../contest/rules/ruleEdits';
 import { seatsPerTable } from '../../contest/rules/seats';
-import { setCategories } from '../../contest/setup/categoryEdits';
+import { describeLosses, setCategories } from '../../contest/setup/categoryEdits';
 import type { Category, Contest, RuleSet } from '../../contest/types';
 import { describeEffect, effectOfChange } from '../../scoring/ruleChange';
 import { countOf } from '../../text/wording';
@@ -59,7 +61,8 @@ export const needsDecisions = (contest: Contest, rules: RuleSet, categoryId: str
 function keyedFor(contest: Contest, categoryId: string | null, rules: RuleSet, matches?: CriterionMatches): RuleSet {
   if (!holdsScores(contest, categoryId)) return withFittingKeys(rules, contest.rules);
   const scored = scoredCriteria(contest, categoryId);
-  return withKeys(rules, matches ?? likelyMatches(scored, rules.criteria), scored);
+  const taken = matches ?? likelyMatches(scored, rules.criteria);
+  return withKeys(rules, withNamesakes(taken, rules, scored, contest.rules), scored);
 }
 
 interface RuleChange {
@@ -69,7 +72,7 @@ interface RuleChange {
   readonly describeSeats: (before: Contest, after: Contest) => string[];
 }
 
-/** Asks first where the change bears on cards or seats. False where the user backs out. */
+/** Asks first where the change bears on cards, seats or a category's work. False where the user backs out. */
 async function askToMake({ categoryId, title, change, describeSeats }: RuleChange): Promise<boolean> {
   const before = currentContest();
   const after = change(before);
@@ -77,12 +80,14 @@ async function askToMake({ categoryId, title, change, describeSeats }: RuleChang
   checkChange({ before, after }, accessTo(before.id));
   const missing = seatsPerTable(after) > seatsPerTable(before) ? freeSeats(after).length : 0;
   const rescores = hasCards(before, categoryId) && (rulesChanged(before, after) || scorecardsChanged(before, after));
-  if (missing === 0 && !rescores) {
+  const losses = describeLosses(before, after);
+  if (missing === 0 && !rescores && !losses) {
     if (before.categories.every(({ id }) => findById(after.categories, id))) editContest(change);
     else editContestWithUndo('Rules and categories changed', change);
     return true;
   }
   const paragraphs = [
+    losses,
     ...(holdsScores(before, categoryId)
       ? [describeCriteriaChange(before, after, categoryId), ...describeSeats(before, after)]
       : []),
@@ -108,17 +113,20 @@ export function askToChangeRules(
   { matches, stopping = [] }: Partial<CardDecisions> = {},
   categories?: readonly Category[],
 ): Promise<boolean> {
-  const rules = keyedFor(currentContest(), null, edited, matches);
+  const current = currentContest();
+  const rules = keyedFor(current, null, edited, matches);
+  const isInUse = ({ id }: Category) => findById(current.categories, id) && holdsScores(current, id);
+  const keyed = categories?.map((category) => (isInUse(category) ? category : withKeysOf(rules, category)));
   return askToMake({
     categoryId: null,
     title: 'Change the rules?',
     change: (contest) => {
       const changed = changeRulesAndSeats(contest, rules, stopping);
-      return categories ? setCategories(changed, categories) : changed;
+      return keyed ? setCategories(changed, keyed) : changed;
     },
     describeSeats: (before, after) => [
       describeSeatChange(before, rules, stopping),
-      describeShrunkScorecards(before, after),
+      describeFollowingScorecards(before, after),
     ],
   });
 }
@@ -133,6 +141,6 @@ export function askToChangeScorecard(
     categoryId,
     title: `Change the rules for ${categoryOf(currentContest(), categoryId).name}?`,
     change: (contest) => changeScorecard(contest, categoryId, rules, stopping),
-    describeSeats: () => [describeSpareCards(rules.judgesPerEntry, stopping)],
+    describeSeats: (before, after) => [describeSpareCards(before, after, categoryId, stopping)],
   });
 }

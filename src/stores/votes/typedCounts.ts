@@ -8,7 +8,7 @@ import { contestAid } from '../keying/drafts';
 
 const typedSchema = z.array(z.object({ categoryId: z.string(), teamId: z.string(), text: z.string() }));
 
-export type TypedCount = z.output<typeof typedSchema>[number];
+type TypedCount = z.output<typeof typedSchema>[number];
 
 const typedAid = (contest: Contest) => contestAid(contest, 'typedCounts', typedSchema);
 
