@@ -22,7 +22,7 @@ function inOrder(children: ReactNode): ReactNode {
   return typeof children === 'string' ? withFiguresInOrder(children) : children;
 }
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;
   readonly color?: ColorName;
 }

@@ -6,7 +6,7 @@ import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import type { PrizeFormValues } from '../../contest/prizes/prizeForm';
 import { ordinal } from '../../text/wording';
-import { TYPE_OVER } from '../votes/typeOver';
+import { typingOver } from '../../components/typeOver';
 
 interface AmountRowProps<Output> {
   readonly control: Control<PrizeFormValues, unknown, Output>;
@@ -41,7 +41,7 @@ export function AmountRow<Output>({ control, index, isOutOfOrder, onType, onNext
           submitBehavior="submit"
           blurOnSubmit={false}
           autoComplete="off"
-          {...TYPE_OVER}
+          {...typingOver()}
           className="flex-1"
           style={{ textAlign: 'right' }}
           onChangeText={(text) => {
