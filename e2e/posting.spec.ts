@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
@@ -9,20 +9,23 @@ import { button, dialog, expect, importContest, test, text } from './support/app
 import { capturePrint, changeLock, openReport, preview, printToPdf } from './support/reports';
 
 async function chooseLogo(page: Page, label: string, buffer: Buffer) {
+  // Through a file, since a large buffer is slow to hand over.
+  const path = test.info().outputPath(`${buffer.length}.png`);
+  await writeFile(path, buffer);
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).click();
-  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await (await chooser).setFiles(path);
 }
 
 /** Noise, which compresses least. */
-async function noisyPicture(page: Page, type: string): Promise<Buffer> {
-  const uri = await page.evaluate((mimeType) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 1200, height: 900 });
-    const noise = new ImageData(1200, 900);
+async function noisyPicture(page: Page): Promise<Buffer> {
+  const uri = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 600 });
+    const noise = new ImageData(800, 600);
     noise.data.forEach((_, index) => (noise.data[index] = Math.imul(index, index * 2654435761) >>> 24));
     canvas.getContext('2d').putImageData(noise, 0, 0);
-    return canvas.toDataURL(mimeType);
-  }, type);
+    return canvas.toDataURL();
+  });
   return Buffer.from(uri.split(',')[1], 'base64');
 }
 
@@ -32,7 +35,7 @@ test('a logo is checked beside its field, shrunk, printed, and locked when final
   await importContest(page, scoredContest(3));
   await openReport(page, 'Winners PDF');
   await button(page, 'Logo').click();
-  const picture = await noisyPicture(page, 'image/png');
+  const picture = await noisyPicture(page);
   for (const [file, message] of [
     [Buffer.from('name,captain'), 'That file is not a picture'],
     [picture.subarray(0, 20), 'That picture could not be opened'],

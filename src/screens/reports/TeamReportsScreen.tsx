@@ -67,7 +67,9 @@ export function TeamReportsScreen({ route: { params } }: RouteProps<'TeamReports
   };
   const chooseSeveral = (ticked: readonly string[]) => {
     const inOrder = teamsByName(contest).flatMap(({ id }) => (ticked.includes(id) ? id : []));
-    setAudience({ ...SEVERAL, label: countOf(inOrder.length, 'team'), teamIds: inOrder });
+    const [first] = inOrder;
+    if (first && inOrder.length === 1) setAudience(oneTeam(first, nameInResults(contest, first)));
+    else setAudience({ ...SEVERAL, label: countOf(inOrder.length, 'team'), teamIds: inOrder });
   };
   const hasAddresses = contest.teams.some(({ id }) => addressOf(id));
   return (

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { type Ref, useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 
 import { Text, type TextProps } from '../../components/Text';
@@ -20,10 +20,29 @@ interface InkedProps extends TextProps {
   readonly ink?: string;
 }
 
-/** It looks the same whatever the device's theme and text size. */
-const Inked = ({ size, ink = INK.ink, style, ...props }: InkedProps) => (
-  <Text allowFontScaling={false} style={[{ fontSize: size, lineHeight: size * 1.25, color: ink }, style]} {...props} />
+/** It looks the same whatever the device's theme and text size. A browser's canvas has no tabular figures. */
+const Inked = ({ size, ink = INK.ink, ...props }: InkedProps) => (
+  <Text
+    allowFontScaling={false}
+    style={{ fontSize: size, lineHeight: size * 1.25, color: ink, fontVariant: [] }}
+    {...props}
+  />
 );
+
+const WIDEST_LOGO = 2.5;
+
+/** On white, as on paper, since a logo may be dark and see-through. */
+function Logo({ uri, height }: { readonly uri: string; readonly height: number }) {
+  const [aspect, setAspect] = useState(1);
+  useEffect(() => {
+    Image.getSize(uri, (wide, high) => setAspect(Math.min(WIDEST_LOGO, wide / high)));
+  }, [uri]);
+  return (
+    <View style={{ padding: height / 12, borderRadius: height / 8, backgroundColor: PALETTES.light.ground }}>
+      <Image alt="" source={{ uri }} resizeMode="contain" style={{ width: aspect * height, height }} />
+    </View>
+  );
+}
 
 interface WinnersPictureProps {
   readonly contest: Contest;
@@ -37,21 +56,12 @@ interface WinnersPictureProps {
 export function WinnersPicture({ contest, ranking, depth, width, ref }: WinnersPictureProps) {
   const { rows, rest } = topPlaces(contest, ranking, depth);
   const unit = width / DRAWN_WIDTH;
-  const size = unit * (rows.length <= 3 ? 19 : rows.length <= 5 ? 16 : 11.5);
+  const size = unit * (rows.length <= 3 ? 17.5 : rows.length <= 5 ? 16 : 11.5);
   const frame = { width, minHeight: width * 1.25, padding: 20 * unit, gap: 10 * unit, backgroundColor: INK.ground };
   return (
     <View ref={ref} collapsable={false} style={frame}>
       <View className="flex-row items-center" style={{ gap: 12 * unit }}>
-        {contest.logo && (
-          <View style={{ padding: 4 * unit, borderRadius: 8 * unit, backgroundColor: PALETTES.light.ground }}>
-            <Image
-              alt=""
-              source={{ uri: contest.logo }}
-              resizeMode="contain"
-              style={{ width: 56 * unit, height: 44 * unit }}
-            />
-          </View>
-        )}
+        {contest.logo && <Logo uri={contest.logo} height={44 * unit} />}
         <View className="flex-1">
           <Inked variant="headline" size={18 * unit}>
             {contest.name}

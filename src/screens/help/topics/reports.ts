@@ -9,6 +9,18 @@ export const REPORTS_HELP: Article = {
       text: 'Winners PDF lists the champions and each category, and has an Announcer version that counts down. Team PDFs show each team its own cards, strengths and weaknesses. Those describe what the judges wrote, and the cost of a ruling is stated apart. Print them on one side only, since they are handed out.',
     },
     {
+      heading: 'Results to post',
+      text: 'In Winners PDF, Top 10 sets how many places are printed, for every list or for each on its own. The sliders icon adds your logo and, if there are any, the prizes. The picture icon shares the top places of any list as a picture for social media.',
+    },
+    {
+      heading: 'Sending a team its report',
+      text: 'In Team PDFs, tap the envelope and then a team. An e-mail to its address opens with the PDF attached, for you to send. A browser cannot attach it, so there you save the PDF first. To print only some reports, tap All teams.',
+    },
+    {
+      heading: 'The judges’ report',
+      text: 'It shows how each table and judge scored against the field and against their own table, and how often their card was dropped. It names judges, so it is for you alone. Open it from the menu on Results.',
+    },
+    {
       heading: 'With divisions',
       text: 'Each division starts a page of the Winners report, with its own champions. A team’s report compares it with its own division. Strengths and charts go by share of the scale, so a category marked out of 100 weighs no more than one out of 5.',
     },
