@@ -219,6 +219,8 @@ export interface Contest {
   readonly crew?: Crew;
   /** Which of them this device is. It is in no file. */
   readonly phoneId?: string;
+  /** Tells this device's work from that of another that took the same invitation. It is in no file. */
+  readonly copyTag?: string;
   /** It came by invitation, and so has no names. */
   readonly isHelperCopy?: boolean;
   /** By category id, then team id. An entry with nothing on it may be absent. They follow from `changes`. */

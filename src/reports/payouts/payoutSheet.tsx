@@ -21,6 +21,7 @@ const STYLE = `${TABLE_STYLE}
 .list .words { padding-right: ${SHEET.gutter}px }
 .list p { font-size: ${SHEET.small}px }
 .list .award { display: flex }
+.list .award .figure { margin-left: ${SHEET.padding}px }
 .list .sign { padding-left: ${SHEET.gutter}px; vertical-align: bottom }
 .list .sign div { border-bottom: 1px solid ${INK.ink} }
 .list .sum { border-top: 1px solid ${INK.ink}; border-bottom: 0; font-weight: 600 }
@@ -36,7 +37,8 @@ interface Layout {
 function teamsSection(contest: Contest, { teams, paid }: Payouts, { area, money, moneyWidth }: Layout): Chapter {
   const words = area.width - SHEET.signature - moneyWidth;
   const teamWidth = Math.floor((words - moneyWidth / 2) * SHEET.teamShare);
-  const awardRoom = (cents: number) => words - teamWidth - SHEET.gutter - widthOf(money(cents), SHEET.small);
+  const awardRoom = (cents: number) =>
+    words - teamWidth - SHEET.gutter - SHEET.padding - widthOf(money(cents), SHEET.small);
 
   function rowOf({ team, awards, cents }: Payout): Piece {
     const detail = [team.captainName, divisionOf(contest, team)?.name].filter(Boolean).join(' · ');

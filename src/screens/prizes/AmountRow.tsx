@@ -1,5 +1,5 @@
 import { type Control, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { Note } from '../../components/Note';
@@ -13,11 +13,12 @@ interface AmountRowProps<Output> {
   readonly index: number;
   /** It pays more than the place above, which is usually a slip. */
   readonly isOutOfOrder: boolean;
+  readonly onField: (field: TextInput | null) => void;
   readonly onType: () => void;
   readonly onNext: () => void;
 }
 
-export function AmountRow<Output>({ control, index, isOutOfOrder, onType, onNext }: AmountRowProps<Output>) {
+export function AmountRow<Output>({ control, index, isOutOfOrder, onField, onType, onNext }: AmountRowProps<Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -31,7 +32,10 @@ export function AmountRow<Output>({ control, index, isOutOfOrder, onType, onNext
         </Text>
         <Field
           bare
-          ref={ref}
+          ref={(field) => {
+            ref(field);
+            onField(field);
+          }}
           label={label}
           value={value}
           error={error?.message}

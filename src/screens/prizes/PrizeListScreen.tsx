@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormToggle } from '../../components/FormToggle';
@@ -29,11 +30,13 @@ export function PrizeListScreen({ route: { params: ranking } }: RouteProps<'Priz
   const contest = useContestOnArrival();
   const style = moneyStyleOf(contest);
   const start = prizeFormOf(amountsFor(contest, ranking), style);
-  const { control, handleSubmit, setFocus, getValues } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(prizeFormSchema(style)),
     defaultValues: start,
     mode: 'onTouched',
   });
+  // The form's own `setFocus` waits for a timer, by when a quick typist's digits have gone into the place above.
+  const [inputs] = useState(() => new Map<number, TextInput | null>());
   const { fields, append } = useFieldArray({ control, name: 'places' });
   const [places, toCategories, toDivisions] = useWatch({ control, name: ['places', 'toCategories', 'toDivisions'] });
 
@@ -80,8 +83,9 @@ export function PrizeListScreen({ route: { params: ranking } }: RouteProps<'Priz
             control={control}
             index={index}
             isOutOfOrder={(cents[index] ?? 0) > (readings[index - 1] ?? Infinity)}
+            onField={(input) => inputs.set(index, input)}
             onType={() => growFrom(index)}
-            onNext={() => setFocus(`places.${index + 1}.amount`)}
+            onNext={() => inputs.get(index + 1)?.focus()}
           />
         ))}
       </View>

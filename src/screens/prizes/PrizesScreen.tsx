@@ -56,7 +56,7 @@ export function PrizesScreen() {
 
   function rowOf(ranking: RankingRef) {
     const cents = amountsFor(contest, ranking);
-    const detail = cents.map(money).join(' · ') || 'No prizes';
+    const detail = cents.map(money).join('\u00a0· ') || 'No prizes';
     return (
       <Row
         key={rankingKey(ranking)}

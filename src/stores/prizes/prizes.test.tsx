@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 
 import { contestOf, times, unscoredContest } from '../../../testing/contests';
 import { paying, rankingNamed } from '../../../testing/prizes';
@@ -16,7 +16,10 @@ import { createContest, currentContest, editContest, editContestWithUndo, openCo
 import { askToFinalize } from '../contests/finalize';
 import { changeCurrency, savePrizes } from './prizes';
 
-const open = (contest: Contest) => createContest(({ newId }) => ({ ...contest, id: `${newId()}${Math.random()}` }));
+jest.mock('../device/subscription', () => ({ isSubscribed: () => true }));
+
+let opened = 0;
+const open = (contest: Contest) => createContest(() => ({ ...contest, id: `contest-${++opened}` }));
 const boxOf = ({ teamId }) => teamOf(currentContest(), teamId).turnInNumber;
 const firstBoxes = () => useVerifying.getState().first.map(boxOf);
 const awaited = () => useVerifying.getState().queue[0];
