@@ -106,7 +106,7 @@ for (const [variant, contest] of Object.entries(TIES)) {
   test(`6. Automatic tie-break, ${variant}`, async ({ page }) => {
     await importContest(page, contest);
     const [first, second] = await readStandings(page, 'Brisket');
-    expect(first).toMatchObject({ place: '1', team: teamA, note: expect.stringMatching(/^Tie broken by taste/) });
+    expect(first).toMatchObject({ place: '1', team: teamA, note: 'Tie: taste' });
     expect(second).toMatchObject({ place: '2', team: teamB, total: first.total });
   });
 

@@ -81,7 +81,7 @@ async function readResults(page: Page) {
     expect(rows.map(({ place, team, total }) => `${place} ${team} ${total}`)).toEqual(lines);
   }
   const [, , wonTie] = await readStandings(page, 'Chicken');
-  expect(wonTie.note).toBe('Tie broken by dropped score · 28.0000 to 24.0000');
+  expect(wonTie.note).toBe('Tie: dropped score');
 }
 
 async function finalizeAndPrint(page: Page) {

@@ -20,6 +20,7 @@ test('each division has its own places and champions, on screen and on paper', a
   await button(page, 'Back').click();
 
   await showDivision(page, 'Backyard');
+  await readStandings(page);
   await expect(champions(page)).toContainText(/Grand Champion · Backyard.*Birch/);
   expect(await rows('Steak')).toEqual(['1 Dogwood 21.9000', '2 Birch 20.9300']);
   await openPlacing(page, 'Birch');

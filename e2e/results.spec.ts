@@ -11,15 +11,18 @@ test('a three-way tie gives each team its reason and the deciding numbers', asyn
   const boxes = ['988', '889', '898'].map((card) => `${times(5, '999')} ${card}`);
   await importContest(page, withTeamNames(contestOf({ Ribs: boxes }), NAMES));
   expect(await readStandings(page, 'Ribs')).toEqual([
-    { place: '1', team: 'Cedar', total: '180.0000', note: 'Tie broken by dropped score · 34.2972 to 33.1428' },
-    { place: '2', team: 'Birch', total: '180.0000', note: 'Tie broken by dropped score · 33.1428 to 32.5600' },
-    { place: '3', team: 'Ash', total: '180.0000', note: 'Tie broken by dropped score · 32.5600 to 33.1428' },
+    { place: '1', team: 'Cedar', total: '180.0000', note: 'Tie: dropped score' },
+    { place: '2', team: 'Birch', total: '180.0000', note: 'Tie: dropped score' },
+    { place: '3', team: 'Ash', total: '180.0000', note: 'Tie: dropped score' },
   ]);
-  await expect(champions(page)).toContainText(/Grand ChampionCedar180.0000Reserve ChampionBirch/);
+  await readStandings(page);
+  await expect(champions(page)).toContainText(/Grand ChampionCedar.*180.0000.*Reserve ChampionBirch/);
+  await readStandings(page, 'Ribs');
 
   await openPlacing(page, 'Birch');
   await expect(text(page, /^Against/)).toHaveText(['Against Cedar', 'Against Ash']);
   await expect(text(page, /^Step/).last()).toHaveText('Step 4: dropped score');
+  await expect(text(page, /^33.1428 to /)).toHaveText(['33.1428 to 34.2972', '33.1428 to 32.5600']);
   await expect(text(page, /^(Won|Lost)$/)).toHaveText(['Lost', 'Won']);
   await expect(text(page, /sum is over the counted cards/)).toBeVisible();
   await expect(text(page, '45 × 2.2972 = 103.3740')).toBeVisible();
@@ -32,7 +35,7 @@ test('one ruling clears a no-show’s gap, the team stays listed, and Undo bring
   await importContest(page, withTeamNames(contestOf({ Brisket: [times(6, '999'), ''] }), NAMES));
   await openTab(page, 'results');
   await expect(gaps(page)).toHaveText([/Brisket, box 102.*0 of 6 cards/]);
-  for (const name of ['Winners PDF', 'Team PDFs', 'Print', 'Share', 'Finalize']) {
+  for (const name of ['Winners PDF', 'Team PDFs', 'Print', 'Share', 'Finalize', 'Awards mode']) {
     await expect(button(page, name)).toBeDisabled();
   }
 
@@ -105,7 +108,8 @@ test('the standings and the cards export as CSV', async ({ page }) => {
     { item: /^Standings/, name: 'Spring Smoke - Standings.csv', line: 'Overall,1,Jalapeño Joe’s,101,180.0000' },
     { item: /^All cards/, name: 'Spring Smoke - Cards.csv', line: 'Ribs,101,Jalapeño Joe’s,1,6,,9,9,9,36.0000' },
   ]) {
-    await button(page, 'Export CSV').click();
+    await button(page, 'More').click();
+    await button(dialog(page), /^Export CSV/).click();
     const file = await download(page, () => button(dialog(page), item).click());
     expect(file.name).toBe(name);
     expect(file.bytes.toString()).toContain(line);
@@ -115,11 +119,9 @@ test('the standings and the cards export as CSV', async ({ page }) => {
 test('the draw is explained in words', async ({ page }) => {
   await importContest(page, contestOf({ Ribs: [times(6, '999'), times(6, '999')] }));
   const [first, second] = await readStandings(page, 'Ribs');
-  expect([first.note, second.note]).toEqual([
-    'Tie broken by random draw · drawn ahead',
-    'Tie broken by random draw · drawn behind',
-  ]);
+  expect([first.note, second.note]).toEqual(['Tie: random draw', 'Tie: random draw']);
   await openPlacing(page, second.team);
+  await expect(text(page, 'drawn behind')).toBeVisible();
   await expect(text(page, /names from a hat/)).toBeVisible();
   await expect(text(page, /\d{6} to \d/)).toHaveCount(0);
 });

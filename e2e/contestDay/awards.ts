@@ -47,7 +47,7 @@ export async function findTypoInVerify(page: Page) {
 export async function readResults(page: Page) {
   await expectChampions(page, GRAND, RESERVE);
   const [grand, reserve] = await readStandings(page);
-  expect(grand).toMatchObject({ total: reserve.total, note: expect.stringMatching(/^Tie broken by dropped score/) });
+  expect(grand).toMatchObject({ total: reserve.total, note: 'Tie: dropped score' });
   for (const [ranking, expected] of Object.entries(EXPECTED)) {
     expect((await readStandings(page, ranking)).slice(0, 5)).toMatchObject(expected.slice(0, 5));
   }
@@ -88,7 +88,8 @@ export async function printTeamReports(page: Page) {
 }
 
 async function exportCsv(page: Page, name: string) {
-  await button(page, 'Export CSV').click();
+  await button(page, 'More').click();
+  await button(dialog(page), /^Export CSV/).click();
   const { bytes } = await download(page, () => button(dialog(page), new RegExp(`^${name}`)).click());
   return bytes.toString();
 }

@@ -40,7 +40,8 @@ export async function showDivision(page: Page, name: string) {
   await expect(choice).toBeChecked();
 }
 
-export const champions = (page: Page) => shown(page, 'champions');
+/** The standings that are showing. Overall's first rows carry the titles. */
+export const champions = (page: Page) => shown(page, 'standings');
 
 /** Each reads like "Brisket, box 101" and "5 of 6 cards". */
 export const gaps = (page: Page) => shown(page, 'gap');

@@ -15,7 +15,7 @@ const withClass = (pattern: RegExp) =>
 test('a divider is a line, not a box, and a box has a whole border', async () => {
   await launchWith(scoredContest(3));
   await tapId('tab-results');
-  await showsId('champions');
+  await showsId('standings');
   const dividers = withClass(/(^| )border-[tblr]( |$)/);
   // The tab bar, and three placings.
   expect(dividers.length).toBeGreaterThanOrEqual(4);

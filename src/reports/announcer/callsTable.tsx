@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import { rulesOf } from '../../contest/lookup';
-import { currencyOf } from '../../contest/prizes/prizes';
+import { moneyIn } from '../../contest/prizes/wording';
 import type { Contest } from '../../contest/types';
 import { PERFECT_SCORE, titleCalled } from '../../scoring/callWording';
 import type { Call, Round } from '../../scoring/ceremony';
@@ -14,7 +14,6 @@ import {
 } from '../../scoring/placingWording';
 import type { Placing } from '../../scoring/ranking';
 import { spansDivisions } from '../../scoring/standings';
-import { formatMoney } from '../../text/money';
 import { ordinal } from '../../text/wording';
 import { medalFor } from '../../theme/palette';
 import { heightOf, widthOf } from '../layout/measure';
@@ -39,7 +38,7 @@ const columnFor = (figures: readonly string[]): number =>
 
 export function callsTable(contest: Contest, { ranking, calls }: Round, locale: string, area: Area): Chapter {
   const totalOf = ({ total }: Call) => formatTotal(ranking.category, total);
-  const prizeOf = ({ prize }: Call) => (prize > 0 ? formatMoney(prize, { currency: currencyOf(contest), locale }) : '');
+  const prizeOf = ({ prize }: Call) => (prize > 0 ? moneyIn(contest, locale)(prize) : '');
   const totalWidth = columnFor(calls.map(totalOf));
   const prizeWidth = calls.some(({ prize }) => prize > 0) ? columnFor(calls.map(prizeOf)) : 0;
   const nameWidth = area.width - PLACE_WIDTH - totalWidth - prizeWidth;

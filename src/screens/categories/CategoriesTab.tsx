@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { MoveButtons } from '../../components/MoveButtons';
 import { Note } from '../../components/Note';
@@ -16,6 +17,7 @@ import { hasDivisions } from '../../contest/teams/divisions';
 import type { Category, Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
+import { isFinished } from '../../scoring/standings';
 import { deviceLocale } from '../../services/locale';
 import { editContest } from '../../stores/contests/contests';
 import { localTimeOf } from '../../text/calendarDate';
@@ -42,6 +44,18 @@ export function CategoriesTab() {
   const { categories } = contest;
   const locked = contest.finalized || scoringHasStarted(contest);
   const add = () => attempt(() => checkLimit('categories', categories.length + 1)) && navigation.navigate('Category');
+  const actionOn = ({ id: categoryId, name }: Category, index: number) => {
+    const hasPlaces = isFinished(contest, categoryId) && entrantsOf(contest, categoryId).length > 0;
+    const move = (by: -1 | 1) => attempt(() => editContest((current) => moveCategory(current, index, by)));
+    const showPlaces = () => navigation.navigate('CategoryPlaces', { categoryId });
+    if (locked && !hasPlaces) return undefined;
+    return (
+      <>
+        {hasPlaces && <Chip label="Places" aria-label={`Places in ${name}`} className="mr-1" onPress={showPlaces} />}
+        {!locked && <MoveButtons name={name} index={index} count={categories.length} onMove={move} />}
+      </>
+    );
+  };
   return (
     <Page footer={!locked && <Button icon="add" label="Add category" onPress={add} />}>
       {categories.length === 0 && (
@@ -54,16 +68,7 @@ export function CategoriesTab() {
             title={category.name}
             detail={describeCategory(contest, category)}
             onPress={contest.finalized ? undefined : () => navigation.navigate('Category', { categoryId: category.id })}
-            action={
-              !locked && (
-                <MoveButtons
-                  name={category.name}
-                  index={index}
-                  count={categories.length}
-                  onMove={(by) => attempt(() => editContest((current) => moveCategory(current, index, by)))}
-                />
-              )
-            }
+            action={actionOn(category, index)}
           />
         ))}
       </View>

@@ -1,58 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { MenuSheet } from '../../components/MenuSheet';
+import { judgedCategories } from '../../contest/lookup';
+import { hasPrizes } from '../../contest/prizes/prizes';
 import { isComplete } from '../../contest/progress';
 import type { Contest } from '../../contest/types';
-import { useAttempt } from '../../hooks/useAttempt';
-import { winnersReport } from '../../reports/winners/winnersReport';
 import { askToFinalize } from '../../stores/contests/finalize';
 import { askToReopen } from '../../stores/contests/reopen';
-import { printReport, reportSetting, shareReport, winnersCut } from '../../stores/reports/reports';
 import { ExportSheet } from './ExportSheet';
+import { QuietAction } from './QuietAction';
 
-interface ActionProps {
-  readonly icon: IconName;
-  readonly label: string;
-  readonly disabled?: boolean;
-  readonly run: () => unknown;
-}
-
-function Action({ icon, label, disabled, run }: ActionProps) {
-  const attempt = useAttempt();
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => attempt(run)}
-      className="min-h-12 flex-1 items-center justify-center gap-0.5"
-    >
-      <Icon name={icon} size={22} />
-      <Text variant="caption" className="text-center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-/** Print and Share act on the Winners report, without its preview. */
+/** What follows the results, besides the two reports. */
 export function ResultsActions({ contest }: { readonly contest: Contest }) {
-  const [exporting, setExporting] = useState(false);
-  const isBlocked = !isComplete(contest);
-  const winners = () => winnersReport(contest, reportSetting(), winnersCut(contest.id));
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState<'more' | 'export'>();
+  const disabled = !isComplete(contest);
+  const onceComplete = (detail: string) => ({ disabled, detail: disabled ? 'Once no score is missing' : detail });
   return (
-    <View className="flex-row">
-      <Action icon="print" label="Print" disabled={isBlocked} run={() => printReport(winners())} />
-      <Action icon="share" label="Share" disabled={isBlocked} run={() => shareReport(winners())} />
-      <Action icon="table-view" label="Export CSV" run={() => setExporting(true)} />
+    <View className="flex-row flex-wrap justify-end">
+      <QuietAction icon="campaign" label="Awards mode" disabled={disabled} run={() => navigation.navigate('Awards')} />
       {contest.finalized ? (
-        <Action icon="lock-open" label="Reopen" run={askToReopen} />
+        <QuietAction icon="lock-open" label="Reopen" run={askToReopen} />
       ) : (
-        <Action icon="lock-outline" label="Finalize" disabled={isBlocked} run={askToFinalize} />
+        <QuietAction icon="lock-outline" label="Finalize" disabled={disabled} run={askToFinalize} />
       )}
-      {exporting && <ExportSheet contest={contest} onClose={() => setExporting(false)} />}
+      <QuietAction icon="more-horiz" label="More" run={() => setSheet('more')} />
+      {sheet === 'more' && (
+        <MenuSheet
+          title="Results"
+          onClose={() => setSheet(undefined)}
+          items={[
+            hasPrizes(contest) && {
+              icon: 'payments',
+              title: 'Payout sheet',
+              ...onceComplete('What each team is paid, with a place to sign'),
+              onPress: () => navigation.navigate('Payouts'),
+            },
+            {
+              icon: 'format-list-numbered',
+              title: 'Order and depth',
+              detail: 'Of awards mode and the announcer’s copy',
+              onPress: () => navigation.navigate('Ceremony'),
+            },
+            judgedCategories(contest).length > 0 && {
+              icon: 'gavel',
+              title: 'Judges’ report',
+              ...onceComplete('For the organizer alone'),
+              onPress: () => navigation.navigate('JudgesReport'),
+            },
+            { icon: 'table-view', title: 'Export CSV', detail: 'For a spreadsheet', onPress: () => setSheet('export') },
+          ]}
+        />
+      )}
+      {sheet === 'export' && <ExportSheet contest={contest} onClose={() => setSheet(undefined)} />}
     </View>
   );
 }

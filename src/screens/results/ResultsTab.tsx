@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { isComplete } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import { JobDialog } from '../reports/JobDialog';
 import { GapList } from './GapList';
+import { ReportButtons } from './ReportButtons';
 import { StandingsList } from './StandingsList';
 
 export function ResultsTab() {
-  const navigation = useNavigation();
   const contest = useContest();
   const isReady = isComplete(contest);
 
@@ -28,26 +24,7 @@ export function ResultsTab() {
     );
   }
   return (
-    <Page
-      scroll={false}
-      footer={
-        <View className="flex-row gap-2">
-          <Button
-            label="Winners PDF"
-            className="flex-1"
-            disabled={!isReady}
-            onPress={() => navigation.navigate('WinnersReport')}
-          />
-          <Button
-            label="Team PDFs"
-            tone="tonal"
-            className="flex-1"
-            disabled={!isReady}
-            onPress={() => navigation.navigate('TeamReports')}
-          />
-        </View>
-      }
-    >
+    <Page scroll={false} footer={<ReportButtons contest={contest} />}>
       {isReady ? <StandingsList contest={contest} /> : <GapList contest={contest} />}
       <JobDialog />
     </Page>

@@ -55,8 +55,12 @@ export const RESULTS_HELP: Article = {
       text: 'Results wait until every box has its cards and every vote its counts. Tap a gap to key what is missing, or choose Lost card, No turn-in or, in a side category, Not entered.',
     },
     {
+      heading: 'Finding a place',
+      text: 'Find a team lists its place overall and in every category. While other categories are still being judged, a finished one has Places on the Categories tab. They are provisional until the contest is final.',
+    },
+    {
       heading: 'Handing out results',
-      text: 'Winners PDF and Team PDFs open a preview. Print and Share send the Winners report at once, and Export CSV gives the standings or every card. Finalize takes “Provisional” off the reports and locks the contest until you tap Reopen.',
+      text: 'Winners PDF and Team PDFs open a preview. Print and Share send the Winners report at once, and Awards mode runs the ceremony. More has the payout sheet, the judges’ report and Export CSV. Finalize takes “Provisional” off the reports and locks the contest until you tap Reopen.',
     },
   ],
 };

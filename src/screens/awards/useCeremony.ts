@@ -1,0 +1,32 @@
+import { useMemo, useState } from 'react';
+
+import type { Contest } from '../../contest/types';
+import { roundsOf } from '../../scoring/ceremony';
+import { marksUpTo, resume, stepsOf } from '../../scoring/ceremonySteps';
+import { useCeremonyChoices } from '../../stores/awards/choices';
+import { type AwardsProgress, awardsProgress, keepAwardsProgress } from '../../stores/awards/progress';
+
+/** Where the ceremony stands. Every move is kept, so that it resumes after a restart. */
+export function useCeremony(contest: Contest) {
+  const choices = useCeremonyChoices(contest.id);
+  const steps = useMemo(() => stepsOf(roundsOf(contest, choices)), [contest, choices]);
+  const [progress, setProgress] = useState(() => awardsProgress(contest.id));
+  const { position, hasMoved } = resume(steps, progress.marks);
+  const keep = (change: Partial<AwardsProgress>) => {
+    const changed = { ...progress, ...change };
+    keepAwardsProgress(contest.id, changed);
+    setProgress(changed);
+  };
+  return {
+    steps,
+    position,
+    hasMoved,
+    facesCrowd: progress.facesCrowd,
+    goTo: (to: number) => steps[to] && keep({ marks: marksUpTo(steps, to) }),
+    faceCrowd: (facesCrowd: boolean) => keep({ facesCrowd }),
+    /** The next ceremony starts from the welcome. This one stays on its last call while the screen leaves. */
+    finish: () => keepAwardsProgress(contest.id, { ...progress, marks: [] }),
+  };
+}
+
+export type Ceremony = ReturnType<typeof useCeremony>;
