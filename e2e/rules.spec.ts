@@ -103,6 +103,7 @@ test('a rule set is saved, used, renamed and deleted, and its contest keeps a co
   await field(page, 'Judges per entry').fill('4');
   await field(page, 'Category 1').fill('Wings');
   await button(page, 'Save as rule set').click();
+  await expect(field(page, 'Rule set name')).toBeFocused();
   await field(page, 'Rule set name').fill('kansas city');
   await button(page, 'Save rule set').click();
   await expect(text(page, 'Another rule set has this name.')).toBeVisible();

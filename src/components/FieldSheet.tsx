@@ -23,15 +23,16 @@ interface FieldSheetProps extends Pick<FieldProps, 'label' | 'hint' | 'autoFocus
 
 /** Asks for one line of text. */
 export function FieldSheet(props: FieldSheetProps) {
-  const { title, message, initial = '', schema, confirmLabel, onConfirm, onClose, ...field } = props;
+  const { title, message, initial = '', schema, confirmLabel, onConfirm, onClose, autoFocus, ...field } = props;
   const attempt = useAttempt();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { text: initial },
     resolver: zodResolver(z.object({ text: schema })),
   });
   const submit = handleSubmit(({ text }) => attempt(() => onConfirm(text)) && onClose());
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    // A sheet puts the keyboard away as it opens, which would undo the field's own `autoFocus`.
+    <Sheet tall title={title} onOpen={() => autoFocus && setFocus('text')} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
         {message && <Text color="muted">{message}</Text>}
         <FormField control={control} name="text" onSubmitEditing={submit} {...field} />

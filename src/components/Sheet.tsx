@@ -16,10 +16,12 @@ interface SheetProps extends PropsWithChildren {
   readonly onClose: () => void;
   /** Full height, for content with a text field or its own list. Otherwise it fits its content and scrolls. */
   readonly tall?: boolean;
+  /** It has slid into place. */
+  readonly onOpen?: () => void;
 }
 
 /** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, onClose, tall = false, children }: SheetProps) {
+export function Sheet({ title, onClose, tall = false, onOpen, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -45,6 +47,7 @@ export function Sheet({ title, onClose, tall = false, children }: SheetProps) {
         enableDynamicSizing={!tall}
         snapPoints={tall ? ['100%'] : undefined}
         topInset={insets.top + 32}
+        onChange={(index) => index >= 0 && onOpen?.()}
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
         backgroundComponent={({ style }) => (

@@ -9,12 +9,14 @@ import { findById, takesVotes } from '../../contest/lookup';
 import { scoringHasStarted } from '../../contest/progress';
 import { describeHeld, removeCategory } from '../../contest/setup/categoryEdits';
 import { categoryDraft, type FilledCategory, saveCategory } from '../../contest/setup/categoryForm';
+import type { Edit } from '../../contest/types';
 import { useGuardedExit } from '../../hooks/useAskBeforeLeaving';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { editContext } from '../../services/editContext';
-import { currentContest, editContest, editContestWithUndo } from '../../stores/contests/contests';
+import { currentContest } from '../../stores/contests/contests';
+import { editNotingPrizes } from '../../stores/rules/setupEdit';
 import { CategoryFields } from './CategoryFields';
 import { EntrantList } from './EntrantList';
 import { useCategoryForm } from './useCategoryForm';
@@ -22,10 +24,11 @@ import { useCategoryForm } from './useCategoryForm';
 function store(filled: FilledCategory): void {
   const { category } = filled;
   const old = findById(currentContest().categories, category.id);
-  if (!old || takesVotes(old) === takesVotes(category)) return editContest((current) => saveCategory(current, filled));
+  const edit: Edit = (current) => saveCategory(current, filled);
+  if (!old || takesVotes(old) === takesVotes(category)) return editNotingPrizes(edit);
   const held = describeHeld(currentContest(), category.id);
   const outcome = `${category.name} now ${takesVotes(category) ? 'takes votes' : 'is judged'}`;
-  editContestWithUndo(held ? `${outcome}, without its ${held}` : outcome, (current) => saveCategory(current, filled));
+  editNotingPrizes(edit, held ? `${outcome}, without its ${held}` : outcome);
 }
 
 export function CategoryScreen({ route }: RouteProps<'Category'>) {
@@ -49,7 +52,7 @@ export function CategoryScreen({ route }: RouteProps<'Category'>) {
   const remove = (name: string) => {
     const held = describeHeld(contest, id);
     const message = held ? `${name} removed, with its ${held}` : `${name} removed`;
-    if (attempt(() => editContestWithUndo(message, (current) => removeCategory(current, id)))) leave();
+    if (attempt(() => editNotingPrizes((current) => removeCategory(current, id), message))) leave();
   };
 
   return (

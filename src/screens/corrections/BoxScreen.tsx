@@ -14,7 +14,7 @@ import { describeEntry } from '../../contest/votes/wording';
 import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { deviceLocale } from '../../services/locale';
-import { formatClock } from '../../text/clock';
+import { formatClock, onItsOwnClock } from '../../text/clock';
 import { countOf, formatCount } from '../../text/wording';
 import { ConflictsRow } from '../conflicts/ConflictsRow';
 import { BoxActions } from './BoxActions';
@@ -27,7 +27,7 @@ function summaryOf(contest: Contest, box: EntryRef): string {
   const entry = entryOf(contest, box);
   const { counted, expected } = entryProgress(entry, rulesOf(contest, box));
   const cards = expected > 0 ? `${counted} of ${countOf(expected, 'card')}` : 'No cards needed';
-  const arrival = entry.arrivedAt && `Arrived ${formatClock(new Date(entry.arrivedAt), deviceLocale)}`;
+  const arrival = entry.arrivedAt && `Arrived ${formatClock(onItsOwnClock(entry.arrivedAt), deviceLocale)}`;
   return [table !== undefined && `Table ${table}`, cards, arrival].filter(Boolean).join(' · ');
 }
 

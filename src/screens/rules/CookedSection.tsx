@@ -1,10 +1,8 @@
 import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { limitMessage, LIMITS } from '../../contest/limits';
 import { takesVotes } from '../../contest/lookup';
@@ -31,16 +29,9 @@ function OverallSwitch({ form: { control }, index }: RuleSectionProps & { readon
   );
 }
 
-function Caption({ category }: { readonly category: Omit<Category, 'id'> }) {
-  const caption = category.scorecard
-    ? `Own scorecard: ${describeScorecard(category.scorecard)}`
-    : takesVotes(category) && 'Votes';
-  if (!caption) return null;
-  return (
-    <Text variant="caption" color="muted" className="px-1">
-      {caption}
-    </Text>
-  );
+function captionOf(category: Omit<Category, 'id'>): string | undefined {
+  if (takesVotes(category)) return 'Votes';
+  return category.scorecard && `Own scorecard: ${describeScorecard(category.scorecard)}`;
 }
 
 export function CookedSection({ form }: RuleSectionProps) {
@@ -54,6 +45,7 @@ export function CookedSection({ form }: RuleSectionProps) {
         <ListRow
           key={category.id}
           name={`category ${index + 1}`}
+          caption={captionOf(cookedAt(category, judges))}
           errors={[errors?.[index]?.name?.message]}
           onRemove={() => remove(index)}
           leading={
@@ -64,16 +56,14 @@ export function CookedSection({ form }: RuleSectionProps) {
             )
           }
         >
-          <View className="flex-1 gap-1">
-            <FormField
-              bare
-              control={control}
-              name={`defaultCategories.${index}.name`}
-              label={`Category ${index + 1}`}
-              autoCapitalize="words"
-            />
-            <Caption category={cookedAt(category, judges)} />
-          </View>
+          <FormField
+            bare
+            control={control}
+            name={`defaultCategories.${index}.name`}
+            label={`Category ${index + 1}`}
+            autoCapitalize="words"
+            className="flex-1"
+          />
         </ListRow>
       ))}
       {fields.length < LIMITS.categories ? (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { formatPoints, formatValue } from '../../contest/points';
@@ -14,7 +14,8 @@ export const criterionName = (label: string, index: number): string => label.tri
 export function SampleCard({ form }: RuleSectionProps) {
   const { scheme } = useTheme();
   const { draft, sample } = useLiveDraft(form);
-  const isRoomy = draft.criteria.length <= ROOMY_CRITERIA;
+  const { fontScale } = useWindowDimensions();
+  const isRoomy = draft.criteria.length * fontScale <= ROOMY_CRITERIA;
   return (
     <View testID="sample-card" className="gap-2 rounded-card border border-hairline bg-card px-4 py-3">
       <View className="min-h-[46px] flex-row gap-0.5">

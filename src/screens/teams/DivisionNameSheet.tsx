@@ -1,7 +1,7 @@
 import { FieldSheet } from '../../components/FieldSheet';
 import { addDivision, divisionNameField, hasDivisions, renameDivision } from '../../contest/teams/divisions';
 import type { Contest, Division } from '../../contest/types';
-import { editContest } from '../../stores/contests/contests';
+import { editNotingPrizes } from '../../stores/rules/setupEdit';
 
 interface DivisionNameSheetProps {
   readonly contest: Contest;
@@ -12,7 +12,7 @@ interface DivisionNameSheetProps {
 
 export function DivisionNameSheet({ contest, division, onClose }: DivisionNameSheetProps) {
   const save = (name: string) =>
-    editContest((current, context) =>
+    editNotingPrizes((current, context) =>
       division ? renameDivision(current, division.id, name) : addDivision(current, name, context),
     );
 

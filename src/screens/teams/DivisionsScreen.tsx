@@ -14,7 +14,7 @@ import type { Contest, Division } from '../../contest/types';
 import { inNameOrder, searchRoster } from '../../directory/search';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
-import { editContest } from '../../stores/contests/contests';
+import { editNotingPrizes } from '../../stores/rules/setupEdit';
 import { askToMoveTeams } from '../../stores/teams/divisions';
 import { FinalNote } from '../hub/FinalNote';
 import { DivisionNameSheet } from './DivisionNameSheet';
@@ -31,7 +31,7 @@ interface PartProps {
 
 function NoDivisions({ contest, onName }: PartProps) {
   const attempt = useAttempt();
-  const addUsual = () => editContest((current, context) => withDivisionsNamed(current, USUAL_NAMES, context));
+  const addUsual = () => editNotingPrizes((current, context) => withDivisionsNamed(current, USUAL_NAMES, context));
   return (
     <ScrollView contentContainerClassName="grow">
       <EmptyState

@@ -62,7 +62,7 @@ function Votes({ contest, categoryId }: { readonly contest: Contest; readonly ca
         (teamsLeftBlank(contest, categoryId).length > 0 ? (
           <Button tone="tonal" label="Set the rest to 0" onPress={keying.zeroTheRest} />
         ) : (
-          <Button label="Done" onPress={() => keying.save() && navigation.goBack()} />
+          <Button label="Done" onPress={() => void keying.finish().then((leaves) => leaves && navigation.goBack())} />
         ))
       }
     >

@@ -10,7 +10,7 @@ import { currentContest } from '../../stores/contests/contests';
 import { confirm, notify } from '../../stores/prompts';
 import { putCounts, saveTyped, zerosFor } from '../../stores/votes/counts';
 import { keepTyped, typedCounts } from '../../stores/votes/typedCounts';
-import { countOf, formatCount } from '../../text/wording';
+import { countOf, formatCount, listOf } from '../../text/wording';
 
 const textsIn = (categoryId: string): ReadonlyMap<string, string> =>
   new Map(
@@ -19,11 +19,11 @@ const textsIn = (categoryId: string): ReadonlyMap<string, string> =>
       .map(({ teamId, text }) => [teamId, text]),
   );
 
+const nameOf = (teamId: string) => distinctName(currentContest().teams, teamOf(currentContest(), teamId));
+
 function describeUndo([first, ...others]: readonly Count[]): string {
   if (!first || others.length > 0) return `${countOf(others.length + 1, 'count')} undone`;
-  const contest = currentContest();
-  const name = distinctName(contest.teams, teamOf(contest, first.teamId));
-  return `${name} is back to ${first.count === undefined ? 'no count' : formatCount(first.count)}`;
+  return `${nameOf(first.teamId)} is back to ${first.count === undefined ? 'no count' : formatCount(first.count)}`;
 }
 
 /** A visit to one vote's list: what is typed, saving it, and stepping back through the saves. */
@@ -31,6 +31,9 @@ export function useCountKeying(categoryId: string) {
   const attempt = useAttempt();
   const [texts, setTexts] = useState(() => textsIn(categoryId));
   const [steps, setSteps] = useState<readonly (readonly Count[])[]>([]);
+
+  // Text that an earlier visit left may be half of a number, so only Next on its own field saves it.
+  const [typedInVisit] = useState(() => new Set<string>());
 
   const step = (change: () => readonly Count[]) =>
     attempt(() => {
@@ -40,11 +43,13 @@ export function useCountKeying(categoryId: string) {
     });
 
   const type = useStableCallback((teamId: string, text: string) => {
+    typedInVisit.add(teamId);
     keepTyped(currentContest(), { categoryId, teamId, text });
     setTexts(textsIn(categoryId));
   });
 
-  const save = (teamId?: string) => step(() => saveTyped(categoryId, teamId));
+  const save = (teamId?: string) =>
+    step(() => saveTyped(categoryId, teamId === undefined ? [...typedInVisit] : [teamId]));
   const leave = useStableCallback(save);
 
   // A field that is taken off the screen does not blur.
@@ -58,6 +63,15 @@ export function useCountKeying(categoryId: string) {
     if (zeros.length > 0 && (await confirm({ title, message, confirmLabel: 'Set to 0' }))) step(() => putCounts(zeros));
   }
 
+  /** Says whether to leave. A field that is not saved may be out of sight. */
+  async function finish(): Promise<boolean> {
+    if (!save()) return false;
+    const waiting = [...textsIn(categoryId).keys()].map(nameOf);
+    if (waiting.length === 0) return true;
+    const title = `Leave ${countOf(waiting.length, 'count')} unsaved?`;
+    return confirm({ title, message: `What is typed for ${listOf(waiting)} is in no result.`, confirmLabel: 'Leave' });
+  }
+
   const undo = () =>
     attempt(() => {
       const last = steps.at(-1);
@@ -68,5 +82,5 @@ export function useCountKeying(categoryId: string) {
       notify({ message: describeUndo(last) });
     });
 
-  return { texts, type, save, leave, zeroTheRest, undo, canUndo: steps.length > 0 };
+  return { texts, type, save, leave, zeroTheRest, finish, undo, canUndo: steps.length > 0 };
 }

@@ -9,12 +9,16 @@ import { historyOf } from '../../contest/history/events';
 import { describeEvent } from '../../contest/history/wording';
 import { freeSeats } from '../../contest/judges/seating';
 import { judgeOf, rulesOf } from '../../contest/lookup';
+import { setPrizes } from '../../contest/prizes/prizeEdits';
+import { removeCategory } from '../../contest/setup/categoryEdits';
 import { setEntrants } from '../../contest/setup/entrants';
 import type { Contest, RuleSet } from '../../contest/types';
 import { setCounts } from '../../contest/votes/counts';
 import { standingsOf } from '../../scoring/standings';
 import { createContest, currentContest } from '../contests/contests';
+import { usePrompts } from '../prompts';
 import { askToChangeRules, askToChangeScorecard, needsDecisions } from './ruleChange';
+import { editNotingPrizes } from './setupEdit';
 
 let contests = 0;
 
@@ -225,4 +229,16 @@ test('a criterion that joins a scored scorecard shares the key of its namesake i
   const criteria = [...DESSERT.criteria, { key: 'new', label: 'Look', weight: 1 }];
   await Promise.all([askToChangeScorecard(dessertId(), dessertWith({ criteria })), answerWith('Change rules')]);
   expect(dessertKeys()).toEqual(['taste', 'creativity', 'appearance']);
+});
+
+test('a category does not take its prizes away unannounced', async () => {
+  const blank = unscoredCookOff();
+  const [ribs, { id: categoryId }] = blank.categories;
+  const { rules, prizes } = open(setPrizes(blank, [{ categoryId, divisionId: null }], [50_000]));
+  const [, words] = await Promise.all([askToChangeRules(rules, {}, [ribs]), answerWith('Cancel')]);
+  expect(words).toContain('The purse is $500 smaller.');
+  editNotingPrizes((contest) => removeCategory(contest, categoryId), 'Dessert removed');
+  expect(usePrompts.getState().notice.message).toBe('Dessert removed. The purse is $500 smaller.');
+  pressUndo();
+  expect(currentContest().prizes).toEqual(prizes);
 });

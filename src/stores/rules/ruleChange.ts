@@ -33,6 +33,7 @@ import { countOf } from '../../text/wording';
 import { accessTo } from '../contests/access';
 import { currentContest, editContest, editContestWithUndo } from '../contests/contests';
 import { unsavedIn } from '../keying/drafts';
+import { prizeNote } from '../prizes/prizes';
 import { ask, type Choice } from '../prompts';
 
 /** What only the user can say about a rule change. */
@@ -80,7 +81,7 @@ async function askToMake({ categoryId, title, change, describeSeats }: RuleChang
   checkChange({ before, after }, accessTo(before.id));
   const missing = seatsPerTable(after) > seatsPerTable(before) ? freeSeats(after).length : 0;
   const rescores = hasCards(before, categoryId) && (rulesChanged(before, after) || scorecardsChanged(before, after));
-  const losses = describeLosses(before, after);
+  const losses = [describeLosses(before, after), prizeNote(change)].filter(Boolean).join(' ');
   if (missing === 0 && !rescores && !losses) {
     if (before.categories.every(({ id }) => findById(after.categories, id))) editContest(change);
     else editContestWithUndo('Rules and categories changed', change);

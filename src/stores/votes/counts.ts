@@ -15,12 +15,12 @@ export function putCounts(counts: readonly Count[]): Count[] {
   return changed.map((each) => ({ ...each, count: entryOf(contest, each).count }));
 }
 
-/** Saves what was typed for one team, or for all. What is no count stays in its field. */
-export const saveTyped = (categoryId: string, onlyTeamId?: string): Count[] =>
+/** Saves what was typed for these teams. What is no count stays in its field. */
+export const saveTyped = (categoryId: string, teamIds: readonly string[]): Count[] =>
   putCounts(
     typedCounts(currentContest()).flatMap(({ text, ...ref }) => {
       const { count, error } = readCount(text);
-      const isMeant = ref.categoryId === categoryId && ref.teamId === (onlyTeamId ?? ref.teamId);
+      const isMeant = ref.categoryId === categoryId && teamIds.includes(ref.teamId);
       return isMeant && !error ? { ...ref, count } : [];
     }),
   );

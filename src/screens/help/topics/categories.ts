@@ -18,7 +18,7 @@ export const CATEGORIES_HELP: Article = {
     },
     {
       heading: 'Its own scorecard',
-      text: 'Scorecard gives a category its own criteria, weights, scale, judges and tie order. With fewer judges than a table seats, any of them may score a box. To go back, start from The contest’s rules.',
+      text: 'Scorecard gives a category its own criteria, weights, scale, judges and tie order. It keeps its scale when the contest’s changes. With fewer judges than a table seats, any of them may score a box. To go back, start from The contest’s rules.',
     },
     {
       heading: 'A vote or a count',

@@ -10,7 +10,7 @@ export const VOTES_HELP: Article = {
     },
     {
       heading: 'Keying',
-      text: 'Tap the category on the Scoring tab. Type a count, and Next or Enter saves it and goes down the list. 1,200 and $1,200 both read as 1200. Going back saves too, and what is half typed is still there after a restart.',
+      text: 'Tap the category on the Scoring tab. Type a count, and Next or Enter saves it and goes down the list. 1,200 and $1,200 both read as 1200. Going back saves too, and what is half typed is still there after a restart, for you to check and save with Next.',
     },
     {
       heading: 'Teams with no votes',
