@@ -19,10 +19,16 @@ const rowsXml = (rows: readonly (readonly Cell[])[]) =>
     .join('');
 
 /** An .xlsx file of these sheets, each given as rows or as the XML of its rows. */
-export function workbookOf(sheets: Record<string, readonly (readonly Cell[])[] | string>): Uint8Array {
+export function workbookOf(
+  sheets: Record<string, readonly (readonly Cell[])[] | string>,
+  states: Record<string, string> = {},
+): Uint8Array {
   const all = Object.entries(sheets);
   const schemas = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const listed = all.map(([name], at) => `<sheet name="${escaped(name)}" sheetId="${at + 1}" r:id="s${at}"/>`);
+  const stateOf = (name: string) => (states[name] ? ` state="${states[name]}"` : '');
+  const listed = all.map(
+    ([name], at) => `<sheet name="${escaped(name)}" sheetId="${at + 1}"${stateOf(name)} r:id="s${at}"/>`,
+  );
   const links = all.map(
     (_, at) => `<Relationship Id="s${at}" Type="${schemas}/worksheet" Target="worksheets/${at}.xml"/>`,
   );

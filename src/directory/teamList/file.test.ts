@@ -30,6 +30,15 @@ test('a workbook gives its filled sheets, with numbers as they were typed and ro
   assert.deepEqual([line, details], [3, team('Müller & Sons', { phone: '+18605550142', address: 'CT 06103' })]);
 });
 
+test('a workbook’s hidden sheets are left out', async () => {
+  const sheets = { Lists: [['Pro']], Teams: [['Team'], ['Hogs']], Old: [['Team'], ['Pigs']] };
+  const shown = await sheetsIn(workbookOf(sheets, { Lists: 'veryHidden', Teams: 'visible', Old: 'hidden' }));
+  assert.deepEqual(
+    shown.map(({ name, rows }) => [name, rows[1].cells]),
+    [['Teams', ['Hogs']]],
+  );
+});
+
 test('the size limit applies to what a workbook unpacks to, whatever size it states', async () => {
   const bytes = Buffer.from(workbookOf({ Teams: ' '.repeat(6 * 1024 * 1024) }));
   await assert.rejects(sheetsIn(bytes), /unpacks to can be at most 5 MB/);

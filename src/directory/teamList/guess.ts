@@ -1,5 +1,5 @@
 // Says what each column holds, from its heading and its contents together.
-import { type Column, COLUMN_LABELS, columnLabels, type Mapping, PLAIN_CONTEST, tickColumn } from './columns';
+import { type Column, COLUMN_LABELS, columnLabels, type Mapping, tickColumn } from './columns';
 import * as contents from './contents';
 import { mostly, type Values } from './contents';
 import { type Meaning, NAME_HEADINGS, readHeading } from './headings';
@@ -8,7 +8,7 @@ import { divisionIn, isJust, namedIn } from './target';
 import type { ListTarget } from './types';
 import { isNo, isYes, quoted } from './words';
 
-export interface SheetColumn {
+interface SheetColumn {
   readonly heading: string;
   readonly values: Values;
 }
@@ -53,9 +53,13 @@ function byHeading({ heading, values }: SheetColumn, target: ListTarget): Found 
   return meaning;
 }
 
+/** A member's or a ticket's number is as long as a phone, and would replace a good one. */
+const isSerialNumber = ({ heading, values }: SheetColumn) =>
+  mostly(values, (value) => /^\d+$/.test(value) && (value.length < 8 || /\S.* (#|no\b|num|code)|\w#/i.test(heading)));
+
 function byContents({ heading, values }: SheetColumn, target: ListTarget, hasHeadings: boolean): Column | undefined {
   if (mostly(values, contents.looksLikeEmail)) return 'email';
-  if (mostly(values, contents.looksLikePhone)) return 'phone';
+  if (mostly(values, contents.looksLikePhone) && !isSerialNumber({ heading, values })) return 'phone';
   if (mostly(values, contents.looksLikeStreet)) return 'address';
   if (mostly(values, (value) => !!divisionIn(value, target))) return 'division';
   if (mostly(values, (value) => namedIn(value, target.sideCategories).length > 0)) return 'categories';
@@ -154,10 +158,3 @@ export function guessColumns(columns: readonly SheetColumn[], target: ListTarget
   });
   return { mapping, doubts };
 }
-
-/** By the headings alone. */
-export const mappingOf = (headings: readonly string[]): Mapping =>
-  guessColumns(
-    headings.map((heading) => ({ heading, values: [] })),
-    PLAIN_CONTEST,
-  ).mapping;

@@ -17,7 +17,7 @@ export const MOST_COLUMNS = 200;
 
 // What survey tools put under a question that has no parts.
 const SURVEY_FILLER = /^((open-ended )?response|\{"ImportId".*)$/i;
-const NAMELIKE = /^the |pit ?boss|. bbq|^bbq (?!teams?$)/i;
+const NAMELIKE = /^the |pit ?boss|. bbq|^bbq (?!teams?$)|^(main|home|best) (street|teams?)$/i;
 const ROWS_OF_TITLE = 10;
 const LONE_PART = /^(first|last|middle|suffix)$/i;
 

@@ -22,7 +22,9 @@ const TEAM = /\b((cook|cooking|competition) ?)?(teams?|competitors?|contestants?
 const PERSON =
   /\b(captains?|capt|((head|chief|lead) ?)?(cook|chef)s?|pit ?(masters?|boss)|(point )?contacts?( person)?|leaders?|owners?)\b/g;
 const SOMEONE_ELSE =
-  /\b(emergency|alternate|alt|secondary|second|2nd|backup|assistant|asst|co (captain|cook)|members?|teammates?|guests?|spouse|helpers?|sponsors?|referr\w+|judges?|volunteers?|previous|former|organizer|venue|fax|ip|web|website|insurance|cardholder|(event|contest) (name|address|city|state|location))\b/;
+  /\b(emergency|alternate|alt|secondary|second|2nd|backup|assistant|asst|co (captain|cook)|members?|teammates?|guests?|spouse|helpers?|sponsors?|referr\w+|judges?|volunteers?|previous|former|organizer|venue|fax|ip|web|website|insurance|membership|cardholder|(event|contest) (name|address|city|state|location))\b/;
+// A status or a yes under one of these is not about this contest.
+const OTHER_OCCASION = /\b(last years?|meeting|dinner|banquet|breakfast|party|awards)\b/;
 const BOOKKEEPING =
   /\b(id|order|invoice|transaction|receipt|confirmation|reference|barcode|timestamp|date|time|amount|total|price|fee|qty|quantity|size|signature|license|permit)\b/;
 
@@ -50,8 +52,12 @@ const SUBJECTS: readonly (readonly [Meaning, RegExp])[] = [
     'status',
     /^(payment|order|registration|entry|ticket|approval|application|flow|fulfill?ment|financial|rsvp)?status(payment|order|registration|entry)?$/,
   ],
-  ['status', /^(cancell?ed|withdrawn|withdrew|refunded|wait(ing)?list(ed)?|rsvp)$/],
+  [
+    'status',
+    /^(date|amount)?(cancel|cancell?(ed|ation(?=date))|withdrawn|withdrew|refunded)(at|on|date|amount)?$|^(wait(ing)?list(ed)?|rsvp)$/,
+  ],
   ['status', /^(willyoube|areyou)?(attending|competing|coming|participating)(thisyear|in)?$/],
+  ['status', /^(can|will)you(attend|come|compete)(thisyear)?$/],
   ['turnInNumber', /^(turnin|box|blind)(number|num|no|#)?$/],
   ['division', /^(division|div|class)$/],
   ['site', /^(assigned|cooking)?(site|space|booth|spot|lot|stall|pitch)(number|num|no|#|assignment|assigned)?$/],
@@ -94,7 +100,7 @@ function plainMeaning(heading: string): Meaning | undefined {
   const subject = withoutOwner.replace(/ /g, '');
   if (/^ *contact (number|no|#) *$/.test(words)) return 'phone';
   if (!/^((full)?names?)*$/.test(subject)) return SUBJECTS.find(([, pattern]) => pattern.test(subject))?.[0];
-  if (withoutOwner !== withoutTeam) return 'captainName';
+  if (withoutOwner !== withoutTeam) return /^ *\w+( \w+)?s team name *$/.test(words) ? 'teamName' : 'captainName';
   if (withoutTeam !== words) return subject ? 'teamName' : 'team';
   if (subject.includes('fullname')) return 'captainName';
   return subject ? 'bareName' : undefined;
@@ -117,7 +123,7 @@ export function readHeading(heading: string): Reading | undefined {
   const part = plainMeaning(LAST_PART.exec(heading)?.[2] ?? '');
   const meaning =
     plainMeaning(heading) ?? (part === 'bareName' ? undefined : part) ?? plainMeaning(heading.replace(ASIDE, ' '));
-  if (meaning) return { meaning };
+  if (meaning) return { meaning: meaning === 'status' && OTHER_OCCASION.test(wordsIn(heading)) ? 'other' : meaning };
   const mentioned = MENTIONS.find(([, pattern]) => pattern.test(words))?.[0];
   if (mentioned) return { meaning: mentioned, loose: true };
   return BOOKKEEPING.test(words) || /\bstatus\b/.test(words) ? { meaning: 'other' } : part && { meaning: part };
@@ -132,6 +138,7 @@ const QUALIFIERS = [
   /\b(shipping|recipient)\b/,
   /\b(work|business)\b/,
   /\b(billing|buyer|purchaser|payer|customer)\b/,
+  /\b(last years?|old|prior|previous|former)\b/,
 ];
 
 export const UNQUALIFIED = QUALIFIERS.indexOf(undefined);

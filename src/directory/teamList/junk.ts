@@ -51,7 +51,7 @@ export interface Section {
 /** What the only cell of a row says about the rows under it, if it is a heading. */
 export function sectionOf(cell: string, target: ListTarget): Section | undefined {
   if (cell.length > LONGEST_JUNK) return undefined;
-  const words = wordsOf(cell);
+  const words = wordsOf(cell.replace(/(\S) \(.*\)$/, '$1'));
   const namesDivision = target.divisions.some(({ name }) =>
     ['', ' division', ' teams'].some((noun) => isJust(cell, name + noun)),
   );

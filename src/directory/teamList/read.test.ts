@@ -7,7 +7,8 @@ import { listOf, namesOf, teamsOf } from '../../../testing/sheets';
 import { record, team } from '../../../testing/teams';
 import { storedDetails } from '../details';
 import { textOfList } from './decode';
-import { mappingOf } from './guess';
+import { PLAIN_CONTEST } from './columns';
+import { guessColumns } from './guess';
 import { withColumn, withHeadings } from './mapping';
 import { planImport } from './plan/plan';
 import { readTable } from './table';
@@ -48,6 +49,12 @@ const FILES = {
 for (const [form, bytes] of Object.entries(FILES)) {
   test(`a list reads the same as ${form}`, () => assert.deepEqual(teamsOf(textOfList(bytes)), TEAMS));
 }
+
+const mappingOf = (headings: string[]) =>
+  guessColumns(
+    headings.map((heading) => ({ heading, values: [] })),
+    PLAIN_CONTEST,
+  ).mapping;
 
 test('a list of one team keeps its accents', () => {
   for (const name of ['Señor Smoke', 'Piña', 'Crème Brûlée', 'Müller & Sons']) {

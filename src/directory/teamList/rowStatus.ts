@@ -1,7 +1,10 @@
+import { keysOf } from '../likeness';
 import { once } from './placement';
+import { sentBefore } from './sendingOrder';
 import { positionsOf } from './sources';
-import { isWithdrawal, type Verdict, verdictOn } from './status';
+import { isWithdrawal, meansLeaving, type Verdict, verdictOn } from './status';
 import type { ListTable } from './table';
+import type { ListRow } from './types';
 import { quoted } from './words';
 
 const MENTIONS_LEAVING = /\b(cancell?ed|withdr(ew|awn)|refunded|dropped out|not coming|wait ?list(ed)?)\b/i;
@@ -12,7 +15,17 @@ export function createStatusReader(table: ListTable) {
     at,
     judge: once((status) => verdictOn(status, table.headings?.cells[at])),
   }));
-  const details = positionsOf(table, 'captainName', 'phone', 'email', 'notes', 'site', 'division', 'turnInNumber');
+  const details = positionsOf(
+    table,
+    'name',
+    'captainName',
+    'phone',
+    'email',
+    'notes',
+    'site',
+    'division',
+    'turnInNumber',
+  );
   const notes = positionsOf(table, 'notes');
 
   /** `afterName` is what followed the team's name in its own cell. Notes in our own export are only notes. */
@@ -27,4 +40,21 @@ export function createStatusReader(table: ListTable) {
     ];
     return verdicts.find(({ skipped }) => skipped) ?? verdicts.find(({ flag }) => flag) ?? {};
   };
+}
+
+const comesAfter = (a: ListRow, b: ListRow) => sentBefore(b, a) || (a.line > b.line && !sentBefore(a, b));
+
+/** A team may have sent the form again to pull out, or only had a second payment refunded. A person must say which. */
+export function withWithdrawalsFlagged(rows: readonly ListRow[]): readonly ListRow[] {
+  const withdrawals = new Map<string, ListRow>();
+  for (const row of rows.filter(({ skipped }) => skipped && meansLeaving(skipped))) {
+    const known = withdrawals.get(keysOf(row.details).name);
+    if (!known || comesAfter(row, known)) withdrawals.set(keysOf(row.details).name, row);
+  }
+  return rows.map((row) => {
+    const later = withdrawals.size > 0 && !row.skipped && withdrawals.get(keysOf(row.details).name);
+    if (!later || !comesAfter(later, row)) return row;
+    const flag = `Row ${later.line} has this name too, and says ${quoted(later.skipped ?? '')}. Check that it is taking part.`;
+    return { ...row, flags: [...row.flags, flag] };
+  });
 }

@@ -2,6 +2,7 @@
 import type { TeamDetails } from '../../contest/types';
 import { isEmail } from '../details';
 import type { Column } from './columns';
+import { withContactsSorted } from './contacts';
 import { headingAt } from './guess';
 import { preferenceOf, UNQUALIFIED } from './headings';
 import { plainNumber, repairedEmail, repairedPhone, repairedZip } from './repairs';
@@ -15,6 +16,7 @@ type Source = readonly number[];
 const PERSON: readonly Column[] = ['captainName', 'firstName', 'lastName'];
 const PLACE: readonly Column[] = ['address', 'city', 'state', 'zip', 'country'];
 const SECOND_LINE = /2|apt|suite|city/i;
+const SIDE_BY_SIDE = ' If these are two lists side by side, paste one at a time.';
 
 export const positionsOf = ({ mapping }: ListTable, ...columns: readonly Column[]): number[] =>
   mapping.flatMap((column, at) => (column && columns.includes(column) ? [at] : []));
@@ -48,7 +50,7 @@ function sourcesOf(table: ListTable) {
     mapping[at - 1] === 'areaCode' ? [...codesBefore(at - 1), at - 1] : [];
   const phones = inOrder(positionsOf(table, 'phone'));
   return {
-    name: positionsOf(table, 'name').map((at) => [at]),
+    name: inOrder(positionsOf(table, 'name')).map((at) => [at]),
     captain: grouped(PERSON, (at) => mapping[at] !== 'lastName'),
     address: grouped(
       PLACE,
@@ -72,7 +74,12 @@ export function createDetailsReader(table: ListTable, region: string, verbatim =
   const sources = sourcesOf(table);
   const notes = positionsOf(table, 'notes');
   const doubts = new Map<string, string>();
-  const nameOf = (source: Source) => quoted(headingAt(table.headings?.cells ?? [], source[0] ?? 0));
+  const headings = table.headings?.cells ?? [];
+
+  function nameOf([at = 0]: Source): string {
+    const isRepeated = headings[at] && headings.filter((heading) => heading === headings[at]).length > 1;
+    return `${quoted(headingAt(headings, at))}${isRepeated ? ` in column ${at + 1}` : ''}`;
+  }
 
   function read(cells: readonly string[]) {
     const flags: string[] = [];
@@ -89,7 +96,9 @@ export function createDetailsReader(table: ListTable, region: string, verbatim =
         const value = valueOf(source);
         if (chosen && value && value !== chosen.value && !doubts.has(kind)) {
           const [first, second] = [nameOf(chosen.source), nameOf(source)];
-          doubts.set(kind, `The ${kind} is taken from ${first}. ${second} is read only where that is blank.`);
+          const advice =
+            kind === 'name' && headings[chosen.source[0] ?? 0] === headings[source[0] ?? 0] ? SIDE_BY_SIDE : '';
+          doubts.set(kind, `The ${kind} is taken from ${first}. ${second} is read only where that is blank.${advice}`);
         }
         if (value) chosen ??= { source, value };
       }
@@ -104,9 +113,16 @@ export function createDetailsReader(table: ListTable, region: string, verbatim =
     function addressIn(source: Source): string {
       const [state, country] = [one(source, 'state'), one(source, 'country')];
       const zip = repairedZip(one(source, 'zip'), state, country, region);
-      const place = joined([...all(source, 'address'), one(source, 'city'), joined([state, zip], ' ')], ', ');
+      const [opening = '', ...lines] = all(source, 'address');
+      // Some exports give the whole address, and then its parts.
+      const given = opening.split(/\s*[,\n]\s*/);
+      const isNew = (part: string) => !given.includes(part);
+      const place = joined(
+        [opening, ...[...lines, one(source, 'city'), joined([state, zip], ' ')].filter(isNew)],
+        ', ',
+      );
       // Forms fill in the country for those who give no address.
-      return place && joined([place, country], ', ');
+      return place && joined([place, ...[country].filter(isNew)], ', ');
     }
 
     function phoneIn(source: Source): string {
@@ -124,7 +140,7 @@ export function createDetailsReader(table: ListTable, region: string, verbatim =
       return joined([...codes, phone], ' ').replace(/^(?=\d)/, codes.length > 1 ? '+' : '');
     }
 
-    const details = {
+    const found = {
       name: best('name', (source) => one(source, 'name')) || (cells[sources.name[0]?.[0] ?? -1] ?? ''),
       captainName: best('captain', captainIn),
       address: best('address', addressIn),
@@ -132,6 +148,7 @@ export function createDetailsReader(table: ListTable, region: string, verbatim =
       email: best('e-mail', (source) => (verbatim ? one(source, 'email') : repairedEmail(one(source, 'email')))),
       notes: joined(notes.map(said), '\n'),
     };
+    const details = verbatim ? found : withContactsSorted(found);
     const isOdd = details.email !== '' && !details.email.split(/[\s,;]+/).every(isEmail);
     return { details, flags: [...(details.phone ? [] : flags), ...(isOdd ? ['Check the e-mail address.'] : [])] };
   }

@@ -3,14 +3,16 @@ import { LIMITS } from '../../contest/limits';
 import { nameField } from '../../contest/fields';
 import type { TeamDetails } from '../../contest/types';
 import { storedDetails } from '../details';
+import { looksLikeNumber } from './contents';
 import { createDetailsReader, positionsOf } from './sources';
 import { junkIn, type Section, sectionOf } from './junk';
 import { columnsOf } from './mapping';
 import { createPlacementReader } from './placement';
-import { createStatusReader } from './rowStatus';
+import { createStatusReader, withWithdrawalsFlagged } from './rowStatus';
 import { listMarksOf } from './repairs';
 import { type SheetRow, tooManyTeams } from './rows';
-import { splitStatus } from './status';
+import { sendingOrder } from './sendingOrder';
+import { isWithdrawal, splitStatus } from './status';
 import { bodyOf, isLone, type ListTable } from './table';
 import type { ListRow, ReadList } from './types';
 import { excerpt, isPlaceholder, joined } from './words';
@@ -56,6 +58,7 @@ export function readList(table: ListTable, region: string): ReadList {
   const headingsStandOut =
     fullRows.length > body.length / 2 && !fullRows.some(({ cells }) => isShouted(cells[nameAt] ?? ''));
   const idAt = mapping.indexOf('id');
+  const order = sendingOrder(table, region);
   const doubts: string[] = [];
   let section: Section = {};
 
@@ -68,7 +71,9 @@ export function readList(table: ListTable, region: string): ReadList {
     // A heading's row may also hold a row number or an unticked box.
     const isBare = !details.captainName && !details.phone && !details.email && !details.address;
     const words = isLone(row) ? row.cells.find(Boolean) : isBare && details.name;
-    const opened = words && sectionOf(words, target);
+    // "Cancelled" beside a site or a number was typed over one team's name, and says nothing of the rows under it.
+    const isTypedOver = isWithdrawal(details.name) && !/wait/i.test(details.name) && row.cells.some(looksLikeNumber);
+    const opened = words && !isTypedOver && sectionOf(words, target);
     if (opened) section = opened;
     if (opened) return 'A heading, not a team';
     return headings && row.cells.slice(headings.cells.length).some(Boolean) ? EXTRA_CELLS : junkIn(details);
@@ -93,7 +98,8 @@ export function readList(table: ListTable, region: string): ReadList {
     const flags = [...typed.flags, ...(verdict.flag ? [verdict.flag] : []), ...(standsOut ? [MAYBE_A_HEADING] : [])];
     const placed = placement.read(cells);
     const division = placed.division ?? section.division;
-    return { line, text: excerpt(joined(cells, ', ')), details, id, ...placed, division, flags, skipped, usable };
+    const [text, sent] = [excerpt(joined(cells, ', ')), order.get(row)];
+    return { line, text, details, id, sent, ...placed, division, flags, skipped, usable };
   }
 
   const above = table.rows.slice(0, headings?.at ?? 0);
@@ -104,7 +110,7 @@ export function readList(table: ListTable, region: string): ReadList {
   const guesses = [...table.doubts.values()].join(', ');
   const cause = headings ? 'Some headings do not say what their columns hold' : 'The list has no headings';
   return {
-    rows,
+    rows: withWithdrawalsFlagged(rows),
     leftOut: columnsOf(table).flatMap(({ heading, example, holds }) => (example && !holds ? [heading] : [])),
     doubts: [
       ...(guesses ? [`${cause}, so it reads ${guesses}.`] : []),

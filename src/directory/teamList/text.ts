@@ -2,6 +2,7 @@
 import { LIMITS } from '../../contest/limits';
 import { isShapedLikePerson, looksLikeContact, mostly } from './contents';
 import { likeliestRow, ROWS_TO_SEARCH } from './headingRows';
+import { rowsOfLabelled } from './labelled';
 import { cellOf, type SheetRow, splitRows, unclosedQuote } from './rows';
 
 // A tab comes first, so that a list of one column keeps the commas in its names.
@@ -53,6 +54,8 @@ function splitAtGaps(rows: readonly SheetRow[]): readonly SheetRow[] {
 /** Stops one row past the most that a list can have. */
 export function rowsOfText(typed: string): readonly SheetRow[] {
   const whole = typed.replace(/^\uFEFF+|\u001a/g, '').replace(/\r\n?/g, '\n');
+  const labelled = rowsOfLabelled(whole);
+  if (labelled) return labelled;
   // Excel obeys this line and does not show it.
   const [separatorLine = '', named] = SEPARATOR_LINE.exec(whole) ?? [];
   const text = whole.slice(separatorLine.length);

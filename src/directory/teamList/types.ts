@@ -19,6 +19,8 @@ export interface ListRow {
   readonly details: TeamDetails;
   /** The directory id, in a list that this app exported. */
   readonly id?: string;
+  /** Higher for a row that was sent later, where the list has a timestamp. */
+  readonly sent?: number;
   readonly wantedNumber?: number;
   /** The exact name of the target's division where the row means one, and otherwise as written. */
   readonly division?: string;

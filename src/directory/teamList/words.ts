@@ -16,8 +16,8 @@ export const excerpt = (text: string): string => /^[^]{0,80}/u.exec(text)?.[0] ?
 export const quoted = (text: string): string => `“${excerpt(text)}”`;
 
 const SHEET_ERROR = /^(#(n\/a|ref!|value!|name\?|div\/0!|null!|num!|error!|spill!|calc!)|#{3,}|err:\d+)$/i;
-// Blank, or a rule or a code fence drawn in text.
-const NO_WORDS = /^[\s\-–—=_*:.?]*$|^```/;
+// Blank, or a ditto mark, a rule or a code fence drawn in text.
+const NO_WORDS = /^[\s\-–—=_*:.?"]*$|^```/;
 const NO_ANSWER =
   /^[([]?(n\/a|n\.a\.?|na|none|null|nan|blank|unknown|not applicable|no answer|same( as above)?|info requested|tb[ad]|t\.b\.[ad]\.?)[)\]]?$/i;
 

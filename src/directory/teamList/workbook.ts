@@ -1,4 +1,4 @@
-import { strFromU8, Unzip, UnzipInflate, zipSync } from 'fflate';
+import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { Refusal, unreadableFile } from '../../base/refusal';
@@ -13,6 +13,8 @@ const PIECE = 16_384;
 const EXCEL_ROWS = 1_048_576;
 const MOST_CELLS = 5_000_000;
 const ROW_OR_CELL = /<(?:\w+:)?(?:row|c)(?=\s)[^<>]*?\sr\s*=\s*["']([A-Z]*)([^"'<]*)["']([^<>]*)/g;
+const WORKBOOK = 'xl/workbook.xml';
+const HIDDEN_SHEET = /<((?:\w+:)?sheet)(?=\s)[^<>]*\sstate\s*=\s*["'](?:hidden|veryHidden)["'][^<>]*>(?:\s*<\/\1>)?/g;
 
 /** By a file that only they hold. */
 const OTHER_ZIPS: readonly (readonly [RegExp, string])[] = [
@@ -42,7 +44,7 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   unzip.register(UnzipInflate);
   for (let at = 0; at < bytes.length; at += PIECE)
     unzip.push(bytes.subarray(at, at + PIECE), at + PIECE >= bytes.length);
-  if (!parts.has('xl/workbook.xml')) throw unreadableFile('It is a zip archive, not a workbook. Unzip it first.');
+  if (!parts.has(WORKBOOK)) throw unreadableFile('It is a zip archive, not a workbook. Unzip it first.');
   return Object.fromEntries(parts);
 }
 
@@ -71,18 +73,24 @@ function checkExtents(parts: readonly Uint8Array[]): void {
   if (cells > MOST_CELLS) throw unreadableFile('It has values far outside its list. Copy the list to a new workbook.');
 }
 
+/** A hidden sheet holds a form's drop-down lists or an earlier year, and its owner may not know of it. */
+const withoutHiddenSheets = (parts: Record<string, Uint8Array>) => ({
+  ...parts,
+  [WORKBOOK]: strToU8(strFromU8(parts[WORKBOOK] as Uint8Array).replace(HIDDEN_SHEET, '')),
+});
+
 const textOf = (value: unknown) =>
   value instanceof Date
     ? (value.toJSON() ?? '').replace(/T00:00.*|:\d\d\.\d+Z/, '').replace('T', ' ')
     : cellOf(String(value ?? ''));
 
-/** The sheets of an .xlsx file. */
+/** The sheets that an .xlsx file shows. */
 export async function sheetsOfWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
     checkExtents(Object.values(parts));
     // Packed again without compression, since the library would unpack a large part in a Worker, which phones lack.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+    const sheets = await readXlsxFile(zipSync(withoutHiddenSheets(parts), { level: 0 }));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data

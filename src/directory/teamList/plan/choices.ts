@@ -17,8 +17,12 @@ export const withRowChoice = (choices: Choices, row: ListRow, choice: RowChoice)
   withRowChoices(choices, [[row, choice]]);
 
 export function withRefusal(choices: Choices, row: ListRow, aspect: Aspect, isRefused: boolean): Choices {
-  const others = (choiceFor(choices, row).refused ?? []).filter((each) => each !== aspect);
-  return withRowChoice(choices, row, { refused: isRefused ? [...others, aspect] : others });
+  const { refused = [], taken = [] } = choiceFor(choices, row);
+  const put = (aspects: readonly Aspect[], isIn: boolean) => [
+    ...aspects.filter((each) => each !== aspect),
+    ...(isIn ? [aspect] : []),
+  ];
+  return withRowChoice(choices, row, { refused: put(refused, isRefused), taken: put(taken, !isRefused) });
 }
 
 /** Yes takes a row for the likeliest of its candidates. */

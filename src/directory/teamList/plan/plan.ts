@@ -1,6 +1,7 @@
 import type { Contest } from '../../../contest/types';
 import { matchKey } from '../../../text/fold';
 import type { Directory } from '../../types';
+import { sentBefore } from '../sendingOrder';
 import type { ListRow } from '../types';
 import { candidateFinder, matchOf } from './candidates';
 import { choiceFor, isIncluded, NO_CHOICES } from './choices';
@@ -64,7 +65,7 @@ function planTeams(
     brought.map(({ row, changes }): PlannedRow => {
       const { details, flags: warnings } = row;
       const [match, candidates] = [matchOf(listed), candidatesFor(row, details, listed)];
-      const reason = `Repeats row ${listed.first.line}`;
+      const reason = `Repeats row ${listed.first.line}${sentBefore(row, listed.first) ? ', which was sent later' : ''}`;
       return { row, outcome: 'repeat', details, changes, match, candidates, reason, warnings };
     }),
   );

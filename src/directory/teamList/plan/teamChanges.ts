@@ -5,10 +5,11 @@ import type { Contest, ContestTeam, TeamDetails } from '../../../contest/types';
 import { matchKey } from '../../../text/fold';
 import { joinNotes } from '../../notes';
 import type { DirectoryTeam } from '../../types';
+import { sentBefore } from '../sendingOrder';
 import type { ListRow } from '../types';
 import { choiceFor } from './choices';
 import type { ListedTeam } from './knownTeams';
-import type { Choices, PlannedChange, Values } from './types';
+import type { Aspect, Choices, PlannedChange, Values } from './types';
 import { acceptedOf, categoryIdIn, changesTo, detailsIn, isDetail, NO, standingOf, valuesOfRow, YES } from './values';
 
 /** A row from an export that was made before its team was merged into another only fills blanks. */
@@ -19,19 +20,28 @@ function valuesFor(row: ListRow, record?: DirectoryTeam): Values {
   return { ...values, ...Object.fromEntries(settled.map((field) => [field, record[field]])) };
 }
 
-/** What a team's rows say together, where the later row wins, and what each repeat brings to that. */
+/** What a team's rows say together, and what each repeat brings to that. The later row wins, by its timestamp if any. */
 export function combineRows({ first, repeats, record }: ListedTeam, choices: Choices) {
   let values = valuesFor(first, record);
   const notes = [first.details.notes];
+  const givers = new Map<Aspect, ListRow>();
   const brought = repeats.map((row) => {
     // Notes are joined once, at the end, so that thousands of repeats take no longer than thousands of teams.
     const held = { ...values, notes: row.details.notes === notes.at(-1) ? notes.at(-1) : '' };
     // A form sent again corrects the first, but another member's ticket takes no category away.
     const isTeammate = matchKey(row.details.captainName) !== matchKey(values.captainName ?? '');
-    const changes = changesTo(held, valuesFor(row, record), choiceFor(choices, row).refused).filter(
+    const listed = valuesFor(row, record);
+    const { refused = [], taken = [] } = choiceFor(choices, row);
+    const isOutdated = (aspect: Aspect) => sentBefore(row, givers.get(aspect) ?? first);
+    const aspects = Object.keys(listed) as Aspect[];
+    const outdated = aspects.filter(
+      (each) => each !== 'notes' && held[each] && isOutdated(each) && !taken.includes(each),
+    );
+    const changes = changesTo(held, listed, [...refused, ...outdated]).filter(
       ({ aspect, before }) => !(isTeammate && categoryIdIn(aspect) && before === YES),
     );
     const accepted = acceptedOf(changes);
+    for (const aspect of aspects) if (!held[aspect] || !isOutdated(aspect)) givers.set(aspect, row);
     if (accepted.notes) notes.push(accepted.notes);
     values = { ...values, ...accepted };
     return { row, changes };

@@ -16,6 +16,8 @@ export interface RowChoice {
   readonly included?: boolean;
   readonly match?: Match;
   readonly refused?: readonly Aspect[];
+  /** Taken although a row that was sent later says otherwise. */
+  readonly taken?: readonly Aspect[];
   readonly division?: string;
 }
 
