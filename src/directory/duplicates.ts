@@ -11,7 +11,7 @@ export interface DuplicatePair {
   readonly reason: string;
 }
 
-const rulesOut = ({ distinctFrom = [] }: DirectoryTeam, other: DirectoryTeam) =>
+export const rulesOut = ({ distinctFrom = [] }: DirectoryTeam, other: DirectoryTeam) =>
   distinctFrom.some((id) => id === other.id || other.formerIds.includes(id));
 
 export const markedDistinct = (record: DirectoryTeam, otherId: string): DirectoryTeam => ({

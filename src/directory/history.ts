@@ -1,3 +1,4 @@
+import { leads } from '../contest/crew/crew';
 import type { Points } from '../contest/points';
 import type { Category, Contest } from '../contest/types';
 import { positionsOf } from '../scoring/analysis/team';
@@ -17,10 +18,10 @@ export interface Finish {
   readonly note: string | null;
 }
 
-/** How a team did overall and in each category that it entered. Empty while the contest has a gap. */
+/** How a team did overall and in each category that it entered. Empty while the contest has a gap, or another phone leads it. */
 export function finishesIn(contest: Contest, { id, formerIds }: DirectoryTeam): Finish[] {
   const team = contest.teams.find(({ directoryId }) => directoryId === id || formerIds.includes(directoryId));
-  if (!team) return [];
+  if (!team || !(contest.finalized || leads(contest))) return [];
   return positionsOf(contest, team.id).map(({ ranking, placing }) => {
     const { category } = ranking;
     const { place, total } = placing;

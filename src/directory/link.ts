@@ -5,6 +5,9 @@ import { storedPhone } from './phone';
 import { filledFrom, newRecord, recordFor, withRecords } from './records';
 import type { Directory, DirectoryTeam } from './types';
 
+/** What a phone calls a team whose name it was never told. */
+const UNNAMED = /^Unnamed team( \d+)?$/;
+
 /** A team's id is already taken where this device has merged it with another team of the same contest. */
 const freeId = (directory: Directory, id: string): string =>
   recordFor(directory, id) ? freeId(directory, `${id}+`) : id;
@@ -29,12 +32,13 @@ export function linkToDirectory(
   const links = contest.teams.map((team) => {
     const details = { ...detailsOf(team), phone: storedPhone(team.phone, region) };
     const sameId = recordFor(directory, team.directoryId);
+    if (!sameId && contest.crew && UNNAMED.test(team.name)) return { team };
     const match = sameId && owners.get(sameId) === team ? sameId : matcher.find(details, (each) => !owners.has(each));
     if (match) owners.set(match, team);
     const record = match ? filledFrom(match, details) : newRecord(freeId(directory, team.directoryId), details);
     return { record, team: { ...team, directoryId: record.id, revision: record.revision } };
   });
 
-  const records = links.map(({ record }) => record);
+  const records = links.flatMap(({ record }) => record ?? []);
   return { contest: { ...contest, teams: links.map(({ team }) => team) }, directory: withRecords(directory, records) };
 }

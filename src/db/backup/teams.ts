@@ -1,6 +1,7 @@
 import { teamOf } from '../../contest/lookup';
 import { detailsOf } from '../../contest/teams/teamDetails';
 import type { Contest, TeamDetails } from '../../contest/types';
+import { markedDistinct, rulesOut } from '../../directory/duplicates';
 import { createMatcher } from '../../directory/matching';
 import { catchUp } from '../../directory/newerDetails';
 import { recordFor } from '../../directory/records';
@@ -54,6 +55,20 @@ export function compareTeams(backup: Directory, directory: Directory): TeamCompa
   };
 }
 
+/** The records of this device, once the added ones are in it, that lack a "Not the same" which the backup has. */
+export function withMarksRestored(backup: Directory, { ownIds }: TeamComparison, directory: Directory): Directory {
+  const ownOf = (theirs?: DirectoryTeam) => theirs && recordFor(directory, ownIds.get(theirs) ?? theirs.id);
+  const marked = new Map<string, DirectoryTeam>();
+  for (const theirs of backup) {
+    for (const id of theirs.distinctFrom ?? []) {
+      const [own, other] = [ownOf(theirs), ownOf(recordFor(backup, id))];
+      if (!own || !other || own === other || rulesOut(own, other) || rulesOut(other, own)) continue;
+      marked.set(own.id, markedDistinct(marked.get(own.id) ?? own, other.id));
+    }
+  }
+  return [...marked.values()];
+}
+
 /**
  * A link holds where the record is the backup's own. Any other record counts its revisions apart, so the team first
  * takes the edits that were waiting for it in the backup, and its link then starts afresh.
@@ -63,7 +78,7 @@ export function relinked(contest: Contest, backup: Backup, { ownIds }: TeamCompa
   const teams = contest.teams.map((team) => {
     const theirs = recordFor(backup.directory, team.directoryId);
     const own = theirs && recordFor(directory, ownIds.get(theirs) ?? theirs.id);
-    if (!own || sameData(own, theirs)) return team;
+    if (!own || sameData({ ...own, distinctFrom: [] }, { ...theirs, distinctFrom: [] })) return team;
     const { declinedRevision, ...copy } = teamOf(caughtUp, team.id);
     return { ...copy, directoryId: own.id, revision: own.revision };
   });

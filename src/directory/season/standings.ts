@@ -76,7 +76,7 @@ function placed(unplaced: ReturnType<typeof lineOf>[]): SeasonLine[] {
 /** Teams are known by their record in the directory, through any merge, and categories and divisions by name. */
 export function seasonStandings(season: Season, picked: readonly Contest[], directory: Directory): SeasonStandings {
   const contests = picked
-    .filter(({ finalized }) => finalized)
+    .filter(({ finalized, isHelperCopy }) => finalized && !isHelperCopy)
     .sort((a, b) => a.date.localeCompare(b.date) || a.createdAt.localeCompare(b.createdAt));
   const teams = new Map<string, Team>();
   const lists = new Map<string, { ranking: Ranking; results: Map<string, Omit<SeasonPart, 'counts'>[]> }>();

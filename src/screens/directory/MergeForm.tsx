@@ -23,7 +23,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { ContactCard } from './ContactCard';
 
 const describeOverlap = ({ contest, staying, leaving }: Overlap) =>
-  `Both are in ${contest.name}. It keeps number ${knownNumber(staying)}, and number ${knownNumber(leaving)}, which has no scores, is taken out.`;
+  `Both are in ${contest.name}. It keeps number ${knownNumber(staying)} as it is entered. Number ${knownNumber(leaving)}, which has no scores, is taken out.`;
 
 interface MergeFormProps {
   readonly pair: Pair;

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Note } from '../../components/Note';
+import { leadNeeded } from '../../contest/crew/authority';
+import { leads } from '../../contest/crew/crew';
 import { limitMessage, LIMITS } from '../../contest/limits';
 import { awaitsDivision } from '../../directory/teamList/plan/divisions';
 import type { ImportPlan } from '../../directory/teamList/plan/types';
@@ -17,6 +19,7 @@ import type { Preview } from './usePreview';
 function obstacleTo({ plan, contest }: Preview, subscribed: boolean): string | undefined {
   if (!contest) return undefined;
   if (contest.finalized) return 'This contest is final. Reopen it from Results to change its teams.';
+  if (!leads(contest)) return leadNeeded(contest).reason;
   const growth = plan.teams.filter(({ entered }) => !entered).length - droppedCount(plan);
   const size = contest.teams.length + growth;
   if (size > LIMITS.teams) return limitMessage('teams');

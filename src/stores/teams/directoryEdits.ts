@@ -1,11 +1,11 @@
 import type { TeamDetails } from '../../contest/types';
 import { storedDetails } from '../../directory/details';
 import { setHidden, withEdits, withoutRecord } from '../../directory/edits';
-import { catchUp } from '../../directory/newerDetails';
 import { newRecord, recordFor, withRecords } from '../../directory/records';
 import type { Directory, DirectoryTeam } from '../../directory/types';
 import { editContext } from '../../services/editContext';
 import { deviceRegion } from '../../services/locale';
+import { withEditsReceived } from '../contests/catchUp';
 import { commitContest, commitDirectory, useOpenContest } from '../contests/commit';
 import { notify } from '../prompts';
 import { directoryTeams } from './directory';
@@ -14,8 +14,9 @@ import { directoryTeams } from './directory';
 export function storeDirectory(directory: Directory): () => void {
   const directoryBefore = directoryTeams();
   const before = useOpenContest.getState().contest;
-  const after = before && catchUp(before, directory, editContext().now);
+  const after = before && withEditsReceived(before, directory);
   if (!after || after === before) {
+    if (directory === directoryBefore) return () => undefined;
     commitDirectory(directory);
     return () => commitDirectory(directoryBefore);
   }

@@ -27,7 +27,7 @@ export function combineRows({ first, repeats, record }: ListedTeam, choices: Cho
   const givers = new Map<Aspect, ListRow>();
   const brought = repeats.map((row) => {
     // Notes are joined once, at the end, so that thousands of repeats take no longer than thousands of teams.
-    const held = { ...values, notes: row.details.notes === notes.at(-1) ? notes.at(-1) : '' };
+    const held: Values = { ...values, notes: row.details.notes === notes.at(-1) ? notes.at(-1) : '' };
     // A form sent again corrects the first, but another member's ticket takes no category away.
     const isTeammate = matchKey(row.details.captainName) !== matchKey(values.captainName ?? '');
     const listed = valuesFor(row, record);

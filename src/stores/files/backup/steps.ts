@@ -4,10 +4,17 @@ import { PRESETS } from '../../../contest/rules/presets';
 import type { Contest, RuleSet } from '../../../contest/types';
 import type { Backup } from '../../../db/backup/file';
 import { sameContest, sameData } from '../../../db/backup/sameness';
-import { compareTeams, type Difference, relinked, type TeamComparison } from '../../../db/backup/teams';
+import {
+  compareTeams,
+  type Difference,
+  relinked,
+  type TeamComparison,
+  withMarksRestored,
+} from '../../../db/backup/teams';
 import { DEFAULT_SETTINGS, type Settings } from '../../../db/settings';
 import { catchUp } from '../../../directory/newerDetails';
 import { revised, withRecords } from '../../../directory/records';
+import { seasonName } from '../../../directory/season/wording';
 import type { Directory } from '../../../directory/types';
 import { repository } from '../../../services/deviceRepository';
 import { editContext } from '../../../services/editContext';
@@ -62,6 +69,15 @@ function teamSteps({ added, differences }: TeamComparison): RestoreStep[] {
   return steps;
 }
 
+function markSteps(backup: Backup, teams: TeamComparison): RestoreStep[] {
+  const marked = (directory: Directory) => withMarksRestored(backup.directory, teams, directory);
+  if (marked([...directoryTeams(), ...teams.added]).length === 0) return [];
+  const detail = 'Pairs that Find duplicates need not ask about again';
+  return [
+    { title: 'Teams marked Not the same', detail, effect: 'adds', run: () => storeRecords(marked(directoryTeams())) },
+  ];
+}
+
 function contestSteps(contest: Contest, backup: Backup, teams: TeamComparison): RestoreStep[] {
   const own = repository.readIntact(contest.id);
   const { now } = editContext();
@@ -96,15 +112,28 @@ function ruleSetSteps(rules: RuleSet): RestoreStep[] {
   return [{ title: (own ?? rules).name, detail: 'Rule set', effect: own ? 'replaces' : 'adds', run }];
 }
 
+function storeSettings(change: Partial<Settings>, own: Partial<Settings>) {
+  changeSettings(change);
+  return () => changeSettings(own);
+}
+
+function seasonSteps({ season }: Settings): RestoreStep[] {
+  const { season: own } = useSettings.getState();
+  if (!season || sameData(own, season)) return [];
+  const detail = `${seasonName(season)} · ${countOf(season.contestIds.length, 'contest')}`;
+  const run = () => storeSettings({ season }, { season: own });
+  return [{ title: 'Season standings', detail, effect: own ? 'replaces' : 'adds', run }];
+}
+
+const withoutSeason = ({ season, ...others }: Settings) => others;
+
 function settingsSteps(settings: Settings): RestoreStep[] {
-  const own = useSettings.getState();
-  if (sameData(own, settings)) return [];
-  const run = () => {
-    changeSettings(settings);
-    return () => changeSettings(own);
-  };
+  const [own, theirs] = [withoutSeason(useSettings.getState()), withoutSeason(settings)];
+  if (sameData(own, theirs)) return [];
   const effect = sameData(own, DEFAULT_SETTINGS) ? 'adds' : 'replaces';
-  return [{ title: 'Settings', detail: 'Wheel, theme, default rule set and season', effect, run }];
+  return [
+    { title: 'Settings', detail: 'Wheel, theme and default rule set', effect, run: () => storeSettings(theirs, own) },
+  ];
 }
 
 /** What restoring would do, in the order in which it must be done. It stores nothing. */
@@ -112,8 +141,10 @@ export function stepsToRestore(backup: Backup): RestoreStep[] {
   const teams = compareTeams(backup.directory, directoryTeams());
   return [
     ...teamSteps(teams),
+    ...markSteps(backup, teams),
     ...backup.contests.flatMap((contest) => contestSteps(contest, backup, teams)),
     ...backup.ruleSets.flatMap(ruleSetSteps),
+    ...seasonSteps(backup.settings),
     ...settingsSteps(backup.settings),
   ];
 }
