@@ -43,23 +43,21 @@ export function phoneWith(contest?, newId = testContext(1000 + ++phonesMade).new
     },
     /** Keys cards such as "999 - 877" from seat 1 on. */
     key(category: string, box: number, cards: string, table = 1) {
-      const keyed = cards
-        .split(' ')
-        .flatMap((card, index) =>
-          card === '-'
-            ? []
-            : {
-                ...cardRef(phone.contest, category, box, index + 1, table),
-                values: valuesOf(phone.contest.rules, card),
-              },
-        );
+      const keyed = cards.split(' ').flatMap((card, index) =>
+        card === '-'
+          ? []
+          : {
+              ...cardRef(phone.contest, category, box, index + 1, table),
+              values: valuesOf(phone.contest.rules, card),
+            },
+      );
       phone.edit((before, now) => saveCards(before, keyed, now));
     },
     send: (to: string) => writeMessage(messageFor(phone.contest, to, receipts.get(to))),
     take(text: string) {
       const message = messageFromJson(JSON.parse(text));
       if (phone.contest) phone.record((own, now) => receive(own, message, now));
-      else phone.contest = join(message);
+      else phone.contest = join(message, context());
       receipts.set(message.from, message);
       return message;
     },

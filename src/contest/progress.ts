@@ -1,7 +1,7 @@
 import { Refusal } from '../base/refusal';
 import { remember } from '../base/remember';
 import { countOf } from '../text/wording';
-import { disputedBoxes, disputedJudges } from './conflicts/disputed';
+import { disputedIn, disputedJudges } from './conflicts/disputed';
 import { entryOf, fittingCards, isAbsent, keyedCards, missingCards, needsCards } from './entries';
 import { categoryOf, findById, rulesOf, takesVotes } from './lookup';
 import type { Contest, ContestStatus, Entry, EntryRef, RuleSet } from './types';
@@ -69,12 +69,16 @@ const countVotes = remember((byTeam: ReadonlyMap<string, Entry>) => {
   return { absent: byTeam.size - present.length, keyed: present.filter((entry) => !lacksCount(entry)).length };
 });
 
-/** The cards that conflicts hold on a box. They have been keyed, so they are no gap, but they block results all the same. */
-function disputedOn(contest: Contest, box: EntryRef): Progress {
-  const stored = disputedJudges(contest, box).size;
-  const isEntered = findById(contest.teams, box.teamId) !== undefined;
-  const missing = isEntered ? missingCards(entryOf(contest, box), rulesOf(contest, box)) : 0;
-  return { ...NO_PROGRESS, stored, counted: Math.min(stored, missing) };
+/** The cards that conflicts hold. They have been keyed, so they are no gap, but they block results all the same. */
+function heldByConflicts(contest: Contest, categoryId: string): Progress {
+  const [rules, held] = [rulesOf(contest, { categoryId }), { ...NO_PROGRESS }];
+  const { ofEntry } = countersFor(rules);
+  for (const [teamId, { size }] of disputedIn(contest, categoryId)) {
+    const { expected, counted } = ofEntry(entryOf(contest, { categoryId, teamId }));
+    held.stored += size;
+    if (findById(contest.teams, teamId)) held.counted += Math.min(size, expected - counted);
+  }
+  return held;
 }
 
 export function categoryProgress(contest: Contest, categoryId: string): Progress {
@@ -85,8 +89,7 @@ export function categoryProgress(contest: Contest, categoryId: string): Progress
     const { absent, keyed } = countVotes(byTeam);
     return { ...NO_PROGRESS, votesIn: keyed, votesDue: teams.length - absent };
   }
-  const disputed = disputedBoxes(contest).filter((box) => box.categoryId === categoryId);
-  const begun = addUp([countersFor(rules).ofEntries(byTeam), ...disputed.map((box) => disputedOn(contest, box))]);
+  const begun = addUp([countersFor(rules).ofEntries(byTeam), heldByConflicts(contest, categoryId)]);
   return { ...begun, expected: begun.expected + (teams.length - byTeam.size) * rules.judgesPerEntry };
 }
 

@@ -15,6 +15,8 @@ export interface ContestSummary {
   readonly createdAt: string;
   readonly teamCount: number;
   readonly status: ContestStatus;
+  /** Its teams have no names, and so are none of the directory's. */
+  readonly isHelperCopy?: boolean;
   /** Set once the contest is known to be unreadable. The other fields are then as last seen. */
   readonly problem?: Problem;
   /** Set while it is under Recently deleted. */
@@ -28,6 +30,7 @@ const summarySchema = z.object({
   createdAt: z.string(),
   teamCount: z.int(),
   status: z.enum(['setup', 'scoring', 'verified', 'final']),
+  isHelperCopy: z.boolean().optional(),
   deletedAt: z.iso.datetime().optional(),
 }) satisfies z.ZodType<ContestSummary>;
 
@@ -40,6 +43,7 @@ export const summaryOf = (contest: Contest): ContestSummary => ({
   createdAt: contest.createdAt,
   teamCount: contest.teams.length,
   status: statusOf(contest),
+  ...(contest.isHelperCopy && { isHelperCopy: true }),
 });
 
 const ROSTER_PREFIX = 'roster.';

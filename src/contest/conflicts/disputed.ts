@@ -19,9 +19,15 @@ const indexOf = remember((conflicts: readonly Conflict[]) => {
   for (const conflict of conflicts)
     for (const key of distinctBoxes(conflict.changes).keys()) addToGroup(byBox, key, conflict);
   const changes = conflicts.flatMap((conflict) => conflict.changes);
+  const judges = new Map<string, Map<string, Set<string>>>();
+  for (const { categoryId, teamId, judgeId } of cardsAmong(changes)) {
+    const byTeam = judges.get(categoryId) ?? new Map<string, Set<string>>();
+    judges.set(categoryId, byTeam.set(teamId, (byTeam.get(teamId) ?? new Set<string>()).add(judgeId)));
+  }
   return {
     byBox,
     boxes: [...distinctBoxes(changes).values()],
+    judges,
     changeIds: new Set(changes.map(({ id }) => id)),
     cardIds: new Set(cardsAmong(changes).map(({ cardId }) => cardId)),
   };
@@ -29,14 +35,19 @@ const indexOf = remember((conflicts: readonly Conflict[]) => {
 
 export const disputedBoxes = (contest: Contest): readonly EntryRef[] => indexOf(conflictsOf(contest)).boxes;
 
+type Judges = ReadonlySet<string>;
+
+const [NO_JUDGES, NO_BOXES]: [Judges, ReadonlyMap<string, Judges>] = [new Set(), new Map()];
+
+/** By team, the judges whose cards in a category are held by a conflict. */
+export const disputedIn = (contest: Contest, categoryId: string): ReadonlyMap<string, Judges> =>
+  indexOf(conflictsOf(contest)).judges.get(categoryId) ?? NO_BOXES;
+
 export const conflictsOn = ({ conflicts }: Contest, box: EntryRef): readonly Conflict[] =>
   (conflicts && indexOf(conflicts).byBox.get(keyOf(box))) ?? NO_CONFLICTS;
 
-/** The judges whose cards for a box are held by a conflict. */
-export function disputedJudges(contest: Contest, box: EntryRef): Set<string> {
-  const cards = cardsAmong(conflictsOn(contest, box).flatMap(({ changes }) => changes));
-  return new Set(cards.filter((card) => keyOf(card) === keyOf(box)).map(({ judgeId }) => judgeId));
-}
+export const disputedJudges = (contest: Contest, { categoryId, teamId }: EntryRef): Judges =>
+  disputedIn(contest, categoryId).get(teamId) ?? NO_JUDGES;
 
 export const isInConflict = (contest: Contest, ref: CardRef): boolean =>
   contest.conflicts !== undefined && disputedJudges(contest, ref).has(ref.judgeId);

@@ -1,4 +1,5 @@
 import { digestOf } from '../../base/hash';
+import { signatureOf } from '../crew/crew';
 import { withChanges } from '../history/derive';
 import { inForceOn } from '../history/inForce';
 import type { CardChange, Change, DoubtFact, EntryChange, KeyedUnder } from '../history/types';
@@ -18,7 +19,7 @@ function causeOfDoubt(contest: Contest, card: CardChange, then: KeyedUnder): Dou
  * changed follow their team, so this is decided once, on arrival. `from` is the copy that the cards came in.
  */
 export function withDoubts(contest: Contest, arrived: readonly Change[], from?: Contest): Contest {
-  const { phoneId } = contest;
+  const by = signatureOf(contest);
   const doubts = arrived.flatMap((card): EntryChange[] => {
     if (card.kind !== 'card') return [];
     const then = card.under ?? (from && keyedUnder(from, card));
@@ -28,10 +29,10 @@ export function withDoubts(contest: Contest, arrived: readonly Change[], from?: 
     if (!cause || !standing.includes(card) || isDoubted) return [];
     const { id: checked, at, categoryId, teamId } = card;
     const stamp = {
-      id: digestOf(['doubt', checked, cause, phoneId].join()),
+      id: digestOf(['doubt', checked, cause, by].join()),
       at,
       replaces: [],
-      ...(phoneId && { by: phoneId }),
+      ...(by && { by }),
     };
     return [{ ...stamp, kind: 'doubt', categoryId, teamId, checked, cause, turnInNumber: then.turnInNumber }];
   });

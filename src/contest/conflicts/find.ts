@@ -35,6 +35,9 @@ export function hasPlace({ categories, teams, judges }: Contest, { categoryId, t
   return Boolean(category && !takesVotes(category) && findById(teams, teamId) && findById(judges, judgeId));
 }
 
+export const isOverVote = ({ categories }: Contest, { kind, categoryId }: Conflict): boolean =>
+  kind === 'ruling' && takesVotes(findById(categories, categoryId) ?? {});
+
 /** One box's cards that were keyed under another setup, together where the cause is the same. */
 function setupConflicts(contest: Contest, changes: Changes): Conflict[] {
   const doubts = changes.filter((change) => change.kind === 'doubt');

@@ -9,7 +9,7 @@ import { subjectOf, withdrawalOf } from '../history/subjects';
 import { standingCards } from '../history/twins';
 import type { CardChange, EntryChange, Fact } from '../history/types';
 import type { Contest, EditContext, Verification } from '../types';
-import { versionOf } from './find';
+import { isOverVote, versionOf } from './find';
 import { isPastTheSeats } from './keyedUnder';
 import type { Kept, Resolution } from './resolutions';
 import type { Conflict } from './types';
@@ -60,9 +60,7 @@ export function settle(
   const note = { kind: 'settled', box: namesIn(contest).box(conflict) } as const;
   // A card that was held for its setup may have another version on some other box.
   const touched = contest.changes.filter(isOfEntry).filter((change) => bySubject.has(subjectOf(change)));
-  return withChanges(
-    contest,
-    [...made, { ...freshStamp(contest, context), kind: 'note', note }],
-    [...touched, ...made],
-  );
+  // The note names a box by its number. A vote's count has a line of its own, which names the team.
+  const notes = isOverVote(contest, conflict) ? [] : [{ ...freshStamp(contest, context), kind: 'note', note } as const];
+  return withChanges(contest, [...made, ...notes], [...touched, ...made]);
 }

@@ -4,10 +4,11 @@ import { phoneName } from '../crew/crew';
 import { namesIn } from '../history/names';
 import type { CardChange, EntryChange, NamedBox } from '../history/types';
 import { describeRuling } from '../history/wording';
-import { rulesOf } from '../lookup';
+import { findById, rulesOf } from '../lookup';
+import { distinctName } from '../teams/namesakes';
 import type { Contest } from '../types';
 import { conflictsOf } from './disputed';
-import { cardsAmong } from './find';
+import { cardsAmong, isOverVote } from './find';
 import { numberKeyedAs, type Resolution } from './resolutions';
 import type { Conflict } from './types';
 
@@ -33,6 +34,13 @@ export function placeOf(contest: Contest, conflict: Conflict): ConflictPlace {
 export const describePlace = ({ category, turnInNumber, table, seat }: ConflictPlace): string =>
   `${category}, box ${turnInNumber}${seat ? `, table ${table}, seat ${seat}` : ''}`;
 
+/** A vote names its team, since a turn-in number beside the count would give the team away. */
+export function conflictTitle(contest: Contest, conflict: Conflict): string {
+  const team = isOverVote(contest, conflict) && findById(contest.teams, conflict.teamId);
+  const place = placeOf(contest, conflict);
+  return team ? `${place.category}, ${distinctName(contest.teams, team)}` : describePlace(place);
+}
+
 /** In the order of the paper: by category, box, table and seat. */
 export const conflictsInOrder = remember((contest: Contest): Conflict[] => {
   const position = ({ categoryId }: Conflict) => contest.categories.findIndex(({ id }) => id === categoryId);
@@ -41,6 +49,10 @@ export const conflictsInOrder = remember((contest: Contest): Conflict[] => {
     .sort((a, b) => a.order - b.order || a.turnInNumber - b.turnInNumber || a.table - b.table || a.seat - b.seat)
     .map(({ conflict }) => conflict);
 });
+
+/** Rulings and counts are the lead's to settle, and a helper is not shown them. */
+export const conflictsShown = (contest: Contest): Conflict[] =>
+  conflictsInOrder(contest).filter(({ kind }) => kind !== 'ruling' || !contest.isHelperCopy);
 
 export function explainConflict(contest: Contest, conflict: Conflict): string {
   const cards = countOf(cardsAmong(conflict.changes).length, 'card was', 'cards were');

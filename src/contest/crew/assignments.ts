@@ -3,7 +3,7 @@ import { keyedCards, storedEntries } from '../entries';
 import type { Change } from '../history/types';
 import { findById, judgeOf, rulesOf } from '../lookup';
 import type { CardRef, Contest } from '../types';
-import { phoneOf } from './crew';
+import { phoneOf, signerOf } from './crew';
 import type { Assignment, CrewPhone } from './types';
 
 const NO_ASSIGNMENT: Assignment = { tables: [], categoryIds: [] };
@@ -40,7 +40,7 @@ export function cardsOutstanding(contest: Contest, phone: CrewPhone): number {
     change.kind === 'verification' ? findById(contest.changes, change.checked) : change;
   const handled = new Set(
     contest.changes.flatMap((change) => {
-      const card = change.by === phone.id && cardOf(change);
+      const card = signerOf(change.by) === phone.id && cardOf(change);
       return card && card.kind === 'card' ? seatOf(card) : [];
     }),
   );

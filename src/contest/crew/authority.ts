@@ -1,5 +1,6 @@
 import { LeadNeeded, Refusal } from '../../base/refusal';
 import { changedEntries, rulesChanged, setupChanged, textOf } from '../differences';
+import { holdingsOf } from '../exchange/holdings';
 import type { Contest, Entry } from '../types';
 import { blindSetup } from './blindSetup';
 import { leadName, leads } from './crew';
@@ -22,12 +23,13 @@ export function checkAuthority(before: Contest, after: Contest): void {
 }
 
 const toldOf = ({ crew, ...contest }: Contest) =>
-  textOf(blindSetup({ ...contest, crew: crew && { ...crew, revision: 0 } }));
+  textOf(blindSetup({ ...contest, crew: crew && { ...crew, revision: 0, held: [] } }));
 
 /** Marks a change of setup as one that helpers must be sent. An Undo counts on from the same number. */
 export function withRevision(before: Contest, after: Contest): Contest {
   if (!before.crew || !after.crew || !leads(after) || !setupChanged(before, after)) return after;
   const latest = Math.max(before.crew.revision, after.crew.revision);
   const revision = toldOf(before) === toldOf(after) ? latest : latest + 1;
-  return revision === after.crew.revision ? after : { ...after, crew: { ...after.crew, revision } };
+  if (revision === after.crew.revision) return after;
+  return { ...after, crew: { ...after.crew, revision, held: holdingsOf(before) } };
 }

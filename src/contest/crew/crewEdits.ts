@@ -1,6 +1,7 @@
 import { digestOf } from '../../base/hash';
 import { Refusal } from '../../base/refusal';
 import { withDoubts } from '../conflicts/doubts';
+import { changesMissingFrom } from '../exchange/holdings';
 import { sameName } from '../fields';
 import { findById } from '../lookup';
 import type { Contest, EditContext } from '../types';
@@ -43,7 +44,7 @@ export function withPhoneListed(contest: Contest, phoneId: string, context: Edit
 export const withOwnPhoneId = (contest: Contest, context: EditContext): Contest =>
   contest.crew && !contest.phoneId ? { ...contest, phoneId: newPhoneId(context) } : contest;
 
-/** Some of its cards may never have reached a lead, so each is held against the setup now. */
+/** Some of its cards may never have reached a lead, so those are held against the setup now. */
 export function takeLead(contest: Contest, context: EditContext): Contest {
   const { phoneId = newPhoneId(context), isHelperCopy } = contest;
   if (isHelperCopy) {
@@ -51,11 +52,11 @@ export function takeLead(contest: Contest, context: EditContext): Contest {
   }
   const listed = withCrew(withPhoneListed({ ...contest, phoneId }, phoneId, context), context);
   const led = { ...listed, crew: { ...listed.crew, leadId: phoneId, term: listed.crew.term + 1, revision: 1 } };
-  return led.finalized ? led : withDoubts(led, led.changes);
+  return led.finalized ? led : withDoubts(led, changesMissingFrom(led.crew.held ?? [], led));
 }
 
 /** For a copy that becomes a contest of its own. */
 export function withoutCrew(contest: Contest): Contest {
-  const { crew, phoneId, ...alone } = contest;
+  const { crew, phoneId, copyTag, ...alone } = contest;
   return contest.isHelperCopy ? contest : alone;
 }

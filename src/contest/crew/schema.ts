@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { idField, nameField } from '../fields';
 import type { Crew } from './types';
 
+export const holdingSchema = z.tuple([z.string(), z.int().nonnegative(), z.int()]).readonly();
+
 export const crewSchema: z.ZodType<Crew> = z.object({
   phones: z.array(
     z.object({
@@ -16,4 +18,5 @@ export const crewSchema: z.ZodType<Crew> = z.object({
   leadId: idField,
   term: z.int(),
   revision: z.int(),
+  held: z.array(holdingSchema).optional(),
 });

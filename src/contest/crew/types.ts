@@ -1,3 +1,5 @@
+import type { Holdings } from '../exchange/holdings';
+
 /** What a phone is asked to key. An empty list stands for all, and two empty lists for no particular work. */
 export interface Assignment {
   readonly tables: readonly number[];
@@ -20,4 +22,6 @@ export interface Crew {
   readonly term: number;
   /** Rises with each change to what helpers are told of the setup. */
   readonly revision: number;
+  /** What the lead held at that change. Those cards followed it, so no later lead need doubt them. */
+  readonly held?: Holdings;
 }

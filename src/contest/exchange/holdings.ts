@@ -1,6 +1,7 @@
 import { hashOf } from '../../base/hash';
 import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
+import { signatureOf } from '../crew/crew';
 import type { Change } from '../history/types';
 import type { Contest } from '../types';
 
@@ -22,7 +23,8 @@ export const holdingsOf = ({ changes }: Contest): Holdings =>
  * The changes that a phone with these holdings may lack. Each phone's changes travel in the order that it made them,
  * so a count says which are held. Where the sum shows otherwise, as after a restore, they all go again.
  */
-export function changesMissingFrom(held: Holdings, { changes, phoneId: own }: Contest): Change[] {
+export function changesMissingFrom(held: Holdings, contest: Contest): Change[] {
+  const [{ changes }, own] = [contest, signatureOf(contest)];
   const missing = [...byPhone(changes)].flatMap(([phoneId, made]) => {
     const [, count = 0, sum = 0] = held.find(([id]) => id === phoneId) ?? [];
     if (count > made.length) return phoneId === own ? made : [];

@@ -31,9 +31,10 @@ export function mergeCopies(own: Contest, other: Contest): Contest {
 export function mergeFile(own: Contest, file: Contest): Contest {
   const isFileLater = own.crew && file.crew && isNewer(file.crew, own.crew);
   if (leads(own) || (!own.isHelperCopy && (own.finalized || !isFileLater))) return mergeCopies(own, file);
-  const whole = { ...file, phoneId: own.phoneId, finalized: false };
+  const whole = { ...file, phoneId: own.phoneId, copyTag: own.copyTag, finalized: false };
   const setup = isFileLater ? whole : underSetup(whole, blindSetup(own));
-  const merged = replayed({ ...setup, changes: own.changes.concat(newTo(own, file.changes)) });
+  // The file's changes come first, since only they have the reasons for rulings.
+  const merged = replayed({ ...setup, changes: file.changes.concat(newTo(file, own.changes)) });
   const addsNothing = merged.changes.length === file.changes.length && isComplete(merged);
   return { ...merged, finalized: file.finalized && addsNothing };
 }

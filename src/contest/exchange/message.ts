@@ -4,7 +4,7 @@ import { digestOf } from '../../base/hash';
 import { unreadableFile } from '../../base/refusal';
 import { blindSetup } from '../crew/blindSetup';
 import { isNewer } from '../crew/crew';
-import { crewSchema } from '../crew/schema';
+import { crewSchema, holdingSchema } from '../crew/schema';
 import type { Crew } from '../crew/types';
 import { idField } from '../fields';
 import { oneRecord, records, validate } from '../file/firstFault';
@@ -68,7 +68,7 @@ export function writeMessage({ setup, changes, ...heading }: Message): string {
 
 export const receiptSchema = z.object({
   crew: oneRecord(crewSchema),
-  holdings: records(z.tuple([z.string(), z.int().nonnegative(), z.int()]).readonly()).readonly(),
+  holdings: records(holdingSchema).readonly(),
 });
 
 const DAMAGED = 'It was damaged on the way. Ask for it to be sent again.';
@@ -96,7 +96,7 @@ const messageSchema = receiptSchema.extend({
 export function messageFromJson(json: unknown): Message {
   const { data } = validate(envelopeSchema, json, ({ message }) => message);
   const { setup: told, changes, ...heading } = validate(messageSchema, data);
-  const setup = told && { ...contestFromJson(told.file), finalized: told.finalized, crew: heading.crew };
+  const setup = told && blindSetup({ ...contestFromJson(told.file), finalized: told.finalized, crew: heading.crew });
   if (setup && setup.id !== heading.contestId) throw unreadableFile(DAMAGED);
   return { ...heading, setup, changes: changesFromFile(changes) };
 }

@@ -1,5 +1,6 @@
 import { countOf, formatCount } from '../../text/wording';
 import { conflictsOf, isInConflict } from '../conflicts/disputed';
+import { isNewer, leads } from '../crew/crew';
 import { textOf } from '../differences';
 import { cardAt, storedEntries } from '../entries';
 import type { Card, CardRef, Contest } from '../types';
@@ -8,6 +9,9 @@ const cardsIn = (contest: Contest | null): (CardRef & { card: Card })[] =>
   (contest ? storedEntries(contest) : []).flatMap(({ categoryId, teamId, entry }) =>
     entry.cards.map((card) => ({ categoryId, teamId, judgeId: card.judgeId, card })),
   );
+
+const followedSetup = ({ crew }: Contest, after: Contest) =>
+  crew && after.crew && !leads(after) && isNewer(after.crew, crew);
 
 /** What a merge brought: "144 new cards, 36 verified, 2 to settle". */
 export function describeMerge(before: Contest | null, after: Contest): string {
@@ -28,5 +32,6 @@ export function describeMerge(before: Contest | null, after: Contest): string {
   return [
     counts.added > 0 ? countOf(counts.added, 'new card') : 'No new cards',
     ...others.filter(([count]) => count > 0).map(([count, what]) => `${formatCount(count)} ${what}`),
+    ...(before && followedSetup(before, after) ? ['setup updated'] : []),
   ].join(', ');
 }

@@ -1,5 +1,6 @@
 import { digestOf } from '../../base/hash';
 import { keyedUnder } from '../conflicts/keyedUnder';
+import { signatureOf } from '../crew/crew';
 import { changedEntries, setupChanged } from '../differences';
 import { storedEntries } from '../entries';
 import { findById } from '../lookup';
@@ -11,16 +12,10 @@ import { remarksOn } from './remarks';
 import { partsOf } from './subjects';
 import type { Change, Happening, Milestone, Stamp } from './types';
 
-export const freshStamp = (
-  { phoneId }: Contest,
-  { now, newId }: EditContext,
-  replaces: readonly string[] = [],
-): Stamp => ({
-  id: digestOf(newId()),
-  at: now,
-  replaces,
-  ...(phoneId && { by: phoneId }),
-});
+export function freshStamp(contest: Contest, { now, newId }: EditContext, replaces: readonly string[] = []): Stamp {
+  const by = signatureOf(contest);
+  return { id: digestOf(newId()), at: now, replaces, ...(by && { by }) };
+}
 
 /** Stamps what a person does now, on this phone. */
 export const stamperFor =
@@ -33,6 +28,10 @@ export const stamperFor =
 const emptiedRefs = (contest: Contest) =>
   changedRefs(contest).filter(({ categoryId, teamId }) => !contest.entries.get(categoryId)?.has(teamId));
 
+/** Another phone's card that fitted no rules can come to count, on a box that is full by then. */
+const mayDispute = (before: Contest, after: Contest) =>
+  after.conflicts ?? (after.crew && (before.rules !== after.rules || before.categories !== after.categories));
+
 /**
  * Turns an edit into changes by comparing its two sides, and works the entries out again from those. What no change
  * records is therefore not in the contest, so History cannot miss anything. An Undo is an edit like any other.
@@ -43,7 +42,7 @@ export function recordEdit(before: Contest, edited: Contest, context: EditContex
   const remarks = remarksOn(before, after, touched).map((remark) => ({ ...freshStamp(after, context), ...remark }));
   const changes = changesToRecord(after, touched, stamperFor(after, context));
   // A team that is back, or a seat more, can give a place to what had none.
-  const waiting = setupChanged(before, after) ? (after.conflicts ? changedRefs : emptiedRefs)(after) : [];
+  const waiting = setupChanged(before, after) ? (mayDispute(before, after) ? changedRefs : emptiedRefs)(after) : [];
   return withChanges(after, [...remarks, ...changes], [...touched, ...waiting]);
 }
 

@@ -1,4 +1,4 @@
-import { formatClock } from '../../text/clock';
+import { formatClock, onItsOwnClock } from '../../text/clock';
 import { countOf, formatCount, listOf } from '../../text/wording';
 import type { Absence, CardValues, Contest, RuleSet, Ruling } from '../types';
 import type { EntryHappening, NamedEntry } from './events';
@@ -102,7 +102,7 @@ export function describeEvent(event: Happening | EntryHappening, contest: Contes
       return { title, lines: [boxOf(event.box), ...lines] };
     }
     case 'arrival': {
-      const lines = [boxOf(event.box), `Arrived at ${formatClock(new Date(event.arrivedAt), locale, 'seconds')}`];
+      const lines = [boxOf(event.box), `Arrived at ${formatClock(onItsOwnClock(event.arrivedAt), locale, 'seconds')}`];
       return { title: event.undone ? 'Check-in undone' : 'Checked in again', lines };
     }
     case 'settled':

@@ -6,29 +6,21 @@ import { Text } from '../../components/Text';
 import { cardsAmong } from '../../contest/conflicts/find';
 import { discarding, type Resolution, resolutionsOf } from '../../contest/conflicts/resolutions';
 import type { Conflict } from '../../contest/conflicts/types';
-import {
-  describePlace,
-  describeResolution,
-  explainConflict,
-  phonesBehind,
-  placeOf,
-} from '../../contest/conflicts/wording';
+import { conflictTitle, describeResolution, explainConflict, phonesBehind } from '../../contest/conflicts/wording';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
-import { settleConflict } from '../../stores/phones/conflicts';
-import { notify } from '../../stores/prompts';
+import { settleConflict, settleWithUndo } from '../../stores/phones/conflicts';
 import { CardLines } from './CardLines';
 import { VersionTile } from './VersionTile';
 
 export function ConflictPanel({ contest, conflict }: { readonly contest: Contest; readonly conflict: Conflict }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const place = describePlace(placeOf(contest, conflict));
+  const place = conflictTitle(contest, conflict);
   const cards = cardsAmong(conflict.changes);
   const [first] = cards;
   const hasVersions = conflict.kind === 'card' || conflict.kind === 'ruling';
-  const pick = (resolution: Resolution) =>
-    attempt(() => settleConflict(conflict, resolution)) && notify({ message: `Settled: ${place}` });
+  const pick = (resolution: Resolution) => attempt(() => settleWithUndo(conflict, resolution));
   const keyAfresh = ({ categoryId, teamId, judgeId }: NonNullable<typeof first>) =>
     attempt(() => settleConflict(conflict, discarding(conflict))) &&
     navigation.navigate('Keying', { categoryId, teamId, judgeId });

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Row } from '../../components/Row';
-import { conflictsOf } from '../../contest/conflicts/disputed';
+import { conflictsShown } from '../../contest/conflicts/wording';
 import type { Contest } from '../../contest/types';
 import { countOf } from '../../text/wording';
 
 export function ConflictsRow({ contest }: { readonly contest: Contest }) {
   const navigation = useNavigation();
-  const { length } = conflictsOf(contest);
+  const { length } = conflictsShown(contest);
   if (length === 0) return null;
   return (
     <Row

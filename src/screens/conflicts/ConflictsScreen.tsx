@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { conflictsInOrder } from '../../contest/conflicts/wording';
+import { conflictsShown } from '../../contest/conflicts/wording';
 import { useContest } from '../../hooks/useContest';
 import { formatCount } from '../../text/wording';
 import { ConflictPanel } from './ConflictPanel';
@@ -12,7 +12,7 @@ import { ConflictPanel } from './ConflictPanel';
 export function ConflictsScreen() {
   const navigation = useNavigation();
   const contest = useContest();
-  const conflicts = conflictsInOrder(contest);
+  const conflicts = conflictsShown(contest);
   const subtitle = conflicts.length > 0 ? `${formatCount(conflicts.length)} to settle` : undefined;
   return (
     <Screen title="Conflicts" subtitle={subtitle} help="phones" scroll={false}>

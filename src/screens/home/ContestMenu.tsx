@@ -9,6 +9,7 @@ import { deleteContest } from '../../stores/contests/deleteContest';
 export function ContestMenu({ summary, onClose }: { readonly summary: ContestSummary; readonly onClose: () => void }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
+  const isWhole = !summary.isHelperCopy;
   const openIn = (screen: 'ContestDetails' | 'RunAgain') =>
     attempt(() => openContest(summary.id)) && navigation.navigate(screen);
   return (
@@ -16,8 +17,13 @@ export function ContestMenu({ summary, onClose }: { readonly summary: ContestSum
       title={summary.name}
       onClose={onClose}
       items={[
-        summary.status !== 'final' && { icon: 'edit', title: 'Name and date', onPress: () => openIn('ContestDetails') },
-        {
+        isWhole &&
+          summary.status !== 'final' && {
+            icon: 'edit',
+            title: 'Name and date',
+            onPress: () => openIn('ContestDetails'),
+          },
+        isWhole && {
           icon: 'replay',
           title: 'Run again',
           detail: 'A new contest with the same setup',
@@ -27,7 +33,7 @@ export function ContestMenu({ summary, onClose }: { readonly summary: ContestSum
           icon: 'delete-outline',
           color: 'error',
           title: 'Delete',
-          detail: 'Its teams stay in the directory',
+          detail: isWhole ? 'Its teams stay in the directory' : 'Only from this phone',
           onPress: () => attempt(() => deleteContest(summary)),
         },
       ]}

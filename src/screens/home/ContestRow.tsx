@@ -30,13 +30,12 @@ const PROBLEMS = {
 export function ContestRow({ summary, onMenu }: { readonly summary: ContestSummary; readonly onMenu: () => void }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const { id, name, date, teamCount, status, problem } = summary;
+  const { id, name, date, teamCount, status, problem, isHelperCopy } = summary;
+  const facts = [isHelperCopy && 'Helping', formatCalendarDate(date, deviceLocale), countOf(teamCount, 'team')];
   return (
     <Row
       title={name}
-      detail={
-        problem ? PROBLEMS[problem].advice : `${formatCalendarDate(date, deviceLocale)} · ${countOf(teamCount, 'team')}`
-      }
+      detail={problem ? PROBLEMS[problem].advice : facts.filter(Boolean).join(' · ')}
       trailing={
         <View className="-ml-2 -mr-4 rounded-full bg-raised px-2 py-1">
           <Text variant="caption" color={problem ? 'error' : STATUS_COLORS[status]}>

@@ -29,6 +29,8 @@ interface Stage {
   readonly phoneId?: string;
   /** What the last leg brought. */
   readonly summary?: string;
+  /** The code to be scanned answers this phone's own. */
+  readonly isAnswer?: boolean;
 }
 
 const stageAfter = ({ phoneId, summary, needsAnswer }: Received): Stage => ({
@@ -50,13 +52,14 @@ export function ExchangeScreen({ route: { params } }: RouteProps<'Exchange'>) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const navigation = useNavigation();
   const contest = useContest();
-  const [{ leg, phoneId, summary }, setStage] = useState(() => firstStage(params));
+  const [{ leg, phoneId, summary, isAnswer }, setStage] = useState(() => firstStage(params));
   const other = phoneId === undefined ? 'the other phone' : phoneName(contest, phoneId);
   const goTo = (next: Leg) => setStage({ leg: next, phoneId, summary });
 
   async function take(message: Message): Promise<void> {
     const received = await takeMessage(message, contest);
-    if (received) setStage(stageAfter(received));
+    // A phone that went first waits for an answer, even where neither has anything new.
+    if (received) setStage(stageAfter({ ...received, needsAnswer: received.needsAnswer || !isAnswer }));
   }
 
   function showHint(to: string): string {
@@ -69,7 +72,9 @@ export function ExchangeScreen({ route: { params } }: RouteProps<'Exchange'>) {
   const footer = isOver ? (
     <Button label="Done" onPress={() => navigation.goBack()} />
   ) : (
-    leg === 'show' && <Button label="Next: scan the answer" onPress={() => goTo('scan')} />
+    leg === 'show' && (
+      <Button label="Next: scan the answer" onPress={() => setStage({ leg: 'scan', phoneId, isAnswer: true })} />
+    )
   );
   return (
     <Screen title="Exchange" subtitle={phoneId && `With ${other}`} help="phones" footer={footer}>

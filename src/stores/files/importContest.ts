@@ -10,7 +10,7 @@ import { commitContest } from '../contests/commit';
 import { currentContest, openContest } from '../contests/contests';
 import { askWhichCopy, cautionsOn, copyOf, describeCopy } from '../contests/copies';
 import { returnTeams } from '../contests/returningTeams';
-import { mergeImported } from '../phones/merge';
+import { mergeHelperCopy, mergeImported } from '../phones/merge';
 import { confirm, inform, notify } from '../prompts';
 import { directoryTeams } from '../teams/directory';
 
@@ -48,7 +48,7 @@ export async function importContest(imported: Contest): Promise<'Hub' | 'Conflic
     return 'Hub';
   }
   const consequences = [
-    'Merge adds the file’s cards to this device’s.',
+    `Merge adds the file’s ${existing.isHelperCopy ? 'names and cards' : 'cards'} to this device’s.`,
     'Replace sets this device’s copy aside, and the contest menu can restore it.',
     ...costOfReplacing(existing.id),
   ];
@@ -62,11 +62,18 @@ export async function importContest(imported: Contest): Promise<'Hub' | 'Conflic
 
 export const hasReplacedCopy = (contestId: string): boolean => repository.readReplaced(contestId) !== undefined;
 
+async function askToAddWork(current: Contest, helpers: Contest): Promise<void> {
+  const message = `It is a helper’s copy (${describeCopy(helpers)}), and has no names. Its cards can be merged into this one.`;
+  if (!(await confirm({ title: 'Merge the replaced copy?', message, confirmLabel: 'Merge' }))) return;
+  notify({ message: mergeHelperCopy(current, helpers) });
+}
+
 /** Swaps the open contest with the copy that an import replaced, so that neither is lost. */
 export async function restoreReplacedCopy(): Promise<void> {
   const current = currentContest();
   const replaced = repository.readReplaced(current.id);
   if (!replaced) throw new Refusal('Nothing to restore', 'No copy of this contest has been replaced.');
+  if (replaced.isHelperCopy) return askToAddWork(current, replaced);
   const message = [
     `Replaced copy: ${describeCopy(replaced)}.`,
     `Open now: ${describeCopy(current)}.`,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { leads } from '../../contest/crew/crew';
 import { receiptSchema } from '../../contest/exchange/message';
 import { describeUnsent } from '../../contest/exchange/legs';
 import type { Contest } from '../../contest/types';
@@ -30,6 +31,9 @@ export const forgetContact = (contest: Contest, phoneId: string): boolean =>
 export const usualPartner = (contest: Contest): string =>
   contactsOf(contest).at(-1)?.phoneId ?? contest.crew?.leadId ?? '';
 
-/** What a helper's copy holds that no other phone is known to. */
+/** A helper that has merged the contest's file has names, and still owes the lead its cards. */
+const helps = (contest: Contest) => contest.isHelperCopy === true || (contest.copyTag !== undefined && !leads(contest));
+
+/** What a helper holds that no other phone is known to. */
 export const unsentWork = (contest: Contest): string | undefined =>
-  contest.isHelperCopy ? describeUnsent(contest, contactWith(contest, usualPartner(contest))) : undefined;
+  helps(contest) ? describeUnsent(contest, contactWith(contest, usualPartner(contest))) : undefined;

@@ -1,8 +1,9 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 
 import { boxRef, cardRef, cardsOn, rulesWith, times, unscoredContest } from '../../../testing/contests';
 import { phoneWith } from '../../../testing/crew';
 import { deviceWith } from '../../../testing/stores';
+import { discarding } from '../../contest/conflicts/resolutions';
 import { entryOf } from '../../contest/entries';
 import { writeContestFile } from '../../contest/file/write';
 import { statusOf } from '../../contest/progress';
@@ -24,8 +25,8 @@ async function leading({ teams = 2, answer = (_question) => undefined, work = {}
 }
 
 /** The real stores as a helper, with no subscription. */
-async function helping(teams: number) {
-  const device = deviceWith(unscoredContest(1, { seed: 9 }), () => undefined);
+async function helping(teams: number, answer = (_question) => undefined) {
+  const device = deviceWith(unscoredContest(1, { seed: 9 }), answer);
   device.subscribed = false;
   const lead = phoneWith(contestFor(teams));
   const { id } = lead.invite('Ann');
@@ -150,4 +151,30 @@ test('the lead’s own file, put in place of its contest, does not lead until to
   await device.app.askToTakeLead();
   renumber();
   expect(now().teams.at(-1).turnInNumber).toBe(200);
+});
+
+test('settling a conflict can be undone, and stays undone after a restart', async () => {
+  const { device, helper, hear, now } = await leading();
+  await openBox(device, 101);
+  device.key('999');
+  await device.app.save();
+  helper.key('Chicken', 101, '888');
+  await hear();
+  const [conflict] = now().conflicts;
+  device.app.settleWithUndo(conflict, discarding(conflict));
+  expect(now().conflicts).toBeUndefined();
+  device.undo();
+  device.restart();
+  expect(now().conflicts).toEqual([conflict]);
+});
+
+test('a helper’s copy that a file replaced gives its cards back, and never takes the place of the names', async () => {
+  const { device, lead, now } = await helping(2, ({ choices }) => choices.at(-1).label);
+  await openBox(device, 101);
+  device.key('987');
+  await device.app.save();
+  await take(device, writeContestFile(lead.contest));
+  expect(cardsOn(now(), 'Chicken', 101)).toBe('- - - - - -');
+  await jest.requireActual('../files/importContest').restoreReplacedCopy();
+  expect([cardsOn(now(), 'Chicken', 101), now().teams[0].name]).toEqual(['987 - - - - -', 'Ember Crew']);
 });

@@ -53,9 +53,13 @@ export async function takeMessage(message: Message, expected?: Contest): Promise
   if (expected) checkSameContest(expected, { id: contestId, name: contestName });
   const stored = () => repository.readContest(contestId) ?? null;
   const asked = stored();
-  if (asked && leads(asked) && bringsSetup(asked, message) && !(await agreesToFollow(asked, message))) return undefined;
+  if (asked && leads(asked) && bringsSetup(asked, message)) {
+    // Any refusal comes before the question.
+    receive(asked, message, editContext());
+    if (!(await agreesToFollow(asked, message))) return undefined;
+  }
   const own = stored();
-  const merged = storeMerge(own, own ? receive(own, message, editContext()) : join(message));
+  const merged = storeMerge(own, own ? receive(own, message, editContext()) : join(message, editContext()));
   const summary = summaryOf(own, merged, message);
   keepContact(merged, { phoneId: from, heardAt: editContext().now, crew, holdings });
   openContest(contestId);

@@ -1,6 +1,7 @@
 import { conflictsOf } from '../../contest/conflicts/disputed';
 import { mergeFile } from '../../contest/exchange/mergeCopies';
 import { describeMerge } from '../../contest/exchange/news';
+import { withArrivals } from '../../contest/exchange/receive';
 import type { Contest } from '../../contest/types';
 import { linkToDirectory } from '../../directory/link';
 import { editContext } from '../../services/editContext';
@@ -25,6 +26,11 @@ export function storeMerge(before: Contest | null, merged: Contest): Contest {
     recorded: true,
     bringsBack,
   });
+}
+
+/** A helper's copy is no contest by itself. Brought back, its work joins the copy that has come since. */
+export function mergeHelperCopy(own: Contest, helpers: Contest): string {
+  return describeMerge(own, storeMerge(own, withArrivals(own, helpers.changes)));
 }
 
 /** Merges a whole contest file into the copy on this device, and says what came. */
