@@ -34,7 +34,7 @@ export const CALLS_STYLE = `
 .list td.figure { font-size: ${SIZE.figure}px }`;
 
 const columnFor = (figures: readonly string[]): number =>
-  Math.max(...figures.map((figure) => widthOf(figure, SIZE.figure)), 2 * SIZE.figure) + PADDING;
+  Math.max(...figures.map((figure) => widthOf(figure, SIZE.figure)), 2 * SIZE.figure) + 2 * PADDING;
 
 export function callsTable(contest: Contest, { ranking, calls }: Round, locale: string, area: Area): Chapter {
   const totalOf = ({ total }: Call) => formatTotal(ranking.category, total);

@@ -27,14 +27,10 @@ interface ControlsProps {
 }
 
 /** For the person with the microphone, who alone sees what comes next. */
-export function AnnouncerControls({ contest, ceremony: { steps, position, hasMoved, goTo, finish } }: ControlsProps) {
+export function AnnouncerControls({ contest, ceremony: { steps, position, hasMoved, goTo } }: ControlsProps) {
   const navigation = useNavigation();
   const { isSideways } = useWindowClass();
   const next = steps[position + 1];
-  const leave = () => {
-    finish();
-    navigation.goBack();
-  };
   const ahead =
     !next && hasPrizes(contest) ? (
       <Button tone="plain" icon="payments" label="Payout sheet" onPress={() => navigation.navigate('Payouts')} />
@@ -55,7 +51,11 @@ export function AnnouncerControls({ contest, ceremony: { steps, position, hasMov
       <View className="flex-row items-center gap-2">
         <Button tone="tonal" label="Previous" disabled={position === 0} onPress={() => goTo(position - 1)} />
         {isSideways && <View className="flex-[2]">{ahead}</View>}
-        <Button label={next ? 'Next' : 'Finish'} className="flex-1" onPress={next ? () => goTo(position + 1) : leave} />
+        <Button
+          label={next ? 'Next' : 'Finish'}
+          className="flex-1"
+          onPress={() => (next ? goTo(position + 1) : navigation.goBack())}
+        />
       </View>
     </View>
   );

@@ -12,8 +12,10 @@ import { Rosette } from './Rosette';
 import { StageText } from './StageText';
 import { fittedSize, type Room, scaleFor } from './stageType';
 
-/** What all but the names take of the stage's height, at a scale of 1. */
-const AROUND_NAMES = 290;
+/** What the rosette, and the lines around the names, take of the stage's height at a scale of 1. */
+const HEIGHTS = { rosette: 110, lines: 170 };
+/** Lower than this, as on a phone on its side, the names need the rosette's room. */
+const ROSETTE_FROM = 300;
 
 export function CallCard({
   contest,
@@ -28,14 +30,18 @@ export function CallCard({
   const prize = prizeCalled(call, useMoney());
   const scale = scaleFor(room);
   const names = call.placings.map(({ teamId }) => nameInResults(contest, teamId));
-  const nameRoom = { width: room.width, height: room.height - AROUND_NAMES * scale };
+  const hasRosette = room.height >= ROSETTE_FROM;
+  const nameRoom = {
+    width: room.width,
+    height: room.height - (HEIGHTS.lines + (hasRosette ? HEIGHTS.rosette : 0)) * scale,
+  };
   const nameSize = fittedSize(names, (titleCalled(call) ? 64 : 54) * scale, nameRoom);
   return (
     <View className="w-full items-center" style={{ gap: 8 * scale }}>
       <StageText testID="call-ranking" size={22 * scale} color="muted">
         {rankingTitle(call.ranking)}
       </StageText>
-      <Rosette place={call.place} size={84 * scale} />
+      {hasRosette && <Rosette place={call.place} size={84 * scale} />}
       <StageText
         testID="call-place"
         role="heading"

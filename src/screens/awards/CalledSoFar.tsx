@@ -41,7 +41,7 @@ export function CalledSoFar({ contest, calls, room }: CalledSoFarProps) {
           <StageText size={size} numberOfLines={1} className="flex-1" style={{ textAlign: 'left' }}>
             {nameInResults(contest, teamId)}
           </StageText>
-          <StageText variant="body" size={size} color="muted">
+          <StageText variant="body" size={size} color="muted" style={{ fontVariant: ['tabular-nums'] }}>
             {formatTotal(call.ranking.category, call.total)}
           </StageText>
         </View>

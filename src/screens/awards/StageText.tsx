@@ -7,7 +7,15 @@ export function StageText({ size, className = '', style, ...props }: TextProps &
       variant="title"
       allowFontScaling={false}
       className={`max-w-full ${className}`}
-      style={[{ fontSize: size, lineHeight: Math.round(size * 1.22), textAlign: 'center' }, style]}
+      style={[
+        {
+          fontSize: size,
+          lineHeight: Math.round(size * 1.22),
+          textAlign: 'center',
+          fontVariant: ['proportional-nums'],
+        },
+        style,
+      ]}
       {...props}
     />
   );

@@ -10,7 +10,7 @@ const SHRINK = 0.92;
 /** The room that the stage's sizes are given for. */
 const REFERENCE: Room = { width: 330, height: 430 };
 /** A phone on its side still gets readable type, and scrolls where it must. */
-const LEAST_SCALE = 0.7;
+const LEAST_SCALE = 0.85;
 
 export const scaleFor = ({ width, height }: Room): number =>
   Math.max(LEAST_SCALE, Math.min(width / REFERENCE.width, height / REFERENCE.height));

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Contest } from '../../contest/types';
 import { roundsOf } from '../../scoring/ceremony';
@@ -12,6 +13,14 @@ export function useCeremony(contest: Contest) {
   const steps = useMemo(() => stepsOf(roundsOf(contest, choices)), [contest, choices]);
   const [progress, setProgress] = useState(() => awardsProgress(contest.id));
   const { position, hasMoved } = resume(steps, progress.marks);
+  const navigation = useNavigation();
+  const isOver = position > 0 && position === steps.length - 1;
+  // Otherwise the real ceremony would open on the Grand Champion after a rehearsal.
+  useEffect(() => {
+    if (isOver)
+      return navigation.addListener('beforeRemove', () => keepAwardsProgress(contest.id, { ...progress, marks: [] }));
+  }, [isOver, navigation, contest.id, progress]);
+
   const keep = (change: Partial<AwardsProgress>) => {
     const changed = { ...progress, ...change };
     keepAwardsProgress(contest.id, changed);
@@ -24,8 +33,6 @@ export function useCeremony(contest: Contest) {
     facesCrowd: progress.facesCrowd,
     goTo: (to: number) => steps[to] && keep({ marks: marksUpTo(steps, to) }),
     faceCrowd: (facesCrowd: boolean) => keep({ facesCrowd }),
-    /** The next ceremony starts from the welcome. This one stays on its last call while the screen leaves. */
-    finish: () => keepAwardsProgress(contest.id, { ...progress, marks: [] }),
   };
 }
 
