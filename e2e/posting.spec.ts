@@ -3,9 +3,9 @@ import { readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import type { Contest } from '../src/contest/types';
-import { scoredContest } from '../testing/contests';
+import { contestOf, scoredContest, times } from '../testing/contests';
 import { countyFair } from '../testing/countyFair';
-import { button, dialog, expect, importContest, test, text } from './support/app';
+import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { capturePrint, changeLock, openReport, preview, printToPdf } from './support/reports';
 
 async function chooseLogo(page: Page, label: string, buffer: Buffer) {
@@ -84,8 +84,8 @@ test('a depth and the prizes are remembered, and a division’s top places downl
   expect([png.toString('latin1', 1, 4), png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual(['PNG', 1080, 1350]);
   await closeSheet(page);
 
+  // Results' own Print keeps to what was chosen.
   await button(page, 'Back').click();
-  await openReport(page, 'Winners PDF');
   const pdf = await printToPdf(page);
   expect(pdf.text).toContain('Grand Champion · Pro Cedar 80.5600 $500');
   expect(pdf.text).toContain('Steak · Pro Place Team Total 1 Cedar 26.0600 Crowd');
@@ -115,4 +115,13 @@ test('only the chosen teams are printed, and a browser says that it cannot attac
   });
   expect(html).toContain('<title>County Fair - Elm</title>');
   await expect(text(page, 'This opens an e-mail to jo@example.com')).toBeVisible();
+});
+
+test('the judges’ report opens from Results, and shows the judge whose card was dropped', async ({ page }) => {
+  await importContest(page, contestOf({ Ribs: [`${times(5, '999')} 666`] }));
+  await openTab(page, 'results');
+  await button(page, 'More').click();
+  await button(dialog(page), /^Judges’ report/).click();
+  await expect(preview(page).getByText('For the organizer only')).toBeAttached();
+  expect((await printToPdf(page)).text).toContain('Seat 6 1 24.00 −10.00 −12.00 1 of 1 · 100%');
 });

@@ -53,7 +53,7 @@ function gridAt(pitch: number, rules: RuleSet, width: number): Grid {
 /** How many sizes of grid there are. Size 0 is the most spacious. */
 export const GRID_SIZES = PITCHES.length;
 
-const gridsByWidth = remember((_rules: RuleSet) => new Map<number, Grid[]>());
+const gridsByWidth = remember<RuleSet, Map<number, Grid[]>>(() => new Map());
 
 export function gridFor(rules: RuleSet, width: number, size: number): Grid {
   const known = gridsByWidth(rules);

@@ -8,8 +8,6 @@ import { reportFonts } from '../../services/reportFonts';
 import { runJob } from '../job';
 import { confirm, notify } from '../prompts';
 
-export { winnersChoices as winnersCut } from './winnersChoices';
-
 export const reportSetting = (): ReportSetting => ({
   now: new Date().toISOString(),
   locale: deviceLocale,

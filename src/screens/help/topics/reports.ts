@@ -18,7 +18,7 @@ export const REPORTS_HELP: Article = {
     },
     {
       heading: 'The judges’ report',
-      text: 'It shows how each table and judge scored against the field and against their own table, and how often their card was dropped. It names judges, so it is for you alone. Open it from the menu on Results.',
+      text: 'It shows how each table and judge scored against the field and against their own table, and how often their card was dropped. It names judges, so it is for you alone. Open it from More on Results.',
     },
     {
       heading: 'With divisions',
