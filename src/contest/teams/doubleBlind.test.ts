@@ -6,10 +6,12 @@ import fc from 'fast-check';
 import { context, scoredContest, testContext, unscoredContest } from '../../../testing/contests';
 import { contestWith, record, team } from '../../../testing/teams';
 import { Refusal } from '../../base/refusal';
+import { checkIn, undoCheckIn } from '../desk/arrivals';
 import { readContestFile } from '../file/read';
 import { writeContestFile } from '../file/write';
 import type { Contest } from '../types';
 import { drawBlindNumbers, setDoubleBlind } from './doubleBlind';
+import { shuffleQuestion } from './numberQuestions';
 import { inKnownOrder, NUMBER_KINDS, numbersOf, rangeFault, spanOf } from './numberRanges';
 import { addTeams, removeTeam, renumberTeam, shuffleNumbers } from './teamEdits';
 import { withFreedNumbersRetired } from './turnInNumbers';
@@ -50,6 +52,17 @@ test('teams keep the numbers that they know, and have them back when it is switc
 test('the switch locks with the kit or the first card', () => {
   assert.throws(() => setDoubleBlind(scoredContest(2), true, context), /Locked/);
   assert.throws(() => setDoubleBlind(printed(blind(2)), false, context), /Locked/);
+});
+
+test('a box that has passed the desk carries its number, though nothing was printed', () => {
+  const contest = blind(2);
+  const box = { categoryId: contest.categories[0].id, teamId: contest.teams[0].id };
+  const arrived = checkIn(contest, box, context);
+  assert.throws(() => setDoubleBlind(arrived, false, context), /Locked/);
+  assert.deepEqual(
+    [arrived, undoCheckIn(arrived, box)].map((each) => shuffleQuestion(each) !== null),
+    [true, false],
+  );
 });
 
 test('a team’s rank among the turn-in numbers is even, whether it came first or late', () => {

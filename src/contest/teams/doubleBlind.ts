@@ -44,7 +44,7 @@ export function drawBlindNumbers(contest: Contest, context: EditContext): Contes
   return { ...contest, doubleBlind: true, teams: inTurnInOrder(dealt(contest.teams, pool, new Set(), context)) };
 }
 
-export const SWITCH_LOCKED = 'Locked since the kit was printed or scoring began.';
+export const SWITCH_LOCKED = 'Locked since the kit was printed, a box arrived or scoring began.';
 
 /** Switched off, the number that each team knows is its turn-in number again. */
 export function setDoubleBlind(contest: Contest, on: boolean, context: EditContext): Contest {

@@ -1,3 +1,4 @@
+import { storedEntries } from '../entries';
 import { scoringHasStarted } from '../progress';
 import type { Contest } from '../types';
 import { isWithin, knownKind, numbersOf, roomFor } from './numberRanges';
@@ -5,7 +6,10 @@ import { isWithin, knownKind, numbersOf, roomFor } from './numberRanges';
 const FIRST_NUMBER = 101;
 
 export const numbersAreOnPaper = (contest: Contest): boolean =>
-  contest.kitPrinted === true || contest.retiredNumbers !== undefined || scoringHasStarted(contest);
+  contest.kitPrinted === true ||
+  contest.retiredNumbers !== undefined ||
+  scoringHasStarted(contest) ||
+  storedEntries(contest).some(({ entry }) => entry.arrivedAt !== undefined);
 
 export const isRetired = ({ retiredNumbers }: Contest, number: number): boolean =>
   retiredNumbers?.includes(number) ?? false;
