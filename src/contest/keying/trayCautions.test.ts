@@ -43,7 +43,7 @@ test('nothing is said of a tray that is as printed, has a no-show, or was never 
 test('a row that is another box than on paper asks first, in a file too, until the slips are printed again', () => {
   const swapped = swapBoxes(printed, box(101), box(102).teamId);
   assert.deepEqual([saidAt(throughFile(swapped), 1), saidAt(swapped, 2)], [[OTHER], [OTHER, '']]);
-  assert.match(slipsQuestion(swapped, swapped.trays[0]).message, /^Printed: 103, 101 and 105\nNow: 103, 102 and 105/);
+  assert.match(slipsQuestion(swapped, swapped.trays[0]).message, /^Printed\s103, 101, 105\s+Now\s103, 102, 105/);
   const half = withPrinted(swapped, 'slips', outOfDate(swapped, 'slips').slice(0, 1));
   assert.deepEqual([saidAt(half, 1), saidAt(half, 2)], [[''], [OTHER, '']]);
   assert.deepEqual(saidAt(shiftBox(printed, box(101), 1), 1), [OTHER]);

@@ -1,10 +1,10 @@
 import { listOf } from '../../text/wording';
 import { isStruck, type Tray } from '../cards/trays';
-import { absenceOf, boxNumbers, entryOf, tableOfEntry } from '../entries';
+import { absenceOf, entryOf, tableOfEntry } from '../entries';
 import { ABSENCE_LABELS } from '../history/wording';
 import { differenceFromSlips } from '../kit/printedSlips';
 import { teamOf } from '../lookup';
-import { hasCards, placeOf } from '../plan/trays';
+import { hasCards, numbersOn, placeOf } from '../plan/trays';
 import type { Contest } from '../types';
 
 // A planned tray is keyed without being tapped in, so nobody has held it against the paper.
@@ -60,7 +60,7 @@ export function trayCautions(contest: Contest, tray: Tray): string[] {
 export function slipsQuestion(contest: Contest, tray: Tray): { title: string; message: string } | undefined {
   const difference = isTappedIn(tray) && hasCards(contest, tray) ? undefined : differenceFromSlips(contest, tray);
   if (difference?.kind !== 'other' && difference?.kind !== 'renumbered') return undefined;
-  const lists = `Printed: ${listOf(difference.printed)}\nNow: ${boxNumbers(contest, tray.teamIds)}`;
+  const lists = `Printed\n${difference.printed.join(', ')}\n\nNow\n${numbersOn(contest, tray).join(', ')}`;
   return difference.kind === 'other'
     ? { title: 'The printed slips list other boxes', message: `${lists}\n\nGo by what the judges were served.` }
     : {

@@ -1,15 +1,12 @@
 import { digestOf } from '../../base/hash';
 import { entryOf, isEntered } from '../entries';
-import { teamOf } from '../lookup';
-import { traysAt, traysOf } from '../plan/trays';
+import { numbersOn, traysAt, traysOf } from '../plan/trays';
 import type { Contest, PlannedTray } from '../types';
 
 // Slips are keyed row by row, so score entry must know where the paper's rows are not its own. `kitParts` holds them
 // under "rows/<category id>", a tray being "<table>:<digest of its teams>:<number>,<number>…".
 
 const PREFIX = 'rows/';
-
-const numbersOn = (contest: Contest, { teamIds }: PlannedTray) => teamIds.map((id) => teamOf(contest, id).turnInNumber);
 
 const teamsDigest = ({ teamIds }: PlannedTray) => digestOf(teamIds.join()).slice(-4);
 
@@ -56,7 +53,7 @@ export function rowsPrinted(contest: Contest, categoryIds: readonly string[], se
 export const printedRowsOf = ({ kitParts }: Contest): Contest['kitParts'] =>
   kitParts && Object.fromEntries(Object.entries(kitParts).filter(([slot]) => slot.startsWith(PREFIX)));
 
-export interface SlipDifference {
+interface SlipDifference {
   readonly printed: readonly number[];
   /** On the paper and not on the tray, and the other way round. */
   readonly gone: readonly number[];

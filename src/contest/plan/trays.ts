@@ -1,6 +1,7 @@
 import { addToGroup } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { entryOf, tableOfEntry } from '../entries';
+import { teamOf } from '../lookup';
 import type { Contest, EntryRef, PlannedTray } from '../types';
 import { isClosed } from './tables';
 
@@ -83,6 +84,9 @@ export function destinationOf(contest: Contest, box: EntryRef): Destination | un
   const { tray, place } = found;
   return { table: tray.table, tray: numberAmong(traysAt(contest, box.categoryId, tray.table), tray), place };
 }
+
+export const numbersOn = (contest: Contest, { teamIds }: PlannedTray): number[] =>
+  teamIds.map((id) => teamOf(contest, id).turnInNumber);
 
 export const hasCards = (contest: Contest, { categoryId, teamIds }: PlannedTray): boolean =>
   teamIds.some((teamId) => entryOf(contest, { categoryId, teamId }).cards.length > 0);

@@ -9,7 +9,7 @@ import { type Area, layOut, type Report, type ReportSetting } from '../layout/re
 import { TABLE_STYLE, tableSection } from '../layout/table';
 import { inRunsOf, widestOf } from './fitting';
 
-const LIST = { size: 15, rowHeight: 26, gutter: 28, narrowest: 64, widestSideBySide: 84 };
+const LIST = { size: 15, rowHeight: 26, gutter: 28, narrowest: 64, roomy: 88, widestSideBySide: 84 };
 
 const LIST_STYLE = `${TABLE_STYLE}
 .list td { font-size: ${LIST.size}px; white-space: nowrap }
@@ -46,6 +46,11 @@ function listOfCategory(contest: Contest, content: DeskContent, area: Area, loca
   const numberWidth = Math.max(LIST.narrowest, widestOf(numbers, LIST.size) + LIST.size);
   const columns = columnsFor(contest, rows);
   const heads = columns.map(({ label, isNumber }) => ({ label, width: isNumber ? numberWidth : undefined }));
+  // On a list of its own, a row's figures stay together, and what is left is room to write the time in.
+  const oneUp = heads.map(({ label, width = 0 }, index) => ({
+    label,
+    width: index < heads.length - 1 ? Math.max(LIST.roomy, width) : undefined,
+  }));
   const table = { title, subtitle: subtitleOf(contest, content, locale), startsPage: true, rows: [] };
   const twoUp = [...heads, { label: '', width: LIST.gutter }, ...heads];
   const perSide = Math.floor(
@@ -66,7 +71,7 @@ function listOfCategory(contest: Contest, content: DeskContent, area: Area, loca
       draw: () => [cells(row), isTwoUp && [<td key="gutter" className="gutter" />, cells(page[index + length])]],
     }));
   });
-  return tableSection({ ...table, columns: isTwoUp ? twoUp : heads, rows: lines }, area);
+  return tableSection({ ...table, columns: isTwoUp ? twoUp : oneUp, rows: lines }, area);
 }
 
 /** For each category, by the number that a box arrives with: what to cover it with, and where it goes. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/SearchField';
@@ -19,14 +19,18 @@ import { TrayList } from './TrayList';
 /** Up to this many numbers are quicker seen than searched for. */
 const SEEN_AT_A_GLANCE = 24;
 
+/** Above this scale the readout scrolls, to leave room for the numbers. */
+const LARGE_TEXT = 1.3;
+
 type Show = 'boxes' | 'out' | 'undecided' | 'trays';
 
-function optionsOf({ out, undecided, trays }: Desk) {
+function optionsOf({ out, undecided, trays }: Desk, hasTraysInSight: boolean) {
   const options: ({ value: Show; label: string } | false)[] = [
     { value: 'boxes', label: 'All' },
     undecided.length > 0 && { value: 'undecided', label: `Decide ${undecided.length}` },
     { value: 'out', label: `Still out ${out.length}` },
-    trays.length > 0 && { value: 'trays', label: `Trays ${trays.filter(isReady).length}/${trays.length}` },
+    !hasTraysInSight &&
+      trays.length > 0 && { value: 'trays', label: `Trays ${trays.filter(isReady).length}/${trays.length}` },
   ];
   return options.filter((option) => option !== false);
 }
@@ -39,11 +43,12 @@ interface CategoryDeskProps {
 
 export function CategoryDesk({ contest, categoryId, desk }: CategoryDeskProps) {
   const attempt = useAttempt();
-  const { hasTwoPanes } = useWindowClass();
+  const { hasTwoPanes, isRoomy } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
   const [wanted, setWanted] = useState<Show>('boxes');
   const [typed, setTyped] = useState('');
   const [tapped, setTapped] = useState<{ teamId: string; isNew: boolean } | null>(null);
-  const options = optionsOf(desk);
+  const options = optionsOf(desk, isRoomy);
   const isSearching = typed.trim() !== '';
   const show = !isSearching && options.some(({ value }) => value === wanted) ? wanted : 'boxes';
   const listed = show === 'trays' ? [] : boxesStarting(desk[show], typed);
@@ -75,20 +80,27 @@ export function CategoryDesk({ contest, categoryId, desk }: CategoryDeskProps) {
   return (
     <View className={`flex-1 ${hasTwoPanes ? 'flex-row' : ''}`}>
       <NumberKeys typed={typed} onType={setTyped} onEnter={submit} />
-      <View className={`gap-2 px-4 pb-1 ${hasTwoPanes ? 'w-[45%] max-w-[420px]' : ''}`}>
-        <LeftOverNote contest={contest} categoryId={categoryId} />
-        <Readout contest={contest} desk={desk} shown={box && { box, isNew: tapped?.isNew === true }} />
-        {(desk.boxes.length > SEEN_AT_A_GLANCE || isSearching) && (
-          <SearchField
-            label="Find a number"
-            inputMode="numeric"
-            enterKeyHint="done"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={submit}
-          />
+      <View className={hasTwoPanes ? 'w-[45%] max-w-[420px]' : fontScale > LARGE_TEXT ? 'max-h-[60%]' : ''}>
+        <ScrollView className="grow-0" keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4 pb-1">
+          <LeftOverNote contest={contest} categoryId={categoryId} />
+          <Readout contest={contest} desk={desk} shown={box && { box, isNew: tapped?.isNew === true }} />
+          {(desk.boxes.length > SEEN_AT_A_GLANCE || isSearching) && (
+            <SearchField
+              label="Find a number"
+              inputMode="numeric"
+              enterKeyHint="done"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={submit}
+            />
+          )}
+        </ScrollView>
+        {isRoomy && desk.trays.length > 0 && (
+          <View className="flex-1">
+            <TrayList contest={contest} trays={desk.trays} />
+          </View>
         )}
       </View>
       <View className="flex-1">

@@ -50,7 +50,7 @@ function accountOf(contest: Contest, { box, isNew }: Shown) {
   const outside = outsideBy(categoryOf(contest, box.categoryId), entry);
   if (outside !== 0) {
     const isOpen = box.state === 'undecided';
-    const text = `${subject}: ${describeOutside(outside)}${isOpen ? ` · ${time}` : ', accepted'}`;
+    const text = `${subject}: ${describeOutside(outside)}${isOpen ? '' : ', accepted'}`;
     return { tone: isOpen ? 'warning' : 'success', text } as const;
   }
   return isNew

@@ -5,8 +5,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePaneWidth } from '../../components/wheel/useTileFit';
 import { lacksCards, type Tray, waitsForSecondKeying } from '../../contest/cards/trays';
-import { teamOf } from '../../contest/lookup';
-import { nameAmong } from '../../contest/plan/trays';
+import { nameAmong, numbersOn } from '../../contest/plan/trays';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { chooseTray } from '../../stores/keying/plannedTrays';
@@ -34,7 +33,7 @@ export function TrayChips({ contest, trays, selected }: TrayChipsProps) {
   const waiting = trays.filter((tray) => lacksCards(contest, tray) || waitsForSecondKeying(contest, tray));
   return trays.map((tray, index) => {
     const name = nameAmong(trays, tray);
-    const numbers = tray.teamIds.map((id) => teamOf(contest, id).turnInNumber).join(', ');
+    const numbers = numbersOn(contest, tray).join(', ');
     const isDone = !lacksCards(contest, tray);
     const mark = isDone && (waiting.includes(tray) ? MARKS.keyedElsewhere : MARKS.complete);
     const isNext = tray === (waiting[0] ?? trays[0]);

@@ -5,7 +5,8 @@ import { Note } from '../../components/Note';
 import { Text } from '../../components/Text';
 import { type Filling, onlyTable } from '../../contest/keying/place';
 import { trayCautions } from '../../contest/keying/trayCautions';
-import { categoryOf, teamOf } from '../../contest/lookup';
+import { categoryOf } from '../../contest/lookup';
+import { numbersOn } from '../../contest/plan/trays';
 import { categoryProgress, hasGap } from '../../contest/progress';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { KeyingState } from '../../stores/keying/state';
@@ -20,7 +21,7 @@ export function TrayPrompt({ keying, step }: { readonly keying: KeyingState; rea
   const { contest, categoryId, note } = keying;
   const { tray, was } = step;
   const isOnlyTable = onlyTable(contest) !== undefined;
-  const numbers = tray.teamIds.map((id) => teamOf(contest, id).turnInNumber).join(', ');
+  const numbers = numbersOn(contest, tray).join(', ');
   const offersAll = isOnlyTable && !numbers && hasGap(categoryProgress(contest, categoryId));
   const { name } = categoryOf(contest, categoryId);
   const ofOnlyTable = numbers ? `${name}: the boxes in tray order` : `${name}: tap the boxes in tray order`;

@@ -1,9 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+
+const NARROWEST = 80;
 
 interface BoxTileProps {
   readonly caption: string;
@@ -12,12 +14,15 @@ interface BoxTileProps {
   readonly label: string;
   readonly struck?: boolean;
   readonly flagged?: boolean;
+  /** Four to a row where they fit, in place of three. */
+  readonly narrow?: boolean;
   readonly onPress?: () => void;
 }
 
 export const Tiles = ({ children }: PropsWithChildren) => <View className="-m-0.5 flex-row flex-wrap">{children}</View>;
 
-export function BoxTile({ caption, title, label, struck, flagged, onPress }: BoxTileProps) {
+export function BoxTile({ caption, title, label, struck, flagged, narrow, onPress }: BoxTileProps) {
+  const { fontScale } = useWindowDimensions();
   const look = `min-h-12 grow justify-center rounded-input border px-2 py-1 ${flagged ? 'border-warning' : 'border-raised'} ${struck ? 'bg-card' : 'bg-raised'}`;
   const content = (
     <>
@@ -33,7 +38,7 @@ export function BoxTile({ caption, title, label, struck, flagged, onPress }: Box
     </>
   );
   return (
-    <View className="min-w-24 basis-1/3 p-0.5">
+    <View className={`p-0.5 ${narrow ? 'basis-1/4' : 'basis-1/3'}`} style={{ minWidth: NARROWEST * fontScale }}>
       {onPress ? (
         <Touchable aria-label={label} className={look} onPress={onPress}>
           {content}

@@ -74,6 +74,7 @@ function TeamCard({ contest, team, onPick }: Omit<PlanViewProps, 'notes'> & { re
             isEntered(entry) && (
               <BoxTile
                 key={categoryId}
+                narrow
                 caption={name}
                 title={where}
                 label={[`${name}, box ${team.turnInNumber}`, where, ...remarksOn(contest, box)].join(', ')}
