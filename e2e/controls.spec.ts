@@ -1,6 +1,8 @@
 import { contestOf, times, unscoredContest } from '../testing/contests';
+import { withTeamNames } from '../testing/reports';
 import { button, dialog, expect, importContest, openTab, test, text } from './support/app';
 import { field } from './support/setup';
+import { menuAction } from './support/teams';
 
 test('a field that is typed over keeps the digits that arrive with the focus', async ({ page }) => {
   await importContest(page, unscoredContest(1));
@@ -17,25 +19,26 @@ test('a field that is typed over keeps the digits that arrive with the focus', a
 });
 
 test('a list may lose its rows while they are being measured', async ({ page }) => {
-  await importContest(page, unscoredContest(30));
+  await importContest(page, withTeamNames(unscoredContest(5), ['Ash', 'Aspen', 'Alder', 'Apple', 'Avocado']));
   await openTab(page, 'teams');
-  await field(page, 'Find or add a team').evaluate(async (input: HTMLInputElement) => {
-    input.focus();
-    for (let round = 0; round < 5; round++) {
-      input.select();
-      document.execCommand('insertText', false, '1');
-      // Rows are seen in one frame and measured from a timer. This observer runs between the two.
-      await new Promise<void>((resolve) => {
-        const observer = new ResizeObserver(() => {
-          observer.disconnect();
-          document.execCommand('insertText', false, '30');
-          setTimeout(resolve, 50);
-        });
-        observer.observe(input);
+  await menuAction(page, 'Teams menu', 'Divisions');
+  await button(page, 'Use Pro and Backyard').click();
+  await field(page, 'Find teams').fill('none');
+  await expect(text(page, 'No team matches this search.')).toBeVisible();
+  await field(page, 'Find teams').evaluate(async (input: HTMLInputElement) => {
+    input.select();
+    document.execCommand('insertText', false, 'a');
+    // New rows are seen in the next frame, and measured from a timer. This observer runs between the two.
+    await new Promise<void>((resolve) => {
+      const observer = new ResizeObserver(() => {
+        observer.disconnect();
+        document.execCommand('insertText', false, 'vo');
+        setTimeout(resolve, 50);
       });
-    }
+      observer.observe(input);
+    });
   });
-  await expect(button(page, /^1\d\d, /)).toHaveCount(1);
+  await expect(page.getByRole('radiogroup', { name: /^Division of/ })).toHaveCount(1);
 });
 
 test('a question that does not fit shows that there is more to read', async ({ page }) => {
