@@ -2,6 +2,7 @@
 import type { Page } from '@playwright/test';
 
 import { test } from './support/app';
+import { optionsTour } from './support/optionsTour';
 import { capturePrint } from './support/reports';
 import { tour, WINDOWS } from './support/tour';
 
@@ -28,14 +29,13 @@ for (const { size, viewport, look } of LOOKS) {
   test.describe(() => {
     test.use({ viewport, colorScheme: look === 'light' ? 'light' : 'dark', deviceScaleFactor: isForReadme ? 1.5 : 1 });
 
-    test(`${size}-${look}`, async ({ page }) => {
-      const shoot = async (screen: string) => {
-        await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({ path: `test-results/screens/${size}-${look}/${screen}.png` });
-        if (isForReadme && IN_README.includes(screen)) await page.screenshot({ path: `docs/images/${screen}.png` });
-        if (isForReadme && screen === 'team-reports') await shootTeamReport(page);
-      };
-      await tour(page, shoot, { largeDigits: look === 'large' });
-    });
+    const shooter = (page: Page) => async (screen: string) => {
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `test-results/screens/${size}-${look}/${screen}.png` });
+      if (isForReadme && IN_README.includes(screen)) await page.screenshot({ path: `docs/images/${screen}.png` });
+      if (isForReadme && screen === 'team-reports') await shootTeamReport(page);
+    };
+    test(`${size}-${look}`, ({ page }) => tour(page, shooter(page), { largeDigits: look === 'large' }));
+    if (look !== 'large') test(`${size}-${look}, optional screens`, ({ page }) => optionsTour(page, shooter(page)));
   });
 }

@@ -56,7 +56,7 @@ export async function importList(page: Page, list: string | Uint8Array) {
 }
 
 /** From the Teams tab or the directory. */
-export async function menuAction(page: Page, menu: 'Teams menu' | 'Directory menu', action: string) {
+export async function menuAction(page: Page, menu: string, action: string) {
   await button(page, menu).click();
   await dialog(page).getByRole('button', { name: action }).click();
 }

@@ -24,11 +24,12 @@ const TEAM_LIST = 'Team,Captain,Phone\nJalapeño Joe’s,José Peña,816-555-010
 const named = (page: Page, start: string) => button(page, new RegExp(`^${start}`)).first();
 
 /** Opens a screen, shows it to `visit`, and goes back. */
-const glances = (page: Page, visit: Visit) => async (screen: string, open: string | (() => Promise<unknown>)) => {
-  await (typeof open === 'string' ? named(page, open).click() : open());
-  await visit(screen);
-  await goBack(page);
-};
+export const glances =
+  (page: Page, visit: Visit) => async (screen: string, open: string | (() => Promise<unknown>)) => {
+    await (typeof open === 'string' ? named(page, open).click() : open());
+    await visit(screen);
+    await goBack(page);
+  };
 
 async function tourSetup(page: Page, visit: Visit) {
   const glance = glances(page, visit);
