@@ -1,7 +1,9 @@
-import { useContestOnArrival } from '../hooks/useContest';
 import { HelperHub } from '../screens/phones/HelperHub';
+import { useOpenContest } from '../stores/contests/commit';
 import { HubTabs } from './HubTabs';
 
 export function Hub() {
-  return useContestOnArrival().isHelperCopy ? <HelperHub /> : <HubTabs />;
+  // A helper's copy gains its names when a file is merged into it.
+  const isHelperCopy = useOpenContest(({ contest }) => contest?.isHelperCopy);
+  return isHelperCopy ? <HelperHub /> : <HubTabs />;
 }

@@ -86,6 +86,31 @@ test('where a version 1 log shows it, the later change stands', () => {
   );
 });
 
+test('a version 1 log decides nothing about values that it never saw, or a card that it never deleted', () => {
+  const corrected = (file) => changeCard(file, 7, NOON);
+  bothWays(
+    version1((file) => changeCard(file, 6)),
+    version1(corrected),
+    ['- -', 1],
+  );
+  bothWays(
+    version1(),
+    version1((file) => [corrected(file), changeCard(file, null)]),
+    ['888', 0],
+  );
+});
+
+test('an export that was cut by hand takes no card away, and one that was altered is in conflict', () => {
+  const whole = throughFile(contest);
+  const altered = (taste: number | null) => {
+    const file = structuredClone(contestAsJson(whole));
+    changeCard(file, taste);
+    return contestFromJson(file);
+  };
+  bothWays(whole, altered(null), ['888', 0]);
+  bothWays(whole, altered(7), ['- -', 1]);
+});
+
 test('two copies’ rulings on one box are a conflict', () => {
   const [a, b] = ['noTurnIn', 'disqualified'].map((kind) => {
     const phone = phoneWith(contest);

@@ -8,6 +8,7 @@ import { removalBetween } from '../history/names';
 import type { Change } from '../history/types';
 import { isComplete } from '../progress';
 import type { Contest } from '../types';
+import { restatedAgainst } from './alteredFiles';
 import { withdrawalsBy } from './olderVersions';
 import { checkSameContest, finalRefusal, newTo } from './union';
 
@@ -20,7 +21,8 @@ function namesOnlyIn(other: Contest, own: Contest): Change[] {
 /** The work of two whole copies, under the first one's setup. The same object where the second adds nothing. */
 export function mergeCopies(own: Contest, other: Contest): Contest {
   checkSameContest(own, other);
-  const arrived = newTo(own, [...other.changes, ...withdrawalsBy(own, other), ...withdrawalsBy(other, own)]);
+  const inferred = [withdrawalsBy, restatedAgainst].flatMap((infer) => [...infer(own, other), ...infer(other, own)]);
+  const arrived = newTo(own, [...other.changes, ...inferred]);
   if (arrived.length === 0) return own;
   if (own.finalized) throw finalRefusal(own);
   const changes = own.changes.concat(newTo(own, namesOnlyIn(other, own)), arrived);

@@ -1,9 +1,10 @@
 import { digestOf } from '../../base/hash';
 import { addToGroup } from '../../base/lists';
+import { textOf } from '../differences';
 import { changedRefs, inForceOn } from '../history/inForce';
 import { namesIn } from '../history/names';
 import { subjectOf, withdrawalOf } from '../history/subjects';
-import type { Change, EntryChange, NamedBox } from '../history/types';
+import type { Change, EntryChange, NamedBox, NamedCard } from '../history/types';
 import { findById } from '../lookup';
 import type { Contest } from '../types';
 
@@ -21,6 +22,15 @@ function logOf({ changes }: Contest): Map<string, string[]> {
   }
   return log;
 }
+
+function cardLine({ changes }: Contest, id: string) {
+  const line = findById(changes, id);
+  return line?.kind === 'note' && line.note.kind === 'card' ? line.note : undefined;
+}
+
+/** A log shows nothing about values that it never saw. */
+const startsFrom = (change: EntryChange, before: NamedCard | null | undefined) =>
+  change.kind !== 'card' || !before || change.averaged || textOf(before.values) === textOf(change.values);
 
 const inForce = (contest: Contest) => changedRefs(contest).flatMap((ref) => inForceOn(contest, ref));
 
@@ -40,7 +50,10 @@ export function withdrawalsBy(later: Contest, earlier: Contest): Change[] {
     const topic = change.kind === 'card' ? subject : rulingsOn(box(change));
     const [ours, theirs] = [ownLog.get(topic) ?? [], otherLog.get(topic) ?? []];
     if (ours.every((id) => theirs.includes(id))) return [];
-    const goesOn = theirs.every((id) => ours.includes(id));
+    const unseen = ours.filter((id) => !theirs.includes(id)).map((id) => cardLine(later, id));
+    // A card that the file lacks, though its log never deleted it, was left out by hand.
+    if (!held.has(subject) && unseen.at(-1)?.after) return [];
+    const goesOn = theirs.every((id) => ours.includes(id)) && startsFrom(change, unseen[0]?.before);
     if (!goesOn && held.has(subject)) return [];
     const stamp = { id: digestOf(['withdrawal', change.id, goesOn].join()), at: change.at, inherited: true };
     return [

@@ -13,8 +13,8 @@ export function LeadBanner({ contest }: { readonly contest: Contest }) {
     <View className="w-full max-w-[720px] self-center px-4 pb-2">
       <Row
         icon="devices"
-        title={`${leadName(contest)} leads this contest`}
-        detail="To change the setup here, take the lead"
+        title={`${leadName(contest)} leads`}
+        detail="Take the lead to edit here"
         onPress={() => navigation.navigate('Phones')}
       />
     </View>

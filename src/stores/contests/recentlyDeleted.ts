@@ -7,6 +7,7 @@ import { DAY_MS } from '../../entitlement/entitlement';
 import { repository } from '../../services/deviceRepository';
 import { editContext } from '../../services/editContext';
 import { countOf } from '../../text/wording';
+import { mergeHelperCopy } from '../phones/merge';
 import { confirm, dismissNotice, notify } from '../prompts';
 import { commitRestored, useOpenContest } from './commit';
 import { refreshContestList, useContestList } from './contestList';
@@ -33,6 +34,11 @@ export async function restoreDeleted(key: string): Promise<void> {
   const contest = repository.readDeleted(key);
   const existing = repository.readIntact(contest.id);
   if (!existing) return restoreAs(key, contest);
+  if (contest.isHelperCopy) {
+    const summary = mergeHelperCopy(existing, contest);
+    erase(useContestList.getState().deleted.filter((each) => each.key === key));
+    return notify({ message: `Merged into ${existing.name}. ${summary}.` });
+  }
   const answer = await askWhichCopy(existing, `Deleted copy: ${describeCopy(contest)}.`, [
     'Replace moves this device’s copy to Recently deleted.',
   ]);

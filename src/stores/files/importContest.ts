@@ -1,4 +1,5 @@
 import { Refusal } from '../../base/refusal';
+import { canScore } from '../../contest/access';
 import { withMilestone } from '../../contest/history/record';
 import type { Contest } from '../../contest/types';
 import { linkToDirectory } from '../../directory/link';
@@ -40,6 +41,8 @@ async function mergeAndOpen(existing: Contest, imported: Contest): Promise<'Hub'
   return hasConflicts ? 'Conflicts' : 'Hub';
 }
 
+const STOPS_HELPING = 'With names it is no longer a helper’s copy, so scoring it here will need a subscription.';
+
 /** Stores a contest from a file and opens it. Gives the screen that follows, or nothing where the user cancels. */
 export async function importContest(imported: Contest): Promise<'Hub' | 'Conflicts' | undefined> {
   const existing = repository.readIntact(imported.id);
@@ -49,6 +52,7 @@ export async function importContest(imported: Contest): Promise<'Hub' | 'Conflic
   }
   const consequences = [
     `Merge adds the file’s ${existing.isHelperCopy ? 'names and cards' : 'cards'} to this device’s.`,
+    ...(existing.isHelperCopy && !canScore(imported, accessTo(imported.id)) ? [STOPS_HELPING] : []),
     'Replace sets this device’s copy aside, and the contest menu can restore it.',
     ...costOfReplacing(existing.id),
   ];

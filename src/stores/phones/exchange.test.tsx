@@ -178,3 +178,17 @@ test('a helper’s copy that a file replaced gives its cards back, and never tak
   await jest.requireActual('../files/importContest').restoreReplacedCopy();
   expect([cardsOn(now(), 'Chicken', 101), now().teams[0].name]).toEqual(['987 - - - - -', 'Ember Crew']);
 });
+
+test('a helper’s deleted copy, restored after a new invitation, gives its unsent cards to the new copy', async () => {
+  const { device, lead, now } = await helping(2, ({ choices }) => choices.at(-1).label);
+  await openBox(device, 101);
+  device.key('987');
+  await device.app.save();
+  const { phoneId } = now();
+  await jest.requireActual('../contests/deleteContest').deleteContest(now());
+  await take(device, phoneWith(lead.contest).send(phoneId));
+  const deleted = () => jest.requireActual('../contests/contestList').useContestList.getState().deleted;
+  await jest.requireActual('../contests/recentlyDeleted').restoreDeleted(deleted()[0].key);
+  lead.take(device.app.outgoing(now(), lead.id));
+  expect([cardsOn(lead.contest, 'Chicken', 101), deleted()]).toEqual(['987 - - - - -', []]);
+});

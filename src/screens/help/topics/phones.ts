@@ -18,7 +18,7 @@ export const PHONES_HELP: Article = {
     },
     {
       heading: 'Conflicts',
-      text: 'Where phones disagree, results wait until you settle it. Find the paper and tap the version that matches, or Key it afresh. A card is a conflict too if its box’s number or its criteria changed before it arrived.',
+      text: 'Where phones disagree, results wait until you settle it. Find the paper and tap the version that matches, or Key it afresh. Undo takes back a wrong tap. A card is a conflict too if its box’s number or its criteria changed before it arrived.',
     },
     {
       heading: 'If the lead phone dies',
