@@ -5,7 +5,7 @@ import { recordFor, stampsOf } from './records';
 import type { Directory, EditStamp } from './types';
 
 /** A detail that was edited in the directory after a contest took its copy of the team. */
-export interface NewerDetail extends EditStamp {
+interface NewerDetail extends EditStamp {
   readonly field: keyof TeamDetails;
   readonly value: string;
 }

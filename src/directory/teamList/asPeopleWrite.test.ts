@@ -113,3 +113,22 @@ test('a first team whose name could be a heading is kept', () => {
 test('two lists side by side are pointed out', () => {
   assert.match(listOf('Team,Captain,,Team,Captain\nOak,Mia,,Ash,Cy').doubts[0], /“Team” in column 4.*side by side/);
 });
+
+test('a wish, a size or last year’s answer sets nothing in the contest', () => {
+  const target = { divisions: [], sideCategories: [{ id: 'd', name: 'Dessert' }] };
+  const placed = (heading: string, cell: string) => {
+    const [{ site, division, enters, wantedNumber }] = listOf(`Team\t${heading}\nOak\t${cell}`, target).rows;
+    return site ?? division ?? enters?.d ?? wantedNumber;
+  };
+  const cases = [
+    ['Preferred site', 'near water', undefined],
+    ['Site', '20 ft x 20 ft', undefined],
+    ['Space', 'Double', undefined],
+    ['Site', '13-14', '13-14'],
+    ['Class', 'Yes', undefined],
+    ['Did you enter dessert last year?', 'Yes', undefined],
+    ['Dessert', 'nope', false],
+    ['Box', '#104', 104],
+  ] as const;
+  for (const [heading, cell, expected] of cases) assert.equal(placed(heading, cell), expected, heading);
+});

@@ -58,8 +58,8 @@ const GIVEN_NAMES = new Set(
    thomas tim todd tom tony travis troy tyler wayne will william`.split(/\s+/),
 );
 
-export const soundsLikeTeam = (value: string): boolean => TEAM_WORDS.test(wordsOf(value));
-export const soundsLikePerson = (value: string): boolean =>
+const soundsLikeTeam = (value: string): boolean => TEAM_WORDS.test(wordsOf(value));
+const soundsLikePerson = (value: string): boolean =>
   GIVEN_NAMES.has(wordsOf(value).split(' ')[0] ?? '') && !soundsLikeTeam(value);
 
 /** Could be a person's name, known or not. */

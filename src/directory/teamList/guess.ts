@@ -31,9 +31,16 @@ const EXPECTED: Partial<Record<Meaning, (value: string) => boolean>> = {
   zip: (value) => /\d/.test(value),
 };
 
+/** Forms also ask what size of site a team wants, or where, or for its web site. */
+const assignsSites = ({ heading, values }: SheetColumn) =>
+  !/prefer/i.test(heading) &&
+  !mostly(values, (value) =>
+    /\d ?(['’]|ft\.?)? ?[x×] ?\d|\.\w\w|^(standard|regular|single|double|small|large)\b/i.test(value),
+  );
+
 function byHeading({ heading, values }: SheetColumn, target: ListTarget): Found {
   const [category, another] = namedIn(heading, target.sideCategories);
-  if (category && !another && values.length > 0) {
+  if (category && !another && values.length > 0 && !/\b(last year|before|ever)\b/i.test(heading)) {
     const isTick = (value: string) =>
       isYes(value) || isNo(value) || /^(\$\d|paid$)/i.test(value) || namedIn(value, [category]).length > 0;
     if (isJust(heading, category.name) || mostly(values, isTick)) return tickColumn(category.id);
@@ -45,10 +52,11 @@ function byHeading({ heading, values }: SheetColumn, target: ListTarget): Found 
   if (['captainName', 'address', 'phone'].includes(meaning) && mostly(values, contents.looksLikeEmail)) return 'email';
   if (['captainName', 'email'].includes(meaning) && mostly(values, contents.looksLikePhone)) return 'phone';
   if (meaning === 'captainName' && mostly(values, contents.looksLikeAnswer)) return 'other';
+  if (['division', 'site'].includes(meaning) && mostly(values, (value) => /^(yes|no)$/i.test(value))) return 'other';
   if (meaning === 'email' && values.every((value) => value === 'anonymous')) return 'other';
   if (meaning === 'state' && mostly(values, isStatus)) return 'status';
   if (meaning === 'areaCode' && !mostly(values, (value) => /^\W*\d{1,5}(\.0)?\W*$/.test(value))) return undefined;
-  if (meaning === 'site' && mostly(values, (value) => /\d ?['x×] ?x? ?\d|\.\w\w/i.test(value))) return 'other';
+  if (meaning === 'site' && !assignsSites({ heading, values })) return 'other';
   if (meaning === 'categories' && mostly(values, (value) => !!divisionIn(value, target))) return 'division';
   return meaning;
 }

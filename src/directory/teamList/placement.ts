@@ -44,7 +44,7 @@ export function createPlacementReader(table: ListTable) {
     .filter(({ category, ticks }) => ticks.length > 0 || offered.has(category));
 
   function read(cells: readonly string[]): Placement {
-    const [number = ''] = filled(cells, numbers).map(plainNumber);
+    const [number = ''] = filled(cells, numbers).map((cell) => plainNumber(cell).replace(/^# ?/, ''));
     const [division] = filled(cells, divisions);
     const [site] = filled(cells, sites).map(plainNumber);
     const enters = asked.map(({ category, ticks }) => {

@@ -61,7 +61,7 @@ function sourcesOf(table: ListTable) {
   };
 }
 
-export interface DetailsReader {
+interface DetailsReader {
   /** As typed, but for what a spreadsheet did to them. */
   read(cells: readonly string[]): { details: TeamDetails; flags: string[] };
   /** Where the rows read so far gave two of something. */

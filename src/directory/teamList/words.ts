@@ -28,7 +28,7 @@ export const hasNoWords = (cell: string): boolean => NO_WORDS.test(cell);
 export const isPlaceholder = (cell: string): boolean => hasNoWords(cell) || NO_ANSWER.test(cell) || isSheetError(cell);
 
 const YES = /^(y|yes\b.*|x|true|1(\.0+)?|on|checked|selected|entered|in|[✓✔☑☒✅√]\ufe0f?)$/i;
-const NO = /^(n|no\b.*|not\b.*|false|\$?0([.,]0+)?|off|unchecked|out|[☐✗✘❌]\ufe0f?)$/i;
+const NO = /^(n|no\b.*|nope|nah|not\b.*|false|\$?0([.,]0+)?|off|unchecked|out|[☐✗✘❌]\ufe0f?)$/i;
 
 export const isYes = (cell: string): boolean => YES.test(cell);
 export const isNo = (cell: string): boolean => NO.test(cell);

@@ -13,7 +13,7 @@ import type { Aspect, PlannedChange, Values } from './types';
 export const YES = 'Yes';
 export const NO = 'No';
 
-export const entersAspect = (categoryId: string): Aspect => `enters ${categoryId}`;
+const entersAspect = (categoryId: string): Aspect => `enters ${categoryId}`;
 
 export const categoryIdIn = (aspect: Aspect): string | undefined => /^enters ([^]+)/.exec(aspect)?.[1];
 
