@@ -24,7 +24,9 @@ export function SeasonScreen() {
   const navigation = useNavigation();
   const { name, contestIds } = useSeason();
   const { contests } = useContestList();
-  const offered = contests.filter(({ id, status }) => status === 'final' || contestIds.includes(id));
+  const offered = contests.filter(
+    ({ id, status, isHelperCopy }) => !isHelperCopy && (status === 'final' || contestIds.includes(id)),
+  );
   const hasStandings = offered.some(({ id, status }) => status === 'final' && contestIds.includes(id));
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>(hasStandings ? 'standings' : 'contests');
   if (offered.length === 0) {

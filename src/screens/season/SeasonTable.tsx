@@ -37,7 +37,7 @@ function LineRow({ season, ranking, line: { place, name, shared, total, parts },
       <View className="flex-1">
         <Text variant="title">{name}</Text>
         <Text variant="caption" color="muted">
-          {shared ? `Shared place · ${finishes}` : finishes}
+          {`${shared ? 'Shared place · ' : ''}Finishes: ${finishes}`}
         </Text>
       </View>
       <Text variant="title">{formatAmount(season, ranking, total)}</Text>

@@ -23,7 +23,8 @@ export function pickContests(ids: readonly string[], isPicked: boolean): void {
 }
 
 /** The contest, or why it is left out. One that cannot be read must not take the season with it. */
-function readPicked({ id, name, status }: ContestSummary): Contest | string {
+function readPicked({ id, name, status, isHelperCopy }: ContestSummary): Contest | string {
+  if (isHelperCopy) return `${name} is left out, since this phone has only a helper’s copy.`;
   if (status !== 'final') return `${name} is left out until it is Final again.`;
   try {
     return repository.readIntact(id) ?? `${name} is left out, since it cannot be read.`;

@@ -4,8 +4,9 @@ import type { Contest, Division, Edit } from '../../contest/types';
 import { effectOfChange } from '../../scoring/ruleChange';
 import { editContext } from '../../services/editContext';
 import { countOf } from '../../text/wording';
-import { currentContest, editContest, editContestWithUndo } from '../contests/contests';
+import { currentContest } from '../contests/contests';
 import { ask, confirm } from '../prompts';
+import { editNotingPrizes } from '../rules/setupEdit';
 
 const movesTeams = (before: Contest, after: Contest) => before.teams !== after.teams;
 
@@ -27,8 +28,7 @@ export async function confirmDivisionEdit(edit: Edit): Promise<boolean> {
 /** `undoable` is the snackbar's message, for an edit that is not taken back as easily as it was made. */
 export async function editDivisions(edit: Edit, undoable?: string): Promise<boolean> {
   if (!(await confirmDivisionEdit(edit))) return false;
-  if (undoable) editContestWithUndo(undoable, edit);
-  else editContest(edit);
+  editNotingPrizes(edit, undoable);
   return true;
 }
 
