@@ -70,7 +70,7 @@ export function explainConflict(contest: Contest, conflict: Conflict): string {
     case 'seat':
       return `${cards} keyed for a seat that has stopped scoring.`;
     case 'removed':
-      return `${cards} keyed for a team, judge or category that the contest does not have.`;
+      return `${cards} keyed for a team, judge or category that the contest does not have. If it belongs, add it on the lead phone first.`;
   }
 }
 

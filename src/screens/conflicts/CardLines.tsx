@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { addToGroup } from '../../base/lists';
 import { Text } from '../../components/Text';
 import { phonesBehind, scoresOn } from '../../contest/conflicts/wording';
 import { namesIn } from '../../contest/history/names';
@@ -11,15 +12,17 @@ export function CardLines({ contest, cards }: { readonly contest: Contest; reado
   const lines = cards
     .map((card) => ({ card, ...namesIn(contest).card(card) }))
     .sort((a, b) => a.table - b.table || a.seat - b.seat);
-  return (
-    <View className="gap-1 py-1">
-      {lines.map(({ card, table, seat }) => (
-        <View key={card.id} className="flex-row flex-wrap justify-between gap-x-4">
-          <Text color="muted">
-            {[seat ? `Table ${table}, seat ${seat}` : 'Unknown seat', phonesBehind(contest, [card])]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+  const bySource = new Map<string, typeof lines>();
+  for (const line of lines) {
+    const source = [line.seat > 0 && `Table ${line.table}`, phonesBehind(contest, [line.card])];
+    addToGroup(bySource, source.filter(Boolean).join(' · '), line);
+  }
+  return [...bySource].map(([source, seats]) => (
+    <View key={source} className="gap-1 py-1">
+      {source !== '' && <Text variant="label">{source}</Text>}
+      {seats.map(({ card, seat }) => (
+        <View key={card.id} className="max-w-[320px] flex-row flex-wrap justify-between gap-x-4">
+          <Text color="muted">{seat ? `Seat ${seat}` : 'Unknown seat'}</Text>
           <Text variant="label">
             {scoresOn(contest, card)
               .map(({ value }) => value)
@@ -28,5 +31,5 @@ export function CardLines({ contest, cards }: { readonly contest: Contest; reado
         </View>
       ))}
     </View>
-  );
+  ));
 }

@@ -18,7 +18,7 @@ export function ConflictsScreen() {
     <Screen title="Conflicts" subtitle={subtitle} help="phones" scroll={false}>
       {conflicts.length === 0 ? (
         <EmptyState icon="done-all" title="Nothing to settle" message="History lists what was settled.">
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label="Done" className="min-w-40" onPress={() => navigation.goBack()} />
         </EmptyState>
       ) : (
         <List

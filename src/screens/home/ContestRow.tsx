@@ -31,11 +31,12 @@ export function ContestRow({ summary, onMenu }: { readonly summary: ContestSumma
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { id, name, date, teamCount, status, problem, isHelperCopy } = summary;
-  const facts = [isHelperCopy && 'Helping', formatCalendarDate(date, deviceLocale), countOf(teamCount, 'team')];
+  const day = formatCalendarDate(date, deviceLocale);
+  const facts = isHelperCopy ? ['Helping', day] : [day, countOf(teamCount, 'team')];
   return (
     <Row
       title={name}
-      detail={problem ? PROBLEMS[problem].advice : facts.filter(Boolean).join(' · ')}
+      detail={problem ? PROBLEMS[problem].advice : facts.join(' · ')}
       trailing={
         <View className="-ml-2 -mr-4 rounded-full bg-raised px-2 py-1">
           <Text variant="caption" color={problem ? 'error' : STATUS_COLORS[status]}>

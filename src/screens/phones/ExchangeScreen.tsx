@@ -20,8 +20,8 @@ import { ShowLeg } from './ShowLeg';
 type Leg = 'show' | 'scan';
 
 const LEGS: Option<Leg>[] = [
-  { value: 'show', label: 'Show a code' },
-  { value: 'scan', label: 'Scan a code' },
+  { value: 'show', label: 'Show code' },
+  { value: 'scan', label: 'Scan code' },
 ];
 
 interface Stage {
