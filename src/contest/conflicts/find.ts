@@ -41,6 +41,7 @@ export const isOverVote = ({ categories }: Contest, { kind, categoryId }: Confli
 /** One box's cards that were keyed under another setup, together where the cause is the same. */
 function setupConflicts(contest: Contest, changes: Changes): Conflict[] {
   const doubts = changes.filter((change) => change.kind === 'doubt');
+  if (doubts.length === 0 && changes.every((change) => change.kind !== 'card' || hasPlace(contest, change))) return [];
   const byCause = new Map<string, EntryChange[]>();
   const causes = new Map<string, Conflict['kind']>();
   for (const card of cardsAmong(changes)) {
@@ -61,8 +62,25 @@ export const areRivals = (a: EntryChange, b: EntryChange): boolean =>
   subjectOf(a) === subjectOf(b) ||
   (a.kind === 'card' && b.kind === 'card' && a.judgeId === b.judgeId && isSameBox(a, b));
 
+/** Whether any card has a second version or shares its seat. Opening a contest asks this of every card. */
+function hasRivals(boxes: readonly Changes[]): boolean {
+  const [cardIds, judgeIds, withdrawn] = [new Set<string>(), new Set<string>(), new Set<string>()];
+  for (const changes of boxes) {
+    judgeIds.clear();
+    for (const change of changes) {
+      if (change.kind === 'withdrawal') withdrawn.add(change.subject);
+      if (change.kind !== 'card') continue;
+      if (cardIds.has(change.cardId) || judgeIds.has(change.judgeId)) return true;
+      cardIds.add(change.cardId);
+      judgeIds.add(change.judgeId);
+    }
+  }
+  return withdrawn.size > 0 && cardsAmong(boxes.flat()).some((card) => withdrawn.has(subjectOf(card)));
+}
+
 /** A card that was moved on one phone can dispute two boxes, so this looks across all of them. */
 function cardConflicts(boxes: readonly Changes[]): Conflict[] {
+  if (!hasRivals(boxes)) return [];
   const bySubject = new Map<string, EntryChange[]>();
   const bySeat = new Map<EntryChange, Changes>();
   for (const changes of boxes) {

@@ -24,9 +24,12 @@ function verificationOf(keyings: readonly CardChange[], changes: readonly EntryC
 /** The cards among one entry's undisputed changes. The lowest id stands for its twins, on every phone. */
 export function standingCards(changes: readonly EntryChange[]): StandingCard[] {
   const cards = changes.filter((change) => change.kind === 'card');
-  return cards.flatMap((change) => {
-    const twins = cards.filter((other) => other !== change && other.judgeId === change.judgeId);
-    if (twins.some(({ id }) => id < change.id)) return [];
-    return { change, twins, verified: verificationOf([change, ...twins], changes) };
-  });
+  const standing: StandingCard[] = [];
+  for (const change of cards) {
+    const keyings = cards.filter(({ judgeId }) => judgeId === change.judgeId);
+    if (keyings.some(({ id }) => id < change.id)) continue;
+    const twins = keyings.filter((other) => other !== change);
+    standing.push({ change, twins, verified: verificationOf(keyings, changes) });
+  }
+  return standing;
 }
