@@ -92,16 +92,17 @@ test('a charity cook-off is set up in 60 touches, keyed, and prints both divisio
   await button(page, 'Done').click();
   await button(page, 'Back').click();
 
+  const counting = ['Chicken', 'Ribs'];
   const winners = (await reportPdf(page)).text;
   for (const [division, teams] of Object.entries(DIVISIONS)) {
     const [grand, reserve] = ranked(teams, overall);
     expect(winners).toContain(`Grand Champion · ${division} ${grand} ${overall(grand).toFixed(4)}`);
     expect(winners).toContain(`Reserve Champion · ${division} ${reserve} ${overall(reserve).toFixed(4)}`);
     const rows = ranked(teams, overall).map((team, index) => {
-      const totals = [overall, ...Object.keys(SLIPS).map(totalIn)].map((totalOf) => totalOf(team).toFixed(4));
+      const totals = [overall, ...counting.map(totalIn)].map((totalOf) => totalOf(team).toFixed(4));
       return [index + 1, team, ...totals].join(' ');
     });
-    expect(winners).toContain(['Overall ·', division, 'Place Team Total', ...Object.keys(SLIPS), ...rows].join(' '));
+    expect(winners).toContain(['Overall ·', division, 'Place Team Total', ...counting, ...rows].join(' '));
     for (const category of Object.keys(SLIPS)) {
       expect(winners).toContain(`${category} · ${division} Place Team Total ${asPrinted(teams, totalIn(category))}`);
     }
