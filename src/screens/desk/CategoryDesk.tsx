@@ -115,7 +115,7 @@ export function CategoryDesk({ contest, categoryId, desk }: CategoryDeskProps) {
           nothing()
         ) : (
           <DeskGrid
-            // FlashList throws if it loses rows that it is still measuring, as it does under quick typing.
+            // Another list starts at its top.
             key={`${show} ${typed}`}
             boxes={listed}
             highestNumber={desk.boxes.at(-1)?.number ?? 0}
