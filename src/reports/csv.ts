@@ -36,7 +36,7 @@ export function standingsCsv(contest: Contest): string {
         nameInResults(contest, teamId),
         contest.doubleBlind ? teamNumber : turnInNumber,
         plainTotal(ranking.category, total),
-        place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing),
+        place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing, { withFigures: false }),
       ];
     }),
   );
