@@ -39,6 +39,17 @@ async function openBox(device, box: number) {
   await device.openKeying(boxRef(device.app.currentContest(), 'Chicken', box));
 }
 
+/** The lead, once it and its helper have read one card differently. */
+async function disagreeing() {
+  const { device, helper, hear, now } = await leading();
+  await openBox(device, 101);
+  device.key('999');
+  await device.app.save();
+  helper.key('Chicken', 101, '888');
+  await hear();
+  return { device, now };
+}
+
 test('keying another phone’s cards again verifies them, and asks about a mismatch', async () => {
   const { device, helper, hear, now } = await leading({ answer: () => 'Just keyed 7' });
   helper.key('Chicken', 101, times(6, '999'));
@@ -117,12 +128,7 @@ test('with no subscription, a lead invites for five teams only, and a read-only 
 });
 
 test('a conflict outlasts a restart, and keeps its seat from being keyed', async () => {
-  const { device, helper, hear, now } = await leading();
-  await openBox(device, 101);
-  device.key('999');
-  await device.app.save();
-  helper.key('Chicken', 101, '888');
-  await hear();
+  const { device, now } = await disagreeing();
   device.restart();
   expect([now().conflicts.length, statusOf(now())]).toEqual([1, 'scoring']);
   await expect(device.openKeying(cardRef(now(), 'Chicken', 101, 1))).rejects.toMatchObject({
@@ -154,12 +160,7 @@ test('the lead’s own file, put in place of its contest, does not lead until to
 });
 
 test('settling a conflict can be undone, and stays undone after a restart', async () => {
-  const { device, helper, hear, now } = await leading();
-  await openBox(device, 101);
-  device.key('999');
-  await device.app.save();
-  helper.key('Chicken', 101, '888');
-  await hear();
+  const { device, now } = await disagreeing();
   const [conflict] = now().conflicts;
   device.app.settleWithUndo(conflict, discarding(conflict));
   expect(now().conflicts).toBeUndefined();
