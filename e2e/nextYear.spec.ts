@@ -98,6 +98,11 @@ test('next year’s sheet doubles no team and loses no detail', async ({ page })
   await previewList(page, sheet);
   await expectCounts(page, '0 new', '1 updated', '38 unchanged');
   await page.getByRole('checkbox', { name: 'Include row 6' }).click();
+  await button(page, 'Use another list').click();
+  await expect(dialog(page)).toContainText('Discard this list?');
+  await dialog(page)
+    .getByRole('button', { name: /^(Cancel|Keep)/ })
+    .click();
   await button(page, 'Back').click();
   await button(dialog(page), 'Discard').click();
   expect(new Set(await directoryRows(page))).toEqual(new Set(EXPECTED));

@@ -21,14 +21,14 @@ const VIEWS = [
 interface ImportPreviewProps {
   readonly into: StackRoutes['ImportTeams']['into'];
   readonly table: ListTable;
-  /** Undefined to start again with another list. */
-  readonly onChange: (table: ListTable | undefined) => void;
+  readonly onChange: (table: ListTable) => void;
+  readonly onStartAgain: () => void;
   /** Called whenever the user changes what a row does, which leaving would lose. */
   readonly onChosen: () => void;
   readonly onDone: () => void;
 }
 
-export function ImportPreview({ into, table, onChange, onChosen, onDone }: ImportPreviewProps) {
+export function ImportPreview({ into, table, onChange, onStartAgain, onChosen, onDone }: ImportPreviewProps) {
   const [contest] = useState(() => (into === 'contest' ? contestToImportInto() : undefined));
   const preview = usePreview(table, contest, onChosen);
   const isRead = typeof preview !== 'string';
@@ -39,7 +39,7 @@ export function ImportPreview({ into, table, onChange, onChosen, onDone }: Impor
       title="Preview"
       subtitle="Nothing is saved yet"
       help="teamList"
-      actions={<IconButton icon="restart-alt" label="Use another list" onPress={() => onChange(undefined)} />}
+      actions={<IconButton icon="restart-alt" label="Use another list" onPress={onStartAgain} />}
       footer={isRead && <ImportButtons preview={preview} onDone={onDone} />}
     >
       <View className="gap-2 px-4 py-2">

@@ -17,8 +17,11 @@ import type { RouteProps } from '../../routes/routes';
 import { pickFile } from '../../services/pickFile';
 import { openTeamList } from '../../services/teamListFile';
 import { currentContest } from '../../stores/contests/contests';
+import { confirmDiscard } from '../../stores/prompts';
 import { countOf } from '../../text/wording';
 import { ImportPreview } from './ImportPreview';
+
+const DISCARD = 'Discard this list?';
 
 export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams'>) {
   const attempt = useAttempt();
@@ -28,7 +31,7 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
   const [isReading, setReading] = useState(false);
   const [hasChosen, setHasChosen] = useState(false);
   const hasPasted = pasted.trim() !== '';
-  const leave = useGuardedExit(hasPasted || hasChosen, 'Discard this list?');
+  const leave = useGuardedExit(hasPasted || hasChosen, DISCARD);
 
   const target = () => (params.into === 'contest' ? targetOf(currentContest()) : DIRECTORY_ONLY);
   const readSheet = ({ rows }: Sheet) => setTable(tableOf(rows, target()));
@@ -49,9 +52,10 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
     setTable(readTable(pasted, target()));
   }
 
-  function changeTable(next: ListTable | undefined) {
-    setTable(next);
-    if (!next) setHasChosen(false);
+  async function startAgain() {
+    if (hasChosen && !(await confirmDiscard(DISCARD))) return;
+    setTable(undefined);
+    setHasChosen(false);
   }
 
   if (table) {
@@ -59,7 +63,8 @@ export function ImportTeamsScreen({ route: { params } }: RouteProps<'ImportTeams
       <ImportPreview
         into={params.into}
         table={table}
-        onChange={changeTable}
+        onChange={setTable}
+        onStartAgain={() => attempt(startAgain)}
         onChosen={() => setHasChosen(true)}
         onDone={leave}
       />

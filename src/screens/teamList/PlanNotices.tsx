@@ -11,6 +11,7 @@ import { droppedCount } from '../../directory/teamList/plan/wording';
 import { countOf, formatCount, listOf } from '../../text/wording';
 import { AbsentTeamsSheet } from './AbsentTeamsSheet';
 import { DivisionChoice } from './DivisionChoice';
+import { useObstacle } from './useObstacle';
 import type { Preview } from './usePreview';
 
 interface NoticeProps {
@@ -101,8 +102,10 @@ function Unsure({ preview: { plan, choices, choose } }: NoticeProps) {
 
 /** What concerns the list as a whole. A clean list has none of it. */
 export function PlanNotices({ preview }: NoticeProps) {
+  const obstacle = useObstacle(preview);
   return (
     <>
+      {obstacle && <Note tone="warning">{obstacle}</Note>}
       {preview.list.doubts.map((doubt) => (
         <Note key={doubt} tone="warning">
           {doubt}

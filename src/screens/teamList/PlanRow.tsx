@@ -35,7 +35,8 @@ function statusOf(planned: PlannedRow, contest?: Contest): string {
 
 function linesOf(planned: PlannedRow, contest?: Contest): string[] {
   const { outcome, details, changes } = planned;
-  if (outcome === 'skipped') return [statusOf(planned)];
+  if (outcome === 'skipped')
+    return [statusOf(planned), planned.row.usable && details.name !== planned.row.text ? planned.row.text : ''];
   const isNew = outcome === 'new' || outcome === 'unsure';
   return [
     statusOf(planned, contest),
@@ -96,7 +97,7 @@ export function PlanRow({ planned, preview: { contest, choices, choose }, onOpen
         flat
         icon={ICONS[outcome]}
         color={outcome === 'unsure' ? 'warning' : 'muted'}
-        title={isSkipped ? row.text : details.name}
+        title={(row.usable && details.name) || row.text}
         detail={linesOf(planned, contest).filter(Boolean).join('\n')}
         action={row.usable && tick}
         onPress={row.usable ? onOpen : undefined}
