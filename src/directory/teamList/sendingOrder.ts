@@ -27,7 +27,8 @@ function timeIn(cell: string, isDayFirst: boolean): number {
 /** 3/4 is read the way that makes dates of more of the column, and otherwise the region's way. */
 function timesIn(cells: readonly string[], region: string): number[] {
   const read = (isDayFirst: boolean) => cells.map((cell) => timeIn(cell, isDayFirst));
-  const [usual, other] = [read(region !== 'US'), read(region === 'US')];
+  const usual = read(region !== 'US');
+  const other = usual.every(Number.isFinite) ? usual : read(region === 'US');
   return other.filter(Number.isFinite).length > usual.filter(Number.isFinite).length ? other : usual;
 }
 
