@@ -63,10 +63,11 @@ for (const [kind, name] of [
     const contest = withEveryName(withPenalty(tied, 'Ribs', 103, ['taste']), name);
     await importContest(page, contest);
     await openTab(page, 'results');
-    await expect(text(page, /45 to 40/)).toBeAttached();
+    await expect(text(page, /^Tie: /).first()).toBeAttached();
     expect(await turnedRound(page.locator('body'))).toEqual([]);
     await page.getByTestId('placing').first().click();
     await expect(text(page, /box 101/)).toBeAttached();
+    await expect(text(page, /45 to 40/)).toBeAttached();
     expect(await turnedRound(page.locator('body'))).toEqual([]);
 
     const paper = await page.context().newPage();
