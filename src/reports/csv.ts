@@ -53,8 +53,8 @@ export function payoutsCsv(contest: Contest): string {
   const paying = [{ id: null, name: 'Overall' }, ...contest.categories].filter(({ id }) =>
     prizesOf(contest).some(({ categoryId }) => categoryId === id),
   );
-  const rows = inSigningOrder(payoutsOf(contest)?.teams ?? []).map(({ team, awards, cents }) => [
-    ...[team.name, team.captainName, ...inDivisionColumn(contest, divisionOf(contest, team)?.name)],
+  const rows = inSigningOrder(payoutsOf(contest)?.teams ?? []).map(({ team, name, awards, cents }) => [
+    ...[name, team.captainName, ...inDivisionColumn(contest, divisionOf(contest, team)?.name)],
     ...paying.flatMap(({ id }) => {
       const award = awards.find(({ ranking }) => ranking.categoryId === id);
       return award ? [award.placing.place ?? '', plainMoney(award.cents, currency)] : ['', ''];

@@ -11,4 +11,4 @@ export function awardName({ ranking, placing }: Award): string {
 
 /** As a queue of captains is looked up. */
 export const inSigningOrder = (payouts: readonly Payout[]): Payout[] =>
-  [...payouts].sort(({ team: a }, { team: b }) => byName(a.name, b.name) || byName(a.captainName, b.captainName));
+  [...payouts].sort((a, b) => byName(a.name, b.name) || byName(a.team.captainName, b.team.captainName));

@@ -2,6 +2,7 @@ import { addToGroup, sumOf } from '../base/lists';
 import { remember } from '../base/remember';
 import { amountsFor, payableRankings, purseOf, rankingKey, strayPrizes } from '../contest/prizes/prizes';
 import { prizeTitle, whyStray } from '../contest/prizes/wording';
+import { listedName } from '../contest/teams/namesakes';
 import type { Contest, ContestTeam, RankingRef } from '../contest/types';
 import { ordinal } from '../text/wording';
 import { prizesIn, refOf } from './prizeShares';
@@ -16,6 +17,8 @@ export interface Award {
 
 export interface Payout {
   readonly team: ContestTeam;
+  /** Beside its captain, it tells the team from any other. */
+  readonly name: string;
   /** Overall, then each category. */
   readonly awards: readonly Award[];
   readonly cents: number;
@@ -68,7 +71,8 @@ export const payoutsOf = remember((contest: Contest): Payouts | null => {
   }
   const teams = contest.teams.flatMap((team) => {
     const awards = byTeam.get(team.id);
-    return awards ? { team, awards, cents: sumOf(awards.map(({ cents }) => cents)) } : [];
+    const name = listedName(contest.teams, team);
+    return awards ? { team, name, awards, cents: sumOf(awards.map(({ cents }) => cents)) } : [];
   });
 
   const byKey = new Map(rankings.map((ranking) => [rankingKey(refOf(ranking)), ranking]));

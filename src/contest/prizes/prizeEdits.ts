@@ -1,8 +1,8 @@
 import { Refusal } from '../../base/refusal';
 import { centsPerUnit } from '../../text/money';
 import { findById } from '../lookup';
-import type { Contest, RankingRef } from '../types';
-import { amountsFor, currencyOf, MOST_CENTS, prizesOf, rankingKey, rankingsIn, withPrizes } from './prizes';
+import type { Category, Contest, RankingRef } from '../types';
+import { amountsFor, currencyOf, isRanked, MOST_CENTS, prizesOf, rankingKey, rankingsIn, withPrizes } from './prizes';
 
 const fits = (cents: number) => Number.isInteger(cents) && cents >= 0 && cents <= MOST_CENTS;
 
@@ -34,11 +34,14 @@ export function setCurrency(contest: Contest, currency: string): Contest {
   return withPrizes({ ...contest, currency }, lists);
 }
 
-/** The other categories that count overall, for one that does. */
-export const fellowCategories = ({ categories }: Contest, { categoryId }: RankingRef) =>
-  findById(categories, categoryId ?? '')?.countsForOverall
-    ? categories.filter(({ id, countsForOverall }) => countsForOverall && id !== categoryId)
-    : [];
+/** For a category that counts overall, the others that do and are ranked as it is: by division, or across them. */
+export function fellowCategories(contest: Contest, { categoryId, divisionId }: RankingRef): Category[] {
+  if (!findById(contest.categories, categoryId ?? '')?.countsForOverall) return [];
+  return contest.categories.filter(
+    ({ id, countsForOverall }) =>
+      countsForOverall && id !== categoryId && isRanked(contest, { categoryId: id, divisionId }),
+  );
+}
 
 export interface Copying {
   readonly toCategories: boolean;

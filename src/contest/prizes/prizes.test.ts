@@ -11,7 +11,7 @@ import { runAgain } from '../setup/runAgain';
 import { addDivision, removeDivision, withDivisionsNamed } from '../teams/divisions';
 import type { Contest } from '../types';
 import { keepPrizes } from './keepPrizes';
-import { copyTargets, movePrizes, setCurrency, setPrizes } from './prizeEdits';
+import { copyTargets, fellowCategories, movePrizes, setCurrency, setPrizes } from './prizeEdits';
 import { prizesOf, purseOf, strayPrizes } from './prizes';
 import { describePrizeChange, prizeTitle } from './wording';
 
@@ -41,6 +41,14 @@ test('a list is copied to the other meats and divisions, and never to overall or
   assert.deepEqual(titles(divided, 'Overall · Pro', true, true), ['Overall · Pro', 'Overall · Backyard']);
   assert.equal(titles(divided, 'Ribs · Pro', true, true).length, 8);
   assert.deepEqual(titles(fair, 'Pie', true, true), ['Pie']);
+});
+
+test('only the categories that a copy would reach are offered', () => {
+  const divided = withDivisionsNamed(unscoredContest(4), ['Pro', 'Backyard'], context);
+  const categories = divided.categories.map((each) => ({ ...each, acrossDivisions: each.name === 'Pork' }));
+  const mixed = { ...divided, categories };
+  const offered = (title: string) => fellowCategories(mixed, rankingNamed(mixed, title)).map(({ name }) => name);
+  assert.deepEqual([offered('Ribs · Pro'), offered('Pork')], [['Chicken', 'Brisket'], []]);
 });
 
 test('a removed category or division takes its prizes, and says so', () => {

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { contestOf, times } from '../../../testing/contests';
 import { countyFair } from '../../../testing/countyFair';
 import { paying } from '../../../testing/prizes';
-import { htmlOf, LETTER, textOf, withEveryName } from '../../../testing/reports';
+import { htmlOf, LETTER, textOf, withEveryName, withTeamNames } from '../../../testing/reports';
+import { sumOf } from '../../base/lists';
 import type { Contest } from '../../contest/types';
 import { payoutsOf } from '../../scoring/payouts';
+import { nameInResults } from '../../scoring/placingWording';
 import { payoutsCsv } from '../csv';
 import { payoutSheet } from './payoutSheet';
 
@@ -41,4 +44,25 @@ test('a name stays text in both', () => {
   const named = withEveryName(fair, '=<script>');
   assert.doesNotMatch(htmlOf(sheetOf(named)), /<script/);
   assert.doesNotMatch(payoutsCsv(named), /(^|,)"?=/m);
+});
+
+test('teams of one name and captain are told apart in both, as they are in the results', () => {
+  const named = withTeamNames(fair, times(5, 'Hogs').split(' '));
+  const twins = { ...named, teams: named.teams.map((team) => ({ ...team, captainName: '' })) };
+  const [ash, cedar] = [0, 2].map((index) => nameInResults(twins, twins.teams[index].id));
+  assert.notEqual(ash, cedar);
+  assert.ok(textOf(sheetOf(twins)).includes(`${cedar} Pro Grand Champion`));
+  assert.ok(payoutsCsv(twins).includes(`${ash},,Pro,,,,,1,25.00,25.00`));
+});
+
+test('a team with more awards than a page holds goes on overleaf, and has one sum and one line to sign', () => {
+  const names = Array.from({ length: 20 }, (_, index) => `${times(15, 'WWWW')} ${index}`);
+  const swept = contestOf(Object.fromEntries(names.map((name) => [name, [times(6, '999')]])));
+  const sheet = sheetOf(paying(swept, Object.fromEntries(names.map((name) => [name, [100]]))));
+  const rowsOn = (page: () => string) =>
+    [...page().matchAll(/<tr style="height:([\d.]+)px/g)].map(([, px]) => Number(px));
+  assert.ok(sheet.pages.every((page) => sumOf(rowsOn(page)) < 850));
+  assert.ok(sheet.pages.length > 1);
+  const count = (pattern: RegExp) => htmlOf(sheet).match(pattern).length;
+  assert.deepEqual([/class="award"/g, /<b>\$20.00/g, /class="sign"><div/g].map(count), [20, 1, 1]);
 });

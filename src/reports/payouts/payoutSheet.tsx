@@ -4,7 +4,7 @@ import { divisionOf } from '../../contest/lookup';
 import { currencyOf } from '../../contest/prizes/prizes';
 import { moneyIn } from '../../contest/prizes/wording';
 import type { Contest } from '../../contest/types';
-import type { Payout, Payouts } from '../../scoring/payouts';
+import type { Award, Payout, Payouts } from '../../scoring/payouts';
 import { awardName, inSigningOrder } from '../../scoring/payoutWording';
 import { countOf } from '../../text/wording';
 import { heightOf, widthOf } from '../layout/measure';
@@ -13,7 +13,16 @@ import type { Chapter, Piece } from '../layout/paginate';
 import { type Area, layOut, type Report, type ReportSetting } from '../layout/report';
 import { TABLE_STYLE, tableSection } from '../layout/table';
 
-const SHEET = { size: 12, small: 11, gutter: 12, padding: 5, lowestRow: 42, signature: 170, teamShare: 0.44 };
+const SHEET = {
+  size: 12,
+  small: 11,
+  gutter: 12,
+  padding: 5,
+  lowestRow: 42,
+  signature: 170,
+  teamShare: 0.44,
+  tallestShare: 0.6,
+};
 const EDGES = 2 * SHEET.padding + 1;
 
 const STYLE = `${TABLE_STYLE}
@@ -34,42 +43,54 @@ interface Layout {
   readonly moneyWidth: number;
 }
 
+/** Cuts the awards, in order, into runs that are no taller than `tallest`. */
+function inRuns(awards: readonly Award[], heightOfOne: (award: Award) => number, tallest: number): Award[][] {
+  const runs: Award[][] = [];
+  for (const award of awards) {
+    const run = runs.at(-1);
+    if (run && sumOf([...run, award].map(heightOfOne)) <= tallest) run.push(award);
+    else runs.push([award]);
+  }
+  return runs;
+}
+
 function teamsSection(contest: Contest, { teams, paid }: Payouts, { area, money, moneyWidth }: Layout): Chapter {
   const words = area.width - SHEET.signature - moneyWidth;
   const teamWidth = Math.floor((words - moneyWidth / 2) * SHEET.teamShare);
   const awardRoom = (cents: number) =>
     words - teamWidth - SHEET.gutter - SHEET.padding - widthOf(money(cents), SHEET.small);
+  const awardHeight = (award: Award) => heightOf(awardName(award), SHEET.small, awardRoom(award.cents));
 
-  function rowOf({ team, awards, cents }: Payout): Piece {
-    const detail = [team.captainName, divisionOf(contest, team)?.name].filter(Boolean).join(' · ');
+  /** One row, unless the awards are too many for it. Only the last has the sum and the line, so none is paid twice. */
+  function rowsOf({ team, name, awards, cents }: Payout): Piece[] {
+    const captain = [team.captainName, divisionOf(contest, team)?.name].filter(Boolean).join(' · ');
     const room = teamWidth - SHEET.gutter;
-    const teamHeight = heightOf(team.name, SHEET.size, room) + (detail ? heightOf(detail, SHEET.small, room) : 0);
-    const awardsHeight = sumOf(awards.map((award) => heightOf(awardName(award), SHEET.small, awardRoom(award.cents))));
-    return {
-      height: Math.max(SHEET.lowestRow, Math.max(teamHeight, awardsHeight) + EDGES),
-      draw: () => (
-        <>
-          <td className="words">
-            <b>{team.name}</b>
-            {detail && <p className="quiet">{detail}</p>}
-          </td>
-          <td className="words">
-            {awards.map((award, index) => (
-              <p key={index} className="award">
-                <span className="grow">{awardName(award)}</span>
-                <span className="figure">{money(award.cents)}</span>
-              </p>
-            ))}
-          </td>
-          <td className="figure">
-            <b>{money(cents)}</b>
-          </td>
-          <td className="sign">
-            <div />
-          </td>
-        </>
-      ),
-    };
+    return inRuns(awards, awardHeight, area.height * SHEET.tallestShare).map((run, at, runs) => {
+      const isLast = at === runs.length - 1;
+      const detail = isLast ? captain : 'Continued in the next row';
+      const teamHeight = heightOf(name, SHEET.size, room) + (detail ? heightOf(detail, SHEET.small, room) : 0);
+      return {
+        height: Math.max(SHEET.lowestRow, Math.max(teamHeight, sumOf(run.map(awardHeight))) + EDGES),
+        draw: () => (
+          <>
+            <td className="words">
+              <b>{name}</b>
+              {detail && <p className="quiet">{detail}</p>}
+            </td>
+            <td className="words">
+              {run.map((award, index) => (
+                <p key={index} className="award">
+                  <span className="grow">{awardName(award)}</span>
+                  <span className="figure">{money(award.cents)}</span>
+                </p>
+              ))}
+            </td>
+            <td className="figure">{isLast && <b>{money(cents)}</b>}</td>
+            <td className="sign">{isLast && <div />}</td>
+          </>
+        ),
+      };
+    });
   }
 
   const columns = [
@@ -79,7 +100,7 @@ function teamsSection(contest: Contest, { teams, paid }: Payouts, { area, money,
     { label: 'Signature', width: SHEET.signature },
   ];
   const subtitle = `${countOf(teams.length, 'team')} · ${money(paid)} paid out · Amounts in ${currencyOf(contest)}`;
-  return tableSection({ title: 'Payouts', subtitle, columns, rows: inSigningOrder(teams).map(rowOf) }, area);
+  return tableSection({ title: 'Payouts', subtitle, columns, rows: inSigningOrder(teams).flatMap(rowsOf) }, area);
 }
 
 /** From what is paid out to the purse, by way of whatever is not paid. */
