@@ -23,9 +23,9 @@ function Line({
   return (
     <View
       testID={isFocused ? 'next-step' : undefined}
-      className="min-h-14 w-full max-w-[720px] flex-row items-center gap-2 self-center pb-1 pl-5 pr-4"
+      className="min-h-14 w-full max-w-[720px] flex-row flex-wrap items-center gap-2 self-center pb-1 pl-5 pr-4"
     >
-      <View className="flex-1">
+      <View className="min-w-[35%] flex-1">
         <Text variant="caption" color="progress">
           {caption}
         </Text>
