@@ -73,6 +73,10 @@ test('facing the crowd, it follows a presenter’s remote and names no team ahea
   await reopen(page);
   await openAwards(page);
   expect(await named()).toEqual(new Set(['Birch', 'Cedar']));
+  await button(page, 'Face the announcer').click();
+  await expect(dialog(page)).toContainText('who is called next');
+  await button(dialog(page), 'Cancel').click();
+  expect(await named()).toEqual(new Set(['Birch', 'Cedar']));
   await button(page, 'Leave awards mode').click();
   await expect(dialog(page)).toContainText('every winner');
   await press('PageDown', 'Birch', 'Cedar');

@@ -1,5 +1,7 @@
-import { ordinal } from '../text/wording';
-import type { Call } from './ceremony';
+import { categoryNameIn, describeStrays } from '../contest/prizes/wording';
+import type { Contest } from '../contest/types';
+import { listOf, ordinal } from '../text/wording';
+import { type Call, callsTooFew, type CeremonyChoices } from './ceremony';
 import { championTitle } from './placingWording';
 
 export const PERFECT_SCORE = 'Perfect score';
@@ -20,3 +22,10 @@ export function callHeading(call: Call): string {
 /** "$250", "$62.50 each", or nothing. */
 export const prizeCalled = ({ prize, placings }: Call, money: (cents: number) => string): string =>
   prize === 0 ? '' : `${money(prize)}${placings.length > 1 ? ' each' : ''}`;
+
+/** A sentence for each kind of prize money that the ceremony would pass over. */
+export function describeUncalled(contest: Contest, choices: CeremonyChoices, locale: string): string[] {
+  const names = callsTooFew(contest, choices).map((categoryId) => categoryNameIn(contest, { categoryId }));
+  const tooFew = names.length > 0 ? `Some paid places are not called in ${listOf(names)}.` : undefined;
+  return [tooFew, describeStrays(contest, locale)].filter((line) => line !== undefined);
+}

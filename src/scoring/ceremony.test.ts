@@ -33,7 +33,7 @@ const script = (contest: Contest, choices = NO_CHOICES) =>
     return `${rankingTitle(ranking)}: ${said.join(', ')}`;
   });
 
-test('each division counts down, no unplaced team or count of 0 is called, and overall ends on Reserve and Grand', () => {
+test('each division counts down, no unplaced team or unpaid count of 0 is called, and overall ends on Reserve and Grand', () => {
   assert.deepEqual(script(countyFair()), [
     'Ribs · Pro: 2nd place Cedar, 1st place Ash',
     'Ribs · Backyard: 2nd place Dogwood, 1st place Birch',

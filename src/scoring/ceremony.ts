@@ -4,9 +4,9 @@ import { addExactly } from '../contest/points';
 import { amountsFor, rankingsIn } from '../contest/prizes/prizes';
 import type { Category, Contest } from '../contest/types';
 import { perfectScore } from './entryScore';
-import { prizesIn } from './prizeShares';
+import { isHonoured, prizesIn } from './prizeShares';
 import type { Placing } from './ranking';
-import { isHonoured, NO_DIVISION, type Ranking, rankingsOf, ranksVotes, standingsOf } from './standings';
+import { NO_DIVISION, type Ranking, rankingsOf, ranksVotes, standingsOf } from './standings';
 
 /** What the organizer has set. Whatever is left out follows the contest. */
 export interface CeremonyChoices {
@@ -31,6 +31,12 @@ export function calledDepth(contest: Contest, { depths }: CeremonyChoices, categ
   const chosen = depths.find((depth) => depth.categoryId === categoryId)?.places;
   return Math.max(chosen ?? Math.max(USUAL_DEPTH, paidDepth(contest, categoryId)), leastDepth(categoryId));
 }
+
+/** The categories, with null for overall, in which a chosen depth stops short of a paid place that a team can take. */
+export const callsTooFew = (contest: Contest, choices: CeremonyChoices): (string | null)[] =>
+  [...calledOrder(contest, choices).map(({ id }) => id), null].filter(
+    (id) => calledDepth(contest, choices, id) < Math.min(paidDepth(contest, id), contest.teams.length),
+  );
 
 export const withDepth = (choices: CeremonyChoices, categoryId: string | null, places: number): CeremonyChoices => ({
   ...choices,
@@ -75,7 +81,7 @@ function roundOf(contest: Contest, ranking: Ranking, depth: number): Round {
   const byPlace = new Map<number | null, Placing[]>();
   for (const placing of ranking.placings) {
     const { place, total } = placing;
-    if (place === null || !isHonoured(ranking, placing)) continue;
+    if (place === null || !isHonoured(contest, ranking, placing)) continue;
     if (place <= depth) addToGroup(byPlace, place, placing);
     else if (total === perfect && depth > 0) addToGroup(byPlace, null, placing);
   }

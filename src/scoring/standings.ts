@@ -177,10 +177,6 @@ export function finishedRankings(contest: Contest, categoryId: string): Ranking[
 export const ranksVotes = ({ category }: Pick<Ranking, 'category'>): boolean =>
   category !== null && takesVotes(category);
 
-/** A count of 0 has its place in the list, and no medal or call. */
-export const isHonoured = (ranking: Ranking, { place, total }: Placing): boolean =>
-  place !== null && !(ranksVotes(ranking) && total === 0);
-
 /** The contest has divisions, and this ranking sets them aside. */
 export const spansDivisions = (contest: Contest, { division }: Ranking): boolean =>
   division === null && membersByDivision(contest).length > 1;

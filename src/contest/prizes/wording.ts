@@ -10,7 +10,7 @@ export const moneyIn =
   (cents: number): string =>
     formatMoney(cents, { currency: currencyOf(contest), locale, aligned });
 
-export const categoryNameIn = (contest: Contest, { categoryId }: RankingRef): string =>
+export const categoryNameIn = (contest: Contest, { categoryId }: Pick<RankingRef, 'categoryId'>): string =>
   categoryId === null ? 'Overall' : categoryOf(contest, categoryId).name;
 
 export const divisionNameIn = ({ divisions = [] }: Contest, { divisionId }: RankingRef): string | undefined =>

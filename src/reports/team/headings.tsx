@@ -13,6 +13,7 @@ import {
   describeTable,
 } from '../../scoring/analysis/wording';
 import { ALL_DIVISIONS, championTitle, formatTotal, nameInResults, unplacedReason } from '../../scoring/placingWording';
+import { isHonoured } from '../../scoring/prizeShares';
 import { hasOverall, spansDivisions, standingsOf } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
 import { medalFor } from '../../theme/palette';
@@ -33,8 +34,15 @@ export const HEADINGS_STYLE = `
 
 const totalOf = ({ ranking, placing }: Position) => formatTotal(ranking.category, placing.total);
 
-function Rank({ label, position }: { readonly label: string; readonly position: Position }) {
-  const medal = medalFor(position.placing.place);
+interface RankProps {
+  readonly contest: Contest;
+  readonly label: string;
+  readonly position: Position;
+}
+
+function Rank({ contest, label, position }: RankProps) {
+  const { ranking, placing } = position;
+  const medal = isHonoured(contest, ranking, placing) ? medalFor(placing.place) : undefined;
   return (
     <>
       <b className="rank" style={medal ? { background: medal.fill, color: medal.ink } : { background: INK.raised }}>
@@ -83,7 +91,7 @@ export function teamHeading(contest: Contest, { teamId, overall }: TeamResult, w
           <h1 className="grow" style={{ fontSize: size }}>
             {name}
           </h1>
-          {rank && <Rank {...rank} />}
+          {rank && <Rank contest={contest} {...rank} />}
         </div>
         <p className="facts">{facts}</p>
       </div>
@@ -114,7 +122,7 @@ export function categoryHeading(contest: Contest, result: CategoryResult, width:
           <h2 className="grow" style={{ fontSize: 'inherit' }}>
             {category.name}
           </h2>
-          <Rank label={label} position={position} />
+          <Rank contest={contest} label={label} position={position} />
         </div>
         <p className="facts" style={{ fontSize: TEXT.facts }}>
           {facts}

@@ -10,6 +10,7 @@ import {
   totalLabel,
   unplacedReason,
 } from '../../scoring/placingWording';
+import { isHonoured } from '../../scoring/prizeShares';
 import { type Ranking, spansDivisions } from '../../scoring/standings';
 import type { Placing } from '../../scoring/ranking';
 import { medalFor } from '../../theme/palette';
@@ -66,7 +67,7 @@ export function placingsTable(
     const { teamId, place, total } = placing;
     const name = nameInResults(contest, teamId);
     const note = place === null ? unplacedReason(placing) : tieNote(rulesOf(contest, ranking), placing);
-    const medal = medalFor(place);
+    const medal = isHonoured(contest, ranking, placing) ? medalFor(place) : undefined;
     const isNoteBeside = widthOf(name, SIZE) + widthOf(note, NOTE_SIZE) + SIZE <= nameWidth;
     const under = [isNoteBeside ? '' : note, place === null ? '' : breakdown.lineOf(teamId)].filter(Boolean);
     const underHeight = sumOf(under.map((line) => heightOf(line, NOTE_SIZE, nameWidth)));

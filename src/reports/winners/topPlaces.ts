@@ -1,5 +1,6 @@
 import type { Contest } from '../../contest/types';
 import { championTitle, formatTotal, nameInResults } from '../../scoring/placingWording';
+import { isHonoured } from '../../scoring/prizeShares';
 import type { Ranking } from '../../scoring/standings';
 import { countOf, ordinal } from '../../text/wording';
 import { withinCut } from './placingsTable';
@@ -18,7 +19,7 @@ const MOST_ROWS = 20;
 
 /** The rows of the picture. A tie is shown whole or, where it is too wide for that, only counted in `rest`. */
 export function topPlaces(contest: Contest, ranking: Ranking, depth: number): { rows: TopPlace[]; rest: string } {
-  const placings = withinCut(ranking.placings, depth);
+  const placings = withinCut(ranking.placings, depth).filter((placing) => isHonoured(contest, ranking, placing));
   const tooWide = placings[MOST_ROWS]?.place;
   const shown = placings.filter(({ place }) => place !== tooWide);
   return {

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { rankingTitle } from '../../scoring/placingWording';
 import { setFullScreen } from '../../services/fullScreen';
+import { confirm } from '../../stores/prompts';
 import type { Ceremony } from './useCeremony';
 
 export function AwardsBar({ ceremony, isFinal }: { readonly ceremony: Ceremony; readonly isFinal: boolean }) {
@@ -22,6 +23,10 @@ export function AwardsBar({ ceremony, isFinal }: { readonly ceremony: Ceremony; 
   const turn = () => {
     faceCrowd(!facesCrowd);
     setFullScreen(!facesCrowd);
+  };
+  const askToTurn = async () => {
+    const question = { title: 'Face the announcer?', message: 'This screen will then show who is called next.' };
+    if (!steps[position + 1] || (await confirm({ ...question, confirmLabel: 'Show' }))) turn();
   };
   return (
     <View className="min-h-14 flex-row items-center px-1">
@@ -39,7 +44,7 @@ export function AwardsBar({ ceremony, isFinal }: { readonly ceremony: Ceremony; 
         )}
       </View>
       {facesCrowd ? (
-        <IconButton icon="mic" label="Face the announcer" onPress={turn} />
+        <IconButton icon="mic" label="Face the announcer" onPress={() => void askToTurn()} />
       ) : (
         (hasRail || isSideways) && <Chip label="Face the crowd" className="mx-1" onPress={turn} />
       )}

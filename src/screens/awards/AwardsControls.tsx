@@ -13,6 +13,7 @@ import { callHeading } from '../../scoring/callWording';
 import type { Step } from '../../scoring/ceremonySteps';
 import { nameInResults, rankingTitle } from '../../scoring/placingWording';
 import { listOf } from '../../text/wording';
+import { UncalledPrizes } from './UncalledPrizes';
 import type { Ceremony } from './useCeremony';
 
 function describeNext(contest: Contest, { round, call }: Step = {}): string {
@@ -41,6 +42,7 @@ export function AnnouncerControls({ contest, ceremony: { steps, position, hasMov
     );
   return (
     <View className="w-full max-w-[720px] gap-2 self-center px-4 pb-3">
+      {position === 0 && <UncalledPrizes contest={contest} />}
       {hasMoved && (
         <Note tone="warning">
           The results or the order have changed. Awards mode goes on from the first call that differs.

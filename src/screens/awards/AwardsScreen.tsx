@@ -11,6 +11,7 @@ import { isComplete } from '../../contest/progress';
 import { useContest } from '../../hooks/useContest';
 import { setFullScreen } from '../../services/fullScreen';
 import { confirm } from '../../stores/prompts';
+import { ResultsWithheld } from '../results/needingResults';
 import { AwardsBar } from './AwardsBar';
 import { AnnouncerControls, CrowdControls } from './AwardsControls';
 import { Stage } from './Stage';
@@ -26,7 +27,7 @@ function NothingToCall({ isWhole }: { readonly isWhole: boolean }) {
           <Button label="Order and depth" onPress={() => navigation.navigate('Ceremony')} />
         </EmptyState>
       ) : (
-        <EmptyState icon="warning" title="A score is now missing" message="Go back to Results to see which." />
+        <ResultsWithheld />
       )}
     </Screen>
   );

@@ -9,7 +9,6 @@ import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { describeStrays } from '../../contest/prizes/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import {
@@ -21,10 +20,10 @@ import {
   paidDepth,
   withDepth,
 } from '../../scoring/ceremony';
-import { deviceLocale } from '../../services/locale';
 import { changeCeremony, useCeremonyChoices } from '../../stores/awards/choices';
 import { notify } from '../../stores/prompts';
-import { listOf, ordinal } from '../../text/wording';
+import { ordinal } from '../../text/wording';
+import { UncalledPrizes } from './UncalledPrizes';
 
 const describeDepth = (places: number) =>
   places === 0 ? 'Not called' : places === 1 ? 'Winner only' : `Top ${places}`;
@@ -45,8 +44,6 @@ export function CeremonyScreen() {
   const parts: Part[] = [...categories, ...overall];
   const deepest = Math.max(contest.teams.length, leastDepth(null));
   const depthOf = ({ id }: Part) => Math.min(calledDepth(contest, choices, id), deepest);
-  const uncalled = parts.filter((part) => depthOf(part) < Math.min(paidDepth(contest, part.id), deepest));
-  const strays = describeStrays(contest, deviceLocale);
 
   const change = (edit: (current: CeremonyChoices) => CeremonyChoices) =>
     attempt(() => changeCeremony(contest.id, edit));
@@ -86,10 +83,7 @@ export function CeremonyScreen() {
           />
         ))}
       </View>
-      {uncalled.length > 0 && (
-        <Note tone="warning">{`Some paid places are not called in ${listOf(uncalled.map(({ name }) => name))}.`}</Note>
-      )}
-      {strays && <Note tone="warning">{strays}</Note>}
+      <UncalledPrizes contest={contest} />
       <ButtonRow>
         <Button tone="tonal" label="One depth for all" className="grow" onPress={() => setPicking(parts)} />
         {choices.order.length + choices.depths.length > 0 && (

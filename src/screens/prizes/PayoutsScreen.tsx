@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -16,6 +15,7 @@ import { sharePayouts } from '../../stores/reports/exportResults';
 import { reportSetting } from '../../stores/reports/reports';
 import { countOf } from '../../text/wording';
 import { ReportScreen } from '../reports/ReportScreen';
+import { ResultsWithheld } from '../results/needingResults';
 import { useMoney } from './useMoney';
 
 const SCREEN = { title: 'Payout sheet', help: 'prizes' } as const;
@@ -29,11 +29,7 @@ export function PayoutsScreen() {
   if (!payouts || !report) {
     return (
       <Screen {...SCREEN}>
-        <EmptyState
-          icon="payments"
-          title="No results yet"
-          message="Payouts follow once no score is missing or in conflict."
-        />
+        <ResultsWithheld />
       </Screen>
     );
   }

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import type { Contest } from '../../contest/types';
 import { useAttempt } from '../../hooks/useAttempt';
 import { rankingTitle } from '../../scoring/placingWording';
+import { isHonoured } from '../../scoring/prizeShares';
 import { rankingsOf, standingsOf } from '../../scoring/standings';
 import { sharePicture } from '../../stores/reports/winners';
 import { WinnersPicture } from './WinnersPicture';
@@ -22,7 +23,9 @@ export function PictureSheet({ contest, onClose }: { readonly contest: Contest; 
   const fullSize = useRef<View>(null);
   const [chosen, setChosen] = useState(0);
   const [depth, setDepth] = useState(5);
-  const rankings = rankingsOf(standingsOf(contest)).filter(({ placings }) => placings[0]?.place);
+  const rankings = rankingsOf(standingsOf(contest)).filter((each) =>
+    each.placings.some((placing) => isHonoured(contest, each, placing)),
+  );
   const ranking = rankings[chosen];
   const share = (subject: string) =>
     attempt(() => fullSize.current && sharePicture(contest, subject, fullSize.current));

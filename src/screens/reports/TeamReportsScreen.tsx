@@ -19,9 +19,12 @@ import { shareTeamZip } from '../../stores/reports/exportResults';
 import { reportSetting } from '../../stores/reports/reports';
 import { captainsAddress, sendToCaptain } from '../../stores/reports/sendToCaptain';
 import { countOf } from '../../text/wording';
+import { needingResults } from '../results/needingResults';
 import { ReportScreen } from './ReportScreen';
 import { SeveralTeamsSheet } from './SeveralTeamsSheet';
 import { TeamListSheet } from './TeamListSheet';
+
+const TITLE = 'Team PDFs';
 
 /** Whose reports are shown, printed and shared. */
 interface Audience {
@@ -47,7 +50,7 @@ function audiencesIn(contest: Contest): Audience[] {
   return [ALL_TEAMS, ...byDivision, SEVERAL, ...teams.map(({ id, name }) => oneTeam(id, name))];
 }
 
-export function TeamReportsScreen({ route: { params } }: RouteProps<'TeamReports'>) {
+function TeamReports({ route: { params } }: RouteProps<'TeamReports'>) {
   const contest = useContest();
   const attempt = useAttempt();
   const [audience, setAudience] = useState(() =>
@@ -74,7 +77,7 @@ export function TeamReportsScreen({ route: { params } }: RouteProps<'TeamReports
   const hasAddresses = contest.teams.some(({ id }) => addressOf(id));
   return (
     <ReportScreen
-      title="Team PDFs"
+      title={TITLE}
       report={report}
       actions={
         !teamId &&
@@ -127,3 +130,5 @@ export function TeamReportsScreen({ route: { params } }: RouteProps<'TeamReports
     </ReportScreen>
   );
 }
+
+export const TeamReportsScreen = needingResults({ title: TITLE, help: 'reports' }, TeamReports);

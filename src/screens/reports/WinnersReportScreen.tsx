@@ -16,17 +16,21 @@ import { winnersReport } from '../../reports/winners/winnersReport';
 import { useCeremonyChoices } from '../../stores/awards/choices';
 import { reportSetting } from '../../stores/reports/reports';
 import { setWinnersChoices, winnersChoices } from '../../stores/reports/winnersChoices';
+import { UncalledPrizes } from '../awards/UncalledPrizes';
+import { needingResults } from '../results/needingResults';
 import { CutSheet, depthLabel } from './CutSheet';
 import { LogoField } from './LogoField';
 import { PictureSheet } from './PictureSheet';
 import { ReportScreen } from './ReportScreen';
+
+const TITLE = 'Winners PDF';
 
 const VERSIONS = [
   { value: false, label: 'Winners' },
   { value: true, label: 'Announcer' },
 ];
 
-export function WinnersReportScreen() {
+function Winners() {
   const navigation = useNavigation();
   const contest = useContest();
   const attempt = useAttempt();
@@ -54,7 +58,7 @@ export function WinnersReportScreen() {
     </>
   );
   return (
-    <ReportScreen title="Winners PDF" report={report} actions={actions}>
+    <ReportScreen title={TITLE} report={report} actions={actions}>
       <View className="flex-row gap-2">
         <View className="flex-1">
           <Segmented label="Version" options={VERSIONS} value={forAnnouncer} onChange={setForAnnouncer} />
@@ -65,6 +69,7 @@ export function WinnersReportScreen() {
           <Chip label={depthLabel(contest, choices)} icon="arrow-drop-down" onPress={() => setSheet('cut')} />
         )}
       </View>
+      {forAnnouncer && <UncalledPrizes contest={contest} />}
       {sheet === 'cut' && <CutSheet contest={contest} choices={choices} onChange={choose} onClose={close} />}
       {sheet === 'picture' && <PictureSheet contest={contest} onClose={close} />}
       {sheet === 'options' && (
@@ -85,3 +90,5 @@ export function WinnersReportScreen() {
     </ReportScreen>
   );
 }
+
+export const WinnersReportScreen = needingResults({ title: TITLE, help: 'reports' }, Winners);

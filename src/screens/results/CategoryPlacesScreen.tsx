@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { useContest } from '../../hooks/useContest';
 import type { RouteProps } from '../../routes/routes';
 import { ALL_DIVISIONS } from '../../scoring/placingWording';
 import { finishedRankings, spansDivisions } from '../../scoring/standings';
+import { ResultsWithheld } from './needingResults';
 import { PlacingRow } from './PlacingRow';
 import { DivisionShown } from './RankingChoice';
 
@@ -45,11 +45,7 @@ export function CategoryPlacesScreen({ route: { params } }: RouteProps<'Category
           }
         />
       ) : (
-        <EmptyState
-          icon="warning"
-          title="A score is now missing"
-          message="Results lists what this category still needs."
-        />
+        <ResultsWithheld />
       )}
     </Screen>
   );

@@ -6,8 +6,9 @@ import { Touchable } from '../../components/Touchable';
 import { rulesOf } from '../../contest/lookup';
 import type { Contest, RuleSet } from '../../contest/types';
 import { championLabel, formatTotal, nameInResults, rankingTitle, unplacedReason } from '../../scoring/placingWording';
+import { isHonoured } from '../../scoring/prizeShares';
 import type { Placing } from '../../scoring/ranking';
-import { isChampion, isHonoured, type Ranking } from '../../scoring/standings';
+import { isChampion, type Ranking } from '../../scoring/standings';
 import { tieBadge } from '../../scoring/tieWording';
 import { medalTextColor } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
@@ -38,7 +39,7 @@ export function PlacingRow({ contest, ranking, placing, namesRanking = false, op
   const note = noteOn(rulesOf(contest, ranking), placing);
   const content = (
     <>
-      <Medal place={place} isWon={isHonoured(ranking, placing)} />
+      <Medal place={place} isWon={isHonoured(contest, ranking, placing)} />
       <View className="flex-1">
         {(isCrowned || namesRanking) && (
           <Text variant="caption" color="muted" style={isCrowned && { color: medalTextColor(scheme, place) }}>

@@ -25,6 +25,7 @@ import { ranksVotes, spansDivisions } from '../../scoring/standings';
 import { CountWorking } from './CountWorking';
 import { EntryWorking } from './EntryWorking';
 import { FigureLine } from './FigureLine';
+import { ResultsWithheld } from './needingResults';
 import { TieWorking } from './TieWorking';
 
 function Working({ contest, categoryId, teamId }: StackRoutes['Placing'] & { readonly contest: Contest }) {
@@ -88,11 +89,7 @@ export function PlacingScreen({ route: { params } }: RouteProps<'Placing'>) {
       help="results"
       footer={isReady && <Button tone="tonal" label="This team’s PDF" onPress={openReport} />}
     >
-      {isReady ? (
-        <Working contest={contest} {...params} />
-      ) : (
-        <EmptyState icon="warning" title="A score is now missing" message="Go back to Results to see which." />
-      )}
+      {isReady ? <Working contest={contest} {...params} /> : <ResultsWithheld />}
     </Screen>
   );
 }

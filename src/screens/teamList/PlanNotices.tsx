@@ -8,6 +8,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { MOST_DIVISIONS } from '../../contest/teams/divisions';
 import { withAllAnswered } from '../../directory/teamList/plan/choices';
 import { droppedCount } from '../../directory/teamList/plan/wording';
+import { prizeWarningFor } from '../../stores/teams/importList';
 import { countOf, formatCount, listOf } from '../../text/wording';
 import { AbsentTeamsSheet } from './AbsentTeamsSheet';
 import { DivisionChoice } from './DivisionChoice';
@@ -31,7 +32,8 @@ function LeftOut({ preview: { list } }: NoticeProps) {
 
 function Divisions({ preview }: NoticeProps) {
   const [choosing, setChoosing] = useState(false);
-  const { plan, choices, choose } = preview;
+  const { plan, contest, choices, choose } = preview;
+  const prizeWarning = contest && prizeWarningFor(plan);
   const { unknown, canCreate, teamsWithout, chosen } = plan.divisions;
   const count = countOf(unknown.length, 'division');
   return (
@@ -44,6 +46,7 @@ function Divisions({ preview }: NoticeProps) {
           onChange={(createsDivisions) => choose({ ...choices, createsDivisions })}
         />
       )}
+      {prizeWarning && <Note tone="warning">{prizeWarning}</Note>}
       {!canCreate && (
         <Note tone="warning">{`The list names ${count} that are left out, since a contest can have ${MOST_DIVISIONS}.`}</Note>
       )}

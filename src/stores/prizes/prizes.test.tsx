@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 
 import { contestOf, times, unscoredContest } from '../../../testing/contests';
+import { choosing, rowsOf } from '../../../testing/listRows';
 import { paying, rankingNamed } from '../../../testing/prizes';
 import { answerWith, pressUndo } from '../../../testing/questions';
 import { cardAt } from '../../contest/entries';
@@ -9,11 +10,13 @@ import { purseOf } from '../../contest/prizes/prizes';
 import { finalize } from '../../contest/progress';
 import { removeCategory } from '../../contest/setup/categoryEdits';
 import type { Contest } from '../../contest/types';
+import { planImport } from '../../directory/teamList/plan/plan';
 import { withDepth } from '../../scoring/ceremony';
 import { changeCeremony } from '../awards/choices';
 import { changePlan, resumeVerifying, settleCard, skipCard, undoVerifying, useVerifying } from '../cards/verify';
 import { createContest, currentContest, editContest, editContestWithUndo, openContest } from '../contests/contests';
 import { askToFinalize } from '../contests/finalize';
+import { prizeWarningFor } from '../teams/importList';
 import { changeCurrency, savePrizes } from './prizes';
 
 jest.mock('../device/subscription', () => ({ isSubscribed: () => true }));
@@ -57,6 +60,18 @@ test('Undo brings back a removed category’s prizes', () => {
   expect(purseOf(currentContest())).toBe(0);
   pressUndo();
   expect(purseOf(currentContest())).toBe(500);
+});
+
+test('a team list that brings divisions says beforehand what they do to the prizes', () => {
+  open(paying(unscoredContest(0), { Chicken: [50_000] }));
+  const warningFor = (divisions: string[], createsDivisions = true) => {
+    const rows = rowsOf(...divisions.map((division) => ({ name: `${division} Hogs`, division })));
+    const choices = choosing({}, { createsDivisions });
+    return prizeWarningFor(planImport(rows, [], { contest: currentContest(), choices }));
+  };
+  expect(warningFor(['Pro', 'Backyard'])).toMatch('$500 in prizes pays nobody');
+  expect(warningFor(['Pro'])).toMatch('belong to Pro');
+  expect(warningFor(['Pro', 'Backyard'], false)).toBeUndefined();
 });
 
 test('prize places come a box at a time, and follow a correction and its Undo', () => {

@@ -14,7 +14,7 @@ export const AWARDS_HELP: Article = {
     },
     {
       heading: 'Ties, perfect scores and votes',
-      text: 'Teams that share a place are called together. A perfect score is pointed out, even if a tie-break left it outside the called places. A count of 0 is not called.',
+      text: 'Teams that share a place are called together. A perfect score is pointed out, even if a tie-break left it outside the called places. A count of 0 is called only if it wins a prize.',
     },
     {
       heading: 'On a big screen',
