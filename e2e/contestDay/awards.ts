@@ -7,19 +7,7 @@ import { champions, changeLock, openReport, printToPdf, readStandings, reportPdf
 import { contestRow } from '../support/setup';
 import { exportContest, importFile } from '../support/sharing';
 import { chooseCorrect, openVerify, verifyCategory, verifyInOrder } from '../support/verify';
-import {
-  CONTEST,
-  DESSERT_BOXES,
-  EXPECTED,
-  GRAND,
-  MISKEYED,
-  NO_SHOW,
-  PAPER,
-  RESERVE,
-  SEATS,
-  teamOf,
-  TEAMS,
-} from './paper';
+import { CONTEST, EXPECTED, GRAND, MISKEYED, NO_SHOW, PAPER, RESERVE, SEATS, teamOf, TEAMS } from './paper';
 
 async function expectChampions(page: Page, grand: number, reserve: number) {
   await openTab(page, 'results');

@@ -304,10 +304,7 @@ describe('values that a restart left unsaved', () => {
     const keeper = await interrupted(unscoredContest(5));
     await keeper.app.askToShuffle();
     keeper.app.editContest((contest) => removeTeam(contest, contest.teams[4].id));
-    expect([keeper.titles(), nextKnownNumber(keeper.contest())]).toEqual([
-      ['Shuffle numbers that are on paper?'],
-      106,
-    ]);
+    expect([keeper.titles(), nextKnownNumber(keeper.contest())]).toEqual([['Shuffle numbers that are on paper?'], 106]);
   });
 
   test('are named before the contest is shared', async () => {
