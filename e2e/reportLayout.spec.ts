@@ -2,12 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { setRuling } from '../src/contest/cards/rulings';
 import { LIMITS } from '../src/contest/limits';
-import { MOST_CENTS } from '../src/contest/prizes/prizes';
+import { setPrizes } from '../src/contest/prizes/prizeEdits';
+import { MOST_CENTS, payableRankings } from '../src/contest/prizes/prizes';
 import type { Contest } from '../src/contest/types';
 import { announcerReport } from '../src/reports/announcer/announcerReport';
 import { judgesReport } from '../src/reports/judges/judgesReport';
+import { payoutSheet } from '../src/reports/payouts/payoutSheet';
 import { teamReport } from '../src/reports/team/teamReport';
 import { winnersReport } from '../src/reports/winners/winnersReport';
+import { payoutsOf } from '../src/scoring/payouts';
 import { boxRef, rulesWith, scoredContest } from '../testing/contests';
 import { countyFair, withCount } from '../testing/countyFair';
 import {
@@ -39,7 +42,7 @@ const longNames = (contest: Contest): Contest => ({
   })),
 });
 const longRules = rulesWith({ criteria: criteriaNamed(LONGEST_NAMES), tieBreakOrder: ['c0'] }, LONGEST_NAMES);
-const twentyCategories = Array.from({ length: 20 }, (_, index) => `Category ${index + 1}`);
+const twentyCategories = Array.from({ length: 20 }, (_, index) => `${index + 1} ${'Wings '.repeat(12)}`.trim());
 
 const penalised = (contest: Contest) =>
   contest.categories.reduce((each, { name }) => withPenalty(each, name, 101, ['appearance', 'taste']), contest);
@@ -66,6 +69,7 @@ const CASES = [
 
 for (const { name, contest, pagesEach } of CASES) {
   test(`every report fits its pages with ${name}`, async ({ page }) => {
+    const paying = setPrizes(contest, payableRankings(contest), [MOST_CENTS, 1]);
     for (const setting of [LETTER, A4]) {
       const teams = teamReport(contest, setting);
       if (pagesEach) expect(teams.pages).toHaveLength(contest.teams.length * pagesEach);
@@ -74,6 +78,7 @@ for (const { name, contest, pagesEach } of CASES) {
         winnersReport(contest, setting, { cut: null, showsPrizes: true }),
         announcerReport(contest, setting, calledTo(contest, contest.teams.length)),
         judgesReport(contest, setting),
+        payoutSheet(paying, payoutsOf(paying), setting),
       ];
       for (const report of reports) expect(await overflowing(page, report), report.title).toEqual([]);
     }

@@ -32,12 +32,6 @@ export function calledDepth(contest: Contest, { depths }: CeremonyChoices, categ
   return Math.max(chosen ?? Math.max(USUAL_DEPTH, paidDepth(contest, categoryId)), leastDepth(categoryId));
 }
 
-/** The categories, with null for overall, in which a chosen depth stops short of a paid place that a team can take. */
-export const callsTooFew = (contest: Contest, choices: CeremonyChoices): (string | null)[] =>
-  [...calledOrder(contest, choices).map(({ id }) => id), null].filter(
-    (id) => calledDepth(contest, choices, id) < Math.min(paidDepth(contest, id), contest.teams.length),
-  );
-
 export const withDepth = (choices: CeremonyChoices, categoryId: string | null, places: number): CeremonyChoices => ({
   ...choices,
   depths: [...choices.depths.filter((depth) => depth.categoryId !== categoryId), { categoryId, places }],
@@ -48,6 +42,16 @@ export function calledOrder({ categories }: Contest, { order }: CeremonyChoices)
   const positionOf = ({ id }: Category) => (order.includes(id) ? order.indexOf(id) : order.length);
   return [...categories].sort((a, b) => positionOf(a) - positionOf(b));
 }
+
+/** The category ids in the order that they are called, then null for overall where anything counts towards it. */
+export const partsOf = (contest: Contest, choices: CeremonyChoices): (string | null)[] =>
+  [...calledOrder(contest, choices).map(({ id }) => id), null].filter((id) => rankingsIn(contest, id).length > 0);
+
+/** The categories, with null for overall, in which a chosen depth stops short of a paid place that a team can take. */
+export const callsTooFew = (contest: Contest, choices: CeremonyChoices): (string | null)[] =>
+  partsOf(contest, choices).filter(
+    (id) => calledDepth(contest, choices, id) < Math.min(paidDepth(contest, id), contest.teams.length),
+  );
 
 /** One thing for the announcer to say. */
 export interface Call {
@@ -99,7 +103,7 @@ export function roundsOf(contest: Contest, choices: CeremonyChoices): Round[] {
   const rankings = rankingsOf(standingsOf(contest));
   // Teams without a division take no title, so they come first and the ceremony still ends on a Grand Champion.
   const ordered = rankings.sort((a, b) => Number(b.division === NO_DIVISION) - Number(a.division === NO_DIVISION));
-  return [...calledOrder(contest, choices).map(({ id }) => id), null]
+  return partsOf(contest, choices)
     .flatMap((categoryId) => ordered.filter((ranking) => ranking.categoryId === categoryId))
     .map((ranking) => roundOf(contest, ranking, calledDepth(contest, choices, ranking.categoryId)))
     .filter(({ calls }) => calls.length > 0);

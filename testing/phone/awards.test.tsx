@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'react-native';
 
+import { editContest } from '../../src/stores/contests/contests';
 import { contestOf, times } from '../contests';
+import { countyFair, withCount } from '../countyFair';
 import { paying } from '../prizes';
 import { withTeamNames } from '../reports';
 import { launchWith, shows, showsId, tap, tapId } from './app';
@@ -29,4 +31,14 @@ test('awards mode takes the whole screen, keeps it awake, and calls a place with
   await shows('Next: 1st place, Ash');
   await tap('Leave awards mode');
   expect(hidesStatusBar()).toBe(false);
+});
+
+test.each(['Winners PDF', 'Team PDFs'])('%s cannot be printed once a score goes missing under it', async (report) => {
+  await launchWith(countyFair());
+  await tapId('tab-results');
+  await tap(report);
+  await shows('Print');
+  await act(async () => editContest((contest) => withCount(contest, 101, undefined)));
+  await shows('A score is missing or in conflict');
+  expect(screen.queryByText('Print')).toBeNull();
 });

@@ -9,6 +9,7 @@ import { Note } from '../../components/Note';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { categoryNameIn } from '../../contest/prizes/wording';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useContest } from '../../hooks/useContest';
 import {
@@ -18,6 +19,7 @@ import {
   leastDepth,
   NO_CHOICES,
   paidDepth,
+  partsOf,
   withDepth,
 } from '../../scoring/ceremony';
 import { changeCeremony, useCeremonyChoices } from '../../stores/awards/choices';
@@ -39,9 +41,7 @@ export function CeremonyScreen() {
   const attempt = useAttempt();
   const choices = useCeremonyChoices(contest.id);
   const [picking, setPicking] = useState<readonly Part[]>();
-  const categories = calledOrder(contest, choices);
-  const overall = categories.some(({ countsForOverall }) => countsForOverall) ? [{ id: null, name: 'Overall' }] : [];
-  const parts: Part[] = [...categories, ...overall];
+  const parts = partsOf(contest, choices).map((id) => ({ id, name: categoryNameIn(contest, { categoryId: id }) }));
   const deepest = Math.max(contest.teams.length, leastDepth(null));
   const depthOf = ({ id }: Part) => Math.min(calledDepth(contest, choices, id), deepest);
 
@@ -75,7 +75,7 @@ export function CeremonyScreen() {
                 <MoveButtons
                   name={part.name}
                   index={index}
-                  count={categories.length}
+                  count={contest.categories.length}
                   onMove={(by) => move(index, by)}
                 />
               )
