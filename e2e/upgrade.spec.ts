@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PRESETS } from '../src/contest/rules/presets';
 import { expectedOf, fileOf, recordsOf, type Release, RELEASES } from '../testing/fixtures/releases';
 import { button, dialog, expect, openTab, reopen, test, text } from './support/app';
 import { closeBox, expectCard, goBack, openBox } from './support/corrections';
@@ -85,8 +86,11 @@ async function expectBoxes(page: Page, release: Release) {
   await inBox('Pork', 102, () => expectCard(page, 6, '877'));
   await inBox('Pork', 104, () => expectCard(page, 2, '788'));
   await inBox('Pork', 105, () => expect(button(page, /^Table 2, seat 6, \w+ 9, \w+ 8, \w+ 8/)).toBeVisible());
-  // The taste of 5 on Ribs box 106 was ticked.
-  await expect(button(page, /things? to check/)).toBeHidden();
+  // The taste of 5 on Ribs box 106 was ticked. Version 1 did not look for a second visit to a table.
+  await button(page, /things? to check/).click();
+  await expect(text(page, /also judged this team/).first()).toBeVisible();
+  await expect(text(page, /gave taste 5/)).toBeHidden();
+  await goBack(page);
 }
 
 for (const release of RELEASES) {
@@ -186,7 +190,7 @@ for (const release of RELEASES) {
         await goBack(page);
 
         await button(page, 'New contest').click();
-        await expect(page.getByRole('radio')).toHaveCount(4);
+        await expect(page.getByRole('radio')).toHaveCount(PRESETS.length + 2);
         await expect(radio(page, 'Backyard .* of 4 judges')).toBeChecked();
         await expect(radio(page, 'Patio .* of 5 judges')).toBeVisible();
       });

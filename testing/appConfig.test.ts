@@ -51,9 +51,10 @@ test('Android offers the app for Share and Open with, also where mail has mislab
   assert.deepEqual(typesFor('VIEW'), ['application/json', 'application/octet-stream']);
 });
 
-test('Android asks only for billing, the network and the haptic motor', () => {
+test('Android asks only for billing, the camera, the network and the haptic motor', () => {
   const kept = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
   assert.deepEqual(attributes(kept, 'name').sort(), [
+    'android.permission.CAMERA',
     'android.permission.INTERNET',
     'android.permission.VIBRATE',
     'com.android.vending.BILLING',
@@ -72,9 +73,9 @@ test('iOS opens JSON documents as copies, and shares a group with the share exte
   }
 });
 
-test('iOS asks for no permission beyond the one that the development launcher needs', () => {
+test('iOS asks for no permission beyond the camera and the one that the development launcher needs', () => {
   const prompts = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(prompts, ['NSLocalNetworkUsageDescription']);
+  assert.deepEqual(prompts, ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
   assert.match(infoPlist.NSLocalNetworkUsageDescription, /Expo Dev Launcher/);
 });
 
