@@ -1,5 +1,6 @@
 import { digestOf } from '../../base/hash';
 import { signatureOf } from '../crew/crew';
+import { changesMissingFrom } from '../exchange/holdings';
 import { withChanges } from '../history/derive';
 import { inForceOn } from '../history/inForce';
 import type { CardChange, Change, DoubtFact, EntryChange, KeyedUnder } from '../history/types';
@@ -38,3 +39,7 @@ export function withDoubts(contest: Contest, arrived: readonly Change[], from?: 
   });
   return withChanges(contest, doubts, doubts);
 }
+
+/** The same for a copy that did not lead: its cards that the lead lacked when it last changed the setup. */
+export const withUnseenDoubted = (contest: Contest): Contest =>
+  contest.finalized ? contest : withDoubts(contest, changesMissingFrom(contest.crew?.held ?? [], contest));

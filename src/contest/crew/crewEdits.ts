@@ -1,7 +1,6 @@
 import { digestOf } from '../../base/hash';
 import { Refusal } from '../../base/refusal';
-import { withDoubts } from '../conflicts/doubts';
-import { changesMissingFrom } from '../exchange/holdings';
+import { withUnseenDoubted } from '../conflicts/doubts';
 import { sameName } from '../fields';
 import { findById } from '../lookup';
 import type { Contest, EditContext } from '../types';
@@ -52,7 +51,7 @@ export function takeLead(contest: Contest, context: EditContext): Contest {
   }
   const listed = withCrew(withPhoneListed({ ...contest, phoneId }, phoneId, context), context);
   const led = { ...listed, crew: { ...listed.crew, leadId: phoneId, term: listed.crew.term + 1, revision: 1 } };
-  return led.finalized ? led : withDoubts(led, changesMissingFrom(led.crew.held ?? [], led));
+  return withUnseenDoubted(led);
 }
 
 /** For a copy that becomes a contest of its own. */

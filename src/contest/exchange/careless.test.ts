@@ -84,6 +84,19 @@ describe('a phone that takes the lead', () => {
     );
   });
 
+  test('holds a card that was keyed under an old number even before it takes the lead', () => {
+    const { lead, helper } = crew();
+    helper.key('Chicken', 101, '999');
+    lead.edit(renumber);
+    const file = throughFile(lead.contest);
+    const spare = phoneWith(file);
+    spare.take(helper.send(lead.id));
+    assert.deepEqual(
+      [spare.conflicts(), phoneWith(mergeFile(helper.contest, file)).conflicts()],
+      [['renumbered'], ['renumbered']],
+    );
+  });
+
   test('asks for a later setup that came with no card', () => {
     const { lead, helper } = crew();
     const spare = phoneWith(throughFile(lead.contest));

@@ -1,5 +1,5 @@
 import { digestOf } from '../../base/hash';
-import { withDoubts } from '../conflicts/doubts';
+import { withDoubts, withUnseenDoubted } from '../conflicts/doubts';
 import { blindSetup, underSetup } from '../crew/blindSetup';
 import { isNewer, leads } from '../crew/crew';
 import { textOf } from '../differences';
@@ -36,7 +36,7 @@ export function mergeFile(own: Contest, file: Contest): Contest {
   const whole = { ...file, phoneId: own.phoneId, copyTag: own.copyTag, finalized: false };
   const setup = isFileLater ? whole : underSetup(whole, blindSetup(own));
   // The file's changes come first, since only they have the reasons for rulings.
-  const merged = replayed({ ...setup, changes: file.changes.concat(newTo(file, own.changes)) });
+  const merged = withUnseenDoubted(replayed({ ...setup, changes: file.changes.concat(newTo(file, own.changes)) }));
   const addsNothing = merged.changes.length === file.changes.length && isComplete(merged);
   return { ...merged, finalized: file.finalized && addsNothing };
 }

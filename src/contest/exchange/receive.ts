@@ -1,5 +1,5 @@
 import { Refusal } from '../../base/refusal';
-import { withDoubts } from '../conflicts/doubts';
+import { withDoubts, withUnseenDoubted } from '../conflicts/doubts';
 import { underSetup } from '../crew/blindSetup';
 import { isNewer, leads } from '../crew/crew';
 import { newPhoneId, withPhoneListed } from '../crew/crewEdits';
@@ -71,5 +71,8 @@ export function receive(own: Contest, message: Message, context: EditContext): C
   }
   const listed = leads(told) ? withPhoneListed(aheadOf(told, message), message.from, context) : told;
   if (told === member && arrived.length === 0) return listed;
-  return joinedBy(listed, arrived);
+  const merged = joinedBy(listed, arrived);
+  // A copy with names shows results, so it cannot wait for a lead to look. It can tell only once its setup is the latest.
+  const canTell = !leads(merged) && !merged.isHelperCopy && merged.crew && !isNewer(message.crew, merged.crew);
+  return canTell ? withUnseenDoubted(merged) : merged;
 }
