@@ -14,6 +14,8 @@ const without = (cards, ref) => cards.filter((card) => !isSameCard(card, ref));
 export class Paper {
   saved = [];
   unsaved = [];
+  /** The ids of the cards of each Save by box. */
+  keyedByBox = [];
 
   type({ categoryId, teamId, judgeId }, key, value) {
     const ref = { categoryId, teamId, judgeId };

@@ -25,11 +25,20 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
   const edit = (change) => app().editContestWithUndo('Changed', change);
   const onBatch = (act) => () => (step().kind === 'key' ? act(step().batch) : choose());
 
+  /** Cards that were keyed together under a box's own number owe nothing to the order of a tray. */
+  function isWithItsBox(card) {
+    const { id } = cardAt(contest(), card);
+    const together = paper.keyedByBox.find((ids) => ids.includes(id)) ?? [];
+    return entryOf(contest(), card).cards.some((other) => other.id !== id && together.includes(other.id));
+  }
+
   async function startTray() {
     const { tray, was } = step();
     const known = [was, ...app().tappedTrays(contest(), tray)];
     const before = known.find((each) => each?.teamIds.some((id) => tray.teamIds.includes(id))) ?? was;
-    const keyedOnIt = keyedIn(contest()).filter((card) => !before?.settled?.includes(cardAt(contest(), card).id));
+    const keyedOnIt = keyedIn(contest()).filter(
+      (card) => !before?.settled?.includes(cardAt(contest(), card).id) && !isWithItsBox(card),
+    );
     await app().startTray(step());
     if (!app().usePrompts.getState().notice) return;
     const rowOf = ({ categoryId, teamId, judgeId }) =>
@@ -60,9 +69,12 @@ export function stepsOf(device, paper, { pick, shuffled, random }) {
   }
 
   async function save() {
-    const before = contest();
+    const [before, { order, cards }] = [contest(), step().batch];
     await app().save();
-    if (contest() !== before) paper.saveWhole(before.rules.criteria.length);
+    if (contest() === before) return;
+    paper.saveWhole(before.rules.criteria.length);
+    const added = cards.filter((card) => !cardAt(before, card)).flatMap((card) => cardAt(contest(), card)?.id ?? []);
+    if (order === 'box') paper.keyedByBox.push(added);
   }
 
   async function move() {
