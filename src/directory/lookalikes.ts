@@ -1,4 +1,4 @@
-import { addToGroup } from '../base/lists';
+import { groupedBy } from '../base/lists';
 import { remember } from '../base/remember';
 import type { TeamDetails } from '../contest/types';
 import { fold } from '../text/fold';
@@ -43,8 +43,7 @@ export interface Lookalike<Item> {
 /** Finds what may be the same team: only the name agrees, or only a contact. Earlier items come first. */
 export function findLookalikes<Item>(items: readonly Item[], detailsOf: (item: Item) => TeamDetails) {
   const filedBy = remember(({ keyOf }: Clue) => {
-    const filed = new Map<string, Item[]>();
-    for (const item of items) addToGroup(filed, keyOf(detailsOf(item)), item);
+    const filed = groupedBy(items, (item) => keyOf(detailsOf(item)));
     return filed;
   });
   return (details: TeamDetails): Lookalike<Item>[] => {

@@ -1,4 +1,4 @@
-import { addToGroup } from '../base/lists';
+import { addToGroup, groupedBy } from '../base/lists';
 import { remember } from '../base/remember';
 import { disputedBoxes } from '../contest/conflicts/disputed';
 import { absenceOf, BLANK_ENTRY, isAbsent } from '../contest/entries';
@@ -144,8 +144,7 @@ export const everyRankingOf = remember((rankings: Rankings): readonly Ranking[] 
   const { divisions, overall, categories } = rankings;
   const lists = [...(hasOverall(rankings) ? [{ category: null, placings: overall }] : []), ...categories];
   return lists.flatMap(({ category, placings }) => {
-    const groups = new Map<string | null, Placing[]>();
-    for (const placing of placings) addToGroup(groups, placing.divisionId, placing);
+    const groups = groupedBy(placings, (placing) => placing.divisionId);
     return [...groups].map(([divisionId, group]) => ({
       category,
       categoryId: category?.id ?? null,

@@ -1,4 +1,4 @@
-import { addToGroup } from '../base/lists';
+import { groupedBy } from '../base/lists';
 import { remember } from '../base/remember';
 import type { Placing } from './ranking';
 import { type Ranking, type Rankings, rankingsOf } from './standings';
@@ -12,7 +12,6 @@ export const placesIn = (ranking: Ranking): PlaceIn[] => ranking.placings.map((p
 
 /** By team id: its place overall, and in each category that it entered. */
 export const placesByTeam = remember((rankings: Rankings): ReadonlyMap<string, readonly PlaceIn[]> => {
-  const places = new Map<string, PlaceIn[]>();
-  for (const place of rankingsOf(rankings).flatMap(placesIn)) addToGroup(places, place.placing.teamId, place);
+  const places = groupedBy(rankingsOf(rankings).flatMap(placesIn), (place) => place.placing.teamId);
   return places;
 });

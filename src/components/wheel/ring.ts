@@ -1,4 +1,4 @@
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { MOST_AT_ONCE } from './dial';
 
 /** A numeral on the wheel. One that stands for several values opens a ring of those, and is no score by itself. */
@@ -14,8 +14,7 @@ export interface RingKey {
 export const keyOf = (value: number, label = String(value)): RingKey => ({ numeral: value, label, values: [value] });
 
 function groupsOf(values: readonly number[], size: 1 | 10): RingKey[] {
-  const groups = new Map<number, number[]>();
-  for (const value of values) addToGroup(groups, Math.floor(value / size) * size, value);
+  const groups = groupedBy(values, (value) => Math.floor(value / size) * size);
   return [...groups].map(([numeral, [first = numeral, ...rest]]) => {
     if (rest.length === 0) return keyOf(first);
     const tens = numeral > 0 ? `${numeral}s` : `${Math.floor(first)}–${Math.floor(rest.at(-1) ?? first)}`;

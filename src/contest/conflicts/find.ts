@@ -1,7 +1,7 @@
 import { addToGroup } from '../../base/lists';
 import { textOf } from '../differences';
 import { isSameBox, valuesFit } from '../entries';
-import { inForceOn } from '../history/inForce';
+import { inForceOn, inIdOrder } from '../history/inForce';
 import { subjectOf } from '../history/subjects';
 import type { CardChange, EntryChange, Fact } from '../history/types';
 import { findById, rulesOf, takesVotes } from '../lookup';
@@ -13,7 +13,7 @@ type Changes = readonly EntryChange[];
 export const cardsAmong = (changes: Changes): CardChange[] => changes.filter((change) => change.kind === 'card');
 
 function conflictOver(kind: Conflict['kind'], disputed: Changes): Conflict[] {
-  const changes = [...disputed].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const changes = [...disputed].sort(inIdOrder);
   const [first] = [...cardsAmong(changes), ...changes];
   return first ? [{ kind, categoryId: first.categoryId, teamId: first.teamId, changes }] : [];
 }
@@ -45,9 +45,7 @@ function setupConflicts(contest: Contest, changes: Changes): Conflict[] {
   const byCause = new Map<string, EntryChange[]>();
   const causes = new Map<string, Conflict['kind']>();
   for (const card of cardsAmong(changes)) {
-    const [doubt, ...others] = doubts
-      .filter(({ checked }) => checked === card.id)
-      .sort((a, b) => (a.id < b.id ? -1 : 1));
+    const [doubt, ...others] = doubts.filter(({ checked }) => checked === card.id).sort(inIdOrder);
     const cause = hasPlace(contest, card) ? doubt?.cause : 'removed';
     if (!cause) continue;
     const key = `${cause} ${doubt?.turnInNumber ?? card.under?.turnInNumber}`;

@@ -1,4 +1,4 @@
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { isSameCard } from '../entries';
 import { namesIn } from '../history/names';
 import { subjectOf } from '../history/subjects';
@@ -30,11 +30,9 @@ export interface Resolution {
   readonly ended: readonly EntryChange[];
 }
 
-function groupsOf<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): Item[][] {
-  const groups = new Map<unknown, Item[]>();
-  for (const item of items) addToGroup(groups, keyOf(item), item);
-  return [...groups.values()];
-}
+const groupsOf = <Item>(items: readonly Item[], keyOf: (item: Item) => unknown) => [
+  ...groupedBy(items, keyOf).values(),
+];
 
 const asIs = (changes: readonly EntryChange[]): Kept[] => changes.map((change) => ({ change }));
 

@@ -1,5 +1,5 @@
 import { hashOf } from '../../base/hash';
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { signatureOf } from '../crew/crew';
 import type { Change } from '../history/types';
@@ -8,16 +8,12 @@ import type { Contest } from '../types';
 /** For each phone that made changes: its id, how many of them are held, and a sum of their ids in any order. */
 export type Holdings = readonly (readonly [phoneId: string, count: number, sum: number])[];
 
-const byPhone = remember((changes: readonly Change[]) => {
-  const groups = new Map<string, Change[]>();
-  for (const change of changes) addToGroup(groups, change.by ?? '', change);
-  return groups;
-});
+const byPhone = remember((changes: readonly Change[]) => groupedBy(changes, (change) => change.by ?? ''));
 
-const sumOf = (changes: readonly Change[]) => changes.reduce((sum, { id }) => (sum + hashOf(id)) >>> 0, 0);
+const checksumOf = (changes: readonly Change[]) => changes.reduce((sum, { id }) => (sum + hashOf(id)) >>> 0, 0);
 
 export const holdingsOf = ({ changes }: Contest): Holdings =>
-  [...byPhone(changes)].map(([phoneId, made]) => [phoneId, made.length, sumOf(made)]);
+  [...byPhone(changes)].map(([phoneId, made]) => [phoneId, made.length, checksumOf(made)]);
 
 /**
  * The changes that a phone with these holdings may lack. Each phone's changes travel in the order that it made them,
@@ -28,7 +24,7 @@ export function changesMissingFrom(held: Holdings, contest: Contest): Change[] {
   const missing = [...byPhone(changes)].flatMap(([phoneId, made]) => {
     const [, count = 0, sum = 0] = held.find(([id]) => id === phoneId) ?? [];
     if (count > made.length) return phoneId === own ? made : [];
-    return sumOf(made.slice(0, count)) === sum ? made.slice(count) : made;
+    return checksumOf(made.slice(0, count)) === sum ? made.slice(count) : made;
   });
   const wanted = new Set(missing);
   return changes.filter((change) => wanted.has(change));

@@ -1,11 +1,10 @@
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { packChanges } from '../history/packed';
 import { inheritNotes, withGuestsMarked } from '../history/record';
 import type { ContestFile } from './schema';
 
 function fromVersion1(file: ContestFile): ContestFile {
-  const boxes = new Map<string, ContestFile['scoreCards']>();
-  for (const card of file.scoreCards) addToGroup(boxes, JSON.stringify([card.categoryId, card.teamId]), card);
+  const boxes = groupedBy(file.scoreCards, (card) => JSON.stringify([card.categoryId, card.teamId]));
   const scoreCards = [...boxes.values()].flatMap((cards) => withGuestsMarked(cards, file.judges));
   return { ...file, schemaVersion: 2, scoreCards, history: [], changes: packChanges(inheritNotes(file.history)) };
 }

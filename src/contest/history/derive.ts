@@ -4,7 +4,7 @@ import { conflictsAfter, undisputedOn } from '../conflicts/disputed';
 import { BLANK_ENTRY, withEntries } from '../entries';
 import { findById, rulesOf, takesVotes } from '../lookup';
 import type { Card, Contest, Entry, EntryRef } from '../types';
-import { changedRefs, extended } from './inForce';
+import { changedRefs, extended, inIdOrder } from './inForce';
 import { standingCards } from './twins';
 import type { Change, EntryChange } from './types';
 
@@ -34,9 +34,7 @@ function entryFrom(contest: Contest, ref: EntryRef): Entry {
   const changes = undisputedOn(contest, ref);
   const cards = cardsFrom(contest, ref, changes);
   // Of several that agree in all that matters, every phone takes the same.
-  const rest = changes
-    .filter(({ kind }) => kind !== 'card' && kind !== 'verification')
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  const rest = changes.filter(({ kind }) => kind !== 'card' && kind !== 'verification').sort(inIdOrder);
   const checked = [...new Set(rest.flatMap((change) => (change.kind === 'tick' ? change.key : [])))].sort();
   const rulings = rest.flatMap((change) => (change.kind === 'ruling' ? change.ruling : []));
   const vote = takesVotes(category) ? rest.find((change) => change.kind === 'count') : undefined;

@@ -7,6 +7,9 @@ type InForce = ReadonlyMap<string, ReadonlyMap<string, readonly EntryChange[]>>;
 
 const known = new WeakMap<readonly Change[], InForce>();
 
+/** An order that every phone agrees on. */
+export const inIdOrder = (a: Change, b: Change): number => (a.id < b.id ? -1 : 1);
+
 export const isOfEntry = (change: Change): change is EntryChange => 'teamId' in change;
 
 /** `touched` are the entries that hold what `added` replaces, so that a Save looks at no others. */

@@ -1,5 +1,5 @@
 import { digestOf } from '../../base/hash';
-import { addToGroup } from '../../base/lists';
+import { addToGroup, groupedBy } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { countOf, listOf } from '../../text/wording';
 import { markPrinted } from '../plan/trays';
@@ -81,8 +81,7 @@ function describeNumbers(part: KitPart, items: readonly KitItem[]): string {
 }
 
 function describeItems(part: KitPart, items: readonly KitItem[]): string {
-  const byCategory = new Map<string, KitItem[]>();
-  for (const item of items) addToGroup(byCategory, item.category?.name ?? '', item);
+  const byCategory = groupedBy(items, (item) => item.category?.name ?? '');
   if (byCategory.size > MOST_NAMED) return countOf(byCategory.size, 'category', 'categories');
   const alike = new Map<string, string[]>();
   for (const [name, its] of byCategory) addToGroup(alike, describeNumbers(part, its), name);

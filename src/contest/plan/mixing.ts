@@ -1,4 +1,4 @@
-import { addToGroup, itemAt } from '../../base/lists';
+import { groupedBy, itemAt } from '../../base/lists';
 import { BREAKS_A_RULE, COST, costOn, type Entrant, join, leave, type Load, type Prices } from './ledger';
 
 /** One category's trays. */
@@ -26,8 +26,7 @@ const EFFORT = { toMend: 40_000, toImprove: 4_000, perBox: 20 };
 
 function roundOf(loads: readonly Load[]): Round {
   const loadOf = new Map(loads.flatMap((load) => load.entrants.map((entrant) => [entrant, load] as const)));
-  const divisions = new Map<string | undefined, Entrant[]>();
-  for (const entrant of loadOf.keys()) addToGroup(divisions, entrant.divisionId, entrant);
+  const divisions = groupedBy(loadOf.keys(), (entrant) => entrant.divisionId);
   return { loads, loadOf, divisions };
 }
 

@@ -1,4 +1,4 @@
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { entryOf, tableOfEntry } from '../entries';
 import { teamOf } from '../lookup';
@@ -20,17 +20,14 @@ export function rowsOf({ teamIds, vacant = [] }: PlannedTray): (string | null)[]
   return rows;
 }
 
-const byCategory = remember((trays: readonly PlannedTray[]) => {
-  const groups = new Map<string, PlannedTray[]>();
-  for (const tray of [...trays].sort((a, b) => a.table - b.table)) addToGroup(groups, tray.categoryId, tray);
-  return groups;
-});
+const byCategory = remember((trays: readonly PlannedTray[]) =>
+  groupedBy(
+    [...trays].sort((a, b) => a.table - b.table),
+    (tray) => tray.categoryId,
+  ),
+);
 
-const byTable = remember((trays: readonly PlannedTray[]) => {
-  const groups = new Map<number, PlannedTray[]>();
-  for (const tray of trays) addToGroup(groups, tray.table, tray);
-  return groups;
-});
+const byTable = remember((trays: readonly PlannedTray[]) => groupedBy(trays, (tray) => tray.table));
 
 const byTeam = remember((trays: readonly PlannedTray[]) => {
   const places = new Map<string, TrayPlace>();

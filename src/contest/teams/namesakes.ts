@@ -1,15 +1,11 @@
-import { addToGroup } from '../../base/lists';
+import { addToGroup, groupedBy } from '../../base/lists';
 import { remember } from '../../base/remember';
 import { matchKey } from '../../text/fold';
 import type { TeamDetails } from '../types';
 
 type Team = TeamDetails & { readonly id: string };
 
-const groupByName = remember((teams: readonly TeamDetails[]) => {
-  const groups = new Map<string, TeamDetails[]>();
-  for (const team of teams) addToGroup(groups, matchKey(team.name), team);
-  return groups;
-});
+const groupByName = remember((teams: readonly TeamDetails[]) => groupedBy(teams, (team) => matchKey(team.name)));
 
 /** Whether any of the teams but `self` goes by this name. */
 export const hasNamesake = (teams: readonly TeamDetails[], name: string, self?: TeamDetails): boolean =>

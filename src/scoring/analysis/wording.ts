@@ -1,4 +1,4 @@
-import { addToGroup } from '../../base/lists';
+import { groupedBy } from '../../base/lists';
 import { absenceOf, penaltyOn } from '../../contest/entries';
 import { ABSENCE_LABELS } from '../../contest/history/wording';
 import { exact, formatPoints, formatValue } from '../../contest/points';
@@ -44,8 +44,7 @@ export function describePenalty(entry: Entry, rules: RuleSet): string | null {
   const penalised = rules.criteria.filter(({ key }) => ruling.criteria.includes(key));
   const absence = absenceOf(entry);
   if (absence) return `Penalty on ${named(penalised)}, overridden by ${ABSENCE_LABELS[absence.kind]}`;
-  const byLowest = new Map<number, Criterion[]>();
-  for (const criterion of penalised) addToGroup(byLowest, lowestFor(rules, criterion.key), criterion);
+  const byLowest = groupedBy(penalised, (criterion) => lowestFor(rules, criterion.key));
   const values = [...byLowest].map(([lowest, criteria]) => `${formatValue(lowest)} on ${named(criteria)}`);
   return `Penalty: every card counts as ${values.join(', and as ')}`;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { addToGroup, sumOf } from '../../base/lists';
+import { groupedBy, sumOf } from '../../base/lists';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Note } from '../../components/Note';
@@ -36,8 +36,7 @@ const currencyOptions = (chosen: string) =>
   }));
 
 function byDivision(contest: Contest): [title: string, rankings: RankingRef[]][] {
-  const groups = new Map<string | null, RankingRef[]>();
-  for (const ranking of payableRankings(contest)) addToGroup(groups, ranking.divisionId, ranking);
+  const groups = groupedBy(payableRankings(contest), (ranking) => ranking.divisionId);
   const whole = hasDivisions(contest) ? ALL_DIVISIONS : 'By place';
   return [...groups].map(([divisionId, rankings]) => [
     divisionNameIn(contest, { categoryId: null, divisionId }) ?? whole,
